@@ -1,12 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { withLock } from './lock.mjs';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const MODULES = join(ROOT, 'node_modules');
+const LOCKFILE = join(ROOT, 'pnpm-lock.yaml');
 /** pnpm's record of what it installed, written last. */
 const INSTALLED_LOCKFILE = join(MODULES, '.pnpm/lock.yaml');
 const NPM_MARKER = join(MODULES, '.package-lock.json');
@@ -16,10 +17,11 @@ const SQLITE_ADDON = join(
 );
 
 function matchesLockfile() {
+  if (existsSync(NPM_MARKER) || !existsSync(INSTALLED_LOCKFILE)) return false;
+  // After `pnpm add` the two differ in detail, but the record is the newer one.
   return (
-    !existsSync(NPM_MARKER) &&
-    existsSync(INSTALLED_LOCKFILE) &&
-    readFileSync(INSTALLED_LOCKFILE).equals(readFileSync(join(ROOT, 'pnpm-lock.yaml')))
+    statSync(INSTALLED_LOCKFILE).mtimeMs >= statSync(LOCKFILE).mtimeMs ||
+    readFileSync(INSTALLED_LOCKFILE).equals(readFileSync(LOCKFILE))
   );
 }
 
