@@ -1,0 +1,87 @@
+import axios, { isAxiosError } from 'axios';
+import { z } from 'zod';
+import type { DayRange } from '../model';
+import { withinTimeLimit } from './time-limit';
+
+export type ServerFailure =
+  | 'unreachable'
+  | 'timeout'
+  | 'unauthorized'
+  | 'badStatus'
+  | 'badReply'
+  | 'keychainUnavailable'
+  | 'secretMissing';
+
+/** Carries no cause, because axios's errors hold the secret and the excerpts. */
+export class ServerError extends Error {
+  constructor(readonly code: ServerFailure) {
+    super(code);
+    this.name = 'ServerError';
+  }
+}
+
+export interface Endpoint {
+  url: string;
+  secret: string | null;
+}
+
+export interface ServerQuestion {
+  question: string;
+  range: DayRange | null;
+  excerpts: { id: string; text: string }[];
+}
+
+const MAX_REPLY_BYTES = 65_536;
+
+const replySchema = z.object({
+  answer: z.string().nullable(),
+  sourceIds: z.array(z.union([z.string(), z.number()])).nullish(),
+});
+
+export type ServerReply = z.infer<typeof replySchema>;
+
+export interface ServerClient {
+  ask(endpoint: Endpoint, question: ServerQuestion, signal: AbortSignal): Promise<ServerReply>;
+  ping(endpoint: Endpoint): Promise<void>;
+}
+
+function failureOf(error: unknown): ServerFailure {
+  if (!isAxiosError(error)) return 'unreachable';
+  const status = error.response?.status;
+  if (status) return status === 401 || status === 403 ? 'unauthorized' : 'badStatus';
+  return error.code === 'ERR_BAD_RESPONSE' ? 'badReply' : 'unreachable';
+}
+
+export function createServerClient(fetch: typeof globalThis.fetch): ServerClient {
+  async function post(endpoint: Endpoint, body: object, signal: AbortSignal): Promise<unknown> {
+    try {
+      const response = await axios.post(endpoint.url, body, {
+        // React Native's default adapter follows redirects, which would send mail elsewhere.
+        adapter: 'fetch',
+        env: { fetch },
+        fetchOptions: { redirect: 'error' },
+        withCredentials: false,
+        headers: endpoint.secret ? { Authorization: `Bearer ${endpoint.secret}` } : {},
+        maxContentLength: MAX_REPLY_BYTES,
+        signal,
+      });
+      return response.data;
+    } catch (error) {
+      throw new ServerError(failureOf(error));
+    }
+  }
+
+  return {
+    async ask(endpoint, question, signal) {
+      const reply = replySchema.safeParse(await post(endpoint, question, signal));
+      if (!reply.success) throw new ServerError('badReply');
+      return reply.data;
+    },
+    async ping(endpoint) {
+      const reached = await withinTimeLimit((signal) =>
+        post(endpoint, { ping: true }, signal).then(() => true),
+      );
+      if (!reached) throw new ServerError('timeout');
+    },
+  };
+}

@@ -1,0 +1,12 @@
+export type { Answer, AnswerRoute, AnswerSource } from './answer/answers';
+export { toQueryRun } from './answer/query-run';
+export { ServerError, type ServerFailure } from './answer/server-client';
+export { openArchive, type Archive } from './archive';
+export type * from './model';
+export * from './ports';
+export type { Overview } from './search/mail-search';
+export * from './search/search-result';
+export type { AiStatus } from './settings/ai-setting';
+export * from './settings/server-form';
+export { NewerSchemaError } from './store/open-store';
+export type * from './sync/importer';

@@ -1,0 +1,37 @@
+import type { Answerer, Availability } from '../ports';
+import { readSettings, writeAiEnabled } from '../store/settings';
+import type { Store } from '../store/store';
+
+export interface AiStatus {
+  enabled: boolean;
+  /** Whether the toggle has to say what the model's component may report. */
+  needsConsent: boolean;
+  /** Null before consent, as asking would already start that component. */
+  availability: Availability | null;
+}
+
+/** The "AI answers" toggle. */
+export interface AiSetting {
+  status(): Promise<AiStatus>;
+  /** Turning it on starts the model's download, without waiting for it. */
+  setEnabled(enabled: boolean): Promise<void>;
+}
+
+const NOT_SUPPORTED: Availability = { available: false, reason: 'notSupported' };
+
+export function createAiSetting(store: Store, answerer: Answerer): AiSetting {
+  const { needsConsent } = answerer;
+  return {
+    async status() {
+      const enabled = (await readSettings(store)).aiEnabled ?? !needsConsent;
+      const availability =
+        needsConsent && !enabled ? null : await answerer.isAvailable().catch(() => NOT_SUPPORTED);
+      return { enabled, needsConsent, availability };
+    },
+    async setEnabled(enabled) {
+      await writeAiEnabled(store, enabled);
+      // A failed download shows as the model's availability, so there is nothing to add here.
+      if (enabled) answerer.prepare().catch(() => undefined);
+    },
+  };
+}
