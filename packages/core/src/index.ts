@@ -10,3 +10,17 @@ export type { AiStatus } from './settings/ai-setting';
 export * from './settings/server-form';
 export { NewerSchemaError } from './store/open-store';
 export type * from './sync/importer';
+export {
+  PLAIN_PORT,
+  providerOf,
+  PROVIDERS,
+  TLS_PORT,
+  unusableReason,
+  type Provider,
+  type ProviderId,
+  type UnusableReason,
+} from './imap/providers';
+export { cleanAddress, cleanFolders, cleanHost, INBOX } from './mailboxes/clean-input';
+export * from './mailboxes/edit-effects';
+export * from './mailboxes/form-schema';
+export * from './mailboxes/mailbox-types';

@@ -1,0 +1,113 @@
+import type { MailboxSettings, StoredMailbox } from '../mailboxes/mailbox-types';
+import type { ImportProblem } from '../sync/importer';
+import { statusAfter } from '../sync/problems';
+import { listFolders, type Folder } from './folders';
+import { releaseKey } from './keychain-keys';
+import { deleteMessages } from './messages';
+import type { Sql } from './store';
+
+export const SAMPLE_MAILBOX_ID = 'sample';
+/** Holds mail that was added from files. */
+export const LOCAL_MAILBOX_ID = 'local';
+
+export interface MailboxAccount extends Omit<MailboxSettings, 'password' | 'folders'> {
+  id: string;
+  loginName: string;
+  credentialRef: string;
+}
+
+interface MailboxRow extends Omit<MailboxAccount, 'tls'> {
+  tls: number;
+  isSample: number;
+  lastSyncAt: string | null;
+  problems: string;
+}
+
+function toMailbox(row: MailboxRow, folders: Folder[]): StoredMailbox {
+  const problems = JSON.parse(row.problems) as ImportProblem[];
+  const opened = folders.filter((folder) => folder.uidValidity !== null);
+  return {
+    ...row,
+    tls: row.tls === 1,
+    isSample: row.isSample === 1,
+    problems,
+    status: statusAfter(problems),
+    folders: folders.map((folder) => folder.name),
+    lastUidByFolder: Object.fromEntries(opened.map((it) => [it.name, it.lastUid])),
+    uidValidityByFolder: Object.fromEntries(opened.map((it) => [it.name, it.uidValidity ?? 0])),
+  };
+}
+
+/** In the order added. */
+export async function listMailboxes(sql: Sql): Promise<StoredMailbox[]> {
+  const rows = await sql.query<MailboxRow>(
+    `SELECT id, email, user_name AS userName, login_name AS loginName, host, port, tls,
+       credential_ref AS credentialRef, is_sample AS isSample, last_sync_at AS lastSyncAt, problems
+     FROM mailbox ORDER BY rowid`,
+  );
+  return Promise.all(rows.map(async (row) => toMailbox(row, await listFolders(sql, row.id))));
+}
+
+/** The mailboxes that have a server. */
+export async function listRealMailboxes(sql: Sql): Promise<StoredMailbox[]> {
+  return (await listMailboxes(sql)).filter((mailbox) => mailbox.credentialRef !== '');
+}
+
+/** Creates one of the two mailboxes that are never synced, unless it exists. */
+export async function ensureUnsyncedMailbox(
+  sql: Sql,
+  id: typeof SAMPLE_MAILBOX_ID | typeof LOCAL_MAILBOX_ID,
+): Promise<void> {
+  await sql.query('INSERT OR IGNORE INTO mailbox (id, is_sample) VALUES (?, ?)', [
+    id,
+    Number(id === SAMPLE_MAILBOX_ID),
+  ]);
+}
+
+/** Inserts or updates. The problems of the old settings no longer apply. */
+export async function saveAccount(sql: Sql, account: MailboxAccount): Promise<void> {
+  const { id, email, userName, loginName, host, port, tls, credentialRef } = account;
+  await sql.query('INSERT OR IGNORE INTO mailbox (id, is_sample) VALUES (?, 0)', [id]);
+  await sql.query(
+    `UPDATE mailbox SET email = ?, user_name = ?, login_name = ?, host = ?, port = ?, tls = ?,
+       credential_ref = ?, problems = '[]'
+     WHERE id = ?`,
+    [email, userName, loginName, host, port, Number(tls), credentialRef, id],
+  );
+}
+
+/** A null `syncedAt` keeps the time of the last import that came to its end. */
+export async function saveOutcome(
+  sql: Sql,
+  id: string,
+  problems: readonly ImportProblem[],
+  syncedAt: string | null,
+): Promise<void> {
+  await sql.query(
+    'UPDATE mailbox SET problems = ?, last_sync_at = coalesce(?, last_sync_at) WHERE id = ?',
+    [JSON.stringify(problems), syncedAt, id],
+  );
+}
+
+/** Leaves the mailbox as if nothing had ever been imported, and without folders. */
+export async function emptyMailbox(sql: Sql, id: string): Promise<void> {
+  await deleteMessages(sql, { mailboxId: id });
+  await sql.query('DELETE FROM folder WHERE mailbox_id = ?', [id]);
+  await sql.query('UPDATE mailbox SET last_sync_at = NULL WHERE id = ?', [id]);
+}
+
+/** With its mail, folders and pending UIDs. Its keychain key is released. */
+export async function deleteMailbox(sql: Sql, id: string): Promise<void> {
+  await deleteMessages(sql, { mailboxId: id });
+  const [row] = await sql.query<{ key: string }>(
+    'DELETE FROM mailbox WHERE id = ? RETURNING credential_ref AS key',
+    [id],
+  );
+  if (row) await releaseKey(sql, row.key);
+}
+
+/** With all mail, folders and pending UIDs. Follow it with `releaseAllKeys`. */
+export async function deleteAllMailboxes(sql: Sql): Promise<void> {
+  await deleteMessages(sql, 'all');
+  await sql.query('DELETE FROM mailbox');
+}
