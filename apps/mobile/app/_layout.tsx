@@ -1,0 +1,3 @@
+export { AppRoot as default } from '@/features/startup/AppRoot';
+
+export const unstable_settings = { anchor: 'index' };

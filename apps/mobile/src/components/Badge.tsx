@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { maxTextScale, radius, spacing, useColors } from '@/shared/theme';
+import { Text } from './Text';
+
+const TONES = {
+  neutral: { text: 'secondary', ground: 'pressed' },
+  accent: { text: 'onFill', ground: 'accentFill' },
+  warning: { text: 'warningText', ground: 'matchedWord' },
+} as const;
+
+interface BadgeProps {
+  label: string;
+  tone?: keyof typeof TONES;
+}
+
+export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
+  const colors = useColors();
+  const { text, ground } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
+      <Text variant="caption" color={text} maxFontSizeMultiplier={maxTextScale.chip}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.hair,
+    borderRadius: radius.round,
+  },
+});

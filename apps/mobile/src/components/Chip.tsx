@@ -1,0 +1,86 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { maxTextScale, radius, size, spacing, stroke, themedStyles } from '@/shared/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  icon?: LucideIcon;
+  /** Goes where the icon would. */
+  leading?: ReactNode;
+  /** Without it the chip only informs, and is smaller. */
+  onPress?(): void;
+  selected?: boolean;
+  accessibilityLabel?: string;
+  testID?: string;
+}
+
+export function Chip({
+  label,
+  icon,
+  leading,
+  onPress,
+  selected = false,
+  accessibilityLabel,
+  testID,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const tinted = selected || !onPress;
+  const face = (pressed: boolean): ReactElement => (
+    <View
+      testID={onPress ? undefined : testID}
+      style={[
+        styles.face,
+        onPress && styles.tall,
+        tinted && styles.tinted,
+        pressed && styles.pressed,
+      ]}
+    >
+      {icon ? <Icon icon={icon} size="small" color="accentText" /> : leading}
+      <Text
+        variant="small"
+        color={tinted ? 'accentText' : 'text'}
+        numberOfLines={onPress ? 1 : undefined}
+        maxFontSizeMultiplier={maxTextScale.chip}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+  if (!onPress) return face(false);
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      testID={testID}
+      style={styles.target}
+    >
+      {({ pressed }) => face(pressed)}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  face: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.chip,
+    borderWidth: stroke.border,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tall: { minHeight: size.chip },
+  tinted: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint },
+  pressed: { backgroundColor: colors.pressed },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { Text } from './Text';
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Text role="heading" bold variant="small" color="secondary">
+      {children}
+    </Text>
+  );
+}

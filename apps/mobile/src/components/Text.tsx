@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { fontFamily, maxTextScale, typography, useColors, type ColorRole } from '@/shared/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorRole;
+  bold?: boolean;
+  centered?: boolean;
+}
+
+const HEADINGS = ['title', 'heading', 'subheading'];
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  bold,
+  centered,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={HEADINGS.includes(variant) ? maxTextScale.heading : maxTextScale.body}
+      style={[
+        variants[variant],
+        { color: colors[color] },
+        bold && styles.bold,
+        centered && styles.centered,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  bold: { fontFamily: fontFamily.bold },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,47 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Toasts } from '@/components/Toasts';
+import { i18n } from '@/shared/i18n';
+import { queryClient } from '@/shared/query-client';
+import { themedStyles } from '@/shared/theme';
+import { useFontsReady } from '@/shared/use-fonts-ready';
+import { ArchiveContext } from './archive-context';
+import { RecoveryScreen } from './RecoveryScreen';
+import { useOpening } from './use-opening';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot(): ReactElement {
+  const styles = useStyles();
+  const { archive, failure, retrying, retry } = useOpening();
+  const ready = useFontsReady() && Boolean(archive ?? failure);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  return (
+    <GestureHandlerRootView style={styles.ground}>
+      <I18nextProvider i18n={i18n}>
+        <StatusBar style="auto" />
+        {ready && failure && (
+          <RecoveryScreen failure={failure} retrying={retrying} onRetry={retry} />
+        )}
+        {ready && archive && (
+          <ArchiveContext value={archive}>
+            <QueryClientProvider client={queryClient}>
+              <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+              <Toasts />
+            </QueryClientProvider>
+          </ArchiveContext>
+        )}
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ ground: { flex: 1, backgroundColor: colors.page } }));

@@ -1,0 +1,16 @@
+export const common = {
+  appName: 'Mail Search',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  tryAgain: 'Try again',
+  sample: 'Sample',
+  step: 'Step {{step}} of {{steps}}',
+  messages_one: '{{count, number}} message',
+  messages_other: '{{count, number}} messages',
+  justNow: 'just now',
+  minutesAgo: '{{amount}} min ago',
+  hoursAgo: '{{amount}} hr ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count, number}} days ago',
+};
