@@ -1,0 +1,32 @@
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import PostalMime, { decodeWords } from 'postal-mime';
+import { decodeHeaderBytes } from './charset';
+import type { MimePart } from './mime-part';
+import { toLine } from './stored-text';
+
+/** The part's file name, or an empty string. */
+export async function readFileName(part: MimePart, bodyCharset: string | null): Promise<string> {
+  return (
+    (await readParameter(part.dispositionParameters, 'filename', bodyCharset)) ||
+    (await readParameter(part.parameters, 'name', bodyCharset))
+  );
+}
+
+/** The RFC 2231 form comes first: a plain one beside it is an ASCII stand-in for old readers. */
+async function readParameter(
+  parameters: Record<string, string>,
+  name: string,
+  bodyCharset: string | null,
+): Promise<string> {
+  const decode = (value = ''): string => decodeHeaderBytes(latin1fromString(value), bodyCharset);
+  const pieces = Object.keys(parameters)
+    .filter((key) => key.startsWith(name) && /^\*\d*\*?$/.test(key.slice(name.length)))
+    .map((key) => `; filename${key.slice(name.length)}=${quote(decode(parameters[key]))}`);
+  if (pieces.length === 0) return toLine(decodeWords(decode(parameters[name])));
+  const mail = await PostalMime.parse(`Content-Disposition: attachment${pieces.join('')}\n\n`);
+  return toLine(mail.attachments[0]?.filename ?? '');
+}
+
+function quote(value: string): string {
+  return `"${value.replace(/[\r\n]/g, '').replace(/["\\]/g, '\\$&')}"`;
+}

@@ -1,0 +1,14 @@
+/** The most that is fetched of one message, and the most UTF-8 that is stored of its body. */
+export const MAX_MESSAGE_BYTES = 262_144;
+
+/** Leaves room for a subject that comes after a thousand recipients. */
+export const MAX_HEADER_BYTES = 65_536;
+
+/** Each text part lengthens the FETCH command, which should stay near 1,000 bytes. */
+export const MAX_FETCHED_PARTS = 16;
+
+/** Every level scans its content again. Real mail stays under ten. */
+export const MAX_MIME_DEPTH = 20;
+
+/** Parts of one raw message that are looked at. An empty part costs its sender five bytes. */
+export const MAX_MIME_PARTS = 500;
