@@ -6,3 +6,5 @@ packages:
 onlyBuiltDependencies:
   - better-sqlite3
   - esbuild
+patchedDependencies:
+  react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
