@@ -1,0 +1,47 @@
+import { existsSync, statSync } from 'node:fs';
+import { cp, mkdir, readdir, rename, rm, utimes } from 'node:fs/promises';
+import { join } from 'node:path';
+import { withLock } from '../launcher/lock.mjs';
+import { expoExport } from './expo-export';
+import { CACHE, ROOT } from './paths';
+import { sourceDigest } from './source-digest';
+
+const SITES = join(CACHE, 'sites');
+const SQLITE = 'tools/node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm';
+const WORKER = 'tools/preview/database-worker.js';
+const SOURCES = ['apps/mobile', 'packages', 'tools/build', WORKER, 'pnpm-lock.yaml'];
+/** An older build may still be served by a preview that was started earlier. */
+const KEEP_MS = 24 * 60 * 60 * 1000;
+
+async function exportSite(site: string): Promise<void> {
+  const draft = join(SITES, 'draft');
+  await rm(draft, { recursive: true, force: true });
+  await expoExport(draft, ['--platform', 'web']);
+  await mkdir(join(draft, 'sqlite'));
+  await cp(join(ROOT, WORKER), join(draft, 'sqlite/database-worker.js'));
+  for (const name of ['sqlite3.mjs', 'sqlite3.wasm']) {
+    await cp(join(ROOT, SQLITE, name), join(draft, 'sqlite', name));
+  }
+  await rename(draft, site);
+}
+
+async function removeOldSites(): Promise<void> {
+  for (const name of await readdir(SITES)) {
+    const site = join(SITES, name);
+    if (Date.now() - statSync(site).mtimeMs > KEEP_MS) await rm(site, { recursive: true });
+  }
+}
+
+/** Builds the preview's static files, unless the sources are unchanged, and returns the folder. */
+export function buildSite(): Promise<string> {
+  return withLock(join(CACHE, 'site.lock'), async () => {
+    const site = join(SITES, sourceDigest(SOURCES));
+    if (!existsSync(site)) {
+      console.error('Building the preview. The first time takes a minute or two.');
+      await exportSite(site);
+    }
+    await utimes(site, new Date(), new Date());
+    await removeOldSites();
+    return site;
+  });
+}

@@ -1,0 +1,74 @@
+/* global self */
+// The preview's SQLite, kept in the browser's private file system.
+// The other end is apps/mobile/src/services/database.web.ts.
+import loadSqlite from './sqlite3.mjs';
+
+const POOL = 'mail-search';
+/** A page that is being reloaded takes a moment to let go of its files. */
+const ATTEMPTS = 10;
+const RETRY_MS = 150;
+
+let database;
+
+const pause = () => new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+
+/** Once granted, the lock is held until this worker ends. */
+function takeTabLock() {
+  return new Promise((resolve) => {
+    navigator.locks.request(POOL, { ifAvailable: true }, (lock) => {
+      resolve(lock !== null);
+      return lock && new Promise(() => {});
+    });
+  });
+}
+
+/** SQLite deletes its whole pool when one file is busy at start-up, so each is tried first. */
+async function filesAreFree(folder) {
+  for await (const entry of folder.values()) {
+    if (entry.kind === 'directory') {
+      if (!(await filesAreFree(entry))) return false;
+    } else {
+      const handle = await entry.createSyncAccessHandle().catch(() => null);
+      if (!handle) return false;
+      handle.close();
+    }
+  }
+  return true;
+}
+
+async function waitUntil(isReady) {
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    if (await isReady()) return;
+    await pause();
+  }
+  throw Object.assign(new Error('Another tab has the database'), { name: 'DatabaseInUseError' });
+}
+
+const methods = {
+  async open() {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle(POOL, { create: true });
+    await waitUntil(takeTabLock);
+    await waitUntil(() => filesAreFree(folder));
+    // Otherwise it warns about its other storage back end, which is not used.
+    self.sqlite3ApiConfig = { warn: () => {} };
+    const sqlite = await loadSqlite();
+    const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
+    database = new pool.OpfsSAHPoolDb('/mail.db');
+    // Without shared memory, the write-ahead log needs this.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  },
+  query: ({ sql, params }) => database.selectObjects(sql, params),
+  exec: ({ sql }) => void database.exec(sql),
+  close: () => database.close(),
+};
+
+self.onmessage = async ({ data: request }) => {
+  try {
+    const reply = methods[request.method](request);
+    // Only `open` is asynchronous. The rest must reply at once, to keep replies in order.
+    self.postMessage({ rows: reply instanceof Promise ? await reply : reply });
+  } catch ({ name, message }) {
+    self.postMessage({ error: { name, message } });
+  }
+};

@@ -1,0 +1,4 @@
+import { buildSite } from '../build/site';
+import { runPreview } from './run-preview';
+
+await runPreview(buildSite);
