@@ -6,5 +6,11 @@ packages:
 onlyBuiltDependencies:
   - better-sqlite3
   - esbuild
+packageExtensions:
+  # Its patch decodes charsets and base64 through this package.
+  postal-mime:
+    dependencies:
+      '@exodus/bytes': ^1.16.0
 patchedDependencies:
+  postal-mime@4.3.1: patches/postal-mime@4.3.1.patch
   react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
