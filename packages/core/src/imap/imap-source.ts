@@ -10,6 +10,7 @@ export type ImapFailure =
   | SocketFailure
   | 'authFailed'
   | 'appPasswordNeeded'
+  | 'loginDisabled'
   | 'serverBusy'
   | 'overQuota'
   | 'notImap'
