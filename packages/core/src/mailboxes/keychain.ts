@@ -4,10 +4,8 @@ import type { Sql, Store } from '../store/store';
 import { randomId } from './random-id';
 
 export class KeychainError extends Error {
-  readonly code = 'keychainUnavailable';
-
-  constructor() {
-    super('The keychain is unavailable');
+  constructor(readonly code: 'keychainUnavailable' | 'passwordMissing' = 'keychainUnavailable') {
+    super(code);
     this.name = 'KeychainError';
   }
 }
@@ -28,6 +26,13 @@ export interface Keychain {
 function unavailable(): never {
   // The platform's own error could quote the secret.
   throw new KeychainError();
+}
+
+/** A restored phone can have the database without the keychain's items. */
+export async function readPassword(keychain: Keychain, key: string): Promise<string> {
+  const password = await keychain.read(key);
+  if (password === null) throw new KeychainError('passwordMissing');
+  return password;
 }
 
 export function createKeychain(store: Store, secrets: Secrets): Keychain {

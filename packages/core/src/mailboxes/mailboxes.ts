@@ -1,0 +1,140 @@
+import { loginNames } from '../imap/providers';
+import { eraseTraces } from '../store/erase';
+import { deleteMailbox, listMailboxes } from '../store/mailboxes';
+import { countMessages } from '../store/messages';
+import type { ImportControl } from '../sync/create-importer';
+import type { ImportDeps } from '../sync/mailbox-job';
+import { causeOf } from '../sync/problems';
+import { cleanFolders } from './clean-input';
+import { readPassword } from './keychain';
+import {
+  MailboxError,
+  type Mailboxes,
+  type MailboxSettings,
+  type SavedMailbox,
+  type SaveOptions,
+  type StoredMailbox,
+} from './mailbox-types';
+import { randomId } from './random-id';
+import { checkEdit, refuseRepeat, writeEdit, writeMailbox } from './save-mailbox';
+import { checkFolders, findAllMail, logIn, type Login } from './server-checks';
+
+export interface MailboxDeps extends Omit<ImportDeps, 'now'> {
+  importer: ImportControl;
+}
+
+function asMailboxError(error: unknown): never {
+  if (error instanceof MailboxError) throw error;
+  const { code, serverText } = causeOf(error);
+  throw new MailboxError(code, serverText);
+}
+
+export function createMailboxes({ store, keychain, openSocket, importer }: MailboxDeps): Mailboxes {
+  const saving = new Map<string, Promise<SavedMailbox>>();
+
+  /** A double tap shares the first tap's save. */
+  function saveOnce(
+    id: string | null,
+    given: MailboxSettings,
+    save: (settings: MailboxSettings) => Promise<SavedMailbox>,
+  ): Promise<SavedMailbox> {
+    const settings = { ...given, folders: cleanFolders(given.folders) };
+    const key = JSON.stringify([id, settings]);
+    const saved =
+      saving.get(key) ??
+      save(settings)
+        .catch(asMailboxError)
+        .finally(() => saving.delete(key));
+    saving.set(key, saved);
+    return saved;
+  }
+
+  /** Only after `checkEdit` may `edited` be given. */
+  async function logInWith(settings: MailboxSettings, edited?: StoredMailbox): Promise<Login> {
+    const { host, port, tls } = settings;
+    const names = loginNames(settings);
+    const password =
+      edited && settings.password === ''
+        ? await readPassword(keychain, edited.credentialRef)
+        : settings.password;
+    const known = names.filter((name) => name === edited?.loginName);
+    return logIn({ host, port, tls, password }, known.length > 0 ? known : names, openSocket);
+  }
+
+  /** The import goes on over the session that tested the login, which saves it five round trips. */
+  async function saveAndImport(
+    id: string,
+    login: Login | null,
+    foldersToCheck: readonly string[],
+    save: () => Promise<void>,
+  ): Promise<SavedMailbox> {
+    try {
+      if (login) await checkFolders(login.source, foldersToCheck);
+      await save();
+    } catch (error) {
+      await login?.source.logout();
+      throw error;
+    }
+    return { id, imported: importer.start(id, login?.source ?? null) };
+  }
+
+  async function add(settings: MailboxSettings, options: SaveOptions): Promise<SavedMailbox> {
+    await refuseRepeat(store, settings);
+    const login = await logInWith(settings);
+    const draft = { ...settings, id: randomId(), loginName: login.loginName };
+    return saveAndImport(draft.id, login, options.allowMissingFolders ? [] : draft.folders, () =>
+      keychain.save(settings.password, (sql, key) => writeMailbox(sql, draft, key)),
+    );
+  }
+
+  async function edit(
+    id: string,
+    settings: MailboxSettings,
+    options: SaveOptions,
+  ): Promise<SavedMailbox> {
+    const { mailbox, replacesAccount, addedFolders } = await checkEdit(store, id, settings);
+    await refuseRepeat(store, settings, id);
+    const hasPassword = settings.password !== '';
+    const newFolders = replacesAccount ? settings.folders : addedFolders;
+    // With nothing for the server to confirm, as when a folder is removed, saving works offline.
+    const login = hasPassword || newFolders.length > 0 ? await logInWith(settings, mailbox) : null;
+    const draft = { ...settings, id, loginName: login?.loginName ?? mailbox.loginName };
+
+    const write = (): Promise<boolean> =>
+      hasPassword
+        ? keychain.save(settings.password, (sql, key) => writeEdit(sql, draft, key))
+        : store.transaction((sql) => writeEdit(sql, draft));
+    return saveAndImport(id, login, options.allowMissingFolders ? [] : newFolders, async () => {
+      const removedMail = await importer.pause(write, id);
+      if (removedMail) await eraseTraces(store);
+    });
+  }
+
+  async function remove(id: string): Promise<void> {
+    await importer.pause(() => store.transaction((sql) => deleteMailbox(sql, id)), id);
+    await keychain.sweep();
+    await eraseTraces(store);
+  }
+
+  async function findAllMailOf(settings: MailboxSettings, id?: string): Promise<string | null> {
+    const edit = id === undefined ? undefined : await checkEdit(store, id, settings);
+    const { source } = await logInWith(settings, edit?.mailbox);
+    return findAllMail(source).finally(() => source.logout());
+  }
+
+  return {
+    async list() {
+      const mailboxes = await listMailboxes(store);
+      const counts = await countMessages(store);
+      return mailboxes.map((mailbox) => ({
+        ...importer.withStatus(mailbox),
+        messageCount: counts.get(mailbox.id) ?? 0,
+      }));
+    },
+    add: (given, options = {}) => saveOnce(null, given, (settings) => add(settings, options)),
+    edit: (id, given, options = {}) =>
+      saveOnce(id, given, (settings) => edit(id, settings, options)),
+    remove: (id) => remove(id).catch(asMailboxError),
+    findAllMail: (settings, id) => findAllMailOf(settings, id).catch(asMailboxError),
+  };
+}
