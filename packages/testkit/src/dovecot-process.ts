@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -29,7 +29,12 @@ export async function runDovecot(configFile: string, port: number): Promise<() =
   await once(server, 'spawn');
 
   const exited = once(server, 'exit');
-  const terminate = (): void => void server.kill();
+  function terminate(): void {
+    // Sessions would outlive the server. The command fails when there are none.
+    spawnSync('doveadm', ['-c', configFile, 'kick', '*']);
+    server.kill();
+  }
+
   process.once('exit', terminate);
   while (!(await isListening(port))) {
     if (server.exitCode !== null) throw new Error(`Dovecot did not start: ${complaints}`);

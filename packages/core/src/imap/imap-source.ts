@@ -55,6 +55,8 @@ export interface ImapSource {
   outline(uids: readonly number[]): Promise<Map<number, MailOutline>>;
   /** For each UID, the bytes of its sections in the order asked. */
   fetch(requests: readonly FetchRequest[]): Promise<Map<number, Uint8Array[]>>;
+  /** Whether it is logged in and can go on, also after a call that the server refused. */
+  isOpen(): boolean;
   /** Logs out and closes. Never rejects. */
   logout(): Promise<void>;
   /** Closes at once; waiting calls reject as `cancelled`. */

@@ -1,0 +1,75 @@
+import { fetchCommands, type Command, type FetchItem } from './commands';
+import { classifyFetchRefusal, isGoodbyeOverMessage } from './refusal';
+import { itemKey, type Status } from './response';
+import type { Session } from './session';
+import type { Value } from './values';
+
+/** A message's values in the order of the items asked; undefined where none came. */
+export type ItemValues = (Value | undefined)[];
+
+interface Attempt {
+  status: Status;
+  /** The UIDs that a refusal left without an answer. */
+  failed: number[];
+}
+
+/** Beside a refusal, NIL or an empty value stands for what the server could not read. */
+function isWhole(values: ItemValues | undefined): boolean {
+  return values?.every((value) => value && value.length > 0) ?? false;
+}
+
+/** Fetches the same items of many messages. A message that always fails holds up no other. */
+export async function fetchItems(
+  session: Session,
+  uids: readonly number[],
+  items: readonly FetchItem[],
+): Promise<Map<number, ItemValues>> {
+  const keys = items.map((item) =>
+    typeof item === 'string' ? item : itemKey(`BODY[${item.section}]`),
+  );
+  const found = new Map<number, ItemValues>();
+
+  /** A message's items may come in several responses. Returns whether any was new. */
+  function keep(uid: number, given: Map<string, Value>): boolean {
+    const values = found.get(uid) ?? keys.map(() => undefined);
+    let isNews = false;
+    keys.forEach((key, index) => {
+      if (values[index] !== undefined || !given.has(key)) return;
+      values[index] = given.get(key);
+      isNews = true;
+    });
+    if (isNews) found.set(uid, values);
+    return isNews;
+  }
+
+  async function attempt(batch: { command: Command; uids: number[] }): Promise<Attempt> {
+    const wanted = new Set(batch.uids);
+    const status = await session.run(
+      batch.command,
+      (response) =>
+        response.kind === 'fetch' && wanted.has(response.uid) && keep(response.uid, response.items),
+    );
+    if (status.result === 'OK' && status.code !== 'EXPUNGEISSUED') return { status, failed: [] };
+
+    const failed = batch.uids.filter((uid) => !isWhole(found.get(uid)));
+    for (const uid of failed) found.delete(uid);
+    const failure = classifyFetchRefusal(status);
+    if (failure) throw session.refusal(failure, status);
+    if (status.result === 'BYE' && !isGoodbyeOverMessage(status))
+      session.expectOk('goodbye', status);
+    return { status, failed };
+  }
+
+  const attempts = await Promise.all(fetchCommands(uids, items).map(attempt));
+  let suspects = attempts.flatMap(({ failed }) => failed);
+  while (suspects.length > 0) {
+    const alone = await Promise.all(
+      suspects.flatMap((uid) => fetchCommands([uid], items)).map(attempt),
+    );
+    // A hang-up is over the first message without an answer; those behind it never had a turn.
+    suspects = alone
+      .flatMap(({ status, failed }) => (status.result === 'BYE' ? failed : []))
+      .slice(1);
+  }
+  return found;
+}

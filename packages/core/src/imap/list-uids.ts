@@ -1,0 +1,67 @@
+import { searchCommand, type UidRange } from './commands';
+import { ImapError, type FolderState } from './imap-source';
+import { IMAP_LIMITS } from './limits';
+import type { Session } from './session';
+
+const LAST_POSSIBLE_UID = 0xffff_ffff;
+
+/** Sized by the number of messages, not of UIDs: a folder of ten may span billions. */
+function firstRanges(sinceUid: number, { uidNext, messageCount }: FolderState): UidRange[] {
+  if (messageCount === 0) return [];
+  if (uidNext === null) return [{ first: sinceUid + 1, last: Infinity }];
+  const span = uidNext - 1 - sinceUid;
+  if (span <= 0) return [];
+  const most = Math.min(span, messageCount, IMAP_LIMITS.uidsPerFolder);
+  const width = Math.ceil(span / Math.ceil(most / IMAP_LIMITS.uidsPerSearch));
+  return Array.from({ length: Math.ceil(span / width) }, (_, index) => ({
+    first: sinceUid + 1 + index * width,
+    last: Math.min(sinceUid + (index + 1) * width, uidNext - 1),
+  }));
+}
+
+/** A server may cap a result without saying so, keeping either end, so both are asked again. */
+function rangesAround(found: number[], { first, last }: UidRange): UidRange[] {
+  if (found.length === 0) return [];
+  return [
+    { first, last: found[0]! - 1 },
+    { first: found[found.length - 1]! + 1, last },
+  ].filter((range) => range.first <= Math.min(range.last, LAST_POSSIBLE_UID));
+}
+
+/** The open folder's UIDs above `sinceUid`, ascending. */
+export async function listUids(
+  session: Session,
+  state: FolderState,
+  sinceUid: number,
+): Promise<number[]> {
+  const results: { first: number; uids: number[] }[] = [];
+  let total = 0;
+
+  async function search(range: UidRange): Promise<UidRange[]> {
+    const last = Math.min(range.last, LAST_POSSIBLE_UID);
+    const found = new Set<number>();
+    const status = await session.run(searchCommand(range), (response) => {
+      if (response.kind !== 'search') return false;
+      const before = found.size;
+      // `6:*` returns 5 when 5 is the last UID, and a result does not say which search it answers.
+      for (const uid of response.uids) if (uid >= range.first && uid <= last) found.add(uid);
+      total += found.size - before;
+      if (total > IMAP_LIMITS.uidsPerFolder) throw new ImapError('badResponse');
+      return before === 0 && found.size > 0;
+    });
+    session.expectOk('search', status);
+    const uids = Array.from(Uint32Array.from(found).sort());
+    results.push({ first: uids[0] ?? 0, uids });
+    return rangesAround(uids, range);
+  }
+
+  let ranges = firstRanges(sinceUid, state);
+  // Without UIDNEXT the total may include mail that came after EXAMINE, and so proves nothing.
+  while (ranges.length > 0 && (state.uidNext === null || total < state.messageCount)) {
+    if (results.length + ranges.length > IMAP_LIMITS.searchesPerFolder) {
+      throw new ImapError('badResponse');
+    }
+    ranges = (await Promise.all(ranges.map(search))).flat();
+  }
+  return results.sort((a, b) => a.first - b.first).flatMap(({ uids }) => uids);
+}

@@ -1,0 +1,34 @@
+import type { MailOutline } from '../mail/mime-part';
+import { readBodyStructure } from './body-structure';
+import type { FetchItem } from './commands';
+import { fetchItems } from './fetch-items';
+import { readInternalDate } from './internal-date';
+import type { Session } from './session';
+import { asNumber, asText } from './values';
+
+const BASICS: FetchItem[] = ['RFC822.SIZE', 'INTERNALDATE'];
+
+export async function fetchOutlines(
+  session: Session,
+  uids: readonly number[],
+): Promise<Map<number, MailOutline>> {
+  const outlines = new Map<number, MailOutline>();
+
+  async function addMissing(items: FetchItem[]): Promise<void> {
+    const missing = uids.filter((uid) => !outlines.has(uid));
+    (await fetchItems(session, missing, items)).forEach((values, uid) => {
+      const size = asNumber(values[0]);
+      if (size === null) return;
+      outlines.set(uid, {
+        size,
+        internalDate: readInternalDate(asText(values[1]) ?? ''),
+        structure: readBodyStructure(values[2]),
+      });
+    });
+  }
+
+  await addMissing([...BASICS, 'BODYSTRUCTURE']);
+  // A structure that is huge or garbled, or that the server cannot make, must not cost the mail.
+  await addMissing(BASICS);
+  return outlines;
+}
