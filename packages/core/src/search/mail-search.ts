@@ -1,4 +1,9 @@
 import type { Message } from '../model';
+import { readMessages, readNewest, readTotals } from '../store/message-reads';
+import type { Sql } from '../store/store';
+import { find } from './find';
+import { RESULT_LIMIT } from './pools';
+import { previewOf } from './preview';
 import type { Focus, MessageSummary, RowPreview, SearchResult } from './search-result';
 
 export interface Overview {
@@ -17,4 +22,17 @@ export interface MailSearch {
   /** In the order asked. Removed messages are left out. */
   messages(ids: readonly string[]): Promise<Message[]>;
   overview(): Promise<Overview>;
+}
+
+export function createMailSearch(sql: Sql): MailSearch {
+  return {
+    find: (text, now) => find(sql, text, now),
+    previews: async (ids, focus) =>
+      (await readMessages(sql, ids)).map((message) => previewOf(message, focus)),
+    messages: (ids) => readMessages(sql, ids),
+    overview: async () => ({
+      ...(await readTotals(sql)),
+      newest: await readNewest(sql, RESULT_LIMIT),
+    }),
+  };
 }

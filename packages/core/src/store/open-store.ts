@@ -21,10 +21,10 @@ export async function openStore(database: Database): Promise<Store> {
   if (version > MIGRATIONS.length) throw new NewerSchemaError();
 
   await store.exec(`
+    PRAGMA page_size = 16384;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = NORMAL;
     PRAGMA foreign_keys = ON;
-    PRAGMA secure_delete = ON;
   `);
   if (version < MIGRATIONS.length) {
     await store.transaction((sql) =>

@@ -1,4 +1,5 @@
 import type { Database } from '../ports';
+import { createQueue } from '../queue';
 
 export type Sql = Pick<Database, 'query' | 'exec'>;
 
@@ -10,13 +11,7 @@ export interface Store extends Sql {
 }
 
 export function createStore(database: Database): Store {
-  let tail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = tail.then(job);
-    tail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createQueue();
 
   return {
     query: (sql, params) => enqueue(() => database.query(sql, params)),

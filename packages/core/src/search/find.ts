@@ -1,0 +1,30 @@
+import { readCandidates } from '../store/candidates';
+import { toSummary } from '../store/message-reads';
+import type { Sql } from '../store/store';
+import { correctionsUsed } from './corrections';
+import { focusOf } from './focus';
+import { poolsFor } from './pools';
+import { buildQuery } from './query';
+import { rank } from './rank';
+import { scheduleFor } from './schedule';
+import type { SearchResult } from './search-result';
+
+/** The index chooses about a hundred candidates, and their text is then scored here. */
+export async function find(sql: Sql, text: string, now: Date): Promise<SearchResult> {
+  const query = await buildQuery(sql, text, now);
+  const { kind, range, rangeMeans } = query;
+  const focus = focusOf(query);
+  const ranked = rank(await readCandidates(sql, poolsFor(query), focus.range), query);
+  return {
+    text,
+    kind,
+    terms: [...query.senderWords, ...query.words].flatMap((word) => (word.hint ? [] : word.terms)),
+    range,
+    rangeMeans,
+    sender: query.sender?.name ?? null,
+    corrections: correctionsUsed(query, ranked),
+    focus,
+    results: ranked.map(({ candidate }) => toSummary(candidate)),
+    schedule: kind === 'schedule' && range ? await scheduleFor(sql, range) : [],
+  };
+}

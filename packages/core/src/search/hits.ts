@@ -1,0 +1,60 @@
+import { findDates } from '../dates/find-dates';
+import type { DayRange, Message, Span } from '../model';
+import { locate } from '../text/locate';
+import { fold } from '../text/normalize';
+import { unfolder } from '../text/offsets';
+import type { Hit } from './closeness';
+import type { Focus, Highlight } from './search-result';
+
+/** Nobody steps through more, and each costs the screen a text node. */
+const MAX_HITS_PER_TERM = 500;
+const DATE_KEY = 0;
+const DATE_WORTH = 5;
+
+export function inOrder(hits: Hit[]): Hit[] {
+  return hits.sort((a, b) => a.start - b.start || b.end - a.end);
+}
+
+/** Where the focus's terms stand in a text, in order. */
+export function termHits(text: string, focus: Focus): Hit[] {
+  if (focus.terms.length === 0) return [];
+  const folded = fold(text);
+  const unfold = unfolder(text);
+  return inOrder(
+    focus.terms.flatMap(({ term, weight }, index) =>
+      locate(folded, term, MAX_HITS_PER_TERM).map((span) => ({
+        ...unfold(span),
+        key: index + 1,
+        worth: weight,
+      })),
+    ),
+  );
+}
+
+/** The dates of a body: those in the range, or all of them without one. */
+export function dateHits(
+  message: Pick<Message, 'bodyText' | 'receivedAt'>,
+  range: DayRange | null,
+): Hit[] {
+  return findDates(message.bodyText, new Date(message.receivedAt))
+    .filter((date) => !range || (date.from <= range.to && date.to >= range.from))
+    .map(({ start, end }) => ({ start, end, key: DATE_KEY, worth: range ? DATE_WORTH : 0 }));
+}
+
+/** Joins hits that touch, as the pairs of a Japanese word do. */
+export function highlightsOf(hits: readonly Hit[]): Highlight[] {
+  const highlights: Highlight[] = [];
+  for (const { start, end, key } of hits) {
+    const kind = key === DATE_KEY ? 'date' : 'term';
+    const last = highlights[highlights.length - 1];
+    if (last && (start < last.end || (start === last.end && kind === last.kind))) {
+      last.end = Math.max(last.end, end);
+      if (kind === 'date') last.kind = kind;
+    } else highlights.push({ start, end, kind });
+  }
+  return highlights;
+}
+
+export function within<Inner extends Span>(spans: readonly Inner[], outer: Span): Inner[] {
+  return spans.filter(({ start, end }) => start >= outer.start && end <= outer.end);
+}

@@ -1,0 +1,66 @@
+import type { Message, Span } from '../model';
+import { densestStretch, type Hit } from './closeness';
+import { dateHits, inOrder, termHits } from './hits';
+import type { Focus } from './search-result';
+
+const GAP = '\n…\n';
+const MAX_PIECES = 3;
+
+/** Moves an offset off the middle of a surrogate pair. */
+function whole(text: string, offset: number): number {
+  return /[\udc00-\udfff]/.test(text.charAt(offset)) ? offset - 1 : offset;
+}
+
+/** `length` characters around a stretch, from the start of its line, sentence or word if near. */
+export function widen(text: string, stretch: Span, length: number, maxLead: number): Span {
+  const lead = Math.max(0, Math.min(maxLead, length - (stretch.end - stretch.start)));
+  const earliest = Math.max(0, stretch.start - lead);
+  const before = text.slice(earliest, stretch.start);
+  const cut =
+    earliest === 0 ? null : (/\n/.exec(before) ?? /[.!?] |。/.exec(before) ?? /[ 、]/.exec(before));
+  const start = whole(text, cut ? earliest + cut.index + cut[0].length : earliest);
+  return { start, end: whole(text, Math.min(text.length, start + length)) };
+}
+
+/** From the first to the last match of the stretch where they are densest. */
+export function bestPassage(body: string, focus: Focus, maxLength: number): Span | null {
+  const stretch = densestStretch(termHits(body, focus), maxLength);
+  return stretch && { start: stretch.start, end: stretch.end };
+}
+
+export function focusHits(message: Pick<Message, 'bodyText' | 'receivedAt'>, focus: Focus): Hit[] {
+  const dates = focus.range ? dateHits(message, focus.range) : [];
+  return inOrder([...termHits(message.bodyText, focus), ...dates]);
+}
+
+/** At most `maxLength` characters of a body: the passages around its best matches, in order. */
+export function excerpt(
+  message: Pick<Message, 'bodyText' | 'receivedAt'>,
+  focus: Focus,
+  maxLength: number,
+): string {
+  const body = message.bodyText;
+  if (body.length <= maxLength) return body;
+  let hits = focusHits(message, focus);
+  const stretches: Span[] = [];
+  const reach = Math.floor(maxLength / MAX_PIECES / 2);
+  while (stretches.length < MAX_PIECES) {
+    const stretch = densestStretch(hits, reach);
+    if (!stretch) break;
+    stretches.push(stretch);
+    hits = hits.filter(({ start }) => Math.abs(start - stretch.start) > reach);
+  }
+  if (stretches.length === 0) stretches.push({ start: 0, end: 0 });
+
+  const length = Math.floor((maxLength + GAP.length) / stretches.length) - GAP.length;
+  let text = '';
+  let reached = 0;
+  for (const stretch of stretches.sort((a, b) => a.start - b.start)) {
+    const lead = Math.max(length / 3, stretch.start + length - body.length);
+    const start = Math.max(reached, widen(body, stretch, length, Math.floor(lead)).start);
+    const end = whole(body, Math.min(body.length, start + length));
+    text += (text && start > reached ? GAP : '') + body.slice(start, end);
+    reached = end;
+  }
+  return text;
+}

@@ -1,0 +1,127 @@
+import type { Span } from '../model';
+import { locate } from '../text/locate';
+import { fold } from '../text/normalize';
+import { hasUnspaced } from '../text/scripts';
+import { densestStretch, type Hit } from './closeness';
+import { P } from './p';
+import type { Reading, WeighedWord } from './weigh';
+
+const SUBJECT_WEIGHT = 3;
+const SENDER_WEIGHT = 2;
+/** More repeats than this add nothing that could change the order. */
+const MAX_HITS = 16;
+/** A kana word is only there if most of its pairs are: メニュー is no part of スキューバ. */
+const MIN_COVERAGE = 0.5;
+
+/** A message's folded subject, sender and body in one string, so that one scan serves all. */
+export interface ScoredText {
+  text: string;
+  senderStart: number;
+  bodyStart: number;
+  /** Start and end offsets in the body, in turn. */
+  quoted: number[];
+}
+
+export function scoredText(
+  subject: string,
+  sender: string,
+  body: string,
+  quoted: number[],
+): ScoredText {
+  const head = `${fold(subject)}\n`;
+  const heads = `${head}${fold(sender)}\n`;
+  return { text: heads + fold(body), senderStart: head.length, bodyStart: heads.length, quoted };
+}
+
+function isQuoted({ quoted, bodyStart }: ScoredText, start: number): boolean {
+  const offset = start - bodyStart;
+  let index = 0;
+  while (index < quoted.length && quoted[index]! <= offset) index++;
+  return index % 2 === 1;
+}
+
+/** In steps, so that mails of much the same length tie and the newer comes first. */
+function lengthPenalty(mail: ScoredText): number {
+  const length = Math.max(P.floor, mail.text.length - mail.bodyStart);
+  const stepped = P.floor * 2 ** (Math.floor(2 * Math.log2(length / P.floor)) / 2);
+  return 1 - P.b + (P.b * stepped) / P.pivot;
+}
+
+function saturated(matches: number): number {
+  return (matches * (P.k1 + 1)) / (matches + P.k1);
+}
+
+interface Found {
+  score: number;
+  worth: number;
+  spans: Span[];
+}
+
+function findReading(mail: ScoredText, { terms }: Reading, penalty: number): Found | null {
+  let found: Found | null = null;
+  let present = 0;
+  for (let index = 0; index < terms.length; index++) {
+    const { term, worth } = terms[index]!;
+    const spans = locate(mail.text, term, MAX_HITS);
+    if (spans.length === 0) continue;
+    let matches = 0;
+    for (let at = 0; at < spans.length; at++) {
+      const { start } = spans[at]!;
+      if (start < mail.bodyStart)
+        matches += start < mail.senderStart ? SUBJECT_WEIGHT : SENDER_WEIGHT;
+      else matches += (isQuoted(mail, start) ? P.quoted : 1) / penalty;
+    }
+    present++;
+    found ??= { score: 0, worth: 0, spans };
+    found.score += worth * saturated(matches);
+    found.worth += worth;
+    // The rarest pair of a kana word is the likeliest to be the word itself.
+    if (spans.length < found.spans.length) found.spans = spans;
+  }
+  if (!found || present === terms.length) return found;
+  const coverage = present / terms.length;
+  if (coverage < MIN_COVERAGE || present < 2) return null;
+  return { ...found, score: found.score * coverage, worth: found.worth * coverage };
+}
+
+/** What is gained by words that follow each other as they do in the question. */
+function sequenceBonus(hits: readonly Hit[]): number {
+  const byPair: number[] = [];
+  let bonus = 0;
+  for (let index = 1; index < hits.length; index++) {
+    const before = hits[index - 1]!;
+    const hit = hits[index]!;
+    if (hit.key !== before.key + 1 || hit.start - before.end > 5 || byPair[hit.key]) continue;
+    bonus += byPair[hit.key] = Math.min(before.worth, hit.worth);
+  }
+  return bonus;
+}
+
+/** The sum of a message's term matches, with more for words that stand together; 0 for none. */
+export function scoreWords(mail: ScoredText, words: readonly WeighedWord[]): number {
+  const penalty = lengthPenalty(mail);
+  const hits: Hit[] = [];
+  let score = 0;
+  let key = 0;
+  for (const word of words) {
+    let best: Found | null = null;
+    for (const reading of word.readings) {
+      const found = findReading(mail, reading, penalty);
+      if (found && found.score > (best?.score ?? 0)) best = found;
+      if (found && reading.kind === 'typed') break;
+    }
+    if (!word.hint) key++;
+    if (!best) continue;
+    score += best.score;
+    if (word.hint) continue;
+    for (const { start, end } of best.spans) {
+      const own = start < mail.bodyStart || !isQuoted(mail, start);
+      hits.push({ start, end, key, worth: best.worth * (own ? 1 : P.quoted) });
+    }
+  }
+  if (hits.length === 0) return 0;
+  hits.sort((a, b) => a.start - b.start);
+  const reach = hasUnspaced(words[0]!.typed) ? P.window / 2 : P.window;
+  const together = densestStretch(hits, reach)?.worth ?? 0;
+  return score + P.near * together + P.pair * sequenceBonus(hits);
+}

@@ -1,0 +1,34 @@
+import { matchSender } from '../store/match-expression';
+import type { Sql } from '../store/store';
+import { anyMatches } from '../store/vocabulary';
+import { normalize } from '../text/normalize';
+import { wordsOf } from './words';
+
+export interface Sender {
+  /** As typed. */
+  name: string;
+  terms: string[];
+}
+
+/**
+ * The longest start of the name that some sender has. "From Owen contract" names Owen, and
+ * "the flight from Haneda" names nobody.
+ */
+export async function confirmSender(sql: Sql, possibleName: string | null): Promise<Sender | null> {
+  if (!possibleName) return null;
+  const parts = possibleName.split(/ +/);
+  const senders = parts
+    .map((_, dropped) => parts.slice(0, parts.length - dropped).join(' '))
+    .map((name) => ({
+      name,
+      terms: wordsOf(normalize(name)).flatMap((word) => (word.hint ? [] : word.terms)),
+    }))
+    .filter(({ terms }) => terms.length > 0);
+  const found = await anyMatches(
+    sql,
+    senders.map(({ terms }) => matchSender(terms)),
+  );
+  const confirmed = senders[found.indexOf(true)];
+  // Trailing filler adds no term, so the shortest name with these terms is the name.
+  return senders.filter(({ terms }) => terms.length === confirmed?.terms.length).pop() ?? null;
+}
