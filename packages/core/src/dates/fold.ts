@@ -1,0 +1,17 @@
+const VARIANTS =
+  /[\t\u00a0\u0130\u2002-\u200a\u2010-\u2015\u2019\u202f\u2212\u3000\u301c\uff01-\uff5e]/g;
+const FULL_WIDTH_SHIFT = 0xfee0;
+
+function plainOf(variant: string): string {
+  if (variant >= '\uff01') return String.fromCharCode(variant.charCodeAt(0) - FULL_WIDTH_SHIFT);
+  if (variant.trim() === '') return ' ';
+  // The one letter whose lower case is longer than itself.
+  if (variant === '\u0130') return 'i';
+  if (variant === '\u2019') return "'";
+  return variant === '\u301c' ? '~' : '-';
+}
+
+/** Lower case, half width, plain spaces and dashes. Unlike NFKC, it keeps every offset. */
+export function fold(text: string): string {
+  return text.replace(VARIANTS, plainOf).toLowerCase();
+}

@@ -1,0 +1,77 @@
+import type { Span } from '../../model';
+import { looseWeekday, nextWeekday, weekdayInWeek } from '../calendar';
+import type { Serial } from '../days';
+import { ENGLISH_COUNT, numberOf } from '../numbers';
+import { oneDay, type Meaning, type Source } from '../reading';
+import { SHIFT, shiftOf, TOMORROW, WEEKDAY, WEEKDAY_START, weekdayNamed } from './english-words';
+import { form, type Family, type Form } from './form';
+
+/** People leave out the apostrophe of "today's". */
+const ENDS = '(?=s?(?![a-z\\d]))';
+const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week)s? (from|after|before) |\\b(?:the )?day (after|before) )?`;
+
+/** A day that may be counted from, as in "a week from Friday" or "the day after tomorrow". */
+function countable(before: string, fromCue: string, read: Form['read']): Form {
+  return form(COUNTED_FROM + before, fromCue + ENDS, (groups, source, span) => {
+    const [count = '1', unit, direction, neighbour] = groups;
+    const meaning = read(groups.slice(4), source, span);
+    const way = direction ?? neighbour;
+    if (!meaning || !way) return meaning;
+    const days = numberOf(count) * (unit === 'week' ? 7 : 1);
+    return oneDay('relative', meaning.from + (way === 'before' ? -days : days));
+  });
+}
+
+function fixed(before: string, fromCue: string, daysAhead: number): Form {
+  return countable(before, fromCue, (_, source) => oneDay('relative', source.today + daysAhead));
+}
+
+function shiftedWeekday(shift: string, weekday: number, source: Source, span: Span): Serial {
+  const { today } = source;
+  if (shift.includes('coming')) return nextWeekday(weekday, today + 1);
+  if (shiftOf(shift) > 0) return weekdayInWeek(weekday, 1, today);
+  if (shiftOf(shift) < 0) return nextWeekday(weekday, today - 7);
+  // Asked on a Wednesday, "this Monday" is the one just gone; on a Saturday, the one to come.
+  const inThisWeek = weekdayInWeek(weekday, 0, today);
+  const isJustGone = inThisWeek < today && today - inThisWeek <= 3;
+  return source.isQuestion && isJustGone ? inThisWeek : looseWeekday(weekday, source, span);
+}
+
+function readWeekday(groups: (string | undefined)[], source: Source, span: Span): Meaning {
+  const [weekBefore, shift, name = '', weekAfter] = groups;
+  const weekday = weekdayNamed(name);
+  const week = weekBefore ?? weekAfter;
+  if (week) return oneDay('relative', weekdayInWeek(weekday, shiftOf(week), source.today));
+  if (shift) return oneDay('relative', shiftedWeekday(shift, weekday, source, span));
+  const meaning = oneDay('weekday', looseWeekday(weekday, source, span));
+  meaning.weak = source.isQuestion
+    ? /^(?:sun|sat|wed|mon)/.test(name) && name.length < 5
+    : name.length < 6;
+  return meaning;
+}
+
+export const ENGLISH_RELATIVE: Family = {
+  cue: new RegExp(
+    `(?<![a-z])(?:${WEEKDAY_START}|to(?:day|m|ni)|tmr|yesterday|days|this (?:mor|aft|eve)|last ni)`,
+    'g',
+  ),
+  forms: [
+    countable(
+      `(?:\\b(${SHIFT}) week(?:'s|,)? (?:on )?|\\b(${SHIFT}) )?`,
+      `(${WEEKDAY})(?:,? (?:of )?(?:the )?(${SHIFT}) week\\b)?`,
+      readWeekday,
+    ),
+    fixed('', '(?:today|toni(?:ght|te)|this (?:morning|afternoon|evening))', 0),
+    fixed('', TOMORROW, 1),
+    fixed('', '(?:yesterday|last night)', -1),
+    form(`\\b(${ENGLISH_COUNT}) `, 'days (ago|from now)\\b', ([count, way], source) =>
+      oneDay('relative', source.today + numberOf(count) * (way === 'ago' ? -1 : 1)),
+    ),
+    // Without such a verb it is a duration: "four flights in five days".
+    form(
+      `(?<=\\b(?:(?:expire|end|start|begin|renew|close|open|arrive)s?|due|is|back|you) )in (${ENGLISH_COUNT}) `,
+      'days\\b',
+      ([count], source) => oneDay('relative', source.today + numberOf(count)),
+    ),
+  ],
+};

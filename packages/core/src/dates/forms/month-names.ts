@@ -1,0 +1,80 @@
+import { fullYear, writtenDay } from '../calendar';
+import { CARDINAL, numberOf, ORDINAL } from '../numbers';
+import type { Meaning, Source } from '../reading';
+import { MONTH, MONTH_START, monthOf } from './english-words';
+import { form, type Family } from './form';
+
+const GAP = '(?: {1,2}| {0,2}\\r?\\n)';
+const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+const STARTS = '(?<![a-z\\d:.,$£€¥#/])';
+/** What shows that a number was the start of a time, an amount or a code. */
+export const NUMBER_ENDS = "(?![a-z\\d%]|[:.]\\d|,\\d{3}(?!\\d)| ?[ap]\\.?m\\b| o'?clock|時)";
+const SPELLED_YEAR = `(?:nineteen|twenty) (?:oh |zero |hundred )?${CARDINAL}|two thousand(?: and)?(?: ${CARDINAL})?`;
+const YEAR = `(?:(?: ?,|\\.| of| in)?${GAP}?((?:19|20)\\d\\d|'\\d\\d|${SPELLED_YEAR})${NUMBER_ENDS})?`;
+
+function yearOf(written: string, source: Source): number {
+  if (/^\d{4}/.test(written)) return Number(written);
+  if (/\d/.test(written)) return fullYear(Number(written.slice(-2)), source);
+  const rest = numberOf(written.replace(/^(two thousand|\w+) ?(and|oh|zero|hundred)? ?/, ''));
+  return (written.startsWith('nineteen') ? 1900 : 2000) + rest;
+}
+
+function named(source: Source, month?: string, day?: string, year?: string): Meaning | null {
+  const written = {
+    year: year === undefined ? undefined : yearOf(year, source),
+    month: monthOf(month),
+    day: numberOf(day),
+  };
+  return writtenDay('named', written, source);
+}
+
+export const MONTH_NAMES: Family = {
+  cue: new RegExp(`(?<![a-z])(?:${MONTH_START})`, 'g'),
+  forms: [
+    // 2026-Oct-09
+    form(
+      `${STARTS}(\\d{4})[-/ ]`,
+      `(${MONTH})[-/ ](\\d{1,2})${NUMBER_ENDS}(?!,? \\d{4})`,
+      ([year, month, day], source) => named(source, month, day, year),
+    ),
+    // 09-Oct-26, 9/Oct/2026, 09OCT26
+    form(
+      `${STARTS}(\\d{1,2})([-/]?)`,
+      `(${MONTH})\\3(\\d{4}|\\d\\d)(?![a-z\\d])`,
+      ([day, , month, year], source) => named(source, month, day, year),
+    ),
+    // 9 Oct 26, where only a year close to this one is not taken for the day
+    form(
+      `${STARTS}(${DAY}) `,
+      `(${MONTH}) (\\d\\d)${NUMBER_ENDS}(?!,? \\d{4})`,
+      ([day, month, year], source) =>
+        Math.abs(fullYear(Number(year), source) - source.year) <= 1
+          ? named(source, month, day, year)
+          : null,
+    ),
+    // Oct-9-2026
+    form('', `(${MONTH})([-/])(\\d{1,2})\\3(\\d{4})(?!\\d)`, ([month, , day, year], source) =>
+      named(source, month, day, year),
+    ),
+    // October 9, Oct. 9th 2026, October the ninth
+    form(
+      '(?<!(?:st|nd|rd|th) of )',
+      `(${MONTH})(?:\\.?${GAP}?|[-/]| the |, (?=\\d{1,2}[a-z]))` +
+        `(${DAY}|${ORDINAL}|${CARDINAL}(?<!(?:may|march) \\w{1,9})|twenty[ -]${CARDINAL})` +
+        `${NUMBER_ENDS}(?! ?- ?\\d{1,2}(?::\\d\\d)? ?[ap]m)${YEAR}`,
+      ([month, day, year], source) => named(source, month, day, year),
+    ),
+    // 9 October, the 9th of Oct 2026
+    form(
+      `${STARTS}(?:the )?(${DAY}|${ORDINAL}|${CARDINAL})((?: day)? of${GAP}|\\.? |-|)`,
+      `(${MONTH})(?! (?:be|not|have|also|need|take)\\b(?<=may \\w{2,4}))${YEAR}`,
+      ([day = '', joint, month, year], source, span) => {
+        const meaning = named(source, month, day, year);
+        if (!meaning || year || joint?.includes('of') || /\d[a-z]/.test(day)) return meaning;
+        // "Step 2 may fail", "one March morning"
+        const isVerb = /ma(?:y|rch)$/.test(source.original.slice(span.start, span.end));
+        return { ...meaning, weak: /^[a-z]/.test(day) || (isVerb && !source.isQuestion) };
+      },
+    ),
+  ],
+};

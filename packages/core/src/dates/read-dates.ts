@@ -1,0 +1,27 @@
+import { ENGLISH_RELATIVE } from './forms/english-relative';
+import { recognise, type Family } from './forms/form';
+import { JAPANESE } from './forms/japanese';
+import { MONTH_NAMES } from './forms/month-names';
+import { NUMERIC } from './forms/numeric';
+import { addBareDays } from './passes/bare-days';
+import { isHabitOrName } from './passes/figures-of-speech';
+import { isDoubtful, isLookAlike } from './passes/look-alikes';
+import { mergeSpans } from './passes/spans';
+import { isSupported } from './passes/support';
+import { mergeWeekdays } from './passes/weekdays';
+import type { Reading, Source } from './reading';
+
+/** The forms of a single day, which bodies and questions share. */
+export const DAY_FORMS: Family[] = [NUMERIC, MONTH_NAMES, ENGLISH_RELATIVE, JAPANESE];
+
+/** Recognises the forms, merges what belongs together and drops what is no date. In order. */
+export function readDates(families: Family[], source: Source): Reading[] {
+  const found = recognise(families, source).filter((reading) => !isLookAlike(reading, source));
+  if (found.length === 0) return found;
+  for (const reading of found) {
+    if (reading.weak || isDoubtful(reading, source)) reading.weak = !isSupported(reading, source);
+  }
+  return mergeSpans(addBareDays(mergeWeekdays(found, source), source), source).filter(
+    (reading) => !reading.weak && !isHabitOrName(reading, source),
+  );
+}
