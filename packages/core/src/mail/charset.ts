@@ -17,6 +17,22 @@ export function declaredCharset(part: MimePart): string | null {
   return label && label !== 'us-ascii' ? label : null;
 }
 
+/**
+ * The charsets to try, in order; null leaves it to an HTML part's meta tag, else windows-1252.
+ * Mailers write ISO-8859-1 or ISO-2022-JP by default, whatever they send.
+ */
+export function likelyCharsets(declared: string | null): (string | null)[] {
+  if (declared === null || declared === 'iso-8859-1') return ['utf-8', declared];
+  return declared.startsWith('iso-2022-jp') ? ['utf-8', 'euc-jp', 'shift_jis'] : [declared];
+}
+
+/** A wrong charset fails on most of what is not ASCII. A cut or a stray byte fails on little. */
+export function looksDecoded(text: string): boolean {
+  if (!text.includes('\ufffd')) return true;
+  const failures = text.split('\ufffd').length - 1;
+  return failures * 4 <= text.replace(/[^\x80-\uffff]+/g, '').length;
+}
+
 /** Decodes the ISO-2022-JP in a text. Its escapes give it away under any label, or under none. */
 export function decodeJisRuns(text: string): string {
   if (!text.includes('\x1b')) return text;
@@ -27,10 +43,12 @@ export function decodeJisRuns(text: string): string {
 
 /** Raw header bytes are UTF-8 (RFC 6532), but older mailers write them in the body's charset. */
 export function decodeHeaderBytes(bytes: Uint8Array, bodyCharset: string | null): string {
-  const text = utf8toStringLoose(bytes);
-  if (!text.includes('\ufffd')) return decodeJisRuns(text);
-  const encoding = normalizeEncoding(bodyCharset ?? '');
-  if (encoding === 'utf-8') return text;
-  const extendsAscii = encoding && !/^(?:utf-16|iso-2022|replacement)/.test(encoding);
-  return decodeJisRuns(new TextDecoder(extendsAscii ? encoding : 'windows-1252').decode(bytes));
+  let text = utf8toStringLoose(bytes);
+  for (const label of likelyCharsets(bodyCharset)) {
+    if (looksDecoded(text)) break;
+    const encoding = normalizeEncoding(label ?? '');
+    const extendsAscii = encoding && !/^(?:utf-16|iso-2022|replacement)/.test(encoding);
+    text = new TextDecoder(extendsAscii ? encoding : 'windows-1252').decode(bytes);
+  }
+  return decodeJisRuns(text);
 }

@@ -1,14 +1,22 @@
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import PostalMime, { decodeWords } from 'postal-mime';
 import { decodeHeaderBytes } from './charset';
 import type { MimePart } from './mime-part';
+import { parsePartHeader } from './part-header';
 import { toLine } from './stored-text';
 
-/** The part's file name, or an empty string. */
-export async function readFileName(part: MimePart, bodyCharset: string | null): Promise<string> {
+/** The file name in the part's own header if that was fetched, else in its description. */
+export async function readFileName(
+  part: MimePart,
+  partHeader: Uint8Array | undefined,
+  bodyCharset: string | null,
+): Promise<string> {
+  const { parameters, dispositionParameters } = partHeader?.length
+    ? parsePartHeader(latin1toString(partHeader))
+    : part;
   return (
-    (await readParameter(part.dispositionParameters, 'filename', bodyCharset)) ||
-    (await readParameter(part.parameters, 'name', bodyCharset))
+    (await readParameter(dispositionParameters, 'filename', bodyCharset)) ||
+    (await readParameter(parameters, 'name', bodyCharset))
   );
 }
 

@@ -21,13 +21,13 @@ export function splitFields(header: string): HeaderField[] {
   return fields;
 }
 
-export function unfold({ source }: HeaderField): string {
-  const value = source.slice(source.indexOf(':') + 1).trim();
-  return value.includes('\n') ? value.replace(/\r?\n/g, '') : value;
+/** Still folded. */
+export function valueOf({ source }: HeaderField): string {
+  return source.slice(source.indexOf(':') + 1).trim();
 }
 
 /** The value of the first field with this name, or an empty string. */
 export function fieldValue(fields: HeaderField[], name: string): string {
   const field = fields.find((candidate) => candidate.name === name);
-  return field ? unfold(field) : '';
+  return field ? valueOf(field) : '';
 }

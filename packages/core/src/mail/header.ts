@@ -1,6 +1,7 @@
-import { addressParser, decodeWords } from 'postal-mime';
+import { decodeWords } from 'postal-mime';
+import { readAddresses } from './addresses';
 import { decodeHeaderBytes } from './charset';
-import { fieldValue, splitFields, unfold } from './header-block';
+import { fieldValue, splitFields, valueOf } from './header-block';
 import { toLine } from './stored-text';
 
 export interface MailHeader {
@@ -18,8 +19,8 @@ export function readHeader(bytes: Uint8Array, bodyCharset: string | null): MailH
   return {
     messageId: /<[^<>]+>/.exec(messageId)?.[0] ?? (messageId || null),
     from: readAddresses(fieldValue(fields, 'from')).join(', '),
-    to: fields.flatMap((field) => (field.name === 'to' ? readAddresses(unfold(field)) : [])),
-    subject: toLine(decodeWords(fieldValue(fields, 'subject'))),
+    to: fields.flatMap((field) => (field.name === 'to' ? readAddresses(valueOf(field)) : [])),
+    subject: toLine(decodeWords(toLine(fieldValue(fields, 'subject')))),
     date: toLine(fieldValue(fields, 'date')),
   };
 }
@@ -30,10 +31,4 @@ export function formatForwardedHeader({ from, date, subject, to }: MailHeader): 
     .filter(([, value]) => value)
     .map(([name, value]) => `${name}: ${value}`);
   return ['---------- Forwarded message ----------', ...lines].join('\n');
-}
-
-function readAddresses(field: string): string[] {
-  return addressParser(field, { flatten: true })
-    .map(({ name, address }) => toLine(name && address ? `${name} <${address}>` : address || name))
-    .filter(Boolean);
 }

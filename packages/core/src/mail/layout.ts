@@ -1,4 +1,13 @@
 import type { MimePart } from './mime-part';
+import {
+  isEncoded,
+  isForwarded,
+  isHtml,
+  isMultipart,
+  isNamed,
+  isRawUtf16,
+  mayHaveCutName,
+} from './part-kinds';
 
 /** A stretch of the body. A `message/rfc822` part in a list stands for its header. */
 export interface TextBlock {
@@ -11,34 +20,31 @@ export interface MailLayout {
   blocks: TextBlock[];
   /** The parts that are kept by name alone. */
   files: MimePart[];
+  /** The files whose name is better read from their own header. */
+  doubtfulFiles: MimePart[];
 }
-
-const NAME_PARAMETER = /^(?:file)?name(?:\*|$)/;
 
 /** Sorts a message's parts into text and files. */
 export function layOut(structure: MimePart): MailLayout {
-  const layout: MailLayout = { blocks: [], files: [] };
+  const layout: MailLayout = { blocks: [], files: [], doubtfulFiles: [] };
   collect(structure, true, layout);
   return layout;
-}
-
-export function isForwarded(part: MimePart): boolean {
-  return part.type === 'message/rfc822';
 }
 
 /** `isBody`: the part stands where only a body can, so a name does not make it a file. */
 function collect(part: MimePart, isBody: boolean, layout: MailLayout): void {
   if (part.type === 'multipart/alternative') {
     collectAlternatives(part.children, layout);
-  } else if (part.type.startsWith('multipart/')) {
+  } else if (isMultipart(part)) {
     for (const child of part.children) collect(child, false, layout);
   } else if (isInlineMessage(part)) {
     layout.blocks.push({ preferred: [part], fallback: [] });
     for (const child of part.children) collect(child, true, layout);
   } else if (isInlineText(part, isBody)) {
-    if (part.size > 0) layout.blocks.push({ preferred: [part], fallback: [] });
+    if (part.size > 0 && !isRawUtf16(part)) layout.blocks.push({ preferred: [part], fallback: [] });
   } else if (isNamed(part)) {
     layout.files.push(part);
+    if (!isBody && mayHaveCutName(part)) layout.doubtfulFiles.push(part);
   }
 }
 
@@ -46,7 +52,7 @@ function collectAlternatives(alternatives: MimePart[], layout: MailLayout): void
   const versions = alternatives
     .map((alternative) => {
       const blocks: TextBlock[] = [];
-      collect(alternative, true, { blocks, files: layout.files });
+      collect(alternative, true, { ...layout, blocks });
       return blocks;
     })
     .filter((blocks) => blocks.length > 0);
@@ -61,10 +67,6 @@ export function preferredParts(blocks: TextBlock[]): MimePart[] {
   return blocks.flatMap((block) => block.preferred);
 }
 
-export function isHtml(part: MimePart): boolean {
-  return part.type === 'text/html';
-}
-
 function isInlineText(part: MimePart, isBody: boolean): boolean {
   if (part.type !== 'text/plain' && !isHtml(part)) return false;
   // Apple Mail attaches text files as `inline`, so a name counts as much as the disposition.
@@ -73,12 +75,6 @@ function isInlineText(part: MimePart, isBody: boolean): boolean {
 
 /** Outlook attaches a forwarded message without a name, which would leave no trace of it. */
 function isInlineMessage(part: MimePart): boolean {
-  const isEncoded = part.encoding === 'base64' || part.encoding === 'quoted-printable';
   const isFile = part.disposition === 'attachment' && isNamed(part);
-  return isForwarded(part) && part.children.length > 0 && !isEncoded && !isFile;
-}
-
-function isNamed(part: MimePart): boolean {
-  const names = Object.keys({ ...part.parameters, ...part.dispositionParameters });
-  return names.some((name) => NAME_PARAMETER.test(name));
+  return isForwarded(part) && part.children.length > 0 && !isEncoded(part) && !isFile;
 }

@@ -4,7 +4,10 @@ export const MAX_MESSAGE_BYTES = 262_144;
 /** Leaves room for a subject that comes after a thousand recipients. */
 export const MAX_HEADER_BYTES = 65_536;
 
-/** Each text part lengthens the FETCH command, which should stay near 1,000 bytes. */
+/** The Content-* fields of one part. */
+export const MAX_PART_HEADER_BYTES = 2048;
+
+/** Each part lengthens the FETCH command, which should stay near 1,000 bytes. */
 export const MAX_FETCHED_PARTS = 16;
 
 /** Every level scans its content again. Real mail stays under ten. */

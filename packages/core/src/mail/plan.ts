@@ -1,21 +1,19 @@
-import { isForwarded, layOut, preferredParts, type MailLayout } from './layout';
-import { MAX_FETCHED_PARTS, MAX_HEADER_BYTES, MAX_MESSAGE_BYTES } from './limits';
+import { allot, type SizedSection } from './allot';
+import { layOut, preferredParts, type MailLayout } from './layout';
+import {
+  MAX_FETCHED_PARTS,
+  MAX_HEADER_BYTES,
+  MAX_MESSAGE_BYTES,
+  MAX_PART_HEADER_BYTES,
+} from './limits';
 import type { MailOutline, MimePart, SectionRequest } from './mime-part';
+import { hasValidType, isForwarded, isMultipart } from './part-kinds';
 
 export interface DescribedOutline extends MailOutline {
   structure: MimePart;
 }
 
-/** A section, and the most bytes that it can hold. */
-interface SizedSection {
-  section: string;
-  size: number;
-}
-
-const HEADER_SECTION = 'HEADER.FIELDS (FROM TO SUBJECT DATE MESSAGE-ID)';
-
-/** Sizes are rounded up to this, so that most messages ask alike and share one command. */
-const SIZE_STEP = 65_536;
+export const HEADER_SECTION = 'HEADER.FIELDS (FROM TO SUBJECT DATE MESSAGE-ID)';
 
 /** What to fetch of a message first: its header fields, then the text that will be kept. */
 export function planSections(outline: MailOutline): SectionRequest[] {
@@ -27,52 +25,46 @@ export function planSections(outline: MailOutline): SectionRequest[] {
 /** Otherwise the start of the message is fetched as it is, and taken apart here. */
 export function isFetchedInParts(outline: MailOutline): outline is DescribedOutline {
   const { structure, size } = outline;
-  if (!structure || hasLostParts(structure)) return false;
+  if (!structure || hidesText(structure)) return false;
   if (structure.children.length === 0 || size > MAX_MESSAGE_BYTES) return true;
   const parts = layOut(structure).blocks.flatMap((block) => [block.preferred, block.fallback]);
   return parts.flat().length <= MAX_FETCHED_PARTS;
 }
 
-/** The header, then one request for each preferred part for as long as the bytes last. */
 export function planFirstRound(outline: DescribedOutline, layout: MailLayout): SectionRequest[] {
   const header = { section: HEADER_SECTION, size: headerSize(outline.size, [outline.structure]) };
-  return allot([header, ...sized(outline, preferredParts(layout.blocks))], MAX_MESSAGE_BYTES);
+  const texts = sizedTexts(outline, preferredParts(layout.blocks));
+  const partHeaders = layout.doubtfulFiles
+    .slice(0, Math.max(MAX_FETCHED_PARTS - texts.length, 0))
+    .map((file) => ({ section: partHeaderSection(file), size: MAX_PART_HEADER_BYTES }));
+  return allot([header, ...texts, ...partHeaders], MAX_MESSAGE_BYTES);
 }
 
-/** One request for each of `parts`, out of the bytes that the first round left. */
+/** Asks for `parts` out of the bytes that the first round left. */
 export function planSecondRound(
   outline: MailOutline,
   parts: MimePart[],
   firstRound: Uint8Array[],
 ): SectionRequest[] {
   const spent = firstRound.reduce((sum, bytes) => sum + bytes.length, 0);
-  return allot(sized(outline, parts), MAX_MESSAGE_BYTES - spent);
+  return allot(sizedTexts(outline, parts), MAX_MESSAGE_BYTES - spent);
 }
 
-function allot(sections: SizedSection[], budget: number): SectionRequest[] {
-  const rounded = sections.map(({ section, size }) => ({
-    section,
-    maxBytes: Math.ceil(size / SIZE_STEP) * SIZE_STEP,
-  }));
-  if (rounded.reduce((sum, { maxBytes }) => sum + maxBytes, 0) <= budget) return rounded;
-
-  const exact: SectionRequest[] = [];
-  let left = budget;
-  for (const { section, size } of sections) {
-    if (left <= 0) break;
-    exact.push({ section, maxBytes: Math.min(size, left) });
-    left -= size;
-  }
-  return exact;
+/** Of a forwarded message only the header is text of its own. */
+export function textSection(part: MimePart): string {
+  return isForwarded(part) ? `${part.section}.${HEADER_SECTION}` : part.section;
 }
 
-function sized(outline: MailOutline, parts: MimePart[]): SizedSection[] {
+export function partHeaderSection(part: MimePart): string {
+  return `${part.section}.MIME`;
+}
+
+function sizedTexts(outline: MailOutline, parts: MimePart[]): SizedSection[] {
   const kept = outline.size > MAX_MESSAGE_BYTES ? parts.slice(0, MAX_FETCHED_PARTS) : parts;
-  return kept.map((part) =>
-    isForwarded(part)
-      ? { section: `${part.section}.${HEADER_SECTION}`, size: headerSize(part.size, part.children) }
-      : part,
-  );
+  return kept.map((part) => ({
+    section: textSection(part),
+    size: isForwarded(part) ? headerSize(part.size, part.children) : part.size,
+  }));
 }
 
 /** A header is no longer than what its message holds besides content, if the sizes add up. */
@@ -85,8 +77,11 @@ function contentSize(parts: MimePart[]): number {
   return parts.reduce((sum, part) => sum + (part.size || contentSize(part.children)), 0);
 }
 
-/** A server describes a multipart whose boundary never occurs as holding one empty part. */
-function hasLostParts(part: MimePart): boolean {
-  const isEmpty = part.type.startsWith('multipart/') && contentSize(part.children) === 0;
-  return isEmpty || part.children.some(hasLostParts);
+/**
+ * Dovecot describes a multipart whose boundary never occurs as holding one empty part, and a
+ * malformed Content-Type as no type at all.
+ */
+function hidesText(part: MimePart): boolean {
+  const isEmpty = isMultipart(part) && contentSize(part.children) === 0;
+  return isEmpty || !hasValidType(part) || part.children.some(hidesText);
 }

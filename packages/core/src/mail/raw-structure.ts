@@ -1,14 +1,16 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
-import { parseContentField } from './content-field';
-import { fieldValue, splitFields } from './header-block';
+import { splitFields } from './header-block';
 import { MAX_MIME_DEPTH, MAX_MIME_PARTS } from './limits';
 import type { MimePart } from './mime-part';
+import { splitMultipart } from './multipart';
+import { parsePartHeader } from './part-header';
+import { hasValidType, isForwarded, isMultipart } from './part-kinds';
 
 export interface RawMail {
   structure: MimePart;
   /**
-   * The bytes of an IMAP section: `''`, `2.1`, or `HEADER` and `HEADER.FIELDS (…)` with or without
-   * a part number before them. Empty if there is no such section.
+   * The bytes of an IMAP section: `''`, `2.1`, `2.1.MIME`, or `HEADER` and `HEADER.FIELDS (…)` with
+   * or without a part number before them. Empty if there is no such section.
    */
   section(name: string): Uint8Array;
 }
@@ -24,6 +26,7 @@ interface Place {
   depth: number;
 }
 
+const SECTIONS_PER_PART = 2;
 const HEADER_FIELDS = /^(.*HEADER)\.FIELDS \((.*)\)$/;
 
 /** Does for a whole message what an IMAP server does: describes its parts and hands them out. */
@@ -49,65 +52,40 @@ function describe(entity: string, place: Place, sections: Sections): MimePart {
   const emptyLine = /(?:^|\n)\r?\n/.exec(entity);
   const header = emptyLine ? entity.slice(0, emptyLine.index + emptyLine[0].length) : entity;
   const content = entity.slice(header.length);
-  if (place.isMessage) sections.set(within(place.section, 'HEADER'), header);
+  sections.set(within(place.section, place.isMessage ? 'HEADER' : 'MIME'), header);
 
-  const part = describeHeader(header, place);
+  const part: MimePart = {
+    ...parsePartHeader(header),
+    section: place.section,
+    size: 0,
+    children: [],
+  };
+  if (!hasValidType(part)) part.type = place.defaultType;
   const depth = place.depth + 1;
   const mayNest = depth < MAX_MIME_DEPTH;
-  if (part.type.startsWith('multipart/') && mayNest) {
+  if (isMultipart(part)) {
+    if (!mayNest) return part;
     const defaultType = part.type === 'multipart/digest' ? 'message/rfc822' : 'text/plain';
-    for (const child of splitMultipart(content, part.parameters.boundary?.trimEnd() ?? '')) {
-      if (part.children.length > 0 && sections.size > MAX_MIME_PARTS) break;
+    for (const child of splitMultipart(content, part.parameters.boundary)) {
+      if (part.children.length > 0 && sections.size > MAX_MIME_PARTS * SECTIONS_PER_PART) break;
       const section = within(place.section, part.children.length + 1);
       part.children.push(
         describe(child, { section, isMessage: false, defaultType, depth }, sections),
       );
     }
     if (part.children.length > 0) return part;
-    // Its boundary is missing or never occurs, so the content is all the text there is.
+    // It has no boundary lines, so its content is all the text there is.
     part.type = 'text/plain';
   }
 
   if (place.isMessage) part.section = within(place.section, 1);
   part.size = content.length;
   sections.set(part.section, content);
-  if (part.type === 'message/rfc822' && mayNest) {
+  if (isForwarded(part) && mayNest) {
     const inner = { section: part.section, isMessage: true, defaultType: 'text/plain', depth };
     part.children.push(describe(content, inner, sections));
   }
   return part;
-}
-
-function describeHeader(header: string, place: Place): MimePart {
-  const fields = splitFields(header);
-  const type = parseContentField(fieldValue(fields, 'content-type'));
-  const disposition = parseContentField(fieldValue(fields, 'content-disposition'));
-  return {
-    section: place.section,
-    type: type.value.includes('/') ? type.value : place.defaultType,
-    parameters: type.parameters,
-    encoding: parseContentField(fieldValue(fields, 'content-transfer-encoding')).value || '7bit',
-    size: 0,
-    disposition: disposition.value || null,
-    dispositionParameters: disposition.parameters,
-    children: [],
-  };
-}
-
-/** The parts between the boundary lines (RFC 2046, 5.1.1). A cut message lacks the closing one. */
-function splitMultipart(content: string, boundary: string): string[] {
-  if (!boundary) return [];
-  const delimiter = `\n--${boundary}`;
-  const parts: string[] = [];
-  for (const piece of `\n${content}`.split(delimiter).slice(1)) {
-    const lineEnd = piece.indexOf('\n') + 1 || piece.length;
-    const restOfLine = piece.slice(0, lineEnd).trim();
-    if (restOfLine === '--') break;
-    if (!restOfLine) parts.push(piece.slice(lineEnd));
-    // A nested boundary that merely starts with this one.
-    else if (parts.length > 0) parts[parts.length - 1] += delimiter + piece;
-  }
-  return parts.map((part) => (part.endsWith('\r') ? part.slice(0, -1) : part));
 }
 
 function within(section: string, name: string | number): string {

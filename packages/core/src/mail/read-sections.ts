@@ -6,41 +6,55 @@ import { layOut, preferredParts, type MailLayout } from './layout';
 import { MAX_MESSAGE_BYTES } from './limits';
 import type { MimePart, SectionRequest } from './mime-part';
 import { readPartText } from './part-text';
-import { planFirstRound, planSecondRound, type DescribedOutline } from './plan';
+import {
+  HEADER_SECTION,
+  partHeaderSection,
+  planFirstRound,
+  planSecondRound,
+  textSection,
+  type DescribedOutline,
+} from './plan';
 import { chooseReceivedAt } from './received-at';
 import { cutToLimit } from './stored-text';
 
 /** `more`: fetch these too, append their bytes to the sections and read again. */
 export type ReadMail = { content: MailContent } | { more: SectionRequest[] };
 
-type PartTexts = Map<MimePart, string>;
+type Fetched = Map<string, Uint8Array | undefined>;
 
-/** Reads a message from the sections that its plan asked for. It asks for more at most once. */
+/** Null for a part that could not be decoded. */
+type PartTexts = Map<MimePart, string | null>;
+
+/**
+ * Reads a message from the sections that its plan asked for, and asks for more at most once. A part
+ * that cannot be decoded is left out, so that one message never stops an import.
+ */
 export async function readSections(
   outline: DescribedOutline,
   sections: Uint8Array[],
   now: Date,
 ): Promise<ReadMail> {
   const layout = layOut(outline.structure);
-  const firstRound = sections.slice(0, planFirstRound(outline, layout).length);
-  const secondRound = sections.slice(firstRound.length);
+  const requests = planFirstRound(outline, layout);
+  const fetched = bySection(requests, sections);
   const texts: PartTexts = new Map();
-  await readTexts(preferredParts(layout.blocks), firstRound.slice(1), texts);
+  await readTexts(preferredParts(layout.blocks), fetched, texts);
 
   const fallbacks = layout.blocks.flatMap(({ preferred, fallback }) =>
     preferred.some((part) => texts.get(part)) ? [] : fallback,
   );
   if (fallbacks.length > 0) {
-    const more = planSecondRound(outline, fallbacks, firstRound);
-    if (more.length > 0 && secondRound.length === 0) return { more };
-    await readTexts(fallbacks, secondRound, texts);
+    const more = planSecondRound(outline, fallbacks, sections.slice(0, requests.length));
+    if (more.length > 0 && sections.length === requests.length) return { more };
+    await readTexts(fallbacks, bySection(more, sections.slice(requests.length)), texts);
   }
 
   const [firstPart] = texts.keys();
   const charset = firstPart ? declaredCharset(firstPart) : null;
-  const header = readHeader(firstRound[0] ?? new Uint8Array(), charset);
+  const header = readHeader(fetched.get(HEADER_SECTION) ?? new Uint8Array(), charset);
   const wholeText = joinTexts(layout, texts);
   const bodyText = cutToLimit(wholeText);
+  const lacksText = bodyText.length < wholeText.length || [...texts.values()].includes(null);
   return {
     content: {
       messageIdHeader: header.messageId,
@@ -49,16 +63,20 @@ export async function readSections(
       subject: header.subject,
       receivedAt: chooseReceivedAt(outline.internalDate, header.date, now),
       bodyText,
-      truncated: outline.size > MAX_MESSAGE_BYTES || bodyText.length < wholeText.length,
-      attachmentNames: await readFileNames(layout.files, charset),
+      truncated: outline.size > MAX_MESSAGE_BYTES || lacksText,
+      attachmentNames: await readFileNames(layout.files, fetched, charset),
     },
   };
 }
 
-async function readTexts(parts: MimePart[], bytes: Uint8Array[], texts: PartTexts): Promise<void> {
-  for (const [index, part] of parts.entries()) {
-    const content = bytes[index];
-    if (content) texts.set(part, await readPartText(part, content));
+function bySection(requests: SectionRequest[], sections: Uint8Array[]): Fetched {
+  return new Map(requests.map(({ section }, index) => [section, sections[index]]));
+}
+
+async function readTexts(parts: MimePart[], fetched: Fetched, texts: PartTexts): Promise<void> {
+  for (const part of parts) {
+    const content = fetched.get(textSection(part));
+    if (content) texts.set(part, await readPartText(part, content).catch(() => null));
   }
 }
 
@@ -70,8 +88,15 @@ function joinTexts(layout: MailLayout, texts: PartTexts): string {
     .join('\n\n');
 }
 
-async function readFileNames(files: MimePart[], charset: string | null): Promise<string[]> {
+async function readFileNames(
+  files: MimePart[],
+  fetched: Fetched,
+  charset: string | null,
+): Promise<string[]> {
   const names: string[] = [];
-  for (const file of files) names.push(await readFileName(file, charset));
+  for (const file of files) {
+    const partHeader = fetched.get(partHeaderSection(file));
+    names.push(await readFileName(file, partHeader, charset).catch(() => ''));
+  }
   return names.filter(Boolean);
 }

@@ -2,11 +2,11 @@ import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { MAX_MESSAGE_BYTES } from './limits';
 
 // eslint-disable-next-line no-control-regex -- They are what is being removed.
-const CONTROLS_AND_SPACES = /[\0- \x7f]{2,}|[\0-\x1f\x7f]/g;
+const BREAK = /[\0-\x1f\x7f][\0- \x7f]*/g;
 
-/** A subject or a name: one line, with single spaces and no control characters. */
+/** A subject or a name: a fold, a tab or a control character becomes one space. */
 export function toLine(text: string): string {
-  return text.replace(CONTROLS_AND_SPACES, ' ').trim();
+  return text.replace(BREAK, ' ').trim();
 }
 
 /** LF line ends, no NUL (SQLite ends a text there), and no blank lines at either end. */
