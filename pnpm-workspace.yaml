@@ -14,3 +14,8 @@ packageExtensions:
 patchedDependencies:
   postal-mime@4.3.1: patches/postal-mime@4.3.1.patch
   react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
+ignoredBuiltDependencies:
+  - '@tree-sitter-grammars/tree-sitter-kotlin'
+  - tree-sitter
+  - tree-sitter-cli
+  - tree-sitter-swift

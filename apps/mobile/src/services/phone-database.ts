@@ -24,6 +24,10 @@ export async function openPhoneDatabase(): Promise<Database> {
     // A shared connection could be mid-transaction after a reload, and is offered to dev tools.
     useNewConnection: true,
   });
+  // This build would keep VACUUM's copy of all mail in memory, and Android has no temp folder.
+  await connection.execAsync(
+    `PRAGMA temp_store = FILE; PRAGMA temp_store_directory = '${defaultDatabaseDirectory}'`,
+  );
   const statements = createStatementCache(connection);
   return {
     query: statements.query,
