@@ -4,9 +4,20 @@ import type { Sql, Store } from '../store/store';
 import { randomId } from './random-id';
 
 export class KeychainError extends Error {
-  constructor(readonly code: 'keychainUnavailable' | 'passwordMissing' = 'keychainUnavailable') {
-    super(code);
+  readonly code = 'keychainUnavailable';
+
+  constructor() {
+    super('The keychain is unavailable');
     this.name = 'KeychainError';
+  }
+}
+
+export class PasswordMissingError extends Error {
+  readonly code = 'passwordMissing';
+
+  constructor() {
+    super('The password is no longer in the keychain');
+    this.name = 'PasswordMissingError';
   }
 }
 
@@ -31,7 +42,7 @@ function unavailable(): never {
 /** A restored phone can have the database without the keychain's items. */
 export async function readPassword(keychain: Keychain, key: string): Promise<string> {
   const password = await keychain.read(key);
-  if (password === null) throw new KeychainError('passwordMissing');
+  if (password === null) throw new PasswordMissingError();
   return password;
 }
 

@@ -44,7 +44,7 @@ export class MailboxJob {
 
   /** Looks for new mail before going on with the old. */
   pull(): void {
-    if (this.session) this.session.isPulled = true;
+    this.session?.pull();
   }
 
   stop(): Promise<void> {
@@ -57,9 +57,9 @@ export class MailboxJob {
 
   private async run(): Promise<void> {
     // A pull that a session never served gets a new one: the app may be back from the background
-    // with a dead connection. A failed login is not repeated.
+    // with a dead connection.
     do await this.runSession();
-    while (this.session?.isPulled && this.session.hasLoggedIn && !this.isStopped);
+    while (this.session?.isPulled && !this.isStopped);
     this.isRunning = false;
   }
 

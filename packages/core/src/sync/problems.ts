@@ -1,5 +1,5 @@
 import { ImapError } from '../imap/imap-source';
-import { KeychainError } from '../mailboxes/keychain';
+import { KeychainError, PasswordMissingError } from '../mailboxes/keychain';
 import type { MailboxStatus } from '../model';
 import { isStorageFull } from '../store/store';
 import type { ImportFailure, ImportProblem } from './importer';
@@ -9,7 +9,9 @@ export type Cause = Pick<ImportProblem, 'code' | 'serverText'>;
 /** Only a code and the server's own words are kept: other messages could quote mail. */
 export function causeOf(error: unknown): Cause {
   if (error instanceof ImapError) return { code: error.code, serverText: error.serverText };
-  if (error instanceof KeychainError) return { code: error.code, serverText: null };
+  if (error instanceof KeychainError || error instanceof PasswordMissingError) {
+    return { code: error.code, serverText: null };
+  }
   return { code: isStorageFull(error) ? 'storageFull' : 'storageFailed', serverText: null };
 }
 

@@ -46,6 +46,11 @@ export class Session {
     return this.working.reduce((sum, folder) => sum + folder.remaining, 0);
   }
 
+  /** Before the login no folder has been asked yet, so there is nothing to ask again. */
+  pull(): void {
+    this.isPulled = this.hasLoggedIn || this.connection.source.isOpen();
+  }
+
   /** Rejects when the connection or the database fails. */
   async run(): Promise<void> {
     for (let folder = this.nextFolder(); folder; folder = this.nextFolder()) {

@@ -1,0 +1,123 @@
+import { createFakeImap } from '@mailsearch/testkit/fake-imap';
+import { numberedMail, openImportRig, settingsOf } from '@mailsearch/testkit/import-rig';
+import { expect, it } from 'vitest';
+
+async function setUp(folders = ['INBOX']) {
+  const server = createFakeImap({
+    folders: { INBOX: numberedMail('inbox', 2), 仕事: numberedMail('work', 1) },
+  });
+  const other = createFakeImap({ folders: { INBOX: numberedMail('other', 1) } });
+  const rig = await openImportRig({
+    openSocket: (address, listener) =>
+      (address.host === 'other.example.com' ? other : server).openSocket(address, listener),
+  });
+  const { id, imported } = await rig.mailboxes.add(settingsOf(server, { folders }));
+  await imported;
+  server.commands.length = 0;
+  const edit = async (changes) =>
+    (await rig.mailboxes.edit(id, settingsOf(server, { password: '', folders, ...changes })))
+      .imported;
+  return { server, other, rig, id, edit };
+}
+
+it('imports an added folder with the stored password', async () => {
+  const { rig, edit } = await setUp();
+  const before = [...rig.secrets.items];
+  expect(await edit({ folders: ['INBOX', '仕事'] })).toMatchObject({ saved: 1, problems: [] });
+  expect(await rig.subjects()).toEqual(['inbox 2', 'inbox 1', 'work 1']);
+  expect([...rig.secrets.items]).toEqual(before);
+});
+
+it("removes a folder's mail even offline, and imports it afresh when it is added back", async () => {
+  const { server, rig, edit } = await setUp(['INBOX', '仕事']);
+  server.faults = { cutAfterBytes: 0 };
+  await edit({ folders: ['INBOX'] });
+  expect(await rig.subjects()).toEqual(['inbox 2', 'inbox 1']);
+  expect((await rig.search.find('work', new Date())).results).toEqual([]);
+  server.faults = {};
+  expect(await edit({ folders: ['INBOX', '仕事'] })).toMatchObject({ saved: 1 });
+});
+
+it('replaces the password, which ends authFailed', async () => {
+  const { server, rig, edit } = await setUp();
+  server.login.password = 'changed';
+  await rig.importer.refresh();
+  expect(await rig.mailboxes.list()).toMatchObject([{ status: 'authFailed' }]);
+  expect(await edit({ password: 'changed' })).toMatchObject({ saved: 0, problems: [] });
+  expect(await rig.mailboxes.list()).toMatchObject([{ status: 'idle', messageCount: 2 }]);
+  expect([...rig.secrets.items.values()]).toEqual(['changed']);
+});
+
+it.each([
+  { host: 'other.example.com' },
+  { port: 994 },
+  { tls: false },
+  { userName: 'other' },
+  { email: 'other@example.com' },
+])('never sends the stored password after %j', async (changes) => {
+  const { server, other, rig, id, edit } = await setUp();
+  const refusal = { code: 'passwordNeededAgain' };
+  await expect(edit(changes)).rejects.toMatchObject(refusal);
+  const settings = settingsOf(server, { password: '', ...changes });
+  await expect(rig.mailboxes.findAllMail(settings, id)).rejects.toMatchObject(refusal);
+  expect([...server.commands, ...other.commands]).toEqual([]);
+});
+
+it('keeps the mail when only the port changes', async () => {
+  const { server, rig, edit } = await setUp();
+  expect(await edit({ port: 994, password: server.login.password })).toMatchObject({ saved: 0 });
+  expect(await rig.mailboxes.list()).toMatchObject([{ port: 994, messageCount: 2 }]);
+});
+
+it.each([{ host: 'other.example.com' }, { userName: 'other' }, { email: 'other@example.com' }])(
+  'gives the account after %j neither the old mail nor its UID positions',
+  async (changes) => {
+    const { server, other, rig, edit } = await setUp();
+    // The same UIDVALIDITY, and a UID below the old position.
+    server.folders = other.folders;
+    server.login.userName = changes.userName ?? changes.email;
+    await edit({ ...changes, password: server.login.password });
+    expect(await rig.subjects()).toEqual(['other 1']);
+    expect(await rig.mailboxes.list()).toMatchObject([
+      { ...changes, lastUidByFolder: { INBOX: 1 } },
+    ]);
+  },
+);
+
+it.each([
+  [{ host: 'other.example.com', password: 'wrong' }, 'authFailed'],
+  [{ folders: ['Nope'] }, 'folderMissing'],
+])('changes nothing when %j fails', async (changes, code) => {
+  const { rig, edit } = await setUp();
+  const before = [await rig.mailboxes.list(), [...rig.secrets.items]];
+  await expect(edit(changes)).rejects.toMatchObject({ code });
+  expect([await rig.mailboxes.list(), [...rig.secrets.items]]).toEqual(before);
+});
+
+it('asks for a password that the keychain has lost', async () => {
+  const { rig, edit } = await setUp();
+  rig.secrets.items.clear();
+  await expect(edit({ folders: ['仕事'] })).rejects.toMatchObject({ code: 'passwordMissing' });
+});
+
+it("refuses another mailbox's address, and a mailbox that is gone", async () => {
+  const { server, other, rig, id, edit } = await setUp();
+  const second = { email: 'second@example.com', userName: other.login.userName };
+  await (
+    await rig.mailboxes.add(settingsOf(other, { ...second, host: 'other.example.com' }))
+  ).imported;
+  await expect(edit({ ...second, password: server.login.password })).rejects.toMatchObject({
+    code: 'alreadyAdded',
+  });
+  await rig.mailboxes.remove(id);
+  await expect(edit({})).rejects.toMatchObject({ code: 'mailboxGone' });
+});
+
+it('carries a running import on under the new settings', async () => {
+  const { server, rig, edit } = await setUp();
+  server.deliver(numberedMail('inbox', 400, 3));
+  const edited = rig.whenSaved(1, () => edit({ folders: ['INBOX', '仕事'] }));
+  await rig.importer.refresh();
+  await edited;
+  expect(await rig.mailboxes.list()).toMatchObject([{ status: 'idle', messageCount: 403 }]);
+});

@@ -1,0 +1,188 @@
+import { composeMail } from '@mailsearch/testkit/compose-mail';
+import { createFakeImap } from '@mailsearch/testkit/fake-imap';
+import { numberedMail, openImportRig, settingsOf } from '@mailsearch/testkit/import-rig';
+import { describe, expect, it, vi } from 'vitest';
+import { FIRST_BATCH, MAX_BATCH, MAX_BATCH_BYTES } from './batch-sizes';
+
+/** Adds the mailbox while it is empty, so that the next refresh finds all of `mail`. */
+async function setUp(mail, ports = {}) {
+  const folders = Object.keys(mail);
+  const server = createFakeImap({ folders: Object.fromEntries(folders.map((name) => [name, []])) });
+  const rig = await openImportRig({ openSocket: server.openSocket, ...ports });
+  await (
+    await rig.mailboxes.add(settingsOf(server, { folders }))
+  ).imported;
+  for (const name of folders) server.deliver(mail[name], name);
+  server.commands.length = 0;
+  rig.events.length = 0;
+  return { server, rig };
+}
+const descending = (label, from, count) =>
+  Array.from({ length: count }, (_, index) => `${label} ${from - index}`);
+
+describe('a long import', () => {
+  it('stores the newest first, a few at once and then in large batches', async () => {
+    const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 1000) });
+    const calls = vi.spyOn(rig.database, 'query');
+    await rig.importer.refresh();
+    expect(calls.mock.calls.length).toBeLessThan(250);
+    expect(server.commands.length).toBeLessThan(30);
+    expect(await rig.subjects()).toEqual(descending('inbox', 1000, 1000));
+
+    const progress = rig.events.flatMap((event) => event.progress ?? []);
+    expect(progress[0]).toEqual({ saved: 0, total: 0 });
+    expect(progress.find(({ saved }) => saved > 0)).toEqual({ saved: FIRST_BATCH, total: 1000 });
+    expect(progress.at(-1)).toEqual({ saved: 1000, total: 1000 });
+    expect(rig.events.at(-1)).toMatchObject({ type: 'finished', report: { saved: 1000 } });
+  });
+
+  it('can be searched while it runs', async () => {
+    const { rig } = await setUp({ INBOX: numberedMail('inbox', 500) });
+    const found = rig.whenSaved(1, () => rig.search.overview());
+    await rig.importer.refresh();
+    expect((await found).messageCount).toBeLessThan(500);
+    expect((await found).newest[0].subject).toBe('inbox 500');
+  });
+
+  it('bounds a batch by its bytes', async () => {
+    const size = 200_000;
+    const text = `${'word '.repeat(19)}end\n`.repeat(size / 100);
+    const { server, rig } = await setUp({ INBOX: Array(12).fill(composeMail({ text })) });
+    expect((await rig.importer.refresh()).saved).toBe(12);
+    const fetches = server.commands.filter((command) => command.includes('BODY.PEEK'));
+    expect(fetches.length).toBeGreaterThanOrEqual((12 * size) / MAX_BATCH_BYTES);
+  });
+
+  it('takes the folder with the newer mail before the one listed first', async () => {
+    const { rig } = await setUp({
+      Old: numberedMail('old', 100),
+      INBOX: numberedMail('new', 100, 101),
+    });
+    await rig.importer.refresh();
+    expect(await rig.subjects()).toEqual([
+      ...descending('old', 100, FIRST_BATCH),
+      ...descending('new', 200, 100),
+      ...descending('old', 100 - FIRST_BATCH, 100 - FIRST_BATCH),
+    ]);
+  });
+
+  it('stops when asked, and carries on with only what is left', async () => {
+    const { rig } = await setUp({ INBOX: numberedMail('inbox', 500) });
+    const countAtStop = rig.whenSaved(1, () =>
+      rig.importer.stop().then(() => rig.count('message')),
+    );
+    const first = await rig.importer.refresh();
+    expect(first).toMatchObject({ saved: await countAtStop, stopped: true, problems: [] });
+    expect(await rig.mailboxes.list()).toMatchObject([{ status: 'idle' }]);
+    expect(await rig.importer.hasUnfinishedWork()).toBe(true);
+
+    expect(await rig.importer.refresh()).toMatchObject({
+      saved: 500 - first.saved,
+      stopped: false,
+    });
+    expect(await rig.importer.hasUnfinishedWork()).toBe(false);
+  });
+
+  it('stops at once while the server is silent', async () => {
+    const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 5) });
+    server.faults.onCommand = (command) => {
+      if (!command.includes('FETCH')) return;
+      void rig.importer.stop();
+      return 'stall';
+    };
+    expect(await rig.importer.refresh()).toMatchObject({ saved: 0, stopped: true, problems: [] });
+  });
+
+  it('is joined by a pull, whose new mail comes before the rest', async () => {
+    const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 1000), Work: [] });
+    const joined = rig.whenSaved(30, () => {
+      server.deliver(numberedMail('fresh', 1, 2000));
+      server.deliver(numberedMail('fresh', 1, 2001), 'Work');
+      return rig.importer.refresh();
+    });
+    const report = await rig.importer.refresh();
+    expect(await joined).toBe(report);
+    expect(report.saved).toBe(1002);
+    const order = await rig.subjects();
+    // Only the batch being read and the one on its way come before it.
+    expect(order.slice(FIRST_BATCH + 2 * MAX_BATCH).slice(0, 2)).toEqual([
+      'fresh 2000',
+      'fresh 2001',
+    ]);
+    expect(server.commands.filter((command) => command === 'LOGIN')).toHaveLength(1);
+  });
+
+  it('reconnects for a pull that joined a dead connection', async () => {
+    const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 5) });
+    server.faults.onCommand = (command) => {
+      if (!command.includes('FETCH')) return;
+      server.faults = {};
+      void rig.importer.refresh();
+      return 'stall';
+    };
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const report = rig.importer.refresh();
+    await vi.waitFor(() => expect(server.faults).toEqual({}));
+    await vi.advanceTimersByTimeAsync(60_000);
+    vi.useRealTimers();
+    expect(await report).toMatchObject({ saved: 5, problems: [] });
+  });
+});
+
+describe('a refresh', () => {
+  it('with nothing new is LOGIN, one EXAMINE a folder and LOGOUT', async () => {
+    const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 30), Work: [] });
+    // Mail that came and went leaves UIDNEXT above the last message.
+    server.expunge(server.deliver(numberedMail('gone', 1))[0]);
+    await rig.importer.refresh();
+    server.commands.length = 0;
+    const [report] = await Promise.all([rig.importer.refresh(), rig.importer.refresh()]);
+    expect(report).toMatchObject({ mailboxes: 1, saved: 0, problems: [] });
+    expect(server.commands).toEqual(['LOGIN', 'EXAMINE "INBOX"', 'EXAMINE "Work"', 'LOGOUT']);
+  });
+
+  it.each([false, true])('fetches only new UIDs (UIDNEXT left out: %s)', async (omitUidNext) => {
+    const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 5) });
+    server.faults = { omitUidNext };
+    await rig.importer.refresh();
+    expect((await rig.importer.refresh()).saved).toBe(0);
+    server.expunge(2);
+    server.deliver(numberedMail('inbox', 2, 6));
+    server.commands.length = 0;
+    expect((await rig.importer.refresh()).saved).toBe(2);
+    const sets = server.commands.flatMap((command) => /^UID FETCH (\S+)/.exec(command)?.[1] ?? []);
+    expect(new Set(sets.flatMap((set) => set.split(/[:,]/)))).toEqual(new Set(['6', '7']));
+    expect(await rig.count('message')).toBe(7);
+  });
+
+  it('clears and re-imports only the folder whose UIDVALIDITY changed', async () => {
+    const { server, rig } = await setUp({
+      INBOX: numberedMail('inbox', 3),
+      Work: numberedMail('work', 1),
+    });
+    await rig.importer.refresh();
+    server.expunge(1);
+    server.changeUidValidity();
+    expect((await rig.importer.refresh()).saved).toBe(2);
+    expect(await rig.subjects()).toEqual(['work 1', 'inbox 3', 'inbox 2']);
+  });
+
+  it('fetches the HTML part where the plain one is blank', async () => {
+    const mail = composeMail({ text: ' \n', html: '<p>Only in the HTML part</p>' });
+    const { rig } = await setUp({ INBOX: [mail] });
+    await rig.importer.refresh();
+    const { newest } = await rig.search.overview();
+    const [message] = await rig.search.messages([newest[0].id]);
+    expect(message.bodyText).toBe('Only in the HTML part');
+  });
+
+  it('never touches sample mail or mail added from files', async () => {
+    const openSocket = vi.fn();
+    const rig = await openImportRig({ openSocket });
+    await rig.sample.load('en');
+    await rig.addMail(composeMail({ text: 'From a file' }));
+    expect(await rig.importer.refresh()).toMatchObject({ mailboxes: 0, problems: [] });
+    expect(await rig.importer.hasUnfinishedWork()).toBe(false);
+    expect(openSocket).not.toHaveBeenCalled();
+  });
+});
