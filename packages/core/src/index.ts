@@ -11,6 +11,7 @@ export * from './settings/server-form';
 export { NewerSchemaError } from './store/open-store';
 export type * from './sync/importer';
 export {
+  ALL_MAIL_NAMES,
   PLAIN_PORT,
   providerOf,
   PROVIDERS,
@@ -24,3 +25,6 @@ export { cleanAddress, cleanFolders, cleanHost, INBOX } from './mailboxes/clean-
 export * from './mailboxes/edit-effects';
 export * from './mailboxes/form-schema';
 export * from './mailboxes/mailbox-types';
+export { dayOf } from './dates/days';
+export { markMessage } from './search/marks';
+export { RESULT_LIMIT } from './search/pools';

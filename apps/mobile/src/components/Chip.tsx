@@ -10,6 +10,7 @@ interface ChipProps {
   icon?: LucideIcon;
   /** Goes where the icon would. */
   leading?: ReactNode;
+  trailing?: ReactNode;
   /** Without it the chip only informs, and is smaller. */
   onPress?(): void;
   selected?: boolean;
@@ -21,6 +22,7 @@ export function Chip({
   label,
   icon,
   leading,
+  trailing,
   onPress,
   selected = false,
   accessibilityLabel,
@@ -48,6 +50,7 @@ export function Chip({
       >
         {label}
       </Text>
+      {trailing}
     </View>
   );
   if (!onPress) return face(false);

@@ -1,5 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
-import { clearQueryRun } from '@/store/query-run';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { useImportState } from '@/store/import-state';
+import { rewriteQuestion } from '@/store/query-run';
 
 // All data is local: it never waits for a network, and is only stale once something says so.
 export const queryClient = new QueryClient({
@@ -9,40 +11,54 @@ export const queryClient = new QueryClient({
   },
 });
 
+focusManager.setEventListener((setFocused) => {
+  const changes = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  return () => changes.remove();
+});
+
+const MAIL = ['mail'] as const;
+const LISTS = [...MAIL, 'lists'] as const;
+
 export const queryKeys = {
   mailboxes: ['mailboxes'],
   settings: ['settings'],
   answerRoute: ['settings', 'answerRoute'],
-  overview: ['mail', 'overview'],
-  search: ['mail', 'search'],
-  preview: ['preview'],
-  message: ['message'],
+  overview: [...LISTS, 'overview'],
+  search: [...LISTS, 'search'],
+  preview: [...MAIL, 'preview'],
+  message: [...MAIL, 'message'],
 } as const;
 
-/** After mail was added or a mailbox changed: lists and the current question are read again. */
-export async function invalidateMail(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: ['mail'] }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.mailboxes }),
-  ]);
+async function invalidate(...keys: (readonly string[])[]): Promise<void> {
+  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** While mail is being added: counts, the newest mail and the current question are read again. */
+export function invalidateLists(): Promise<void> {
+  return invalidate(LISTS, queryKeys.mailboxes);
+}
+
+/** After an import or a change to a mailbox, which may also have replaced the open message. */
+export function invalidateMail(): Promise<void> {
+  return invalidate(LISTS, queryKeys.mailboxes, queryKeys.message);
 }
 
 /** After a setting changed, which may change who answers. */
 export function invalidateSettings(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: queryKeys.settings });
+  return invalidate(queryKeys.settings);
 }
 
 /** After any deletion: nothing of the deleted mail stays on screen or in the cache. */
 export async function forgetDeletedMail(): Promise<void> {
-  const holdingMail = [['mail'], queryKeys.preview, queryKeys.message];
   await Promise.all([
-    ...holdingMail.map((queryKey) => queryClient.resetQueries({ queryKey })),
-    queryClient.invalidateQueries({ queryKey: queryKeys.mailboxes }),
+    queryClient.resetQueries({ queryKey: MAIL }),
+    invalidate(queryKeys.mailboxes),
   ]);
 }
 
-/** After "Delete all local data": the question and the settings go too. */
+/** After "Delete all local data": the question, the last import and the settings go too. */
 export async function forgetEverything(): Promise<void> {
-  clearQueryRun();
+  rewriteQuestion('');
+  useImportState.setState(useImportState.getInitialState());
   await Promise.all([forgetDeletedMail(), invalidateSettings()]);
 }

@@ -1,10 +1,25 @@
 import type { ImportProgress, ImportReport } from '@mailsearch/core';
 import { create } from 'zustand';
 
-export interface ImportState {
+interface ImportState {
   /** Null while no import runs. */
   progress: ImportProgress | null;
+  /** Of the last import, until the next one starts. */
   report: ImportReport | null;
+  /** Messages with a higher serial are marked as new. */
+  newAfterSerial: number;
+  /** Then only a pull carries the import on. */
+  stoppedByOwner: boolean;
+  /** Mailboxes whose problem banner was closed since the last import. */
+  dismissed: string[];
+  sampleOffer: 'notDue' | 'due' | 'answered';
 }
 
-export const useImportState = create<ImportState>(() => ({ progress: null, report: null }));
+export const useImportState = create<ImportState>(() => ({
+  progress: null,
+  report: null,
+  newAfterSerial: Infinity,
+  stoppedByOwner: false,
+  dismissed: [],
+  sampleOffer: 'notDue',
+}));

@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from '@/components/Toasts';
+import { ImportWatcher } from '@/features/refresh/ImportWatcher';
 import { i18n } from '@/shared/i18n';
 import { queryClient } from '@/shared/query-client';
 import { themedStyles } from '@/shared/theme';
@@ -35,6 +36,7 @@ export function AppRoot(): ReactElement {
           <ArchiveContext value={archive}>
             <QueryClientProvider client={queryClient}>
               <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+              <ImportWatcher />
               <Toasts />
             </QueryClientProvider>
           </ArchiveContext>

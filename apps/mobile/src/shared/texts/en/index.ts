@@ -1,2 +1,13 @@
+export { answer } from './answer';
 export { common } from './common';
+export { dates } from './dates';
+export { form } from './form';
+export { mailbox } from './mailbox';
+export { message } from './message';
+export { problem } from './problem';
+export { providers } from './providers';
+export { refresh } from './refresh';
+export { search } from './search';
+export { server } from './server';
+export { settings } from './settings';
 export { startup } from './startup';

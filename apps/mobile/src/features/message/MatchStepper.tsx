@@ -1,0 +1,38 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Highlighter from 'lucide-react-native/icons/highlighter';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Footer } from '@/components/Footer';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { spacing } from '@/shared/theme';
+
+interface MatchStepperProps {
+  current: number | null;
+  total: number;
+  onStep(direction: 1 | -1): void;
+}
+
+export function MatchStepper({ current, total, onStep }: MatchStepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Footer style={styles.stepper}>
+      <Icon icon={Highlighter} color="accentText" />
+      <Text bold aria-live="polite" testID="match-position" style={styles.position}>
+        {current === null
+          ? t('message.matches', { count: total })
+          : t('message.position', { position: current + 1, total })}
+      </Text>
+      <IconButton icon={ChevronUp} label={t('message.previous')} onPress={() => onStep(-1)} />
+      <IconButton icon={ChevronDown} label={t('message.next')} onPress={() => onStep(1)} />
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  position: { flex: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,29 @@
+import type { MessageMarks, Span } from '@mailsearch/core';
+import { firstSpanAfter } from '@/shared/text-runs';
+
+export interface Place {
+  /** Where in the body to look; null is the top of the message. */
+  offset: number | null;
+  /** The index of the highlight there, if there is one. */
+  match: number | null;
+}
+
+/** A message opens at the passage that it was opened for, or else at its best match. */
+export function openingPlace({ body, best }: MessageMarks, passage: Span | null): Place {
+  if (!passage) return { offset: body[best ?? -1]?.start ?? null, match: best };
+  const match = firstSpanAfter(body, passage.start);
+  const inside = (body[match]?.start ?? Infinity) < passage.end;
+  return { offset: passage.start, match: inside ? match : null };
+}
+
+/** The match before or after a place, going round at the ends. */
+export function stepFrom(
+  matches: readonly Span[],
+  { offset, match }: Place,
+  direction: 1 | -1,
+): Place {
+  const following = firstSpanAfter(matches, offset ?? 0);
+  const target = match === null ? following + Math.min(direction, 0) : match + direction;
+  const index = (target + matches.length) % matches.length;
+  return { offset: matches[index]?.start ?? null, match: index };
+}

@@ -1,0 +1,54 @@
+import {
+  markMessage,
+  toQueryRun,
+  type Archive,
+  type Message,
+  type MessageMarks,
+  type Span,
+} from '@mailsearch/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { searchQuery } from '@/features/search/search-query';
+import { useArchive } from '@/features/startup/archive-context';
+import { queryClient, queryKeys } from '@/shared/query-client';
+import { useQueryRun } from '@/store/query-run';
+
+/** A message as the current question sees it. */
+export interface OpenedMessage {
+  message: Message;
+  marks: MessageMarks;
+  starred: boolean;
+  /** The passage that supports the answer. */
+  passage: Span | null;
+}
+
+const NO_MARKS: MessageMarks = { subject: [], body: [], best: null };
+
+async function open(archive: Archive, id: string): Promise<OpenedMessage | null> {
+  const [message] = await archive.search.messages([id]);
+  if (!message) return null;
+  // A question that failed has nothing to mark, and the message can still be read.
+  const search = await queryClient
+    .ensureQueryData(searchQuery(archive, useQueryRun.getState().question))
+    .catch(() => null);
+  const answer = useQueryRun.getState().answering?.answer ?? null;
+  return {
+    message,
+    marks: search ? markMessage(message, search.focus) : NO_MARKS,
+    starred: search !== null && toQueryRun(search, answer).sourceIds.includes(id),
+    passage: answer?.sources.find(({ messageId }) => messageId === id)?.passage ?? null,
+  };
+}
+
+/** Its data is null once the message has been removed. */
+export function useOpenedMessage(id: string): UseQueryResult<OpenedMessage | null> {
+  const archive = useArchive();
+  const question = useQueryRun((state) => state.question);
+  const answer = useQueryRun((state) => state.answering?.answer?.text);
+  return useQuery({
+    queryKey: [...queryKeys.message, id, question, answer],
+    queryFn: () => open(archive, id),
+    // An answer that arrives or is dropped meanwhile only changes the star.
+    placeholderData: (before) => (before?.message.id === id ? before : undefined),
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,48 @@
+import type { SearchResult } from '@mailsearch/core';
+import Info from 'lucide-react-native/icons/info';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { IconLine } from '@/components/IconLine';
+import { useArchive } from '@/features/startup/archive-context';
+import { spacing } from '@/shared/theme';
+import { useAnswerRoute } from '@/shared/use-answer-route';
+import type { Answering } from '@/store/query-run';
+import { AnswerCard } from './AnswerCard';
+import { submitQuestion } from './submit-question';
+
+interface AnswerSlotProps {
+  search: SearchResult;
+  answering: Answering | null;
+}
+
+/** Over a lookup's rows: the answer, the way to ask for one, or why there is none. */
+export function AnswerSlot({ search, answering }: AnswerSlotProps): ReactElement {
+  const { t } = useTranslation();
+  const archive = useArchive();
+  const route = useAnswerRoute().data;
+  const ask = (): void => {
+    Keyboard.dismiss();
+    void submitQuestion(archive, search.text);
+  };
+  return (
+    <View style={styles.slot}>
+      {answering && <AnswerCard {...answering} />}
+      {!answering && route?.via === 'none' && (
+        <IconLine icon={Info} testID="answer-note">
+          {t('answer.unavailable', { reason: t(`answer.reason.${route.reason}`) })}
+        </IconLine>
+      )}
+      {!answering && route && route.via !== 'none' && (
+        <ChipRow>
+          <Chip selected icon={Sparkles} label={t('answer.ask')} onPress={ask} />
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slot: { paddingBottom: spacing.sm } });

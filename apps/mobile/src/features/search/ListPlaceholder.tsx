@@ -1,0 +1,66 @@
+import { MAX_QUESTION_LENGTH, type SearchResult } from '@mailsearch/core';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Scissors from 'lucide-react-native/icons/scissors';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useRefresh } from '@/features/refresh/use-refresh';
+import { invalidateMail } from '@/shared/query-client';
+import { useDateLabels } from '@/shared/use-date-labels';
+import { LoadingRows } from './LoadingRows';
+import type { Placeholder } from './use-listing';
+import { Welcome } from './Welcome';
+
+/** What stands where the rows would. */
+export function ListPlaceholder({ kind }: { kind: Placeholder }): ReactElement | null {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  switch (kind) {
+    case 'blank':
+      return null;
+    case 'loading':
+      return <LoadingRows />;
+    case 'welcome':
+      return <Welcome />;
+    case 'emptyMailbox':
+      return (
+        <EmptyState
+          icon={Inbox}
+          title={t('search.emptyMailbox.title')}
+          message={t('search.emptyMailbox.body')}
+        >
+          <Button variant="secondary" label={t('refresh.action')} onPress={refresh} />
+        </EmptyState>
+      );
+    case 'tooLong':
+      return (
+        <EmptyState
+          icon={Scissors}
+          title={t('search.tooLong.title')}
+          message={t('search.tooLong.body', { limit: MAX_QUESTION_LENGTH })}
+        />
+      );
+    case 'failed':
+      return (
+        <EmptyState
+          icon={CircleAlert}
+          title={t('search.failed.title')}
+          message={t('search.failed.body')}
+        >
+          <Button label={t('common.tryAgain')} onPress={invalidateMail} />
+        </EmptyState>
+      );
+  }
+}
+
+export function NoMatch({ search: { range } }: { search: SearchResult }): ReactElement {
+  const { t } = useTranslation();
+  const labels = useDateLabels();
+  const message = range
+    ? t('search.noMatch.inRange', { range: labels.range(range) })
+    : t('search.noMatch.body');
+  return <EmptyState icon={SearchX} title={t('search.noMatch.title')} message={message} />;
+}

@@ -1,0 +1,71 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { ImportProgressCard } from '@/features/refresh/ImportProgressCard';
+import { ProblemBanners } from '@/features/refresh/ProblemBanners';
+import { SampleOffer } from '@/features/refresh/SampleOffer';
+import { useRefresh } from '@/features/refresh/use-refresh';
+import { spacing } from '@/shared/theme';
+import { timeAgo } from '@/shared/time-ago';
+import { useMailboxes } from '@/shared/use-mailboxes';
+import { useNow } from '@/shared/use-now';
+import { QuestionReading } from './QuestionReading';
+import type { Listing } from './use-listing';
+
+/** The top of the list: the import, its problems, and one line about what is listed. */
+export function ListStatus({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  return (
+    <View style={styles.status}>
+      <ImportProgressCard />
+      <ProblemBanners />
+      <SampleOffer />
+      {(listing.kind === 'idle' || listing.kind === 'found') && (
+        <View style={styles.line}>
+          <View style={styles.summary}>
+            {listing.kind === 'idle' ? (
+              <Holdings count={listing.overview.messageCount} />
+            ) : (
+              <QuestionReading search={listing.search} />
+            )}
+          </View>
+          {/* The pull, for a mouse, a keyboard and anyone who cannot drag. */}
+          <IconButton
+            small
+            icon={RefreshCw}
+            color="secondary"
+            label={t('refresh.action')}
+            onPress={refresh}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Holdings({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const real = (useMailboxes().data ?? []).filter(({ isSample }) => !isSample);
+  const updated = real
+    .flatMap(({ lastSyncAt }) => lastSyncAt ?? [])
+    .sort()
+    .pop();
+  const messages = t('common.messages', { count });
+  return (
+    <Text variant="small" color="secondary" testID="holdings">
+      {updated ? t('search.updated', { messages, ago: timeAgo(t, updated, now) }) : messages}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Never zero high, or the list would hold the next item in place and push a new banner out of view.
+  status: { gap: spacing.xs, paddingVertical: spacing.hair },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: -spacing.xs },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { toQueryRun } from '@mailsearch/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '@/components/Column';
+import { PullToRefresh } from '@/features/refresh/PullToRefresh';
+import { usePull } from '@/features/refresh/use-pull';
+import { spacing } from '@/shared/theme';
+import { listItems, type ListItem } from './list-items';
+import { MailListItem } from './MailListItem';
+import { useAnswering } from './use-answering';
+import { useListing } from './use-listing';
+import { questionOf, useSteady } from './use-steady';
+
+export function MailList(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const pull = usePull();
+  const [listing, touches] = useSteady(useListing());
+  const answering = useAnswering(listing);
+  const items = useMemo(() => listItems(listing), [listing]);
+  const starred = useMemo(
+    () =>
+      new Set(
+        listing.kind === 'found'
+          ? toQueryRun(listing.search, answering?.answer ?? null).sourceIds
+          : [],
+      ),
+    [listing, answering],
+  );
+  const question = questionOf(listing);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [question]);
+
+  return (
+    <View style={styles.frame} {...touches}>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => (
+          <Column>
+            <MailListItem item={item} listing={listing} answering={answering} starred={starred} />
+          </Column>
+        )}
+        refreshControl={<PullToRefresh {...pull} />}
+        keyboardDismissMode={KEYBOARD_ON_DRAG}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
+        testID="result-list"
+      />
+    </View>
+  );
+}
+
+// react-native-web takes every scroll for a drag, also the one to the top while the owner types.
+const KEYBOARD_ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SectionTitle } from '@/components/SectionTitle';
+import { spacing } from '@/shared/theme';
+import type { Answering } from '@/store/query-run';
+import { AnswerSlot } from './AnswerSlot';
+import { Examples } from './Examples';
+import type { ListItem } from './list-items';
+import { ListPlaceholder, NoMatch } from './ListPlaceholder';
+import { ListStatus } from './ListStatus';
+import { ResultRow } from './ResultRow';
+import { ScheduleDay, ScheduleEntry, ScheduleTitle } from './Schedule';
+import type { Listing } from './use-listing';
+
+interface MailListItemProps {
+  item: ListItem;
+  listing: Listing;
+  answering: Answering | null;
+  starred: ReadonlySet<string>;
+}
+
+export function MailListItem({
+  item,
+  listing,
+  answering,
+  starred,
+}: MailListItemProps): ReactElement | null {
+  const { t } = useTranslation();
+  switch (item.type) {
+    case 'status':
+      return <ListStatus listing={listing} />;
+    case 'placeholder':
+      return <ListPlaceholder kind={item.kind} />;
+    case 'noMatch':
+      return <NoMatch search={item.search} />;
+    case 'examples':
+      return <Examples />;
+    case 'title':
+      return (
+        <View style={styles.title}>
+          <SectionTitle>{t(item.text)}</SectionTitle>
+        </View>
+      );
+    case 'answer':
+      return <AnswerSlot search={item.search} answering={answering} />;
+    case 'scheduleTitle':
+      return <ScheduleTitle empty={item.empty} />;
+    case 'day':
+      return <ScheduleDay day={item.day} />;
+    case 'line':
+      return <ScheduleEntry line={item.line} last={item.last} />;
+    case 'row':
+      return (
+        <ResultRow
+          message={item.message}
+          focus={listing.kind === 'found' ? listing.search.focus : null}
+          starred={starred.has(item.message.id)}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({ title: { paddingTop: spacing.lg, paddingBottom: spacing.xs } });

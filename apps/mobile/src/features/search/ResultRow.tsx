@@ -1,0 +1,110 @@
+import type { Focus, MessageSummary } from '@mailsearch/core';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { MarkedText } from '@/components/MarkedText';
+import { SourceStar } from '@/components/SourceStar';
+import { Text } from '@/components/Text';
+import { useRefreshAction } from '@/features/refresh/use-refresh';
+import { senderName } from '@/shared/sender-name';
+import { maxTextScale, spacing, themedStyles, typography, useLayout } from '@/shared/theme';
+import { useDateLabels } from '@/shared/use-date-labels';
+import { useImportState } from '@/store/import-state';
+import { openMessage } from './open-message';
+import { usePreview } from './use-preview';
+
+const SNIPPET_LINES = 2;
+
+interface ResultRowProps {
+  message: MessageSummary;
+  focus: Focus | null;
+  starred: boolean;
+}
+
+export const ResultRow = memo(function ResultRow({
+  message,
+  focus,
+  starred,
+}: ResultRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { stacked } = useLayout();
+  const textScale = Math.min(useWindowDimensions().fontScale, maxTextScale.body);
+  const preview = usePreview(message, focus);
+  const { id, serial, isSample, hasAttachments } = message;
+  const isNew = useImportState(({ newAfterSerial }) => !isSample && serial > newAfterSerial);
+  const sender = senderName(message.from) || t('search.noSender');
+  const date = useDateLabels().brief(message.receivedAt);
+  const subject = message.subject
+    ? (preview?.subject ?? { text: message.subject, highlights: [] })
+    : { text: t('search.noSubject'), highlights: [] };
+  const snippet = preview?.snippet ?? { text: '', highlights: [] };
+  const label = [
+    starred && t('search.source'),
+    isNew && t('search.new'),
+    isSample && t('common.sample'),
+    sender,
+    subject.text,
+    date,
+    hasAttachments && t('search.hasAttachments'),
+    snippet.text,
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => openMessage(id)}
+      testID="result-row"
+      style={styles.row}
+      {...useRefreshAction()}
+    >
+      {({ pressed }) => (
+        <Card style={[styles.card, pressed && styles.pressed]}>
+          <View style={stacked ? styles.stack : styles.line}>
+            <View style={[styles.line, !stacked && styles.grow]}>
+              <Text variant="small" color="secondary" numberOfLines={1} style={styles.shrink}>
+                {sender}
+              </Text>
+              {isSample && <Badge label={t('common.sample')} />}
+              {isNew && <Badge tone="accent" label={t('search.new')} />}
+            </View>
+            <View style={styles.line}>
+              <Text variant="caption" color="secondary">
+                {date}
+              </Text>
+              {hasAttachments && <Icon icon={Paperclip} size="small" color="idleIcon" />}
+            </View>
+          </View>
+          <View style={styles.line}>
+            <MarkedText bold numberOfLines={2} style={styles.grow} {...subject} />
+            {starred && <SourceStar />}
+          </View>
+          {/* Its room is kept from the start, so that rows do not move when previews arrive. */}
+          <View style={{ minHeight: SNIPPET_LINES * typography.small.lineHeight * textScale }}>
+            <MarkedText
+              variant="small"
+              color="secondary"
+              numberOfLines={SNIPPET_LINES}
+              {...snippet}
+            />
+          </View>
+        </Card>
+      )}
+    </Pressable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { marginBottom: spacing.xs },
+  card: { gap: spacing.xxs },
+  pressed: { backgroundColor: colors.pressed },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stack: { gap: spacing.hair },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,54 @@
+import { QuestionTooLongError, type Overview, type SearchResult } from '@mailsearch/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useArchive } from '@/features/startup/archive-context';
+import { queryKeys } from '@/shared/query-client';
+import { useMailboxes } from '@/shared/use-mailboxes';
+import { useNoticeable } from '@/shared/use-noticeable';
+import { useToday } from '@/shared/use-now';
+import { useImportState } from '@/store/import-state';
+import { useQueryRun } from '@/store/query-run';
+import { searchQuery } from './search-query';
+
+export type Placeholder = 'blank' | 'loading' | 'welcome' | 'emptyMailbox' | 'tooLong' | 'failed';
+
+/** What the Search screen lists. */
+export type Listing =
+  | { kind: Placeholder }
+  | { kind: 'idle'; overview: Overview }
+  | { kind: 'found'; search: SearchResult };
+
+export function useListing(): Listing {
+  const archive = useArchive();
+  const question = useQueryRun((state) => state.question);
+  const importing = useImportState(({ progress }) => progress !== null);
+  const mailboxes = useMailboxes();
+  const overview = useQuery({
+    queryKey: queryKeys.overview,
+    queryFn: () => archive.search.overview(),
+  });
+  // The earlier rows stay for the moment that the next ones take, so that typing does not flicker.
+  const search = useQuery({
+    ...searchQuery(archive, question, useToday()),
+    placeholderData: keepPreviousData,
+  });
+  const pending = search.isPending || overview.isPending || mailboxes.isPending;
+  const slow = useNoticeable(pending || search.isPlaceholderData);
+
+  const placeholder = ((): Placeholder | null => {
+    if (search.error instanceof QuestionTooLongError) return 'tooLong';
+    if (search.error || overview.error || mailboxes.error) return 'failed';
+    if (slow) return 'loading';
+    if (pending) return 'blank';
+    if (overview.data?.messageCount !== 0) return null;
+    if (!mailboxes.data?.some(({ isSample }) => !isSample)) return 'welcome';
+    return importing ? 'loading' : 'emptyMailbox';
+  })();
+
+  return useMemo(() => {
+    if (placeholder || !overview.data) return { kind: placeholder ?? 'blank' };
+    return search.data
+      ? { kind: 'found', search: search.data }
+      : { kind: 'idle', overview: overview.data };
+  }, [placeholder, overview.data, search.data]);
+}

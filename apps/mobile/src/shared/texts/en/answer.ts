@@ -1,0 +1,25 @@
+export const answer = {
+  ask: 'Get a short answer',
+  device: 'Answered on this phone',
+  server: 'Answered by your server',
+  scripted: 'Scripted demo, not AI',
+  waiting: { device: 'Reading your mail…', server: 'Asking your server…' },
+  sources_one: 'Source',
+  sources_other: 'Sources',
+  closestMatch: 'Closest match',
+  openSource: 'Open starred source: {{subject}}',
+  unverified: 'Not found in the mail: {{facts}}',
+  reminder: 'Answers are summaries. Check important facts in the starred mail.',
+  unavailable: 'AI answers unavailable: {{reason}}',
+  reason: {
+    notSupported: 'not supported here',
+    turnedOff: 'AI is turned off on this device',
+    downloading: 'the model is still downloading',
+    disabled: 'turned off in Settings',
+  },
+  schedule: {
+    title: 'Plans in your mail',
+    note: 'Quoted exactly as written',
+    none: 'No mail names a plan for these days.',
+  },
+};

@@ -1,0 +1,28 @@
+export const message = {
+  title: 'Message',
+  from: 'From',
+  to: 'To',
+  date: 'Date',
+  moreRecipients: 'Show all {{total, number}}',
+  attachments_one: '{{count}} attachment',
+  attachments_other: '{{count, number}} attachments',
+  namesOnly: 'Only file names are kept. Open the files in your mail app.',
+  truncated: {
+    title: 'This message is truncated',
+    body: 'It is larger than 256 KB, so only its first part was imported. Your mail app has all of it.',
+  },
+  noText: 'This message has no text.',
+  copy: 'Copy the text',
+  copied: 'Text copied',
+  notCopied: 'The text could not be copied',
+  position: '{{position, number}} of {{total, number}}',
+  matches_one: '{{count}} match',
+  matches_other: '{{count, number}} matches',
+  previous: 'Previous match',
+  next: 'Next match',
+  removed: {
+    title: 'This message was removed',
+    body: 'It is no longer on this phone. Nothing was changed on the mail server.',
+    back: 'Back to search',
+  },
+};
