@@ -1,11 +1,25 @@
 import type { Answers } from './answer/answers';
-import type { Mailboxes } from './mailboxes/mailboxes';
-import type { Message } from './model';
+import { createAnswers } from './answer/create-answers';
+import { createServerClient } from './answer/server-client';
+import { readRawMail } from './mail/read-raw-mail';
+import { createKeychain } from './mailboxes/keychain';
+import type { Mailboxes } from './mailboxes/mailbox-types';
+import { createMailboxes } from './mailboxes/mailboxes';
+import type { MailContent, Message } from './model';
 import type { Ports } from './ports';
-import type { SampleMail } from './sample/sample-mail';
-import type { MailSearch } from './search/mail-search';
-import type { AiSetting } from './settings/ai-setting';
-import type { ServerIntegration } from './settings/server-integration';
+import { createSampleMail, type SampleMail } from './sample/sample-mail';
+import { createMailSearch, type MailSearch } from './search/mail-search';
+import { createAiSetting, type AiSetting } from './settings/ai-setting';
+import { createServerIntegration, type ServerIntegration } from './settings/server-integration';
+import { refreshDerivedData } from './store/derived-data';
+import { eraseTraces } from './store/erase';
+import { releaseAllKeys } from './store/keychain-keys';
+import { deleteAllMailboxes, ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from './store/mailboxes';
+import { insertMessages, lastUid, prepareMessage } from './store/messages';
+import { openStore } from './store/open-store';
+import { resetSettings } from './store/settings';
+import type { Store } from './store/store';
+import { createImporter } from './sync/create-importer';
 import type { Importer } from './sync/importer';
 
 /** The one way into the core, for the app, the driver and the benchmarks. */
@@ -23,4 +37,61 @@ export interface Archive {
   close(): Promise<void>;
 }
 
-export declare function openArchive(ports: Ports): Promise<Archive>;
+/** Resolves with the new message's id. */
+function storeLocalMail(store: Store, content: MailContent): Promise<string> {
+  const place = { mailboxId: LOCAL_MAILBOX_ID, folder: 'INBOX' };
+  return store.transaction(async (sql) => {
+    await ensureUnsyncedMailbox(sql, LOCAL_MAILBOX_ID);
+    const uid = (await lastUid(sql, place.mailboxId, place.folder)) + 1;
+    const message = prepareMessage({ ...place, uid }, content);
+    await insertMessages(sql, [message]);
+    return message.id;
+  });
+}
+
+/** Rejects with `NewerSchemaError`, or with the database's own error. */
+export async function openArchive(ports: Ports): Promise<Archive> {
+  const { database, secrets, openSocket, answerer, now } = ports;
+  const store = await openStore(database);
+  await refreshDerivedData(store);
+  const keychain = createKeychain(store, secrets);
+  await keychain.sweep();
+
+  const search = createMailSearch(store);
+  const importer = createImporter({ store, keychain, openSocket, now });
+  const mailboxes = createMailboxes({ store, keychain, openSocket, importer });
+  const client = createServerClient(ports.fetch);
+  const settings = {
+    ai: createAiSetting(store, answerer),
+    server: createServerIntegration(store, keychain, client),
+  };
+
+  return {
+    search,
+    mailboxes,
+    importer,
+    settings,
+    answers: createAnswers({ search, answerer, client, ...settings }),
+    sample: createSampleMail(store, mailboxes, now),
+
+    async addMail(bytes) {
+      const id = await storeLocalMail(store, await readRawMail(bytes, now()));
+      const [message] = await search.messages([id]);
+      if (!message) throw new Error('The message was removed as soon as it was added');
+      return message;
+    },
+
+    deleteAllData: () =>
+      importer.pause(async () => {
+        await store.transaction(async (sql) => {
+          await deleteAllMailboxes(sql);
+          await resetSettings(sql);
+          await releaseAllKeys(sql);
+        });
+        await keychain.sweep();
+        await eraseTraces(store);
+      }),
+
+    close: () => importer.pause(() => store.close()),
+  };
+}

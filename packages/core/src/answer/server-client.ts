@@ -1,6 +1,6 @@
 import axios, { isAxiosError } from 'axios';
-import { z } from 'zod';
 import type { DayRange } from '../model';
+import { asProse, structuredReply } from './reply';
 import { withinTimeLimit } from './time-limit';
 
 export type ServerFailure =
@@ -33,15 +33,9 @@ export interface ServerQuestion {
 
 const MAX_REPLY_BYTES = 65_536;
 
-const replySchema = z.object({
-  answer: z.string().nullable(),
-  sourceIds: z.array(z.union([z.string(), z.number()])).nullish(),
-});
-
-export type ServerReply = z.infer<typeof replySchema>;
-
 export interface ServerClient {
-  ask(endpoint: Endpoint, question: ServerQuestion, signal: AbortSignal): Promise<ServerReply>;
+  /** The reply as a model would have written it. */
+  ask(endpoint: Endpoint, question: ServerQuestion, signal: AbortSignal): Promise<string>;
   ping(endpoint: Endpoint): Promise<void>;
 }
 
@@ -73,9 +67,9 @@ export function createServerClient(fetch: typeof globalThis.fetch): ServerClient
 
   return {
     async ask(endpoint, question, signal) {
-      const reply = replySchema.safeParse(await post(endpoint, question, signal));
+      const reply = structuredReply.safeParse(await post(endpoint, question, signal));
       if (!reply.success) throw new ServerError('badReply');
-      return reply.data;
+      return asProse(reply.data);
     },
     async ping(endpoint) {
       const reached = await withinTimeLimit((signal) =>
