@@ -1,0 +1,44 @@
+import { toQueryRun, type Archive, type QueryRun, type ScheduleLine } from '@mailsearch/core';
+import type { ScriptedAnswerer } from '@mailsearch/testkit/scripted-answerer';
+import type { AskRequest } from './requests';
+
+const RESULTS_WITH_SNIPPETS = 10;
+
+interface AskReply extends QueryRun {
+  results: { id: string; messageIdHeader: string | null; subject: string; snippet: string }[];
+  schedule: Pick<ScheduleLine, 'date' | 'lineText' | 'messageIdHeader'>[];
+  prompt?: string;
+}
+
+export async function ask(
+  archive: Archive,
+  answerer: ScriptedAnswerer,
+  { ask: text, now = new Date(), reply }: AskRequest,
+): Promise<AskReply> {
+  const scripted = typeof reply === 'string';
+  answerer.script = scripted ? { reply } : { unavailable: 'notSupported' };
+  answerer.prompts = [];
+
+  const found = await archive.search.find(text, now);
+  const run = toQueryRun(
+    found,
+    scripted ? await archive.answers.answer(found, now, new AbortController().signal) : null,
+  );
+  const shownIds = run.resultIds.slice(0, RESULTS_WITH_SNIPPETS);
+  const previews = await archive.search.previews(shownIds, found.focus);
+  return {
+    ...run,
+    results: found.results.map(({ id, messageIdHeader, subject }, index) => ({
+      id,
+      messageIdHeader,
+      subject,
+      snippet: previews[index]?.snippet.text ?? '',
+    })),
+    schedule: found.schedule.map(({ date, lineText, messageIdHeader }) => ({
+      date,
+      lineText,
+      messageIdHeader,
+    })),
+    prompt: scripted ? answerer.prompts.join('\n') : undefined,
+  };
+}

@@ -1,0 +1,75 @@
+import { composeMail } from '@mailsearch/testkit/compose-mail';
+import { startDovecot } from '@mailsearch/testkit/dovecot';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { startDriver } from './start-driver';
+
+let dovecot, folder, driver;
+
+const mail = (subject) => composeMail({ subject });
+const launch = () => startDriver(['--db', join(folder, 'mail.db')]);
+
+function runImport(changes = {}) {
+  const { host, port, userName: user, password } = dovecot.account;
+  const { caFile } = dovecot;
+  return driver.send({
+    import: { host, port, user, password, folders: ['INBOX'], caFile, ...changes },
+  });
+}
+
+beforeEach(async () => {
+  dovecot = await startDovecot({ users: { alice: 'pass "word"' } });
+  dovecot.deliver([mail('Rent'), mail('Water')]);
+  folder = mkdtempSync(join(tmpdir(), 'driver-'));
+  driver = launch();
+});
+
+afterEach(async () => {
+  const ending = await driver.end();
+  await dovecot.stop();
+  rmSync(folder, { recursive: true });
+  expect(ending).toEqual({ code: 0, unasked: [] });
+});
+
+it('imports, and refreshes the same mailbox after a restart', async () => {
+  expect(await runImport()).toEqual({ saved: 2, total: 2, status: 'idle', error: null });
+  await driver.end();
+  driver = launch();
+  dovecot.deliver([mail('Garden')]);
+  expect(await runImport()).toEqual({ saved: 1, total: 3, status: 'idle', error: null });
+  expect((await driver.send({ ask: 'garden' })).results).toMatchObject([{ subject: 'Garden' }]);
+
+  await vi.waitUntil(() => dovecot.commands().at(-1) === 'LOGOUT');
+  dovecot.clearCommands();
+  expect(await runImport()).toMatchObject({ saved: 0, total: 3 });
+  await expect.poll(dovecot.commands).toEqual([expect.stringMatching(/^EXAMINE/), 'LOGOUT']);
+});
+
+it('imports an added folder beside one that is missing, and removes no mail', async () => {
+  await runImport();
+  dovecot.deliver([mail('Trip')], { folder: '旅行' });
+  expect(await runImport({ folders: ['inbox', 'Nowhere', '旅行'] })).toMatchObject({
+    saved: 1,
+    total: 3,
+    status: 'error',
+    error: expect.stringContaining('Nowhere'),
+  });
+  expect(await runImport()).toEqual({ saved: 0, total: 3, status: 'idle', error: null });
+});
+
+it('reports authFailed for a wrong password, on a first login too', async () => {
+  const failed = { saved: 0, status: 'authFailed', error: expect.not.stringContaining('hunter2') };
+  expect(await runImport({ password: 'hunter2' })).toEqual({ ...failed, total: 0 });
+  await runImport();
+  expect(await runImport({ password: 'hunter2' })).toEqual({ ...failed, total: 2 });
+});
+
+it('reports an untrusted or unreachable server, and keeps the mail', async () => {
+  const untrusted = await runImport({ caFile: undefined });
+  expect(untrusted).toEqual({ saved: 0, total: 0, status: 'error', error: 'certificateUntrusted' });
+  await runImport();
+  await dovecot.pause();
+  expect(await runImport()).toEqual({ saved: 0, total: 2, status: 'error', error: 'refused' });
+});
