@@ -13,7 +13,7 @@ export interface Step {
 
 const TYPED_PACKAGES = ['packages/core', 'packages/testkit', 'tools', 'apps/mobile'];
 const DOVECOT_TESTS = '.dovecot.test.ts';
-const JAVA_TESTS = '.java.test.ts';
+const JAVA_TESTS = '.jdk.test.ts';
 
 /** Runs a program that the package in `folder` has installed. */
 function run(folder: string, program: string, args: string[], env?: NodeJS.ProcessEnv): void {

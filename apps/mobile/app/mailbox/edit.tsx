@@ -1,0 +1,1 @@
+export { EditMailboxScreen as default } from '@/features/mailbox-setup/EditMailboxScreen';

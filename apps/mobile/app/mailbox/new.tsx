@@ -1,0 +1,1 @@
+export { AddMailboxScreen as default } from '@/features/mailbox-setup/AddMailboxScreen';

@@ -1,0 +1,32 @@
+import type { MailboxOverview } from '@mailsearch/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { DeleteRow } from '@/components/DeleteRow';
+import { useArchive } from '@/features/startup/archive-context';
+import { forgetDeletedMail } from '@/shared/query-client';
+
+interface DeleteMailboxProps {
+  mailbox: MailboxOverview;
+  onDeleted(): void;
+}
+
+export function DeleteMailbox({ mailbox, onDeleted }: DeleteMailboxProps): ReactElement {
+  const { t } = useTranslation();
+  const { mailboxes } = useArchive();
+  const messages = t('common.messages', { count: mailbox.messageCount });
+  return (
+    <DeleteRow
+      title={t('mailbox.delete.title')}
+      description={t('mailbox.delete.description')}
+      question={t('mailbox.delete.question')}
+      consequence={t('mailbox.delete.consequence', { email: mailbox.email, messages })}
+      onDelete={() => mailboxes.remove(mailbox.id).finally(forgetDeletedMail)}
+      onDeleted={() => {
+        toast(t('mailbox.delete.done'));
+        onDeleted();
+      }}
+      testID="delete-mailbox"
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { MailboxOverview } from '@mailsearch/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscardSheet } from '@/components/DiscardSheet';
+import { Screen } from '@/components/Screen';
+import { goBack } from '@/shared/go-back';
+import { useLeaveGuard } from '@/shared/use-leave-guard';
+import { AddressField } from './AddressField';
+import { DeleteMailbox } from './DeleteMailbox';
+import { FailureBanner } from './FailureBanner';
+import { ImportButton } from './ImportButton';
+import { LastProblems } from './LastProblems';
+import { PasswordField } from './PasswordField';
+import { ProviderGuide } from './ProviderGuide';
+import { RemovalSheet } from './RemovalSheet';
+import { ServerSection } from './ServerSection';
+import { useFieldFocus } from './use-field-focus';
+import { useMailboxForm } from './use-mailbox-form';
+import { useSaveMailbox } from './use-save-mailbox';
+
+export function EditMailboxForm({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
+  const { t } = useTranslation();
+  const form = useMailboxForm(mailbox);
+  const focus = useFieldFocus(form);
+  const guard = useLeaveGuard(form.hasChanges);
+  const save = useSaveMailbox({ form, guard, edited: mailbox, show: focus.show });
+  const needsPassword = mailbox.status === 'authFailed';
+
+  return (
+    <Screen
+      title={t('mailbox.edit')}
+      scrollRef={focus.scrollRef}
+      footer={<ImportButton save={save} />}
+    >
+      <FailureBanner form={form} />
+      <LastProblems problems={mailbox.problems} />
+      <AddressField form={form} onSubmit={() => focus.show('password')} />
+      <PasswordField
+        form={form}
+        hint={t(needsPassword ? 'mailbox.password.hint' : 'mailbox.password.keepHint')}
+        onSubmit={save.submit}
+      />
+      <ProviderGuide provider={form.provider} />
+      <ServerSection form={form} focus={focus} onSubmit={save.submit} />
+      <DeleteMailbox mailbox={mailbox} onDeleted={() => guard.leave(goBack)} />
+      <RemovalSheet mailbox={mailbox} save={save} />
+      <DiscardSheet guard={guard} />
+    </Screen>
+  );
+}

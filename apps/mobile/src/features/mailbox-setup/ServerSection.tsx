@@ -1,0 +1,86 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Server from 'lucide-react-native/icons/server';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormInput } from '@/components/FormInput';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { SwitchRow } from '@/components/SwitchRow';
+import { FoldersField } from './FoldersField';
+import { TlsSwitch } from './TlsSwitch';
+import type { FieldFocus } from './use-field-focus';
+import type { MailboxForm } from './use-mailbox-form';
+
+interface ServerSectionProps {
+  form: MailboxForm;
+  focus: FieldFocus;
+  onSubmit(): void;
+}
+
+/** Server and folders. Where a preset filled them in, they are folded into one row. */
+export function ServerSection({ form, focus, onSubmit }: ServerSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form.api;
+  const { host, port, folders } = form.values;
+  const { serverOpen, setServerOpen } = focus;
+
+  return (
+    <>
+      <RowGroup>
+        {form.provider?.id === 'gmail' && (
+          <SwitchRow
+            icon={Archive}
+            title={t('mailbox.archived.title')}
+            description={t('mailbox.archived.description')}
+            value={form.includesArchived}
+            onValueChange={form.setIncludesArchived}
+          />
+        )}
+        <Row
+          icon={Server}
+          title={t('mailbox.server.title')}
+          description={host ? `${host}:${port} · ${folders.join(', ')}` : t('mailbox.server.blank')}
+          trailing={<Icon icon={serverOpen ? ChevronUp : ChevronDown} color="idleIcon" />}
+          onPress={() => setServerOpen(!serverOpen)}
+          testID="server-section"
+        />
+      </RowGroup>
+      {serverOpen && (
+        <>
+          <FormInput
+            control={control}
+            name="host"
+            label={t('mailbox.server.host')}
+            hint={form.hostIsPreset ? undefined : t('mailbox.server.hostHint')}
+            placeholder="imap.example.com"
+            inputMode="url"
+            returnKeyType="go"
+            onBlur={form.tidyHost}
+            onSubmitEditing={onSubmit}
+          />
+          <FormInput
+            control={control}
+            name="port"
+            label={t('mailbox.server.port')}
+            inputMode="numeric"
+            onSubmitEditing={onSubmit}
+          />
+          <TlsSwitch tls={form.values.tls} onChange={form.setTls} />
+          <FormInput
+            control={control}
+            name="userName"
+            label={t('mailbox.server.userName')}
+            hint={t('mailbox.server.userNameHint')}
+            autoComplete="off"
+            returnKeyType="go"
+            onSubmitEditing={onSubmit}
+          />
+          <FoldersField form={form} />
+        </>
+      )}
+    </>
+  );
+}

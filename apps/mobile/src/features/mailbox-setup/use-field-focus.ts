@@ -1,0 +1,43 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
+import type { FailureNote } from './failure-note';
+import type { MailboxForm } from './use-mailbox-form';
+
+type Place = FailureNote['field'];
+
+const FOLDED_FIELDS: Place[] = ['host', 'port', 'userName', 'folders'];
+
+export interface FieldFocus {
+  scrollRef: RefObject<ScrollView | null>;
+  serverOpen: boolean;
+  setServerOpen(open: boolean): void;
+  /** Unfolds the field if need be and puts the cursor in it. `root` is the banner on top. */
+  show(place: Place): void;
+}
+
+export function useFieldFocus({ api, hostIsPreset }: MailboxForm): FieldFocus {
+  const scrollRef = useRef<ScrollView>(null);
+  const [serverOpen, setServerOpen] = useState(!hostIsPreset);
+  // An object, so that showing the same field twice is still a change.
+  const [target, setTarget] = useState<{ place: Place } | null>(null);
+  const { setFocus } = api;
+
+  useEffect(() => {
+    if (target?.place === 'root') {
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else if (target) {
+      setFocus(target.place);
+    }
+  }, [target, setFocus]);
+
+  return {
+    scrollRef,
+    serverOpen,
+    setServerOpen,
+    show(place) {
+      if (FOLDED_FIELDS.includes(place)) setServerOpen(true);
+      setTarget({ place });
+    },
+  };
+}
