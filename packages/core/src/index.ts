@@ -1,4 +1,5 @@
 export type { Answer, AnswerRoute, AnswerSource } from './answer/answers';
+export { OFFERED_MESSAGES } from './answer/create-answers';
 export { toQueryRun } from './answer/query-run';
 export { ServerError, type ServerFailure } from './answer/server-client';
 export { openArchive, type Archive } from './archive';

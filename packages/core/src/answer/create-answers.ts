@@ -12,7 +12,8 @@ import { shortId } from './source-ids';
 import { findSupport } from './support';
 import { withinTimeLimit } from './time-limit';
 
-const OFFERED_MESSAGES = 5;
+/** How many of the top results a model or server gets to see. */
+export const OFFERED_MESSAGES = 5;
 
 interface Dependencies {
   search: MailSearch;

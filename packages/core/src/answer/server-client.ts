@@ -1,4 +1,4 @@
-import axios, { isAxiosError } from 'axios';
+import type { AxiosError } from 'axios';
 import type { DayRange } from '../model';
 import { asProse, structuredReply } from './reply';
 import { withinTimeLimit } from './time-limit';
@@ -39,8 +39,7 @@ export interface ServerClient {
   ping(endpoint: Endpoint): Promise<void>;
 }
 
-function failureOf(error: unknown): ServerFailure {
-  if (!isAxiosError(error)) return 'unreachable';
+function failureOf(error: AxiosError): ServerFailure {
   const status = error.response?.status;
   if (status) return status === 401 || status === 403 ? 'unauthorized' : 'badStatus';
   return error.code === 'ERR_BAD_RESPONSE' ? 'badReply' : 'unreachable';
@@ -48,6 +47,8 @@ function failureOf(error: unknown): ServerFailure {
 
 export function createServerClient(fetch: typeof globalThis.fetch): ServerClient {
   async function post(endpoint: Endpoint, body: object, signal: AbortSignal): Promise<unknown> {
+    // Loaded on first use: most owners never need it, and loading it crashes `node --jitless`.
+    const { default: axios } = await import('axios');
     try {
       const response = await axios.post(endpoint.url, body, {
         // React Native's default adapter follows redirects, which would send mail elsewhere.
@@ -61,7 +62,7 @@ export function createServerClient(fetch: typeof globalThis.fetch): ServerClient
       });
       return response.data;
     } catch (error) {
-      throw new ServerError(failureOf(error));
+      throw new ServerError(axios.isAxiosError(error) ? failureOf(error) : 'unreachable');
     }
   }
 
