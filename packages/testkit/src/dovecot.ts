@@ -38,6 +38,8 @@ export interface Dovecot {
   warm(place?: Place): void;
   /** `uids` is an IMAP set such as `2` or `3:5,9`. */
   expunge(uids: string, place?: Place): void;
+  /** Damages a message's file, so that Dovecot hangs up whenever it is fetched. */
+  makeUnreadable(uid: number, place?: Place): void;
   setUidValidity(uidValidity: number, place?: Place): void;
   /** Each message's flags in UID order, such as `\Seen`; `\Recent` is left out. */
   flags(place?: Place): string[][];
@@ -138,6 +140,12 @@ export async function startDovecot({
     },
     warm: (place) => void doveadm('fetch', place, 'imap.bodystructure mailbox'),
     expunge: (uids, place) => void doveadm('expunge', place, 'mailbox', `uid ${uids}`),
+    makeUnreadable(uid, place) {
+      const name = doveadm('fetch', place, 'guid mailbox', `uid ${uid}`)
+        .trim()
+        .replace('guid=', '');
+      fs.chmodSync(join(maildirOf(place), 'new', name), 0);
+    },
     setUidValidity: (value, place) =>
       void doveadm('mailbox update', place, `--uid-validity ${value}`),
     flags: (place) =>

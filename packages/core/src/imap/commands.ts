@@ -10,7 +10,7 @@ import { IMAP_LIMITS } from './limits';
  */
 class Command {
   /** Makes the type nominal: an object of the same shape is not a Command. */
-  declare private readonly isReadOnly: true;
+  private readonly isReadOnly = true;
 
   /** Each line after the first starts with a literal, and waits for the server's go-ahead. */
   constructor(readonly lines: readonly string[]) {}
@@ -18,6 +18,11 @@ class Command {
 export type { Command };
 
 export type FetchItem = 'RFC822.SIZE' | 'INTERNALDATE' | 'BODYSTRUCTURE' | SectionRequest;
+
+export interface FetchBatch {
+  command: Command;
+  uids: number[];
+}
 
 /** Both ends are included. `last` is Infinity for "up to the last message". */
 export interface UidRange {
@@ -65,10 +70,7 @@ function itemText(item: FetchItem): string {
 }
 
 /** As few commands of about `commandBytes` as name these UIDs and no others. */
-export function fetchCommands(
-  uids: Iterable<number>,
-  items: readonly FetchItem[],
-): { command: Command; uids: number[] }[] {
+export function fetchCommands(uids: Iterable<number>, items: readonly FetchItem[]): FetchBatch[] {
   const list = `(UID ${items.map(itemText).join(' ')})`;
   const room = Math.max(MIN_SET_BYTES, IMAP_LIMITS.commandBytes - TAG_AND_VERB_BYTES - list.length);
   const sorted = [...new Set(uids)].sort((a, b) => a - b);

@@ -1,17 +1,11 @@
-import { fetchCommands, type Command, type FetchItem } from './commands';
-import { classifyFetchRefusal, isGoodbyeOverMessage } from './refusal';
-import { itemKey, type Status } from './response';
+import { fetchCommands, type FetchBatch, type FetchItem } from './commands';
+import { classifyFetchRefusal } from './refusal';
+import { itemKey } from './response';
 import type { Session } from './session';
 import type { Value } from './values';
 
 /** A message's values in the order of the items asked; undefined where none came. */
 export type ItemValues = (Value | undefined)[];
-
-interface Attempt {
-  status: Status;
-  /** The UIDs that a refusal left without an answer. */
-  failed: number[];
-}
 
 /** Beside a refusal, NIL or an empty value stands for what the server could not read. */
 function isWhole(values: ItemValues | undefined): boolean {
@@ -42,34 +36,25 @@ export async function fetchItems(
     return isNews;
   }
 
-  async function attempt(batch: { command: Command; uids: number[] }): Promise<Attempt> {
+  /** Returns the UIDs that a refusal left without an answer. */
+  async function attempt(batch: FetchBatch): Promise<number[]> {
     const wanted = new Set(batch.uids);
     const status = await session.run(
       batch.command,
       (response) =>
         response.kind === 'fetch' && wanted.has(response.uid) && keep(response.uid, response.items),
     );
-    if (status.result === 'OK' && status.code !== 'EXPUNGEISSUED') return { status, failed: [] };
+    if (status.result === 'OK' && status.code !== 'EXPUNGEISSUED') return [];
+    const failure = classifyFetchRefusal(status);
+    if (failure) throw session.refusal(failure, status);
 
     const failed = batch.uids.filter((uid) => !isWhole(found.get(uid)));
     for (const uid of failed) found.delete(uid);
-    const failure = classifyFetchRefusal(status);
-    if (failure) throw session.refusal(failure, status);
-    if (status.result === 'BYE' && !isGoodbyeOverMessage(status))
-      session.expectOk('goodbye', status);
-    return { status, failed };
+    return failed;
   }
 
-  const attempts = await Promise.all(fetchCommands(uids, items).map(attempt));
-  let suspects = attempts.flatMap(({ failed }) => failed);
-  while (suspects.length > 0) {
-    const alone = await Promise.all(
-      suspects.flatMap((uid) => fetchCommands([uid], items)).map(attempt),
-    );
-    // A hang-up is over the first message without an answer; those behind it never had a turn.
-    suspects = alone
-      .flatMap(({ status, failed }) => (status.result === 'BYE' ? failed : []))
-      .slice(1);
-  }
+  const failed = (await Promise.all(fetchCommands(uids, items).map(attempt))).flat();
+  // A server may stop at the first bad message, so each of the rest gets a command of its own.
+  await Promise.all(failed.flatMap((uid) => fetchCommands([uid], items)).map(attempt));
   return found;
 }

@@ -19,7 +19,7 @@ export const IMAP_LIMITS = {
   literalBytes: 1 * MB,
   /** Empty literals cost memory but hardly any bytes. */
   literalsPerResponse: 20_000,
-  /** Lines that answer no command, between two finished commands. */
+  /** Lines that answer no command, since the last line that did. */
   unsolicitedLines: 50_000,
 
   /** A longer FETCH response, literals aside, would hold the thread: about 2,500 MIME parts. */
@@ -33,14 +33,15 @@ export const IMAP_LIMITS = {
   fieldBytes: 1000,
   /** Keeps a slow link busy without overflowing a server's input buffer. */
   commandsInFlight: 32,
-  /** After a server hung up over a message that it cannot read. One such message costs four. */
+  /** After a server hung up over a message that it cannot read. Each try at it costs two. */
   reconnections: 40,
 
   /** How many UIDs one SEARCH is meant to return. */
   uidsPerSearch: 10_000,
   /** Enough for a million messages on a server that caps its results at 1,000. */
   searchesPerFolder: 2000,
-  uidsPerFolder: 2_000_000,
+  /** They are held in memory until they are recorded. */
+  uidsPerFolder: 1_000_000,
 
   /** Of the server's own words in an error. */
   serverTextLength: 300,

@@ -1,9 +1,8 @@
 import { searchCommand, type UidRange } from './commands';
 import { ImapError, type FolderState } from './imap-source';
 import { IMAP_LIMITS } from './limits';
+import { LAST_POSSIBLE_UID } from './response';
 import type { Session } from './session';
-
-const LAST_POSSIBLE_UID = 0xffff_ffff;
 
 /** Sized by the number of messages, not of UIDs: a folder of ten may span billions. */
 function firstRanges(sinceUid: number, { uidNext, messageCount }: FolderState): UidRange[] {
@@ -28,30 +27,36 @@ function rangesAround(found: number[], { first, last }: UidRange): UidRange[] {
   ].filter((range) => range.first <= Math.min(range.last, LAST_POSSIBLE_UID));
 }
 
+function sortedOnce(uids: number[]): number[] {
+  const sorted = Uint32Array.from(uids).sort();
+  return Array.from(sorted.filter((uid, index) => uid !== sorted[index - 1]));
+}
+
 /** The open folder's UIDs above `sinceUid`, ascending. */
 export async function listUids(
   session: Session,
   state: FolderState,
   sinceUid: number,
 ): Promise<number[]> {
-  const results: { first: number; uids: number[] }[] = [];
+  const results: number[][] = [];
+  let received = 0;
   let total = 0;
 
   async function search(range: UidRange): Promise<UidRange[]> {
-    const last = Math.min(range.last, LAST_POSSIBLE_UID);
-    const found = new Set<number>();
+    const found: number[] = [];
     const status = await session.run(searchCommand(range), (response) => {
       if (response.kind !== 'search') return false;
-      const before = found.size;
+      const before = found.length;
       // `6:*` returns 5 when 5 is the last UID, and a result does not say which search it answers.
-      for (const uid of response.uids) if (uid >= range.first && uid <= last) found.add(uid);
-      total += found.size - before;
-      if (total > IMAP_LIMITS.uidsPerFolder) throw new ImapError('badResponse');
-      return before === 0 && found.size > 0;
+      for (const uid of response.uids) if (uid >= range.first && uid <= range.last) found.push(uid);
+      received += found.length - before;
+      if (received > IMAP_LIMITS.uidsPerFolder) throw new ImapError('badResponse');
+      return before === 0 && found.length > 0;
     });
     session.expectOk('search', status);
-    const uids = Array.from(Uint32Array.from(found).sort());
-    results.push({ first: uids[0] ?? 0, uids });
+    const uids = sortedOnce(found);
+    results.push(uids);
+    total += uids.length;
     return rangesAround(uids, range);
   }
 
@@ -63,5 +68,6 @@ export async function listUids(
     }
     ranges = (await Promise.all(ranges.map(search))).flat();
   }
-  return results.sort((a, b) => a.first - b.first).flatMap(({ uids }) => uids);
+  // Unlike `flat`, `concat` copies whole arrays at once.
+  return ([] as number[]).concat(...results.sort((a, b) => (a[0] ?? 0) - (b[0] ?? 0)));
 }

@@ -20,7 +20,10 @@ export interface Pipeline {
   /** Returns whether a command was waiting for this response. */
   deliver(response: Response): boolean;
   isIdle(): boolean;
-  /** Ends every command: with an error, or with the server's goodbye as its status. */
+  /**
+   * Ends every command: with an error, or with the server's BYE as its status. The BYE is tagged
+   * only for the oldest command, on which the server was working.
+   */
   end(outcome: ImapError | Status): void;
 }
 
@@ -82,9 +85,10 @@ export function createPipeline(write: (bytes: Uint8Array) => void): Pipeline {
     },
     isIdle: () => running.size + queued.length === 0,
     end(outcome) {
+      const [oldest] = running;
       for (const job of [...running.values(), ...queued]) {
         if (outcome instanceof ImapError) job.reject(outcome);
-        else job.resolve(outcome);
+        else job.resolve(job === oldest?.[1] ? { ...outcome, tag: oldest[0] } : outcome);
       }
       running.clear();
       queued = [];

@@ -19,7 +19,7 @@ const BUSY: Rule = {
   failure: 'serverBusy',
   codes: ['UNAVAILABLE', 'INUSE', 'LIMIT', 'SERVERBUG'],
   words:
-    /too many|maximum number|try (?:again )?later|temporar|unavailable|(?:system|internal) error/i,
+    /too many|maximum number|(?:too|server(?: is)?) busy|try (?:again )?later|temporar|unavailable|(?:system|internal) error/i,
 };
 const APP_PASSWORD: Rule = {
   failure: 'appPasswordNeeded',
@@ -48,7 +48,7 @@ const STEPS = {
   // The reply may repeat the folder's name, which can hold any of the later rules' words.
   examine: [[NO_SUCH_FOLDER, OVER_QUOTA, LOGIN_DISABLED, BUSY], 'folderMissing'],
   search: [[OVER_QUOTA], 'serverBusy'],
-  goodbye: [[OVER_QUOTA, BUSY], 'dropped'],
+  goodbye: [[WRONG_LOGIN, OVER_QUOTA, BUSY], 'dropped'],
 } satisfies Record<string, [Rule[], ImapFailure]>;
 
 export type Step = keyof typeof STEPS;
@@ -64,7 +64,9 @@ export function classifyRefusal(step: Step, status: Status): ImapFailure {
 
 /** Undefined when a refused FETCH may concern only some of its messages, as at Yahoo. */
 export function classifyFetchRefusal(status: Status): ImapFailure | undefined {
-  return firstMatch([OVER_QUOTA, RATE_LIMITED], status);
+  return status.result === 'BYE' && !isGoodbyeOverMessage(status)
+    ? classifyRefusal('goodbye', status)
+    : firstMatch([OVER_QUOTA, RATE_LIMITED], status);
 }
 
 /** Dovecot hangs up like this on reaching a message that it cannot read. */

@@ -23,6 +23,8 @@ export type Response =
   /** Valid but of no use here, or a FETCH that cannot be read and so answers nothing. */
   | { kind: 'other' };
 
+export const LAST_POSSIBLE_UID = 0xffff_ffff;
+
 const OTHER: Response = { kind: 'other' };
 const NUMBERED = /^\* (\d+) (FETCH|EXISTS)\b/i;
 const SEARCH = /^\* SEARCH\b/i;
@@ -33,6 +35,10 @@ export function itemKey(name: string): string {
   const fields = name.indexOf(' ');
   const end = fields < 0 ? name.indexOf(']') : fields;
   return (end < 0 ? name : name.slice(0, end)).toUpperCase();
+}
+
+function isUid(number: number): boolean {
+  return number > 0 && number <= LAST_POSSIBLE_UID && Number.isInteger(number);
 }
 
 function parseFetch(data: string, literals: Uint8Array[]): Response {
@@ -70,12 +76,13 @@ export function parseResponse({ text, literals }: Frame): Response {
       : { kind: 'exists', count: Number(numbered[1]) };
   }
   if (SEARCH.test(text)) {
-    return { kind: 'search', uids: text.split(' ').map(Number).filter(Number.isInteger) };
+    return { kind: 'search', uids: text.split(' ').map(Number).filter(isUid) };
   }
   if (text[0] === '+') return { kind: 'continuation' };
   const status = parseStatus(text);
   if (status) return status;
-  if (text === '' || text.startsWith('* ')) return OTHER;
+  // Passing over an ESEARCH, which is never asked for, would make a full folder look empty.
+  if (text === '' || (text.startsWith('* ') && !text.startsWith('* ESEARCH'))) return OTHER;
   throw new ImapError('badResponse');
 }
 

@@ -13,6 +13,16 @@ export interface OpenFolder {
   state: FolderState;
 }
 
+/** Some servers give the reason for a refusal on a line of its own, before it. */
+async function runWithAlert(connection: Connection, command: Command): Promise<Status> {
+  let alert = '';
+  const status = await connection.run(command, (response) => {
+    if (response.kind === 'status' && response.code === 'ALERT') alert = response.text;
+    return false;
+  });
+  return { ...status, text: `${status.text} ${alert}` };
+}
+
 /** A logged-in connection and the folder that it has open. */
 export class Session {
   folder: OpenFolder | null = null;
@@ -37,8 +47,10 @@ export class Session {
     return this.isLoggedIn && (this.connection?.outcome() === null || this.mayReconnect());
   }
 
+  /** Runs the command again if the server hung up over a message of an earlier one. */
   async run(command: Command, collect?: Collector): Promise<Status> {
-    return (await this.connected()).run(command, collect);
+    const status = await (await this.connected()).run(command, collect);
+    return status.tag === '*' && isGoodbyeOverMessage(status) ? this.run(command, collect) : status;
   }
 
   async examine(name: string): Promise<FolderState> {
@@ -78,17 +90,17 @@ export class Session {
   private mayReconnect(): boolean {
     const outcome = this.connection?.outcome();
     if (!this.isLoggedIn || !outcome || outcome instanceof ImapError) return false;
-    return isGoodbyeOverMessage(outcome) && this.connections <= IMAP_LIMITS.reconnections;
+    return isGoodbyeOverMessage(outcome);
   }
 
   private async connect(): Promise<Connection> {
+    this.isLoggedIn = false;
+    if (this.connections++ > IMAP_LIMITS.reconnections) throw new ImapError('dropped');
     const login = loginCommand(this.account.userName, this.account.password);
     const connection = openConnection(this.account, this.openSocket, (response) =>
       this.expectSameUids(numberInCode(response, 'UIDVALIDITY')),
     );
     this.connection = connection;
-    this.connections++;
-    this.isLoggedIn = false;
     try {
       const greeting = await connection.greeting;
       this.wasGreeted = true;
@@ -96,7 +108,7 @@ export class Session {
         if (greeting.result !== 'OK' || /\bLOGINDISABLED\b/i.test(greeting.text)) {
           throw this.refusal(classifyRefusal('greeting', greeting), greeting);
         }
-        this.expectOk('login', await connection.run(login));
+        this.expectOk('login', await runWithAlert(connection, login));
       }
       if (this.folder) {
         this.expectSameUids((await this.readState(connection, this.folder.name)).uidValidity);
