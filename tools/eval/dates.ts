@@ -20,7 +20,7 @@ const MONTH_NAME = /(?<![a-z])(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/
 const MONTH_AND_DAY_IN_NUMBERS =
   /\d[/.-]\d(?!\d? ?[ap]m)|^\d{4} ?\d\d ?\d\d$|[\d一二三四五六七八九十]月の?[\d一二三四五六七八九十]+日/;
 /** "3 days after May 13" and "the first Friday of July" name another day than a month and a day. */
-const COUNTED_FROM_A_DATE = /(days?|weeks?) (after|before|from)|(first|1st) (friday|week)/i;
+const COUNTED_FROM_A_DATE = /(days?|weeks?) (after|before|from)|(first|1st) (friday|week)|か月/i;
 const DAY_OF_MONTH_ALONE = /the \d+(st|nd|rd|th)/;
 
 function hasMonthAndDay({ kind, text }: Label): boolean {

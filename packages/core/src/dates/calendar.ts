@@ -58,9 +58,21 @@ export function dayOfMonth(day: number, source: Source, span: Span): Meaning | n
   return { kind: 'dayOfMonth', from: serial, to: serial, written: { day } };
 }
 
-/** The century that puts a two-digit year at most 30 years ahead. */
+/** "Friday the 20th". */
+export function nearestOnWeekday(
+  written: WrittenDate,
+  weekday: number,
+  { today }: Source,
+): Serial | undefined {
+  return nearest(
+    candidatesFor(written, today).filter((day) => weekdayOf(day) === weekday),
+    today,
+  );
+}
+
+/** The century that puts a two-digit year at most 20 years ahead. */
 export function fullYear(twoDigits: number, source: Source): number {
-  return twoDigits + (2000 + twoDigits > source.year + 30 ? 1900 : 2000);
+  return twoDigits + (2000 + twoDigits > source.year + 20 ? 1900 : 2000);
 }
 
 /** `from` itself, if it is that weekday. */

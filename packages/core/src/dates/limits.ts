@@ -8,5 +8,5 @@ export const MAX_DAYS_PER_MESSAGE = 500;
 export const MAX_CUES = 1000;
 
 /** Numbers that would give another year are codes. */
-export const FIRST_YEAR = 1900;
+export const FIRST_YEAR = 1000;
 export const LAST_YEAR = 2099;

@@ -1,4 +1,4 @@
-const ONES = 'one|two|three|four|five|six|seven|eight|nine';
+export const ONES = 'one|two|three|four|five|six|seven|eight|nine';
 const TEENS = 'ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen';
 const TENS = 'twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety';
 const FIRSTS = 'first|second|third|fourth|fifth|sixth|seventh|eighth|ninth';

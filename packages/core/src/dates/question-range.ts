@@ -23,6 +23,7 @@ const SINCE_BEFORE = behind('\\bsince ');
 const SINCE_AFTER = ahead('以[降来]');
 const UNTIL_BEFORE = behind('\\b(?:until|till|by) ');
 const UNTIL_AFTER = ahead('まで');
+const EXTRA_SPACE = /(?<=\s)\s|[\u200b-\u200d\ufeff]/g;
 const ALTERNATIVE = /^[ ,、]*(?:and|or|&|[と・かや]|または)?[ ]*(?:on |in )?$/;
 
 function wordsOf({ start, end }: Reading, { text }: Source): Span {
@@ -34,6 +35,7 @@ function wordsOf({ start, end }: Reading, { text }: Source): Span {
 
 /** "Since Monday" and "by Friday" reach to today. */
 function reachOf({ from, to, start, end }: Reading, { text, today }: Source): [Serial, Serial] {
+  if (/から|より|~/.test(text.slice(start, end))) return [from, to];
   if (from < today && (holdsAt(SINCE_BEFORE, text, start) || holdsAt(SINCE_AFTER, text, end)))
     return [from, Math.max(to, today)];
   if (from > today && (holdsAt(UNTIL_BEFORE, text, start) || holdsAt(UNTIL_AFTER, text, end)))
@@ -41,9 +43,18 @@ function reachOf({ from, to, start, end }: Reading, { text, today }: Source): [S
   return [from, to];
 }
 
+/** From offsets in the question without its extra spaces to offsets in the question. */
+function restore({ start, end }: Span, question: string): Span {
+  for (const { index } of question.matchAll(EXTRA_SPACE)) {
+    if (index <= start) start++;
+    if (index < end) end++;
+  }
+  return { start, end };
+}
+
 /** The days that a question asks about, in the device's time zone. */
 export function readRange(question: string, now: Date): QuestionRange | null {
-  const source = sourceOf(question, now, true);
+  const source = sourceOf(question.replace(EXTRA_SPACE, ''), now, true);
   const [first, ...others] = readDates(FORMS, source);
   if (!first) return null;
   let [from, to] = reachOf(first, source);
@@ -59,5 +70,8 @@ export function readRange(question: string, now: Date): QuestionRange | null {
     else continue;
     spans.push((last = words));
   }
-  return { range: { from: dayOfSerial(from), to: dayOfSerial(to) }, spans };
+  return {
+    range: { from: dayOfSerial(from), to: dayOfSerial(to) },
+    spans: spans.map((span) => restore(span, question)),
+  };
 }

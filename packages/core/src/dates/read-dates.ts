@@ -6,6 +6,7 @@ import { NUMERIC } from './forms/numeric';
 import { addBareDays } from './passes/bare-days';
 import { isHabitOrName } from './passes/figures-of-speech';
 import { isDoubtful, isLookAlike } from './passes/look-alikes';
+import { applyNextOrLast } from './passes/next-or-last';
 import { mergeSpans } from './passes/spans';
 import { isSupported } from './passes/support';
 import { mergeWeekdays } from './passes/weekdays';
@@ -19,6 +20,7 @@ export function readDates(families: Family[], source: Source): Reading[] {
   const found = recognise(families, source).filter((reading) => !isLookAlike(reading, source));
   if (found.length === 0) return found;
   for (const reading of found) {
+    applyNextOrLast(reading, source);
     if (reading.weak || isDoubtful(reading, source)) reading.weak = !isSupported(reading, source);
   }
   return mergeSpans(addBareDays(mergeWeekdays(found, source), source), source).filter(

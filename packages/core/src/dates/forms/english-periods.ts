@@ -39,6 +39,9 @@ function thirdNamed(word = ''): number {
 export const ENGLISH_PERIODS: Family = {
   cue: /(?<![a-z\d])[a-z\d]/g,
   forms: [
+    form('', "(?:the )?day after(?=\\W{0,3}$|'s| plans)", (_, source) =>
+      wholeUnit('day', 2, source),
+    ),
     // the week after next
     form(
       '',

@@ -1,5 +1,5 @@
 import type { Span } from '../../model';
-import { looseWeekday, nextWeekday, weekdayInWeek } from '../calendar';
+import { looseWeekday, nearestOnWeekday, nextWeekday, weekdayInWeek } from '../calendar';
 import type { Serial } from '../days';
 import { ENGLISH_COUNT, numberOf } from '../numbers';
 import { oneDay, type Meaning, type Source } from '../reading';
@@ -56,6 +56,16 @@ export const ENGLISH_RELATIVE: Family = {
     'g',
   ),
   forms: [
+    // Fri 9, where the number is no hour and such a day is near
+    form(
+      '',
+      `(${WEEKDAY}) (\\d{1,2})(?= (?:-|to|and|&) ${WEEKDAY}| at \\d|[.,]? ?(?:\\r?\\n|$))`,
+      ([name, day], source) => {
+        const written = { day: numberOf(day) };
+        const serial = nearestOnWeekday(written, weekdayNamed(name), source);
+        return serial === undefined ? null : { ...oneDay('dayOfMonth', serial), written };
+      },
+    ),
     countable(
       `(?:\\b(${SHIFT}) week(?:'s|,)? (?:on )?|\\b(${SHIFT}) )?`,
       `(${WEEKDAY})(?:,? (?:of )?(?:the )?(${SHIFT}) week\\b)?`,

@@ -133,7 +133,7 @@ export const JAPANESE: Family = {
           : null,
     ),
     // 20日(金), 20日までに
-    form(WHOLE_NUMBER, '日(?![間分目後前以程ほ])', ([day = ''], source, span) => {
+    form(`(?<!月の? ?)${WHOLE_NUMBER}`, '日(?![間分目後前以程ほ])', ([day = ''], source, span) => {
       const meaning = dayOfMonth(numberOf(day), source, span);
       if (!meaning) return null;
       // 1日 and 一日 mostly mean "a day".

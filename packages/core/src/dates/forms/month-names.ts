@@ -1,22 +1,22 @@
 import { fullYear, writtenDay } from '../calendar';
-import { CARDINAL, numberOf, ORDINAL } from '../numbers';
+import { CARDINAL, numberOf, ONES, ORDINAL } from '../numbers';
 import type { Meaning, Source } from '../reading';
 import { MONTH, MONTH_START, monthOf } from './english-words';
 import { form, type Family } from './form';
 
 const GAP = '(?: {1,2}| {0,2}\\r?\\n)';
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
-const STARTS = '(?<![a-z\\d:.,$£€¥#/])';
+const STARTS = '(?<![a-z\\d$£€¥#/]|\\d[:.,])';
 /** What shows that a number was the start of a time, an amount or a code. */
 export const NUMBER_ENDS = "(?![a-z\\d%]|[:.]\\d|,\\d{3}(?!\\d)| ?[ap]\\.?m\\b| o'?clock|時)";
-const SPELLED_YEAR = `(?:nineteen|twenty) (?:oh |zero |hundred )?${CARDINAL}|two thousand(?: and)?(?: ${CARDINAL})?`;
-const YEAR = `(?:(?: ?,|\\.| of| in)?${GAP}?((?:19|20)\\d\\d|'\\d\\d|${SPELLED_YEAR})${NUMBER_ENDS})?`;
+const SPELLED_YEAR = `(?:\\w{3,5}teen|twenty(?! (?:${ONES})\\b)) (?:oh |zero |hundred )?${CARDINAL}|two thousand(?: and)?(?: ${CARDINAL})?`;
+const YEAR = `(?:(?: ?,|\\.| of| in)?${GAP}?((?:19|20)\\d\\d|1\\d{3}(?=[.,;)]|$)|'\\d\\d|(?<=of )\\d\\d(?=[.,]|$)|${SPELLED_YEAR})${NUMBER_ENDS})?`;
 
 function yearOf(written: string, source: Source): number {
   if (/^\d{4}/.test(written)) return Number(written);
   if (/\d/.test(written)) return fullYear(Number(written.slice(-2)), source);
   const rest = numberOf(written.replace(/^(two thousand|\w+) ?(and|oh|zero|hundred)? ?/, ''));
-  return (written.startsWith('nineteen') ? 1900 : 2000) + rest;
+  return (written.startsWith('two ') ? 20 : numberOf(written.split(' ')[0])) * 100 + rest;
 }
 
 function named(source: Source, month?: string, day?: string, year?: string): Meaning | null {
@@ -60,8 +60,8 @@ export const MONTH_NAMES: Family = {
     form(
       '(?<!(?:st|nd|rd|th) of )',
       `(${MONTH})(?:\\.?${GAP}?|[-/]| the |, (?=\\d{1,2}[a-z]))` +
-        `(${DAY}|${ORDINAL}|${CARDINAL}(?<!(?:may|march) \\w{1,9})|twenty[ -]${CARDINAL})` +
-        `${NUMBER_ENDS}(?! ?- ?\\d{1,2}(?::\\d\\d)? ?[ap]m)${YEAR}`,
+        `(${DAY}|${ORDINAL}|(?!${SPELLED_YEAR})${CARDINAL}(?<!(?:may|march) \\w{1,9})|twenty[ -]${CARDINAL})` +
+        `${NUMBER_ENDS}(?!-\\d{1,2}(?::\\d\\d)? ?[ap]m)${YEAR}`,
       ([month, day, year], source) => named(source, month, day, year),
     ),
     // 9 October, the 9th of Oct 2026

@@ -3,14 +3,18 @@ import { dayInMonth, dayOfMonth, fullYear, writtenDay } from '../calendar';
 import type { Meaning, Source } from '../reading';
 import { SHIFT, shiftOf, WEEKDAY } from './english-words';
 import { form, type Family } from './form';
-import { ERA, yearOfEra } from './japanese-words';
+import { ERA, WEEKDAY_KANJI, yearOfEra } from './japanese-words';
 
 /** Not the tail of a longer number, a price or a word. */
 const STARTS = '(?<![a-z\\d/$£€¥#+=_]|\\d[.,:](?<!/\\d{1,2},))';
 const ENDS = '(?![\\d%_]|[a-z](?<!\\dt(?=\\d\\d:))|[/.]\\d|/[a-z])';
 const FIRST = `${STARTS}(\\d?)`;
+/** 7.3 is a version or a score, wherever it stands. */
+const SHORT_PAIR = '\\d{1,2}(?:-\\d|[.-]\\d\\d)';
 const AFTER_WEEKDAY = behind(`\\b${WEEKDAY}[.,]? `);
-const JAPANESE_NEARBY = behind('[\\u3041-\\u30ff\\u4e00-\\u9fff][^\\n]{0,12}');
+const PLACE_NAME = behind('[\\u30a1-\\u30ff\\u4e00-\\u9fff] ?');
+/** 24/7, 18/10 steel, a 16/9 screen */
+const KNOWN_PAIR = /^(?:24\/[57]|18\/(?:8|10)|(?:16|21)\/9|20\/10)$/;
 
 function numeric(source: Source, month: number, day: number, year?: number): Meaning | null {
   return writtenDay('numeric', { year, month, day }, source);
@@ -50,7 +54,7 @@ export const NUMERIC: Family = {
     ),
     // 2026/10/9, 2026-10-09, 2026.10.9
     form(
-      `${STARTS}(\\d{3})`,
+      `${STARTS}((?:19|20)\\d)`,
       `(\\d)([/.-]) ?(\\d{1,2})\\4 ?(\\d{1,2})${ENDS}日?`,
       ([head, last, , month, day], source) =>
         numeric(source, Number(month), Number(day), Number(`${head}${last}`)),
@@ -78,7 +82,7 @@ export const NUMERIC: Family = {
           Number(c),
           mark !== '.',
         );
-        const isAddress = mark === '-' && holdsAt(JAPANESE_NEARBY, source.text, span.start);
+        const isAddress = mark === '-' && holdsAt(PLACE_NAME, source.text, span.start);
         return mark === '.' || isAddress ? weakened(meaning) : meaning;
       },
     ),
@@ -91,13 +95,15 @@ export const NUMERIC: Family = {
         const year = fourDigits ? Number(fourDigits) : undefined;
         if (a <= 12) return numeric(source, a, b, year);
         const dayFirst = numeric(source, b, a, year);
-        return second.startsWith('0') ? dayFirst : weakened(dayFirst);
+        return KNOWN_PAIR.test(`${a}/${second}`) ? weakened(dayFirst) : dayFirst;
       },
     ),
-    // 10.9(金), on 10-9.
+    // With a dot or a dash, a pair needs more to go by: 10.9(金), "on 10-9.", "は10-9に"
     form(
       FIRST,
-      `(\\d)(?:[.-](?=\\d{1,2} ?\\((?:[月火水木金土日]|mon|tue|wed|thu|fri|sat|sun))|-(?<=\\bon \\d\\d?-)(?=\\d\\d?(?:[.,]?(?:\\s|$)(?![a-z])| at )))(\\d{1,2})`,
+      `(\\d)[.-](\\d{1,2})(?:(?= ?\\((?:[${WEEKDAY_KANJI}]|${WEEKDAY}))` +
+        `|(?<=\\bon ${SHORT_PAIR})(?=[.,]?(?:\\s(?![a-z\\d])|$)| at )` +
+        `|(?<=は${SHORT_PAIR})(?=に(?![な上下増減す]|変|更新|アップ)))`,
       ([tens, ones, day], source) => numeric(source, Number(`${tens}${ones}`), Number(day)),
     ),
     // the 20th of next month

@@ -1,4 +1,5 @@
 import { ahead, behind, holdsAt } from '../../text/sticky';
+import { weekdayOf } from '../days';
 import type { Reading, Source } from '../reading';
 
 const CLAUSE = '[^.!?\\n。]';
@@ -29,7 +30,10 @@ export function isHabitOrName(reading: Reading, { text, isQuestion }: Source): b
   if (holdsAt(HABIT_BEFORE, text, start)) return true;
   if (isQuestion) return false;
   if (holdsAt(HABIT_AFTER, text, end)) return true;
-  return kind === 'weekday' && (reading.to > reading.from || holdsAt(OPENING_HOURS, text, start));
+  if (kind !== 'weekday') return false;
+  const isWorkingWeek = weekdayOf(reading.from) === 0 && reading.to - reading.from >= 3;
+  if (isWorkingWeek || /[-~]/.test(text.slice(start, end))) return true;
+  return holdsAt(OPENING_HOURS, text, start) && !text.startsWith(' at ', end);
 }
 
 const SALES_VERB =

@@ -29,11 +29,11 @@ const UNIT = ahead(
     'pints?|gallons?|lit(?:er|re)s?|acres?|hours?|hrs?|min(?:ute)?s?|days?|weeks?|months?|years?|stars?|points?|percent|million|billion|' +
     'price|size|scale|length|full|done|complete|correct|majority|rating|score|of|off(?! to\\b))\\b(?!:)',
   ' ?(?:カップ|拍子|サイズ|スケール|オフ|インチ|ページ|程度|くらい|ぐらい|ほど|以[下上]|未満|ずつ|[個本枚杯株束丁片玉袋缶切量倍点合額]' +
-    '(?![日社店検格宿同計別]))',
+    '(?![\\u4e00-\\u9fff](?<![分程])))',
   '[にへを](?:切|減|縮|薄|抑|短縮|削減|カット|圧縮)',
 );
 const MEASURE_BEFORE = behind(
-  '\\b(?:rat(?:ed|ings?|es?)|scor(?:ed?|es|ing)|g[ai]ves?|graded?|marks|stars?|ratio|odds|vision|pressure)\\b' +
+  '\\b(?:rat(?:ed|ings?|es?)|scor(?:ed?|es|ing)|g[ai]ves?|graded?|marks|stars?|ratio|overall|verdict|solid|got|odds|vision|pressure)\\b' +
     '(?:(?!\\b(?:on|by|from|until|due|before|of)\\b)[^.!?\\n\\d]){0,40}',
   '\\b(?:pages?|pp?\\.|step|slide|question|size|sizes|ages?|years?|grades?|patch|episode|level|floor|gate|rooms?|apt|unit)[:. ]{1,2}',
   '(?:満足度|評価|評点|点数|得点|スコア|確率|割合|比率|縮尺|倍率|進捗|[大小]さじ|[大小]匙|サイズ|ページ|[約星★])[はがも: ]{0,2}',
@@ -66,10 +66,15 @@ const FRACTION_AFTER = ahead(
   ' (?:people|[a-z]{2,20}s(?<!ss|this|works|suits|sounds|looks|seems|starts|ends|is|as))\\b',
 );
 const FRACTION_BEFORE = behind(
-  '(?:\\bonly|\\babout|\\bnearly|(?<![\\d:])\\d) ',
+  '(?:\\bonly|\\b(?<!(?:how|what) )about|\\bnearly|\\ban?|(?<![\\d:])\\d) ',
   '[価格金量体常来分数費]の',
 );
-const ALONE_BEFORE = behind('(?:^|\\n)[ >*・■●◆-]{0,4}');
+const ALONE_BEFORE = behind(
+  '(?:^|\\n)[ >*・■●◆-]{0,4}',
+  '\\b(?:is|be|do|how about|what about) ',
+  'は ?',
+);
+const ALONE_AFTER = ahead('(?! (?!and|or|but|to)[a-z])');
 
 /** Numbers that may be a fraction, a rating or a reference, and so need a sign of being a date. */
 export function isDoubtful(reading: Reading, { text, isQuestion }: Source): boolean {
@@ -78,7 +83,8 @@ export function isDoubtful(reading: Reading, { text, isQuestion }: Source): bool
   if (holdsAt(NUMBER_LABEL, text, start) && !isQuestion) return true;
   if (!isBarePair(reading) || isQuestion) return false;
   if (holdsAt(MEASURE_BEFORE, text, start)) return true;
-  if (holdsAt(EVERYDAY_FRACTION, text, start)) return !holdsAt(ALONE_BEFORE, text, start);
+  if (holdsAt(EVERYDAY_FRACTION, text, start))
+    return !(holdsAt(ALONE_BEFORE, text, start) && holdsAt(ALONE_AFTER, text, end));
   const { month = 0, day = 0 } = written ?? {};
   const isRoundShare =
     month <= day && (day <= 10 || day === 16 || day === 20) && text[start] !== '0';

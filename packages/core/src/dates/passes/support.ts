@@ -21,6 +21,7 @@ export function isSupported({ kind, start, end }: Reading, { text, isQuestion }:
   if (text[start] === '(') return false;
   const isJapaneseDay = kind === 'dayOfMonth' && text[end - 1] === '日';
   if (isJapaneseDay) return false;
+  if (isQuestion && kind === 'dayOfMonth') return true;
   if (holdsAt(PREPOSITION, text, start))
     return (
       !text.startsWith('sun', start) ||

@@ -5,7 +5,7 @@ import { timesIn } from '../times';
 const REACH_AFTER = 80;
 const REACH_BEFORE = 30;
 const HINT = /\d ?(?:[:時]|[ap]\.?m|o'?c|in the|toni)|at \d|noon|mid[dn]|[時午]/;
-const JOINT_BEFORE = /^[ ,]{0,2}(?:[a-z]{2,4} )?(?:on )?$/;
+const JOINT_BEFORE = /^[ ,]{0,2}(?:(?:[a-z]{1,3}t|utc) )?(?:on )?$/;
 const SENTENCE_END = /[!?。]|[a-z]{3}\. /;
 
 /** The time that goes with a date, looked for in the `room` that no other date claims. */
@@ -22,5 +22,6 @@ export function timeOf(date: Span, room: Span, { text }: Source): string | null 
   if (before[0] && JOINT_BEFORE.test(gap) && !(after && after.start - end <= 4))
     return before[0].time;
   if (after && !SENTENCE_END.test(nearby.slice(end, after.start))) return after.time;
-  return before[0] && !SENTENCE_END.test(gap) && from === room.start ? before[0].time : null;
+  const isFirstInLine = room.start === 0 || text[room.start - 1] === '\n';
+  return before[0] && isFirstInLine && !SENTENCE_END.test(gap) ? before[0].time : null;
 }

@@ -1,4 +1,4 @@
-import { candidatesFor, nearest, writtenDay } from '../calendar';
+import { nearestOnWeekday, writtenDay } from '../calendar';
 import { weekdayOf, type Serial } from '../days';
 import { namesItsMonth, type Reading, type Source } from '../reading';
 import { mergeNeighbours } from './neighbours';
@@ -11,8 +11,7 @@ function agreeingDay(date: Reading, day: Serial, source: Source): Serial | undef
   if (agrees(date.from)) return date.from;
   if (!date.written) return undefined;
   const { year, month, day: second } = date.written;
-  if (month === undefined)
-    return nearest(candidatesFor(date.written, source.today).filter(agrees), source.today);
+  if (month === undefined) return nearestOnWeekday(date.written, weekdayOf(day), source);
   // "Thu 11/3" is day first if only 11 March is a Thursday.
   const isLatin =
     date.kind === 'numeric' && !/^\d{4}|[^ -~]/.test(source.text.slice(date.start, date.end + 2));
@@ -34,7 +33,7 @@ function merge(first: Reading, second: Reading, source: Source): Reading | null 
   if (rank(first) === rank(second) || Math.min(rank(first), rank(second)) < 0 || !JOINT.test(joint))
     return null;
   const [date, name] = rank(first) > rank(second) ? [first, second] : [second, first];
-  if (name.kind === 'dayOfMonth') return null;
+  if (name.kind === 'dayOfMonth' || (joint.includes('-') && !namesItsMonth(date))) return null;
   const day = agreeingDay(date, name.from, source);
   // A wrong weekday is a slip, and the date stands. Other neighbours that disagree are two things.
   const isSlip =
