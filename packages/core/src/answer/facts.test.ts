@@ -25,6 +25,7 @@ describe('the same fact in another spelling', () => {
     ['It is tomorrow.', 'See you on 10/9.'],
     ['It is on October 7.', 'See you tomorrow.'],
     ['They said "see you tomorrow".', 'See you tomorrow.'],
+    ['Dana wrote on 1 Sep 2025.', 'Yes.\n\nOn Mon, 1 Sep 2025 at 21:14, Dana wrote:\n> Well?'],
     ['It was sent on October 6.', 'Hello.'],
     ['It starts at 3:30 pm.', '午後3時半に始まります。'],
     ['15時からです。', 'Doors open at 3pm.'],
@@ -56,6 +57,7 @@ describe('a fact that the mail does not hold', () => {
     ['October 9 at 2 am, for ¥2,420.', 'On 10/9 at 14:00, for 24200円.', ['2 am', '¥2,420']],
     ['It is on October 9, 2026.', 'See you on 2025-10-09.', ['October 9, 2026']],
     ['Closed October 9-12.', 'We are closed October 9-11.', ['October 9-12']],
+    ['It is on October 1.', 'See you on October 19.', ['October 1']],
     ['It is tomorrow.', 'See you on 10/20.', ['tomorrow']],
     [
       '１０月１日の午後４時、５００円です。',

@@ -2,7 +2,7 @@ import { dayOf, dayOfSerial, daysIn, startOfDay, weekdayOf, type Serial } from '
 import { findDates } from '../dates/find-dates';
 import { fold } from '../dates/fold';
 import { DAY_FORMS, readDates } from '../dates/read-dates';
-import { namesItsMonth, sourceOf, type Reading } from '../dates/reading';
+import { sourceOf, type Reading } from '../dates/reading';
 import { findTimes, type FoundTime } from '../dates/times';
 import type { Day, Message, Span } from '../model';
 import { findAmounts } from './amounts';
@@ -17,6 +17,10 @@ interface Source {
   /** The body, and then the subject. */
   text: string;
   receivedAt: Date;
+}
+
+interface HeldDate extends Span {
+  days: Day[];
 }
 
 /** A source is only read for the kinds of fact that the answer states. */
@@ -42,6 +46,13 @@ function isSameDay({ kind, written }: Reading, stated: Serial, held: Day): boole
   return written && !written.year ? held.endsWith(day.slice(-'MM-DD'.length)) : held === day;
 }
 
+function sameWords(words: string, text: string): Span[] {
+  const start = fold(text).indexOf(fold(words));
+  const end = start + words.length;
+  const isInsideNumber = /\d/.test(fold(text.charAt(start - 1) + text.charAt(end)));
+  return start < 0 || isInsideNumber ? [] : [{ start, end }];
+}
+
 function checkDates(answer: string, sources: Source[], now: Date): Fact[] {
   const read = ({ text, receivedAt }: Source): { text: string; dates: HeldDate[] } => ({
     text,
@@ -56,16 +67,9 @@ function checkDates(answer: string, sources: Source[], now: Date): Fact[] {
       dates.filter(({ days }) => days.some((day) => isSameDay(fact, end, day))),
     );
     if (first.length > 0 && last.length > 0) return first;
-    if (namesItsMonth(fact) || fact.kind === 'dayOfMonth') return [];
-    // The mail's own "tomorrow" is another day by now, but the answer did not make it up.
-    const words = fold(answer.slice(fact.start, fact.end));
-    const start = fold(text).indexOf(words);
-    return start < 0 ? [] : [{ start, end: start + words.length }];
+    // Not made up either: the date of a quoted reply, or a "tomorrow" that is another day by now.
+    return sameWords(answer.slice(fact.start, fact.end), text);
   });
-}
-
-interface HeldDate extends Span {
-  days: Day[];
 }
 
 /** "7:00" and "7時" do not say which half of the day they mean; "07:00" and "7 am" do. */

@@ -55,6 +55,7 @@ describe('source ids', () => {
     [`Sources: m2. ${FEE}`, [1]],
     [`Sources: m2 ${FEE}`, [1]],
     [`[m2] ${FEE}`, [1]],
+    [`Source: Harborside Parking. ${FEE}`, []],
     [`{"answer": "${FEE}", "sources": ["m2", 3]}`, [1, 2]],
     [`\`\`\`json\n{"answer": "${FEE}", "sourceIds": ["m2"]}\n\`\`\``, [1]],
     [`${FEE} Sources: m1, m1, [1]`, [0]],

@@ -8,7 +8,7 @@ export function shortId(index: number): string {
 // Each id found becomes one private-use character, so that later passes meet only one spelling.
 const FIRST_MARK = 0xe000;
 const MARK = '[\\ue000-\\ue0ff]';
-const MARKS = `${MARK}(?:(?:[ ,、，]|and|と){0,4}${MARK})*`;
+const MARKS = `${MARK}(?:(?:[ ,、，]|and|と){0,4}${MARK}){0,9}`;
 
 const MAIL = 'e-?mail|mail|message|メール|メッセージ';
 const NAME = `(?:${MAIL}|msg|source|ref|id|出典|根拠|参照)s?[ :=#_-]{0,2}`;
@@ -41,7 +41,8 @@ const LABELLED = new RegExp(
 const LEADING = new RegExp(`^(?:${SOURCES}) ?[:=] ?${LIST}(?= )`, 'g');
 /** Sources named in the model's own words: the whole line goes, with any list under it. */
 const LOOSELY_LABELLED = new RegExp(
-  `(?<=[([])(?:${SOURCES}) ?:[^\\n)\\]]*|${SENTENCE_START}(?:${SOURCES}) ?:.*(?:\\n[-*•・].*)*`,
+  `^(?:${SOURCES}) ?:.*?(?:\\. |。)|(?<=[([])(?:${SOURCES}) ?:[^\\n)\\]]*|` +
+    `${SENTENCE_START}(?:${SOURCES}) ?:.*(?:\\n[-*•・].*)*`,
   'g',
 );
 const LOOSE_ID = new RegExp(
