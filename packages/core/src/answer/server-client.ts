@@ -46,16 +46,20 @@ function failureOf(error: AxiosError): ServerFailure {
 }
 
 export function createServerClient(fetch: typeof globalThis.fetch): ServerClient {
+  const env = {
+    // A redirect would send the excerpts elsewhere, and a cookie would outlive "Delete all".
+    fetch: (input: RequestInfo | URL, init?: RequestInit): Promise<Response> =>
+      fetch(input, { ...init, redirect: 'error', credentials: 'omit' }),
+  };
+
   async function post(endpoint: Endpoint, body: object, signal: AbortSignal): Promise<unknown> {
     // Loaded on first use: most owners never need it, and loading it crashes `node --jitless`.
     const { default: axios } = await import('axios');
     try {
       const response = await axios.post(endpoint.url, body, {
-        // React Native's default adapter follows redirects, which would send mail elsewhere.
+        // React Native's default adapter cannot be kept from following redirects.
         adapter: 'fetch',
-        env: { fetch },
-        fetchOptions: { redirect: 'error' },
-        withCredentials: false,
+        env,
         headers: endpoint.secret ? { Authorization: `Bearer ${endpoint.secret}` } : {},
         maxContentLength: MAX_REPLY_BYTES,
         signal,
