@@ -2,7 +2,7 @@ import type { OpenSocket, ServerAddress, Socket } from '../ports';
 import type { Command } from './commands';
 import { createFramer, type Frame } from './framer';
 import { ImapError } from './imap-source';
-import { IMAP_LIMITS } from './limits';
+import { expectWithin, IMAP_LIMITS } from './limits';
 import { createPipeline, type Collector } from './pipeline';
 import { parseResponse, type Response, type Status } from './response';
 import { createWatchdog } from './watchdog';
@@ -36,6 +36,7 @@ export function openConnection(
   let socket: Socket | undefined;
   let outcome: ImapError | Status | null = null;
   let unsolicitedLines = 0;
+  let unsolicitedBytes = 0;
 
   function end(reason: ImapError | Status): void {
     if (outcome) return;
@@ -61,7 +62,7 @@ export function openConnection(
     }
   }
 
-  function onFrame(frame: Frame): void {
+  function onFrame(frame: Frame, bytes: number): void {
     if (outcome) return;
     const response = parseResponse(frame);
     if (awaitedGreeting) {
@@ -72,11 +73,12 @@ export function openConnection(
     } else if (response.kind === 'status' && response.result === 'BYE') {
       end(response);
     } else if (pipeline.deliver(response)) {
-      unsolicitedLines = 0;
+      unsolicitedLines = unsolicitedBytes = 0;
       watchdog.answered();
       if (pipeline.isIdle()) watchdog.stop();
     } else {
-      if (++unsolicitedLines > IMAP_LIMITS.unsolicitedLines) throw new ImapError('badResponse');
+      expectWithin('unsolicitedLines', ++unsolicitedLines);
+      expectWithin('unsolicitedBytes', (unsolicitedBytes += bytes));
       onUnsolicited(response);
     }
   }

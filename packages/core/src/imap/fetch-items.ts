@@ -1,5 +1,4 @@
 import { fetchCommands, type FetchBatch, type FetchItem } from './commands';
-import { classifyFetchRefusal } from './refusal';
 import { itemKey } from './response';
 import type { Session } from './session';
 import type { Value } from './values';
@@ -45,8 +44,7 @@ export async function fetchItems(
         response.kind === 'fetch' && wanted.has(response.uid) && keep(response.uid, response.items),
     );
     if (status.result === 'OK' && status.code !== 'EXPUNGEISSUED') return [];
-    const failure = classifyFetchRefusal(status);
-    if (failure) throw session.refusal(failure, status);
+    session.refusals.checkFetch(status);
 
     const failed = batch.uids.filter((uid) => !isWhole(found.get(uid)));
     for (const uid of failed) found.delete(uid);

@@ -1,6 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import { ImapError } from './imap-source';
-import { IMAP_LIMITS } from './limits';
+import { expectWithin } from './limits';
 
 /** One whole response. */
 export interface Frame {
@@ -24,22 +23,13 @@ const LITERAL_SIZE = /^\{\d+\}$/;
 // These end in free text, where "{5}" is only text.
 const STATUS_OR_CONTINUATION = /^(?:\+|\S+ (?:OK|NO|BAD|BYE|PREAUTH) )/i;
 
-function demand(isWithinLimit: boolean): void {
-  if (!isWithinLimit) throw new ImapError('badResponse');
-}
-
 /** Cuts a byte stream into responses (RFC 3501, 2.2.2 and 4.3), however it is chunked. */
-export function createFramer(onFrame: (frame: Frame) => void): Framer {
+export function createFramer(onFrame: (frame: Frame, bytes: number) => void): Framer {
   let frame: Frame = { text: '', literals: [] };
   let frameBytes = 0;
   let line = '';
   let literalSize = 0;
   let literalMissing = 0;
-
-  function count(bytes: number): void {
-    frameBytes += bytes;
-    demand(frameBytes <= IMAP_LIMITS.responseBytes);
-  }
 
   /** Where `text` announces a literal, or -1. */
   function announcementIn(text: string): number {
@@ -55,14 +45,15 @@ export function createFramer(onFrame: (frame: Frame) => void): Framer {
     const announcement = announcementIn(text);
     if (announcement < 0) {
       const finished = { text: frame.text + text, literals: frame.literals };
+      const bytes = frameBytes;
       frame = { text: '', literals: [] };
       frameBytes = 0;
-      onFrame(finished);
+      onFrame(finished, bytes);
       return;
     }
     literalSize = literalMissing = Number(text.slice(announcement + 1, -1));
-    demand(literalSize <= IMAP_LIMITS.literalBytes);
-    demand(frame.literals.length < IMAP_LIMITS.literalsPerResponse);
+    expectWithin('literalBytes', literalSize);
+    expectWithin('literalsPerResponse', frame.literals.length + 1);
     frame.text += `${text.slice(0, announcement)}\n${frame.literals.length} `;
     if (literalSize === 0) frame.literals.push(new Uint8Array(0));
   }
@@ -70,7 +61,7 @@ export function createFramer(onFrame: (frame: Frame) => void): Framer {
   function readLine(chunk: Uint8Array, start: number): number {
     const lineFeed = chunk.indexOf(LINE_FEED, start);
     const next = lineFeed < 0 ? chunk.length : lineFeed + 1;
-    count(next - start);
+    expectWithin('responseBytes', (frameBytes += next - start));
     line += latin1toString(chunk.subarray(start, lineFeed < 0 ? next : lineFeed));
     if (lineFeed >= 0) endLine();
     return next;
@@ -79,7 +70,7 @@ export function createFramer(onFrame: (frame: Frame) => void): Framer {
   function readLiteral(chunk: Uint8Array, start: number): number {
     const piece = chunk.subarray(start, start + literalMissing);
     const { literals } = frame;
-    count(piece.length);
+    expectWithin('responseBytes', (frameBytes += piece.length));
     if (piece.length === literalSize) literals.push(piece);
     else {
       if (literalMissing === literalSize) literals.push(new Uint8Array(literalSize));

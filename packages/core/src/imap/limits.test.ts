@@ -113,6 +113,7 @@ describe('floods', () => {
     ['endless nesting', '* 1 FETCH (UID 1 BODYSTRUCTURE ', '('.repeat(65_536)],
     ['endless literals', '* 1 FETCH (UID 1 X (', '{1}\r\na '.repeat(1000)],
     ['endless unsolicited lines', '', '* 2 EXISTS\r\n'.repeat(1000)],
+    ['endless large answers to nothing', '', `* 1 FETCH (UID 9 X "${KB.repeat(64)}")\r\n`],
     ['endless empty lines', '', '\r\n'.repeat(1000)],
   ])('refuses %s with no waiting', async (_, start, more) => {
     const { server, call } = await fetching();

@@ -1,3 +1,5 @@
+import { ImapError } from './imap-source';
+
 const KB = 1024;
 const MB = 1024 * KB;
 
@@ -21,6 +23,7 @@ export const IMAP_LIMITS = {
   literalsPerResponse: 20_000,
   /** Lines that answer no command, since the last line that did. */
   unsolicitedLines: 50_000,
+  unsolicitedBytes: 8 * MB,
 
   /** A longer FETCH response, literals aside, would hold the thread: about 2,500 MIME parts. */
   fetchLineBytes: 256 * KB,
@@ -38,6 +41,8 @@ export const IMAP_LIMITS = {
 
   /** How many UIDs one SEARCH is meant to return. */
   uidsPerSearch: 10_000,
+  /** Results that arrive together are read in one go, which must not hold the thread. */
+  searchesInFlight: 3,
   /** Enough for a million messages on a server that caps its results at 1,000. */
   searchesPerFolder: 2000,
   /** They are held in memory until they are recorded. */
@@ -46,3 +51,8 @@ export const IMAP_LIMITS = {
   /** Of the server's own words in an error. */
   serverTextLength: 300,
 } as const;
+
+/** Refuses a server that goes past a limit. */
+export function expectWithin(limit: keyof typeof IMAP_LIMITS, amount: number): void {
+  if (amount > IMAP_LIMITS[limit]) throw new ImapError('badResponse');
+}

@@ -1,6 +1,6 @@
 import { searchCommand, type UidRange } from './commands';
-import { ImapError, type FolderState } from './imap-source';
-import { IMAP_LIMITS } from './limits';
+import type { FolderState } from './imap-source';
+import { expectWithin, IMAP_LIMITS } from './limits';
 import { LAST_POSSIBLE_UID } from './response';
 import type { Session } from './session';
 
@@ -49,24 +49,22 @@ export async function listUids(
       const before = found.length;
       // `6:*` returns 5 when 5 is the last UID, and a result does not say which search it answers.
       for (const uid of response.uids) if (uid >= range.first && uid <= range.last) found.push(uid);
-      received += found.length - before;
-      if (received > IMAP_LIMITS.uidsPerFolder) throw new ImapError('badResponse');
+      expectWithin('uidsPerFolder', (received += found.length - before));
       return before === 0 && found.length > 0;
     });
-    session.expectOk('search', status);
+    session.refusals.check('search', status);
     const uids = sortedOnce(found);
     results.push(uids);
     total += uids.length;
     return rangesAround(uids, range);
   }
 
-  let ranges = firstRanges(sinceUid, state);
+  const ranges = firstRanges(sinceUid, state);
   // Without UIDNEXT the total may include mail that came after EXAMINE, and so proves nothing.
   while (ranges.length > 0 && (state.uidNext === null || total < state.messageCount)) {
-    if (results.length + ranges.length > IMAP_LIMITS.searchesPerFolder) {
-      throw new ImapError('badResponse');
-    }
-    ranges = (await Promise.all(ranges.map(search))).flat();
+    expectWithin('searchesPerFolder', results.length + ranges.length);
+    const next = ranges.splice(0, IMAP_LIMITS.searchesInFlight);
+    ranges.push(...(await Promise.all(next.map(search))).flat());
   }
   // Unlike `flat`, `concat` copies whole arrays at once.
   return ([] as number[]).concat(...results.sort((a, b) => (a[0] ?? 0) - (b[0] ?? 0)));

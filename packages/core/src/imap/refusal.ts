@@ -1,5 +1,6 @@
-import type { ImapFailure } from './imap-source';
+import { ImapError, type ImapFailure } from './imap-source';
 import type { Status } from './response';
+import { presentServerText } from './server-text';
 
 interface Rule {
   failure: ImapFailure;
@@ -29,8 +30,9 @@ const APP_PASSWORD: Rule = {
 const LOGIN_DISABLED: Rule = {
   failure: 'loginDisabled',
   codes: ['PRIVACYREQUIRED'],
-  words: /LOGINDISABLED|unsafe login|basic ?auth/i,
+  words: /unsafe login|basic ?auth/i,
 };
+const NO_PASSWORDS: Rule = { failure: 'loginDisabled', codes: [], words: /\bLOGINDISABLED\b/i };
 const WRONG_LOGIN: Rule = {
   failure: 'authFailed',
   codes: ['AUTHENTICATIONFAILED', 'AUTHORIZATIONFAILED', 'EXPIRED'],
@@ -43,7 +45,6 @@ const NO_SUCH_FOLDER: Rule = {
 
 /** For each step: the rules in order, and what a refusal means when none fits. */
 const STEPS = {
-  greeting: [[OVER_QUOTA, LOGIN_DISABLED], 'serverBusy'],
   login: [[APP_PASSWORD, WRONG_LOGIN, OVER_QUOTA, LOGIN_DISABLED, BUSY], 'authFailed'],
   // The reply may repeat the folder's name, which can hold any of the later rules' words.
   examine: [[NO_SUCH_FOLDER, OVER_QUOTA, LOGIN_DISABLED, BUSY], 'folderMissing'],
@@ -51,22 +52,43 @@ const STEPS = {
   goodbye: [[WRONG_LOGIN, OVER_QUOTA, BUSY], 'dropped'],
 } satisfies Record<string, [Rule[], ImapFailure]>;
 
-export type Step = keyof typeof STEPS;
+type Step = keyof typeof STEPS;
+
+/** Each throws the `ImapError` that a status stands for, unless the session's work can go on. */
+export interface Refusals {
+  check(step: Step, status: Status): void;
+  checkGreeting(greeting: Status): void;
+  /** Lets a refusal pass that may concern only some of the messages, as at Yahoo. */
+  checkFetch(status: Status): void;
+}
 
 function firstMatch(rules: Rule[], { code, text }: Status): ImapFailure | undefined {
   return rules.find(({ codes, words }) => codes.includes(code) || words?.test(text))?.failure;
 }
 
-export function classifyRefusal(step: Step, status: Status): ImapFailure {
-  const [rules, otherwise] = STEPS[step];
-  return firstMatch(rules, status) ?? otherwise;
-}
+/** Takes the password only to keep it out of the errors. */
+export function createRefusals(password: string): Refusals {
+  function refuse(status: Status, rules: Rule[], otherwise?: ImapFailure): void {
+    const failure = firstMatch(rules, status) ?? otherwise;
+    if (failure) throw new ImapError(failure, presentServerText(status.text, password));
+  }
 
-/** Undefined when a refused FETCH may concern only some of its messages, as at Yahoo. */
-export function classifyFetchRefusal(status: Status): ImapFailure | undefined {
-  return status.result === 'BYE' && !isGoodbyeOverMessage(status)
-    ? classifyRefusal('goodbye', status)
-    : firstMatch([OVER_QUOTA, RATE_LIMITED], status);
+  function check(step: Step, status: Status): void {
+    const [rules, otherwise] = STEPS[status.result === 'BYE' ? 'goodbye' : step];
+    if (status.result !== 'OK') refuse(status, rules, otherwise);
+  }
+
+  return {
+    check,
+    checkGreeting(greeting) {
+      if (greeting.result === 'OK') refuse(greeting, [NO_PASSWORDS]);
+      else refuse(greeting, [OVER_QUOTA], 'serverBusy');
+    },
+    checkFetch(status) {
+      if (status.result === 'BYE' && !isGoodbyeOverMessage(status)) check('goodbye', status);
+      else refuse(status, [OVER_QUOTA, RATE_LIMITED]);
+    },
+  };
 }
 
 /** Dovecot hangs up like this on reaching a message that it cannot read. */

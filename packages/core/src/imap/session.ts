@@ -1,31 +1,18 @@
 import type { OpenSocket } from '../ports';
-import { examineCommand, loginCommand, logoutCommand, type Command } from './commands';
+import { loginCommand, logoutCommand, type Command } from './commands';
 import { openConnection, type Connection } from './connection';
-import { ImapError, type FolderState, type ImapAccount, type ImapFailure } from './imap-source';
+import { examineFolder } from './folder-state';
+import { ImapError, type FolderState, type ImapAccount } from './imap-source';
 import { IMAP_LIMITS } from './limits';
+import { logIn } from './login';
 import type { Collector } from './pipeline';
-import { classifyRefusal, isGoodbyeOverMessage, type Step } from './refusal';
-import { numberInCode, type Response, type Status } from './response';
-import { presentServerText } from './server-text';
-
-export interface OpenFolder {
-  name: string;
-  state: FolderState;
-}
-
-/** Some servers give the reason for a refusal on a line of its own, before it. */
-async function runWithAlert(connection: Connection, command: Command): Promise<Status> {
-  let alert = '';
-  const status = await connection.run(command, (response) => {
-    if (response.kind === 'status' && response.code === 'ALERT') alert = response.text;
-    return false;
-  });
-  return { ...status, text: `${status.text} ${alert}` };
-}
+import { createRefusals, isGoodbyeOverMessage, type Refusals } from './refusal';
+import { numberInCode, type Status } from './response';
 
 /** A logged-in connection and the folder that it has open. */
 export class Session {
-  folder: OpenFolder | null = null;
+  readonly refusals: Refusals;
+  folder: { name: string; state: FolderState } | null = null;
   wasGreeted = false;
   private connection: Connection | null = null;
   private ready: Promise<Connection> | null = null;
@@ -35,7 +22,9 @@ export class Session {
   constructor(
     private readonly account: ImapAccount,
     private readonly openSocket: OpenSocket,
-  ) {}
+  ) {
+    this.refusals = createRefusals(account.password);
+  }
 
   /** Connects and logs in on first use, and again after a server hung up over one message. */
   connected(): Promise<Connection> {
@@ -56,19 +45,9 @@ export class Session {
   async examine(name: string): Promise<FolderState> {
     // A failed EXAMINE closes the folder that was open (RFC 3501, 6.3.1).
     this.folder = null;
-    const state = await this.readState(await this.connected(), name);
+    const state = await examineFolder(await this.connected(), name, this.refusals);
     this.folder = { name, state };
     return state;
-  }
-
-  /** Throws unless `status` is an OK. */
-  expectOk(step: Step, status: Status): void {
-    if (status.result === 'OK') return;
-    throw this.refusal(classifyRefusal(status.result === 'BYE' ? 'goodbye' : step, status), status);
-  }
-
-  refusal(failure: ImapFailure, { text }: Status): ImapError {
-    return new ImapError(failure, presentServerText(text, this.account.password));
   }
 
   async logout(): Promise<void> {
@@ -102,16 +81,12 @@ export class Session {
     );
     this.connection = connection;
     try {
-      const greeting = await connection.greeting;
+      await connection.greeting;
       this.wasGreeted = true;
-      if (greeting.result !== 'PREAUTH') {
-        if (greeting.result !== 'OK' || /\bLOGINDISABLED\b/i.test(greeting.text)) {
-          throw this.refusal(classifyRefusal('greeting', greeting), greeting);
-        }
-        this.expectOk('login', await runWithAlert(connection, login));
-      }
+      await logIn(connection, login, this.refusals);
       if (this.folder) {
-        this.expectSameUids((await this.readState(connection, this.folder.name)).uidValidity);
+        const { uidValidity } = await examineFolder(connection, this.folder.name, this.refusals);
+        this.expectSameUids(uidValidity);
       }
     } catch (error) {
       connection.close(error as ImapError);
@@ -126,24 +101,5 @@ export class Session {
     if (uidValidity !== null && this.folder && uidValidity !== this.folder.state.uidValidity) {
       throw new ImapError('dropped');
     }
-  }
-
-  private async readState(connection: Connection, name: string): Promise<FolderState> {
-    const seen: Record<keyof FolderState, number | null> = {
-      uidValidity: null,
-      uidNext: null,
-      messageCount: null,
-    };
-    const status = await connection.run(examineCommand(name), (response: Response) => {
-      if (response.kind === 'exists') seen.messageCount = response.count;
-      seen.uidValidity = numberInCode(response, 'UIDVALIDITY') ?? seen.uidValidity;
-      seen.uidNext = numberInCode(response, 'UIDNEXT') || seen.uidNext;
-      // Only the end of the command counts as progress, or these lines could go on for ever.
-      return false;
-    });
-    this.expectOk('examine', status);
-    const { uidValidity, uidNext, messageCount } = seen;
-    if (uidValidity === null || messageCount === null) throw new ImapError('badResponse');
-    return { uidValidity, uidNext, messageCount };
   }
 }
