@@ -50,6 +50,14 @@ it('saves the mailbox and its password, and imports over the same login', async 
   expect(logins(server)).toBe(1);
 });
 
+it('goes on importing once the form is left', async () => {
+  const { server, rig } = await setUp();
+  const form = new AbortController();
+  const { imported } = await rig.mailboxes.add(settingsOf(server), { signal: form.signal });
+  form.abort();
+  expect(await imported).toMatchObject({ saved: 3, problems: [] });
+});
+
 describe('a failed add leaves nothing behind', () => {
   it.each([
     ['NO [AUTHENTICATIONFAILED] Invalid credentials', 'authFailed'],
@@ -86,6 +94,19 @@ describe('a failed add leaves nothing behind', () => {
     expect(await (await rig.mailboxes.add(settingsOf(server))).imported).toMatchObject({
       saved: 3,
     });
+  });
+
+  it.each(['LOGIN', 'EXAMINE'])('when it is cancelled while %s goes unanswered', async (verb) => {
+    const { server, rig, expectNothingLeft } = await setUp();
+    const form = new AbortController();
+    server.faults.onCommand = (command) => {
+      if (!command.startsWith(verb)) return;
+      form.abort();
+      return 'stall';
+    };
+    const adding = rig.mailboxes.add(settingsOf(server), { signal: form.signal });
+    await expect(adding).rejects.toMatchObject({ code: 'cancelled' });
+    await expectNothingLeft();
   });
 
   it('when the disk is full', async () => {

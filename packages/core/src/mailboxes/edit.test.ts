@@ -43,6 +43,7 @@ it('replaces the password, which ends authFailed', async () => {
   server.login.password = 'changed';
   await rig.importer.refresh();
   expect(await rig.mailboxes.list()).toMatchObject([{ status: 'authFailed' }]);
+  await expect(edit({})).rejects.toMatchObject({ code: 'authFailed' });
   expect(await edit({ password: 'changed' })).toMatchObject({ saved: 0, problems: [] });
   expect(await rig.mailboxes.list()).toMatchObject([{ status: 'idle', messageCount: 2 }]);
   expect([...rig.secrets.items.values()]).toEqual(['changed']);

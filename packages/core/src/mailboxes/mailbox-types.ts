@@ -32,6 +32,8 @@ export interface SavedMailbox {
 export interface SaveOptions {
   /** Saves without checking the folders; the import then reports those that are missing. */
   allowMissingFolders?: boolean;
+  /** Until the server has answered, this ends the save as `cancelled`. It never stops the import. */
+  signal?: AbortSignal;
 }
 
 export type MailboxFailure = ImportFailure | 'alreadyAdded' | 'passwordNeededAgain' | 'mailboxGone';
@@ -59,5 +61,5 @@ export interface Mailboxes {
   /** Stops its import and removes its mail and password. Removing twice does no harm. */
   remove(id: string): Promise<void>;
   /** The name of Gmail's All Mail folder, or null. With `id`, a blank password is the stored one. */
-  findAllMail(settings: MailboxSettings, id?: string): Promise<string | null>;
+  findAllMail(settings: MailboxSettings, id?: string, signal?: AbortSignal): Promise<string | null>;
 }

@@ -17,7 +17,7 @@ import {
 } from './mailbox-types';
 import { randomId } from './random-id';
 import { checkEdit, refuseRepeat, writeEdit, writeMailbox } from './save-mailbox';
-import { checkFolders, findAllMail, logIn, type Login } from './server-checks';
+import { checkFolders, findAllMail, logIn, type Login, type LoginRequest } from './server-checks';
 
 export interface MailboxDeps extends Omit<ImportDeps, 'now'> {
   importer: ImportControl;
@@ -49,27 +49,39 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
     return saved;
   }
 
-  /** Only after `checkEdit` may `edited` be given. */
-  async function logInWith(settings: MailboxSettings, edited?: StoredMailbox): Promise<Login> {
+  /** `edited` must have passed `checkEdit`, since its stored password may be sent. */
+  async function loginRequest(
+    settings: MailboxSettings,
+    signal?: AbortSignal,
+    edited?: StoredMailbox,
+  ): Promise<LoginRequest> {
     const { host, port, tls } = settings;
-    const names = loginNames(settings);
     const password =
       edited && settings.password === ''
         ? await readPassword(keychain, edited.credentialRef)
         : settings.password;
+    const names = loginNames(settings);
     const known = names.filter((name) => name === edited?.loginName);
-    return logIn({ host, port, tls, password }, known.length > 0 ? known : names, openSocket);
+    return { host, port, tls, password, signal, names: known.length > 0 ? known : names };
+  }
+
+  async function testSettings(
+    settings: MailboxSettings,
+    { signal, allowMissingFolders }: SaveOptions,
+    edited?: StoredMailbox,
+  ): Promise<Login> {
+    const folders = allowMissingFolders ? [] : settings.folders;
+    const request = await loginRequest(settings, signal, edited);
+    return logIn(request, openSocket, (source) => checkFolders(source, folders));
   }
 
   /** The import goes on over the session that tested the login, which saves it five round trips. */
   async function saveAndImport(
     id: string,
     login: Login | null,
-    foldersToCheck: readonly string[],
     save: () => Promise<void>,
   ): Promise<SavedMailbox> {
     try {
-      if (login) await checkFolders(login.source, foldersToCheck);
       await save();
     } catch (error) {
       await login?.source.logout();
@@ -80,9 +92,9 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
 
   async function add(settings: MailboxSettings, options: SaveOptions): Promise<SavedMailbox> {
     await refuseRepeat(store, settings);
-    const login = await logInWith(settings);
+    const login = await testSettings(settings, options);
     const draft = { ...settings, id: randomId(), loginName: login.loginName };
-    return saveAndImport(draft.id, login, options.allowMissingFolders ? [] : draft.folders, () =>
+    return saveAndImport(draft.id, login, () =>
       keychain.save(settings.password, (sql, key) => writeMailbox(sql, draft, key)),
     );
   }
@@ -97,14 +109,17 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
     const hasPassword = settings.password !== '';
     const newFolders = replacesAccount ? settings.folders : addedFolders;
     // With nothing for the server to confirm, as when a folder is removed, saving works offline.
-    const login = hasPassword || newFolders.length > 0 ? await logInWith(settings, mailbox) : null;
+    const needsTest = hasPassword || newFolders.length > 0 || mailbox.status === 'authFailed';
+    const login = needsTest
+      ? await testSettings({ ...settings, folders: newFolders }, options, mailbox)
+      : null;
     const draft = { ...settings, id, loginName: login?.loginName ?? mailbox.loginName };
 
     const write = (): Promise<boolean> =>
       hasPassword
         ? keychain.save(settings.password, (sql, key) => writeEdit(sql, draft, key))
         : store.transaction((sql) => writeEdit(sql, draft));
-    return saveAndImport(id, login, options.allowMissingFolders ? [] : newFolders, async () => {
+    return saveAndImport(id, login, async () => {
       const removedMail = await importer.pause(write, id);
       if (removedMail) await eraseTraces(store);
     });
@@ -116,10 +131,16 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
     await eraseTraces(store);
   }
 
-  async function findAllMailOf(settings: MailboxSettings, id?: string): Promise<string | null> {
+  async function findAllMailOf(
+    settings: MailboxSettings,
+    id?: string,
+    signal?: AbortSignal,
+  ): Promise<string | null> {
     const edit = id === undefined ? undefined : await checkEdit(store, id, settings);
-    const { source } = await logInWith(settings, edit?.mailbox);
-    return findAllMail(source).finally(() => source.logout());
+    const request = await loginRequest(settings, signal, edit?.mailbox);
+    const { source, found } = await logIn(request, openSocket, findAllMail);
+    await source.logout();
+    return found;
   }
 
   return {
@@ -135,6 +156,6 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
     edit: (id, given, options = {}) =>
       saveOnce(id, given, (settings) => edit(id, settings, options)),
     remove: (id) => remove(id).catch(asMailboxError),
-    findAllMail: (settings, id) => findAllMailOf(settings, id).catch(asMailboxError),
+    findAllMail: (...args) => findAllMailOf(...args).catch(asMailboxError),
   };
 }

@@ -4,26 +4,40 @@ import { ALL_MAIL_NAMES } from '../imap/providers';
 import type { OpenSocket } from '../ports';
 import { MailboxError } from './mailbox-types';
 
-export interface Login {
-  source: ImapSource;
-  loginName: string;
+export interface LoginRequest extends Omit<ImapAccount, 'userName'> {
+  /** In the order to try. */
+  names: readonly string[];
+  signal?: AbortSignal;
 }
 
-/** Tries each name in turn, for as long as the server only refuses the name or password. */
-export async function logIn(
-  account: Omit<ImapAccount, 'userName'>,
-  [loginName = '', ...otherNames]: readonly string[],
+export interface Login<Found = void> {
+  /** Still logged in, and no longer tied to the signal. */
+  source: ImapSource;
+  loginName: string;
+  found: Found;
+}
+
+/** Logs in and runs `check`. The next name is tried only if the server refuses the login. */
+export async function logIn<Found>(
+  request: LoginRequest,
   openSocket: OpenSocket,
-): Promise<Login> {
+  check: (source: ImapSource) => Promise<Found>,
+): Promise<Login<Found>> {
+  const { names, signal, ...account } = request;
+  const [loginName = '', ...otherNames] = names;
+  if (signal?.aborted) throw new ImapError('cancelled');
   const source = createImapSource({ ...account, userName: loginName }, openSocket);
+  signal?.addEventListener('abort', source.abort);
   try {
     await source.testLogin();
-    return { source, loginName };
+    return { source, loginName, found: await check(source) };
   } catch (error) {
-    source.abort();
+    await source.logout();
     const isRefusal = error instanceof ImapError && error.code === 'authFailed';
     if (!isRefusal || otherNames.length === 0) throw error;
-    return logIn(account, otherNames, openSocket);
+    return logIn({ ...request, names: otherNames }, openSocket, check);
+  } finally {
+    signal?.removeEventListener('abort', source.abort);
   }
 }
 

@@ -18,6 +18,9 @@ import { saveBatch } from './save-batch';
 /** Failures that one message can cause, each time that it is asked for. */
 const BREAKS: readonly ImapFailure[] = ['dropped', 'badResponse', 'timeout'];
 
+/** A server that gives a new UIDVALIDITY at every EXAMINE would keep two folders going for ever. */
+const MAX_FRESH_STARTS = 4;
+
 export interface FolderListener {
   /** `saved` messages were just committed; 0 when only what remains has changed. */
   onProgress(saved: number): void;
@@ -36,6 +39,8 @@ export class FolderImport {
   /** When the mail saved last was received; null until some is saved after new mail was found. */
   reached: string | null = null;
 
+  private freshStarts = 0;
+
   constructor(
     public folder: Folder,
     private readonly connection: Connection,
@@ -50,7 +55,10 @@ export class FolderImport {
   async open(): Promise<number> {
     const { store } = this.connection;
     const { folder, found } = await planFolder(this.connection, this.folder);
-    if (folder.uidValidity !== this.folder.uidValidity) this.skipped.clear();
+    if (folder.uidValidity !== this.folder.uidValidity) {
+      if (++this.freshStarts > MAX_FRESH_STARTS) throw new ImapError('badResponse');
+      this.skipped.clear();
+    }
     if (found > 0) this.reached = null;
     this.folder = folder;
     this.inLine = await countInLine(store, folder.id);

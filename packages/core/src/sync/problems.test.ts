@@ -98,6 +98,15 @@ it.each([
   });
 });
 
+it('comes to an end on a server whose UIDVALIDITY changes at every EXAMINE', async () => {
+  const { server, rig } = await setUp(600, ['INBOX', 'Work']);
+  server.deliver(numberedMail('work', 600), 'Work');
+  server.faults.onCommand = (command) => {
+    if (command.startsWith('EXAMINE')) server.changeUidValidity(command.slice(9, -1));
+  };
+  expect((await rig.importer.refresh()).problems).toMatchObject([{ code: 'badResponse' }]);
+});
+
 it('imports one mailbox while another stalls', async () => {
   const [stalling, healthy] = [createFakeImap(), createFakeImap({ userName: 'two@example.com' })];
   const rig = await openImportRig({
