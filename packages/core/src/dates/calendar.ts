@@ -58,6 +58,9 @@ export function dayOfMonth(day: number, source: Source, span: Span): Meaning | n
   return { kind: 'dayOfMonth', from: serial, to: serial, written: { day } };
 }
 
+/** February and March share their weekdays, and mail is mostly about what is to come. */
+const LOOKING_AHEAD_DAYS = 10;
+
 /** "Friday the 20th". */
 export function nearestOnWeekday(
   written: WrittenDate,
@@ -66,7 +69,7 @@ export function nearestOnWeekday(
 ): Serial | undefined {
   return nearest(
     candidatesFor(written, today).filter((day) => weekdayOf(day) === weekday),
-    today,
+    today + LOOKING_AHEAD_DAYS,
   );
 }
 

@@ -17,8 +17,12 @@ export interface FoundDate extends DayRange, Span {
   quoted: boolean;
 }
 
-/** A line shorter than this was ended by its writer, so no date runs on from it. */
-const SHORTEST_WRAPPED_LINE = 50;
+/** The same length, so that offsets hold. */
+function blankOut(text: string, spans: Span[]): string {
+  let kept = '';
+  for (const { start, end } of spans) kept = (kept + text.slice(kept.length, start)).padEnd(end);
+  return kept + text.slice(kept.length);
+}
 
 /** Tells, for offsets asked in rising order, whether one of the spans holds them. */
 function walk(spans: Span[]): (offset: number) => boolean {
@@ -30,13 +34,10 @@ function walk(spans: Span[]): (offset: number) => boolean {
 }
 
 /** The days that a mail's body names, in order. Offsets point into the body as given. */
-export function findDates(body: string, receivedAt: Date): FoundDate[] {
-  const source = sourceOf(body, receivedAt, false);
+export function findDates(body: string, receivedAt: Date, quoting = quotingOf(body)): FoundDate[] {
+  const source = sourceOf(blankOut(body, quoting.headers), receivedAt, false);
   const readings = readDates(DAY_FORMS, source);
-  if (readings.length === 0) return [];
-  const quoting = quotingOf(body);
   const isQuoted = walk(quoting.quoted);
-  const isHeader = walk(quoting.headers);
   const found: FoundDate[] = [];
   let line: Span = { start: 0, end: -1 };
   let days = 0;
@@ -45,12 +46,9 @@ export function findDates(body: string, receivedAt: Date): FoundDate[] {
     const quoted = isQuoted(start);
     // Relative words in quoted text count from a day that is not known.
     if (quoted && !namesItsMonth(reading)) continue;
-    if (isHeader(start) || isSlogan(reading, source)) continue;
+    if (isSlogan(reading, source)) continue;
     if (start > line.end) line = lineAround(body, start);
-    if (end > line.end) {
-      if (line.end - line.start < SHORTEST_WRAPPED_LINE) continue;
-      line = { start: line.start, end: lineAround(body, end).end };
-    }
+    if (end > line.end) line = { start: line.start, end: lineAround(body, end - 1).end };
     days += reading.to - reading.from + 1;
     if (days > MAX_DAYS_PER_MESSAGE) break;
     const room = {

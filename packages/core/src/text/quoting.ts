@@ -1,6 +1,6 @@
 import type { Span } from '../model';
 import { lineAround } from './lines';
-import { replyHeaders } from './reply-headers';
+import { attributionAbove, replyHeaders } from './reply-headers';
 import { holdsAt } from './sticky';
 
 export interface Quoting {
@@ -40,7 +40,9 @@ function union(body: string, spans: Span[]): Span[] {
 
 export function quotingOf(body: string): Quoting {
   const headers = replyHeaders(body);
-  const spans = markedRuns(body);
+  const runs = markedRuns(body);
+  const attributions = runs.flatMap((run) => attributionAbove(body, run) ?? []);
+  const spans = [...runs, ...attributions];
   for (const { start, end, isCertain } of headers) {
     const isMarked =
       holdsAt(MARKED_TEXT_AHEAD, body, end) || holdsAt(MARKED_TEXT_AHEAD, body, start);
@@ -51,7 +53,7 @@ export function quotingOf(body: string): Quoting {
       break;
     }
   }
-  return { quoted: union(body, spans), headers };
+  return { quoted: union(body, spans), headers: union(body, [...headers, ...attributions]) };
 }
 
 /** The quoted and forwarded text of a body with its headers; in order, and never overlapping. */

@@ -83,7 +83,8 @@ function fields(body: string, first: Span): { end: number; header: ReplyHeader |
     if (text.includes('@')) kinds.add('address');
   }
   const has = (kind: string): boolean => kinds.has(kind);
-  const stamp = has('subject') ? notesStamp(body, first) : null;
+  const stamp =
+    has('subject') || /^\W*To:.*[@/]/.test(textOf(body, first)) ? notesStamp(body, first) : null;
   const isMail = has('from') && (has('subject') || has('address'));
   const isCertain =
     stamp !== null ||
@@ -91,6 +92,14 @@ function fields(body: string, first: Span): { end: number; header: ReplyHeader |
     (has('subject') && (has('cc') || (isMail && has('address'))));
   const isHeader = isCertain || isMail || (has('sent') && end === first.end);
   return { end, header: isHeader ? { start: (stamp ?? first).start, end, isCertain } : null };
+}
+
+/** Above marked text, a dated line is an attribution in any wording: "On 2 May 2026, Ann said:". */
+export function attributionAbove(body: string, quote: Span): Span | null {
+  let line = lineBefore(body, quote);
+  if (line && textOf(body, line).trim() === '') line = lineBefore(body, line);
+  const text = line ? textOf(body, line) : '';
+  return /\d:\d\d|@/.test(text) && /(?:19|20)\d\d.*[:：]\s*$/.test(text) ? line : null;
 }
 
 /** In the order of their ends. */

@@ -3,7 +3,7 @@ import { looseWeekday, nearestOnWeekday, nextWeekday, weekdayInWeek } from '../c
 import type { Serial } from '../days';
 import { ENGLISH_COUNT, numberOf } from '../numbers';
 import { oneDay, type Meaning, type Source } from '../reading';
-import { SHIFT, shiftOf, TOMORROW, WEEKDAY, WEEKDAY_START, weekdayNamed } from './english-words';
+import { SHIFT, shiftOf, TOMORROW, WEEKDAY, weekdayNamed } from './english-words';
 import { form, type Family, type Form } from './form';
 
 /** People leave out the apostrophe of "today's". */
@@ -52,7 +52,7 @@ function readWeekday(groups: (string | undefined)[], source: Source, span: Span)
 
 export const ENGLISH_RELATIVE: Family = {
   cue: new RegExp(
-    `(?<![a-z])(?:${WEEKDAY_START}|to(?:day|m|ni)|tmr|yesterday|days|this (?:mor|aft|eve)|last ni)`,
+    `\\b(?:${WEEKDAY}s?\\b|to(?:day|mm?or|ni)|tmr|yesterday|days|this (?:mor|aft|eve)|last ni)`,
     'g',
   ),
   forms: [

@@ -59,7 +59,7 @@ function kana(words: string, daysAhead: number): Form {
 
 export const JAPANESE: Family = {
   cue: new RegExp(
-    `[月日曜(${CIRCLED_WEEKDAYS}](?<!\\((?![${WEEKDAY_KANJI}]))|[今昨明][朝夜晩]|${KANA_DAYS}`,
+    `[月日曜${CIRCLED_WEEKDAYS}]|\\([${WEEKDAY_KANJI}]|[今昨明][朝夜晩]|${KANA_DAYS}`,
     'g',
   ),
   forms: [

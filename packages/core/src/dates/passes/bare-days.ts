@@ -26,7 +26,7 @@ function bareDay(
 
 function dayAfter(date: Reading, { text }: Source): Reading | null {
   const [words, link = '', , number, year] = matchAt(DAY_AFTER, text, date.end) ?? [];
-  if (!words) return null;
+  if (!words || (date.written?.year && link.includes(','))) return null;
   const written = { day: Number(number), year: year ? Number(year) : undefined };
   const day = candidatesFor({ day: written.day }, date.from).find((serial) => serial > date.from);
   // Only a span runs into the next month, and then not far: "March 30-2", but not "March 12 - 3".
@@ -65,7 +65,7 @@ export function addBareDays(readings: Reading[], source: Source): Reading[] {
     const floor = all[all.length - 1]?.end ?? 0;
     const ceiling = readings[index + 1]?.start ?? Infinity;
     const run = [reading];
-    if (namesItsMonth(reading)) {
+    if (namesItsMonth(reading) && !reading.weak) {
       for (
         let day = dayBefore(reading, source);
         day && day.start >= floor;

@@ -52,7 +52,8 @@ const ERA_BEFORE = behind(
 const ERA_AFTER = ahead(
   "'s (?:world|market|econom|societ|business|compet|fast|digital|modern|leader|technolog|youth|kids|children|consumer|top|headline|deal|news|special|tip|pick|issue|feature|stor)",
   'から(?:始め|はじめ|使える|できる|あなたも)',
-  'の(?:ため|自分|あなた|おすすめ|オススメ|運勢|一言|ひとこと|ニュース|特集|目玉)',
+  'の(?:ため|自分|あなた|おすすめ|オススメ|運勢|一言|ひとこと|ニュース|特集|目玉|お買い?得|特価|セール)',
+  ' only!|限[定り]|こそ|だけの',
   'も(?:一日|1日|元気|素敵|良い|よい)',
   '[をへ](?:つく|創|作|変え|支え|拓|ひら|もっと|の)',
 );

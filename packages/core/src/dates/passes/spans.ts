@@ -8,7 +8,7 @@ import { mergeNeighbours } from './neighbours';
 const TIME =
   '(?:,? ?(?:at |from |の)?(?:午[前後])?\\d{1,2}(?:[:.]\\d\\d ?(?:[ap]m)?| ?[ap]m|時(?:半|\\d\\d分)?))?';
 const THROUGH = new RegExp(
-  `^${TIME}\\s{0,3}(?:--?|[~ー]|to|through|thru|till?|until|から|より)[ 、\\r\\n]{0,3}$`,
+  `^${TIME} {0,3}(?:--?|[~ー]|(?:\\r?\\n)?to|through|thru|till?|until|から|より)[ 、\\r\\n]{0,3}$`,
 );
 const AND = /^ ?(?:[,、・&と]|,? ?and|,? ?or|または|か) ?$/;
 const LONGEST_JOINT = 28;

@@ -3,6 +3,7 @@ import { weekdayOf, type Serial } from '../days';
 import { namesItsMonth, type Reading, type Source } from '../reading';
 import { mergeNeighbours } from './neighbours';
 
+const LINE_END = /^,? {0,2}\r?\n[> ]{0,4}$/;
 const JOINT = /^\.?[ ,、の(-]{0,3}(?:the |on )?$/;
 
 /** The day that `date` means, given that it is the weekday of `day`. */
@@ -30,6 +31,9 @@ function rank(reading: Reading): number {
 
 function merge(first: Reading, second: Reading, source: Source): Reading | null {
   const joint = source.text.slice(first.end, second.start);
+  // The weekday that ends a line is dropped, so that the date is listed by its own line.
+  const isWrapped = first.kind === 'weekday' && namesItsMonth(second) && LINE_END.test(joint);
+  if (isWrapped) return weekdayOf(first.from) === weekdayOf(second.from) ? second : null;
   if (rank(first) === rank(second) || Math.min(rank(first), rank(second)) < 0 || !JOINT.test(joint))
     return null;
   const [date, name] = rank(first) > rank(second) ? [first, second] : [second, first];
