@@ -1,7 +1,8 @@
-import type { FetchRequest, ImapSource } from '../imap/imap-source';
+import type { ImapSource } from '../imap/imap-source';
 import type { MailOutline } from '../mail/mime-part';
 import { planSections } from '../mail/plan';
-import { BATCH_GROWTH, MAX_BATCH_BYTES } from './batch-sizes';
+import { takeWithinBytes, type PlannedFetch } from './batch-bytes';
+import { BATCH_GROWTH } from './batch-sizes';
 
 export interface FetchedMail {
   uid: number;
@@ -24,25 +25,10 @@ export interface Download {
   awaited(): readonly number[];
 }
 
-interface Planned extends FetchRequest {
-  outline: MailOutline;
-}
-
 /** For a promise that is awaited later or never: until then its failure is not "unhandled". */
 function inBackground<Result>(promise: Promise<Result>): Promise<Result> {
   promise.catch(() => undefined);
   return promise;
-}
-
-/** How many of `planned` fit in one batch: at least one. */
-function countWithinBytes(planned: readonly Planned[]): number {
-  let bytes = 0;
-  const over = planned.findIndex(({ sections, outline }) => {
-    const asked = sections.reduce((sum, section) => sum + section.maxBytes, 0);
-    bytes += Math.min(asked, outline.size);
-    return bytes > MAX_BATCH_BYTES;
-  });
-  return over === -1 ? planned.length : Math.max(over, 1);
 }
 
 /** Downloads `uids` of the open folder in that order, in batches that grow from `sizes.first`. */
@@ -54,7 +40,7 @@ export function startDownload(
   let position = 0;
   let size = sizes.first;
   let outlining = requestOutlines();
-  const planned: Planned[] = [];
+  const planned: PlannedFetch[] = [];
   let awaited: readonly number[] = [];
   let isWindingDown = false;
   let arriving = inBackground(fetchBatch());
@@ -83,7 +69,7 @@ export function startDownload(
       }
     }
 
-    const requests = planned.splice(0, countWithinBytes(planned));
+    const requests = takeWithinBytes(planned);
     awaited = requests.map((request) => request.uid);
     const reply = source.fetch(requests);
     if (planned.length === 0) outlining = requestOutlines();

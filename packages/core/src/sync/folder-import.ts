@@ -18,8 +18,8 @@ import { saveBatch } from './save-batch';
 /** Failures that one message can cause, each time that it is asked for. */
 const BREAKS: readonly ImapFailure[] = ['dropped', 'badResponse', 'timeout'];
 
-/** A server that gives a new UIDVALIDITY at every EXAMINE would keep two folders going for ever. */
-const MAX_FRESH_STARTS = 4;
+/** A server that gives a new UIDVALIDITY at every EXAMINE would have a folder restart at each turn. */
+const MAX_FRESH_STARTS = 2;
 
 export interface FolderListener {
   /** `saved` messages were just committed; 0 when only what remains has changed. */

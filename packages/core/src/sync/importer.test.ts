@@ -44,13 +44,17 @@ describe('a long import', () => {
     expect((await found).newest[0].subject).toBe('inbox 500');
   });
 
-  it('bounds a batch by its bytes', async () => {
-    const size = 200_000;
-    const text = `${'word '.repeat(19)}end\n`.repeat(size / 100);
-    const { server, rig } = await setUp({ INBOX: Array(12).fill(composeMail({ text })) });
+  const LONG = `${'word '.repeat(19)}end\n`.repeat(2000);
+  it.each([
+    ['long text', { text: LONG }, 12],
+    ['a blank plain part and long HTML', { text: ' ', html: LONG }, 12],
+    ['short text and a large attachment', { attachments: [{ name: 'a', content: LONG }] }, 0],
+  ])('bounds a batch by the bytes that it fetches: %s', async (_kind, draft, longParts) => {
+    const { server, rig } = await setUp({ INBOX: Array(12).fill(composeMail(draft)) });
     expect((await rig.importer.refresh()).saved).toBe(12);
     const fetches = server.commands.filter((command) => command.includes('BODY.PEEK'));
-    expect(fetches.length).toBeGreaterThanOrEqual((12 * size) / MAX_BATCH_BYTES);
+    const batches = Math.ceil((longParts * LONG.length) / MAX_BATCH_BYTES) || 1;
+    expect(fetches).toHaveLength(batches + ('html' in draft ? 1 : 0));
   });
 
   it('takes the folder with the newer mail before the one listed first', async () => {

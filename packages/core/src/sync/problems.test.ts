@@ -98,13 +98,14 @@ it.each([
   });
 });
 
-it('comes to an end on a server whose UIDVALIDITY changes at every EXAMINE', async () => {
+it('gives up on a folder whose UIDVALIDITY changes at every EXAMINE', async () => {
   const { server, rig } = await setUp(600, ['INBOX', 'Work']);
   server.deliver(numberedMail('work', 600), 'Work');
   server.faults.onCommand = (command) => {
     if (command.startsWith('EXAMINE')) server.changeUidValidity(command.slice(9, -1));
   };
-  expect((await rig.importer.refresh()).problems).toMatchObject([{ code: 'badResponse' }]);
+  const { problems } = await rig.importer.refresh();
+  expect(problems[0]).toMatchObject({ folder: 'INBOX', code: 'badResponse' });
 });
 
 it('imports one mailbox while another stalls', async () => {

@@ -1,14 +1,21 @@
-import type { FetchRequest } from '../imap/imap-source';
 import { readMail } from '../mail/read-mail';
 import type { Folder } from '../store/folders';
 import { insertMessages, prepareMessage, type PreparedMessage } from '../store/messages';
 import { removePending } from '../store/pending';
+import { takeWithinBytes, type PlannedFetch } from './batch-bytes';
 import { MAX_COMMIT, MAX_COMMIT_CHARACTERS } from './batch-sizes';
 import type { FetchedMail } from './download';
 import type { Connection } from './plan-folder';
 
 /** About what a full commit takes where SQLite runs on the JavaScript thread. */
 const COMMIT_MS = 10;
+/** About how much text is read or indexed in a millisecond, so that a long one gets a new slice. */
+const TEXT_PER_MS = 5000;
+
+/** For the HTML part, where the plain one turned out blank. */
+interface FurtherFetch extends PlannedFetch {
+  earlier: Uint8Array[];
+}
 
 export interface SavedBatch {
   /** The latest `receivedAt` in it; empty if nothing was saved. */
@@ -42,17 +49,16 @@ export async function saveBatch(
 
   async function read(mail: readonly FetchedMail[]): Promise<void> {
     const startedAt = now();
-    const incomplete: { mail: FetchedMail; request: FetchRequest }[] = [];
-    for (const each of mail) {
-      const { uid, outline, sections } = each;
-      await pace();
+    const incomplete: FurtherFetch[] = [];
+    for (const { uid, outline, sections } of mail) {
+      await pace(sections.reduce((sum, bytes) => sum + bytes.length, 0) / TEXT_PER_MS);
       const result = await readMail(outline, sections, startedAt);
       if ('more' in result) {
-        incomplete.push({ mail: each, request: { uid, sections: result.more } });
+        incomplete.push({ uid, outline, sections: result.more, earlier: sections });
         continue;
       }
       const { content } = result;
-      await pace();
+      await pace(content.bodyText.length / TEXT_PER_MS);
       const place = { mailboxId: folder.mailboxId, folder: folder.name, uid };
       ready.set(uid, prepareMessage(place, content));
       if (content.receivedAt > saved.newest) saved.newest = content.receivedAt;
@@ -60,18 +66,16 @@ export async function saveBatch(
       if (ready.size >= MAX_COMMIT || characters >= MAX_COMMIT_CHARACTERS) await commit();
     }
     await commit();
-    if (incomplete.length > 0) await readRest(incomplete);
+    while (incomplete.length > 0) await readRest(takeWithinBytes(incomplete));
   }
 
-  async function readRest(
-    incomplete: { mail: FetchedMail; request: FetchRequest }[],
-  ): Promise<void> {
-    const more = await source.fetch(incomplete.map(({ request }) => request));
+  async function readRest(requests: readonly FurtherFetch[]): Promise<void> {
+    const more = await source.fetch(requests);
     const completed: FetchedMail[] = [];
-    for (const { mail } of incomplete) {
-      const sections = more.get(mail.uid);
-      if (sections) completed.push({ ...mail, sections: [...mail.sections, ...sections] });
-      else saved.missing.push(mail.uid);
+    for (const { uid, outline, earlier } of requests) {
+      const sections = more.get(uid);
+      if (sections) completed.push({ uid, outline, sections: [...earlier, ...sections] });
+      else saved.missing.push(uid);
     }
     await read(completed);
   }
