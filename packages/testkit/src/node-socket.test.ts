@@ -7,6 +7,7 @@ import { freePort } from './loopback';
 import { createNodeSocketOpener } from './node-socket';
 
 afterEach(() => {
+  vi.useRealTimers();
   vi.restoreAllMocks();
   vi.unstubAllEnvs();
 });
@@ -45,6 +46,17 @@ it('names a port that speaks no TLS, and does not fall back', async () => {
   const { code, commands } = await tryLogin({ tls: false }, { tls: true });
   expect(code).toBe('notTls');
   expect(commands).not.toContain('LOGIN');
+});
+
+it('names a TLS port that is tried without TLS, and sends it nothing', async () => {
+  const server = await startFakeImap();
+  onTestFinished(server.stop);
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const source = createImapSource({ ...server.account, tls: false }, server.openSocket);
+  const clock = setInterval(() => vi.advanceTimersByTime(5000), 50);
+  onTestFinished(() => clearInterval(clock));
+  await expect(source.testLogin()).rejects.toThrow('notImap');
+  expect(server.commands).toEqual([]);
 });
 
 it('names a closed port and a dropped connection', async () => {

@@ -1,4 +1,4 @@
-import type { MimePart } from '../mail/mime-part';
+import { subsection, type MimePart } from '../mail/mime-part';
 import { IMAP_LIMITS } from './limits';
 import { asNumber, asText, type Value } from './values';
 
@@ -32,10 +32,6 @@ function findDisposition(fields: Value[], start: number): Value[] {
     if (Array.isArray(field) && field.length === 2 && asText(field[1]) === null) return field;
   }
   return [];
-}
-
-function subsection(section: string, name: string | number): string {
-  return section ? `${section}.${name}` : `${name}`;
 }
 
 function readMultipart(fields: Value[], section: string, depth: number): MimePart | null {

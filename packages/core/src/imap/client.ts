@@ -14,10 +14,9 @@ export function createImapSource(account: ImapAccount, openSocket: OpenSocket): 
     try {
       await session.connected();
     } catch (error) {
-      // A TLS port waits for the client to speak first, so without TLS it is only ever silent.
-      const isSilent =
-        error instanceof ImapError && error.code === 'timeout' && !session.wasGreeted;
-      throw isSilent && !account.tls ? new ImapError('notImap') : error;
+      // A TLS port waits for the client to speak first, until one of the two gives up.
+      const gaveUp = error instanceof ImapError && ['timeout', 'dropped'].includes(error.code);
+      throw gaveUp && !account.tls && !session.wasGreeted ? new ImapError('notImap') : error;
     }
   }
 
