@@ -34,7 +34,7 @@ export function InputBox({
   return (
     <View style={styles.box}>
       <View style={[styles.outline, focused && styles.focused, invalid && styles.invalid]} />
-      {leading}
+      {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         aria-invalid={invalid}
         autoCapitalize="none"
@@ -77,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: stroke.border,
     borderColor: colors.border,
   },
+  leading: { marginEnd: spacing.xxs },
   focused: { borderWidth: stroke.focus, borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   // No line height: iOS would push the text off centre.

@@ -1,8 +1,20 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Toaster } from 'sonner-native';
 import { radius, size, stroke, themedStyles, typography } from '@/shared/theme';
+import { Icon } from './Icon';
 
-/** Shows what is passed to sonner-native's `toast`. */
+const ICONS = {
+  success: <Icon icon={CircleCheck} color="accentText" />,
+  info: <Icon icon={Info} color="accentText" />,
+  warning: <Icon icon={TriangleAlert} color="warningText" />,
+  error: <Icon icon={CircleAlert} color="dangerText" />,
+};
+
+/** Shows what is passed to `notify`. */
 export function Toasts(): ReactElement {
   const styles = useStyles();
   return (
@@ -10,6 +22,8 @@ export function Toasts(): ReactElement {
       position="bottom-center"
       theme="system"
       visibleToasts={1}
+      icons={ICONS}
+      positionerStyle={styles.place}
       toastOptions={{
         style: styles.toast,
         titleStyle: styles.title,
@@ -20,8 +34,8 @@ export function Toasts(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
+  place: { maxWidth: size.form, alignSelf: 'center' },
   toast: {
-    maxWidth: size.form,
     borderRadius: radius.control,
     borderWidth: stroke.border,
     borderColor: colors.border,

@@ -1,13 +1,17 @@
 import type { Span } from '@mailsearch/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
 import { Header } from '@/components/Header';
+import { IconLine } from '@/components/IconLine';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
+import { senderName } from '@/shared/sender-name';
 import { spacing } from '@/shared/theme';
 import { bodyBlocks } from './body-blocks';
 import { BodyBlock } from './BodyBlock';
@@ -44,7 +48,11 @@ export function MessageReader({
   };
   return (
     <Page>
-      <Header title={t('message.title')} trailing={body ? <CopyButton text={body} /> : null} />
+      {/* The sender stays in view when the message opens far down. */}
+      <Header
+        title={senderName(message.from) || t('message.title')}
+        trailing={body ? <CopyButton text={body} /> : null}
+      />
       <FlashList
         ref={list}
         data={blocks}
@@ -69,6 +77,13 @@ export function MessageReader({
             </Card>
           </Column>
         }
+        ListFooterComponent={
+          message.truncated ? (
+            <Column style={styles.cut}>
+              <IconLine icon={Scissors}>{t('message.truncated.end')}</IconLine>
+            </Column>
+          ) : null
+        }
         onLoad={() => show(place)}
         contentContainerStyle={{ paddingBottom: spacing.lg + (hasMatches ? spacing.none : bottom) }}
         tabIndex={0}
@@ -84,3 +99,5 @@ export function MessageReader({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ cut: { paddingTop: spacing.sm } });

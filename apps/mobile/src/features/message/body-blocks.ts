@@ -4,7 +4,7 @@ import type { Span } from '@mailsearch/core';
 const BLOCK_LENGTH = 400;
 const BLOCK_LINES = 8;
 /** A longer line is broken, since laying out 256 KB of text at once would freeze a phone. */
-export const LONGEST_BLOCK = 2000;
+const LONGEST_BLOCK = 2000;
 /** How far back such a break looks for the end of a word or a sentence. */
 const BREAK_REACH = 200;
 

@@ -15,13 +15,14 @@ export function importNotice(
   { hasSampleMail, stoppedByOwner }: Circumstances,
 ): Notice | null {
   const savedSoFar = t('refresh.saved', { count: saved });
-  if (stoppedByOwner) return { tone: 'info', title: t('refresh.stopped'), description: savedSoFar };
+  if (stopped && stoppedByOwner)
+    return { tone: 'info', title: t('refresh.stopped'), description: savedSoFar };
   if (problems.some(isStorageFull)) {
     return { tone: 'error', title: t('refresh.storageFull'), description: savedSoFar };
   }
   // Deleting or editing a mailbox stops its import too, and has a toast of its own.
   if (stopped) return null;
-  if (mailboxes === 0) {
+  if (mailboxes === 0 && problems.length === 0) {
     return { tone: 'info', title: t(hasSampleMail ? 'refresh.sampleOnly' : 'refresh.noMailbox') };
   }
 

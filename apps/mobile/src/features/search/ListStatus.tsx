@@ -65,7 +65,7 @@ function Holdings({ count }: { count: number }): ReactElement {
 
 const styles = StyleSheet.create({
   // Never zero high, or the list would hold the next item in place and push a new banner out of view.
-  status: { gap: spacing.xs, paddingVertical: spacing.hair },
+  status: { gap: spacing.xs, paddingBottom: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: -spacing.xs },
   summary: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useSampleMail } from '@/shared/use-sample-mail';
@@ -17,7 +17,7 @@ export function Welcome(): ReactElement {
   const { height } = useWindowDimensions();
   const { load } = useSampleMail();
   return (
-    <View style={{ minHeight: height * CENTRING_SHARE, justifyContent: 'center' }}>
+    <View style={[styles.centred, { minHeight: height * CENTRING_SHARE }]}>
       <EmptyState
         picture={<WelcomeDrawing height={height * DRAWING_SHARE} />}
         title={t('search.welcome.title')}
@@ -38,3 +38,5 @@ export function Welcome(): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });

@@ -1,4 +1,3 @@
-import type { SearchResult } from '@mailsearch/core';
 import { useEffect } from 'react';
 import { useAnswerRoute } from '@/shared/use-answer-route';
 import { dropAnswer, useQueryRun, type Answering } from '@/store/query-run';
@@ -9,7 +8,7 @@ import type { Listing } from './use-listing';
 export function useAnswering(listing: Listing): Answering | null {
   const answering = useQueryRun((state) => state.answering);
   const route = useAnswerRoute();
-  const search: SearchResult | null = listing.kind === 'found' ? listing.search : null;
+  const search = listing.kind === 'found' ? listing.search : null;
   // The rows of the question before may still be on screen.
   const overItsRows = answering !== null && search?.text === answering.search.text;
   const outdated =

@@ -10,6 +10,7 @@ export const message = {
   truncated: {
     title: 'This message is truncated',
     body: 'It is larger than 256 KB, so only its first part was imported. Your mail app has all of it.',
+    end: 'The imported part ends here.',
   },
   noText: 'This message has no text.',
   copy: 'Copy the text',

@@ -4,7 +4,7 @@ export const answer: typeof english = {
   ask: '短い回答を見る',
   device: 'この端末で作った回答',
   server: 'あなたのサーバーの回答',
-  scripted: '台本どおりのデモ（AIではありません）',
+  scripted: 'デモ表示（AIではありません）',
   waiting: { device: 'メールを読んでいます…', server: 'サーバーに問い合わせています…' },
   sources_one: '出典',
   sources_other: '出典',

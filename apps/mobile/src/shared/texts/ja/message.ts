@@ -12,6 +12,7 @@ export const message: typeof english = {
   truncated: {
     title: 'このメールは一部が省略されています',
     body: '256 KBを超えるため、はじめの部分だけを取り込みました。全体はメールアプリで読めます。',
+    end: '取り込んだ部分はここまでです。',
   },
   noText: 'このメールに本文はありません。',
   copy: '本文をコピー',

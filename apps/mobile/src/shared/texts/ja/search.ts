@@ -7,7 +7,7 @@ export const search: typeof english = {
   settings: '設定',
   welcome: {
     title: 'メールに聞いてみよう',
-    body: '日時も、場所も、金額も、ふだんの言葉で探せます。メールは読み取るだけで、この端末の中に保存されます。',
+    body: '日時も金額も、ふだんの言葉で。\nメールは読み取るだけで、\n保存先はこの端末の中だけです。',
     addMailbox: 'メールボックスを追加',
     trySample: 'サンプルメールで試す',
   },

@@ -1,0 +1,120 @@
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { addMailbox, button } from './support/mailbox-form';
+import { ask, mail, notes, query, row, scrollList } from './support/search-screen';
+import { runSql } from './support/stored-data';
+
+const filler = (lines: number) => 'The committee went through the usual business.\n'.repeat(lines);
+
+test('acceptance check 8: truncation', async ({ page, dovecot }) => {
+  dovecot.deliver([mail({ subject: 'Minutes', text: filler(22_000) })]);
+  await page.goto('/');
+  await addMailbox(page, dovecot.account);
+  await row(page, 'Minutes').click();
+
+  await expect(page.getByText('This message is truncated')).toBeInViewport();
+  await expectAccessible(page);
+  const [{ bytes }] = await runSql(
+    page,
+    'SELECT length(CAST(body_text AS BLOB)) AS bytes FROM message_body',
+  );
+  expect(bytes).toBeGreaterThan(200_000);
+  expect(bytes).toBeLessThanOrEqual(262_144);
+});
+
+test('acceptance check 9: attachments', async ({ page, dovecot }) => {
+  const name = `${'駐車場使用契約書'.repeat(4)}_final_${'v'.repeat(50)}.pdf`;
+  const content = `%PDF-1.7 ${'secretfilecontent '.repeat(5000)}`;
+  dovecot.deliver([
+    mail({
+      subject: 'Lease',
+      text: 'Attached.',
+      attachments: [{ name, type: 'application/pdf', content }],
+    }),
+  ]);
+  await page.goto('/');
+  await addMailbox(page, dovecot.account);
+  await row(page, 'Lease').click();
+
+  const attachments = page.getByTestId('attachments');
+  await expect(attachments.getByRole('listitem')).toHaveText([name]);
+  await expect(attachments.getByText(name)).toBeInViewport({ ratio: 1 });
+  await expect(attachments.locator('a, button, [role=button]')).toHaveCount(0);
+  const tables = await runSql(page, "SELECT name FROM sqlite_schema WHERE sql LIKE '%STRICT%'");
+  const stored = JSON.stringify(
+    await Promise.all(tables.map((table) => runSql(page, `SELECT * FROM ${table.name}`))),
+  );
+  expect(stored).toContain(name);
+  expect(stored).not.toMatch(/secretfilecontent|JVBERi/);
+});
+
+for (const [shape, gap] of [
+  ['many lines', filler(1700)],
+  ['one line', filler(1700).replaceAll('\n', ' ')],
+]) {
+  test(`a long body of ${shape} opens at its match and steps through the rest`, async ({
+    page,
+    fakeImap,
+  }) => {
+    const text = `${gap}A heron flew by. ${gap}The heron nest is by the pond. ${gap}`;
+    fakeImap.deliver([mail({ subject: 'Minutes', text })]);
+    await page.goto('/');
+    await addMailbox(page, fakeImap.account);
+    await ask(page, 'heron nest');
+    await row(page, 'Minutes').filter({ hasText: 'nest' }).click();
+
+    const current = page.getByTestId('current-match');
+    const expectMatch = async (position: string, word: string) => {
+      await expect(page.getByTestId('match-position')).toHaveText(position);
+      await expect(current).toHaveText(word);
+      await expect(current).toBeInViewport();
+    };
+    await expectMatch('2 of 3', 'heron');
+    expect((await page.getByTestId('message-body').textContent())!.length).toBeLessThan(30_000);
+    await button(page, 'Next match').click();
+    await expectMatch('3 of 3', 'nest');
+    await button(page, 'Next match').click();
+    await expectMatch('1 of 3', 'heron');
+    await button(page, 'Previous match').click();
+    await expectMatch('3 of 3', 'nest');
+  });
+}
+
+test('Back keeps the question and the scroll position', async ({ page, fakeImap }) => {
+  fakeImap.deliver(notes(40));
+  await page.goto('/');
+  await addMailbox(page, fakeImap.account);
+  await expect(page.getByTestId('holdings')).toContainText('40 messages');
+  await ask(page, 'garden');
+  await expect(page.getByText('40 results')).toBeVisible();
+  await scrollList(page, 2500);
+  const opened = row(page, 'entry 20.');
+  await opened.scrollIntoViewIfNeeded();
+  const place = await opened.boundingBox();
+
+  await opened.click();
+  await expect(page.getByRole('heading', { name: 'Note 20' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(query(page)).toHaveValue('garden');
+  await expect.poll(() => opened.boundingBox()).toEqual(place);
+});
+
+test('a message that was removed says so', async ({ page, fakeImap }) => {
+  fakeImap.deliver(notes(1));
+  await page.goto('/');
+  await addMailbox(page, fakeImap.account);
+  await row(page, 'Note 1').click();
+  await expect(page.getByRole('heading', { name: 'Note 1' })).toBeVisible();
+  const address = page.url();
+  await button(page, 'Back').click();
+  fakeImap.expunge(1);
+  fakeImap.changeUidValidity();
+  await button(page, 'Import new mail').first().click();
+  await expect(page.getByText('No mail here yet')).toBeVisible();
+
+  await page.goto(address);
+  await expect(page.getByText('This message was removed')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back to search').click();
+  await expect(query(page)).toBeVisible();
+});
