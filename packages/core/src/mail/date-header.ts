@@ -7,8 +7,6 @@ const ZONE_HOURS = new Map(Object.entries({
   bst: 1, cet: 1, cest: 2, eet: 2, eest: 3, jst: 9, kst: 9,
 }));
 
-/** An earlier year comes from a clock that was never set. */
-const FIRST_YEAR = 1981;
 const MAX_LENGTH = 100;
 
 const DAY_FIRST = /(\d{1,2})[ -]+([a-z]{3})[a-z]*[ ,.-]+(\d{2,4})(?![\d:])/;
@@ -22,7 +20,7 @@ const TIME =
 export function parseDateHeader(header: string): Date | null {
   const text = header.slice(0, MAX_LENGTH).toLowerCase();
   const [year = 0, month = 0, day = 0] = readDay(text);
-  if (year < FIRST_YEAR || month < 1 || month > 12) return null;
+  if (month < 1 || month > 12) return null;
   const midnight = new Date(Date.UTC(year, month - 1, day));
   const seconds = readSecondsInUtc(text);
   if (midnight.getUTCDate() !== day || seconds === null) return null;

@@ -31,3 +31,7 @@ export interface SectionRequest {
   section: string;
   maxBytes: number;
 }
+
+export function subsection(section: string, name: string | number): string {
+  return section ? `${section}.${name}` : `${name}`;
+}

@@ -1,7 +1,7 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { splitFields } from './header-block';
 import { MAX_MIME_DEPTH, MAX_MIME_PARTS } from './limits';
-import type { MimePart } from './mime-part';
+import { subsection, type MimePart } from './mime-part';
 import { splitMultipart } from './multipart';
 import { parsePartHeader } from './part-header';
 import { hasValidType, isForwarded, isMultipart } from './part-kinds';
@@ -52,7 +52,7 @@ function describe(entity: string, place: Place, sections: Sections): MimePart {
   const emptyLine = /(?:^|\n)\r?\n/.exec(entity);
   const header = emptyLine ? entity.slice(0, emptyLine.index + emptyLine[0].length) : entity;
   const content = entity.slice(header.length);
-  sections.set(within(place.section, place.isMessage ? 'HEADER' : 'MIME'), header);
+  sections.set(subsection(place.section, place.isMessage ? 'HEADER' : 'MIME'), header);
 
   const part: MimePart = {
     ...parsePartHeader(header),
@@ -68,7 +68,7 @@ function describe(entity: string, place: Place, sections: Sections): MimePart {
     const defaultType = part.type === 'multipart/digest' ? 'message/rfc822' : 'text/plain';
     for (const child of splitMultipart(content, part.parameters.boundary)) {
       if (part.children.length > 0 && sections.size > MAX_MIME_PARTS * SECTIONS_PER_PART) break;
-      const section = within(place.section, part.children.length + 1);
+      const section = subsection(place.section, part.children.length + 1);
       part.children.push(
         describe(child, { section, isMessage: false, defaultType, depth }, sections),
       );
@@ -78,7 +78,7 @@ function describe(entity: string, place: Place, sections: Sections): MimePart {
     part.type = 'text/plain';
   }
 
-  if (place.isMessage) part.section = within(place.section, 1);
+  if (place.isMessage) part.section = subsection(place.section, 1);
   part.size = content.length;
   sections.set(part.section, content);
   if (isForwarded(part) && mayNest) {
@@ -86,8 +86,4 @@ function describe(entity: string, place: Place, sections: Sections): MimePart {
     part.children.push(describe(content, inner, sections));
   }
   return part;
-}
-
-function within(section: string, name: string | number): string {
-  return section ? `${section}.${name}` : `${name}`;
 }

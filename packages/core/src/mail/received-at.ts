@@ -1,6 +1,8 @@
 import { parseDateHeader } from './date-header';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+/** A clock that was never set says 1970 or 1980. */
+const FIRST_YEAR = 1981;
 
 /**
  * INTERNALDATE, unless the Date header is more than a week earlier: moving mail between servers
@@ -13,6 +15,7 @@ export function chooseReceivedAt(
 ): string {
   const sent = parseDateHeader(dateHeader);
   if (internalDate === null) return (sent ?? now).toISOString();
-  const wasReset = sent && new Date(internalDate).getTime() - sent.getTime() > WEEK_MS;
+  if (!sent || sent.getUTCFullYear() < FIRST_YEAR) return internalDate;
+  const wasReset = new Date(internalDate).getTime() - sent.getTime() > WEEK_MS;
   return wasReset ? sent.toISOString() : internalDate;
 }

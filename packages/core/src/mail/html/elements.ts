@@ -19,6 +19,8 @@ export const BLOCKS = names(
 
 export const CELLS = names('td th');
 
+export const NOT_INLINE = new Set([...PARAGRAPHS, ...BLOCKS, ...CELLS, ...UNSEEN]);
+
 /** For a start tag, the open elements that it ends although their end tag was left out. */
 export const IMPLIED_ENDS = new Map([
   ['td', CELLS],

@@ -12,7 +12,7 @@ export function htmlToText(html: string): string {
   scanHtml(html, {
     text: (source) => writeText(source, elements.current, writer),
     open(name, attributes) {
-      if (!VOID.has(name)) elements.open(name, attributes);
+      if (!VOID.has(name) && !attributes.endsWith('/')) elements.open(name, attributes);
       if (elements.current.hidden) return;
       if (name === 'br') {
         if (!findHiding(attributes)) writer.breakLine();

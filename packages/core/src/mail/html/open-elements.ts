@@ -1,9 +1,11 @@
-import { IMPLIED_ENDS, UNSEEN } from './elements';
+import { IMPLIED_ENDS, NOT_INLINE, UNSEEN } from './elements';
 import { findHiding } from './hiding';
 
 /** An open element, with what it and its ancestors do to the text inside. */
 export interface OpenElement {
   name: string;
+  /** The nearest of it and its ancestors that is not inline. */
+  container: string;
   hidden: boolean;
   hidesOwnText: boolean;
   preformatted: boolean;
@@ -12,6 +14,7 @@ export interface OpenElement {
 
 const DOCUMENT: OpenElement = {
   name: '',
+  container: '',
   hidden: false,
   hidesOwnText: false,
   preformatted: false,
@@ -30,13 +33,14 @@ export class OpenElements {
 
   open(name: string, attributes: string): void {
     const impliedEnds = IMPLIED_ENDS.get(name);
-    while (impliedEnds?.has(this.current.name)) this.pop();
+    while (impliedEnds?.has(this.current.container)) this.pop();
     const parent = this.current;
     const hiding = attributes && !parent.hidden ? findHiding(attributes) : null;
     this.ancestors.push(parent);
     this.counts.set(name, (this.counts.get(name) ?? 0) + 1);
     this.current = {
       name,
+      container: NOT_INLINE.has(name) ? name : parent.container,
       hidden: parent.hidden || hiding === 'all' || UNSEEN.has(name),
       hidesOwnText: hiding === 'ownText',
       preformatted: parent.preformatted || name === 'pre',

@@ -1,0 +1,68 @@
+import { part, rawMail, utf8 } from '@mailsearch/testkit/raw-mail';
+import { describe, expect, it } from 'vitest';
+import { readRawMail } from './read-raw-mail';
+
+const read = (text: string) => readRawMail(rawMail(text), new Date(0));
+const base64 = (bytes: string) => Buffer.from(bytes, 'latin1').toString('base64');
+
+const JIS = '\x1b$B2q5D\x1b(B';
+const SHIFT_JIS = '\x89\xef\x8b\x63';
+const EUC_JP = '\xb2\xf1\xb5\xc4';
+
+const SPELLINGS = [
+  ['ISO-2022-JP', JIS, '会議'],
+  ['ISO-2022-JP', '\x1b$B-!-j\x1b(I1\x1b(B', '①㈱ｱ'],
+  ['Shift_JIS', SHIFT_JIS, '会議'],
+  ['Windows-31J', '\x87\x40', '①'],
+  ['EUC-JP', EUC_JP, '会議'],
+  ['gb2312', '\xbb\xe1\xd2\xe9', '会议'],
+  ['Big5', '\xb7\x7c\xc4\xb3', '會議'],
+  ['ks_c_5601-1987', '\xc8\xb8\xc0\xc7', '회의'],
+  ['windows-1252', '\x93Th\xe9\x94 3 \x80', '“Thé” 3 €'],
+  ['ISO-8859-1', 'Th\xe9', 'Thé'],
+  ['UTF-8', utf8('会議 🙂'), '会議 🙂'],
+];
+
+describe('charsets', () => {
+  it.each(SPELLINGS)('reads a body in %s (%#)', async (charset, bytes, text) => {
+    const type = `text/plain; charset="${charset}"`;
+    const encoded = part(type, base64(bytes), 'Content-Transfer-Encoding: BASE64');
+    expect((await read(part(type, bytes))).bodyText).toBe(text);
+    expect((await read(encoded)).bodyText).toBe(text);
+  });
+
+  it.each(SPELLINGS)('reads a subject in %s, encoded or raw (%#)', async (charset, bytes, text) => {
+    const body = part(`text/plain; charset=${charset}`, 'x');
+    expect((await read(`Subject: =?${charset}?B?${base64(bytes)}?=\n\n`)).subject).toBe(text);
+    expect((await read(`Subject: ${bytes}\n${body}`)).subject).toBe(text);
+  });
+
+  it.each([
+    ['UTF-8 under no label', '', utf8('会議'), '会議'],
+    ['UTF-8 labelled US-ASCII', '; charset=us-ascii', utf8('会議'), '会議'],
+    ['UTF-8 labelled ISO-8859-1', '; charset=iso-8859-1', utf8('Thé'), 'Thé'],
+    ['UTF-8 labelled ISO-2022-JP', '; charset=iso-2022-jp', utf8('会議'), '会議'],
+    ['EUC-JP labelled ISO-2022-JP', '; charset=iso-2022-jp', EUC_JP, '会議'],
+    ['Shift_JIS labelled ISO-2022-JP', '; charset=iso-2022-jp', SHIFT_JIS, '会議'],
+    ['ISO-2022-JP under no label', '', `Re: ${JIS}`, 'Re: 会議'],
+    ['joined pieces of ISO-2022-JP', '; charset=iso-2022-jp', JIS + JIS, '会議会議'],
+    ['windows-1252 under no label', '', '\xa340', '£40'],
+    ['an unknown label', '; charset=x-nonsense', utf8('Thé'), 'Thé'],
+    ['UTF-8 with one stray byte', '', `${utf8('明日の会議')}\xff.`, '明日の会議\ufffd.'],
+    ['a byte order mark', '; charset=utf-8', '\xef\xbb\xbfHello', 'Hello'],
+  ])('reads %s', async (_kind, parameter, bytes, text) => {
+    expect((await read(part(`text/plain${parameter}`, bytes))).bodyText).toBe(text);
+  });
+
+  it('takes the charset of HTML from its meta tag', async () => {
+    const mail = await read(part('text/html', `<meta charset="shift_jis"><p>${SHIFT_JIS}`));
+    expect(mail.bodyText).toBe('会議');
+  });
+
+  it('reads UTF-16 only where IMAP can carry it', async () => {
+    const type = 'text/plain; charset=utf-16le';
+    const encoded = part(type, base64('O\0K\0'), 'Content-Transfer-Encoding: base64');
+    expect((await read(encoded)).bodyText).toBe('OK');
+    expect((await read(part(type, 'O\0K\0'))).bodyText).toBe('');
+  });
+});
