@@ -103,11 +103,14 @@ const PAST_AFTER = ahead(
   `${CLAUSE}{0,14}(?:ありがとう|お疲れ|お世話になりまし|届いた|来た|きた|もらった|届きまし)`,
 );
 const FUTURE_BEFORE = behind(
-  `(?:\\b(?:will|would|can|could|should|is|are|due|if|going|coming)|'ll|'d)\\b${CLAUSE}{0,50}`,
+  `(?:\\b(?:will|would|can|could|should|is|are|due|if|going|coming|hoping|wondering|thinking|planning)|'ll|'d)\\b${CLAUSE}{0,50}`,
   '\\b(?:to|for|until|till|by|before) (?:this |the )?',
 );
 
+const FUTURE_AFTER = ahead(' (?:works|suits|is|will|would)\\b');
+
 export function speaksOfThePast({ text }: Source, { start, end }: Span): boolean {
   if (holdsAt(PAST_AFTER, text, end)) return true;
-  return holdsAt(PAST_BEFORE, text, start) && !holdsAt(FUTURE_BEFORE, text, start);
+  if (!holdsAt(PAST_BEFORE, text, start)) return false;
+  return !holdsAt(FUTURE_BEFORE, text, start) && !holdsAt(FUTURE_AFTER, text, end);
 }

@@ -3,7 +3,7 @@ import { quotingOf } from '../text/quoting';
 import { lineAround } from '../text/lines';
 import { dayOfSerial } from './days';
 import { MAX_DAYS_PER_MESSAGE } from './limits';
-import { isSlogan } from './passes/figures-of-speech';
+import { isSlogan } from './passes/slogans';
 import { timeOf } from './passes/time-of-day';
 import { DAY_FORMS, readDates } from './read-dates';
 import { namesItsMonth, sourceOf } from './reading';

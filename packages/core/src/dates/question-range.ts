@@ -1,5 +1,6 @@
 import type { DayRange, Span } from '../model';
 import { ahead, behind, holdsAt, matchAt } from '../text/sticky';
+import { weekdayInWeek } from './calendar';
 import { dayOfSerial, type Serial } from './days';
 import { ENGLISH_PERIODS } from './forms/english-periods';
 import { JAPANESE_PERIODS } from './forms/japanese-periods';
@@ -16,14 +17,19 @@ const FORMS = [...DAY_FORMS, ENGLISH_PERIODS, JAPANESE_PERIODS];
 /** Words that go with a range and say nothing about the mail: 's, "morning", の朝, 中. */
 const TRAILER = ahead(
   "(?:'s|s'?)?(?: (?:morning|afternoon|evening|night))?(?:'?s)?(?![a-z])" +
-    '(?:の?(?:午前中?|午後|夕方|[朝昼夜晩])(?![\\u4e00-\\u9fff\\d]|ご)|中(?![\\u4e00-\\u9fff])|以[降来]|まで)?',
+    '(?:の?(?:午前中?|午後|夕方|[朝昼夜晩])(?![\\u4e00-\\u9fff\\d]|ご)|中(?![\\u4e00-\\u9fff])|以[降来]|まで|の週(?!末))?',
 );
-const LEADER = behind('\\b((?:(?:the )?rest of|earlier|later|since|until|till|between) )');
+const LEADER = behind(
+  '\\b((?:(?:the )?rest of|(?:the )?week(?:end)? of|earlier|later|since|until|till|between) )',
+);
 const SINCE_BEFORE = behind('\\bsince ');
 const SINCE_AFTER = ahead('以[降来]');
 const UNTIL_BEFORE = behind('\\b(?:until|till|by) ');
 const UNTIL_AFTER = ahead('まで');
 const EXTRA_SPACE = /(?<=\s)\s|[\u200b-\u200d\ufeff]/g;
+const REST_BEFORE = behind('\\brest of ');
+const WEEK_BEFORE = behind('\\bweek(end)? of ');
+const WEEK_AFTER = ahead('の週(?!末)');
 const ALTERNATIVE = /^[ ,、]*(?:and|or|&|[と・かや]|または)?[ ]*(?:on |in )?$/;
 
 function wordsOf({ start, end }: Reading, { text }: Source): Span {
@@ -33,9 +39,12 @@ function wordsOf({ start, end }: Reading, { text }: Source): Span {
   };
 }
 
-/** "Since Monday" and "by Friday" reach to today. */
+/** "Since Monday" and "by Friday" reach to today, and "the week of March 15" is all of it. */
 function reachOf({ from, to, start, end }: Reading, { text, today }: Source): [Serial, Serial] {
   if (/から|より|~/.test(text.slice(start, end))) return [from, to];
+  const week = matchAt(WEEK_BEFORE, text, start) ?? matchAt(WEEK_AFTER, text, end);
+  if (week) return [weekdayInWeek(week[1] ? 5 : 0, 0, from), weekdayInWeek(6, 0, from)];
+  if (holdsAt(REST_BEFORE, text, start) && from <= today && today <= to) return [today, to];
   if (from < today && (holdsAt(SINCE_BEFORE, text, start) || holdsAt(SINCE_AFTER, text, end)))
     return [from, Math.max(to, today)];
   if (from > today && (holdsAt(UNTIL_BEFORE, text, start) || holdsAt(UNTIL_AFTER, text, end)))

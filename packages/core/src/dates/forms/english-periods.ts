@@ -112,6 +112,10 @@ export const ENGLISH_PERIODS: Family = {
         return thirdOf(whole, thirdNamed(part));
       },
     ),
+    // 2027/3, 2027-03
+    form('(?<![/.-])', '(20\\d\\d)[/-](\\d\\d?)(?![\\w/.-])', ([year, month], source) =>
+      wholeMonth(Number(month), Number(year), source),
+    ),
     // next week, early next month, the weekend
     form(
       '',

@@ -8,7 +8,7 @@ import { form, type Family, type Form } from './form';
 
 /** People leave out the apostrophe of "today's". */
 const ENDS = '(?=s?(?![a-z\\d]))';
-const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week)s? (from|after|before) |\\b(?:the )?day (after|before) )?`;
+const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week)s? (from|after|before|(?<=\\ba week )on) |\\b(?:the )?day (after|before) )?`;
 
 /** A day that may be counted from, as in "a week from Friday" or "the day after tomorrow". */
 function countable(before: string, fromCue: string, read: Form['read']): Form {

@@ -1,12 +1,14 @@
 import { ahead, holdsAt } from '../../text/sticky';
-import { speaksOfThePast } from '../calendar';
+import { looseWeekday, speaksOfThePast, weekdayInWeek } from '../calendar';
 import { numberOf } from '../numbers';
+import { oneDay } from '../reading';
 import { form, type Family } from './form';
 import { JAPANESE_YEAR, japaneseYear, WHOLE_NUMBER } from './japanese';
 import { JAPANESE_SHIFT, japaneseShiftOf } from './japanese-words';
 import { stretch, thirdOf, wholeMonth, wholeUnit, wholeYear, type Unit } from './periods';
 
 const SHIFT = `(${JAPANESE_SHIFT}|さらい|らい|こん|せん)`;
+const KANA_WEEKDAYS = ['げつ', 'か', 'すい', 'もく', 'きん', 'ど', 'にち'];
 const PART = '(?:の?(上旬|初旬|初め|はじめ|頭|前半|中旬|半ば|下旬|終わり|後半|末))?';
 const UNIT = '(日|週|[かヶヵカケ箇]月|年)間?';
 const COUNT = `(?:${WHOLE_NUMBER}|数)`;
@@ -39,6 +41,18 @@ export const JAPANESE_PERIODS: Family = {
       `(?:${SHIFT}(?:週|しゅう)(?:末|まつ|の?(?:週末|土日))|(?:(次|今度|この)の?)?(?<!毎)(?:週末|しゅうまつ|土日))`,
       ([shift], source) => wholeUnit('weekend', japaneseShiftOf(shift), source),
     ),
+    // らいしゅうのきんよう, きんようび
+    form(
+      '',
+      `(?:${SHIFT}(?:週|しゅう)の?)?(${KANA_WEEKDAYS.join('|')})よう(び)?`,
+      ([shift, name = '', suffix], source, span) => {
+        const weekday = KANA_WEEKDAYS.indexOf(name);
+        if (shift)
+          return oneDay('relative', weekdayInWeek(weekday, japaneseShiftOf(shift), source.today));
+        return suffix ? oneDay('weekday', looseWeekday(weekday, source, span)) : null;
+      },
+    ),
+    form('', '次の(週|月)(?![曜末])', ([unit], source) => wholeUnit(unitOf(unit), 1, source)),
     // 来週, 先月, 来月上旬
     form('', `${SHIFT}(週|しゅう|月|げつ)(?![曜刊])${PART}`, ([shift, unit, part], source) =>
       thirdOf(wholeUnit(unitOf(unit), japaneseShiftOf(shift), source), thirdNamed(part)),

@@ -58,7 +58,7 @@ export const MONTH_NAMES: Family = {
     ),
     // October 9, Oct. 9th 2026, October the ninth
     form(
-      '(?<!(?:st|nd|rd|th) of )',
+      `(?<!(?:\\d[a-z]{2}|${ORDINAL}) of )`,
       `(${MONTH})(?:\\.?${GAP}?|[-/]| the |, (?=\\d{1,2}[a-z]))` +
         `(${DAY}|${ORDINAL}|(?!${SPELLED_YEAR})${CARDINAL}(?<!(?:may|march) \\w{1,9})|twenty[ -]${CARDINAL})` +
         `${NUMBER_ENDS}(?!-\\d{1,2}(?::\\d\\d)? ?[ap]m)${YEAR}`,

@@ -1,7 +1,8 @@
-import { ahead, behind, holdsAt } from '../../text/sticky';
+import { ahead, behind, holdsAt, matchAt } from '../../text/sticky';
 import { candidatesFor, nextWeekday } from '../calendar';
-import { partsOf, serialOf, weekdayOf, type Serial } from '../days';
+import { weekdayOf, type Serial } from '../days';
 import { MAX_SPAN_DAYS } from '../limits';
+import { JAPANESE_COUNT, numberOf } from '../numbers';
 import type { Reading, Source } from '../reading';
 import { mergeNeighbours } from './neighbours';
 
@@ -13,69 +14,94 @@ const THROUGH = new RegExp(
 const AND = /^ ?(?:[,、・&と]|,? ?and|,? ?or|または|か) ?$/;
 const LONGEST_JOINT = 28;
 const BETWEEN = behind('\\bbetween (?:the )?');
-/** "Moved from March 4 to March 11" names two days, and not the week between them. */
 const MOVED_BEFORE = behind(
-  '\\b(?:mov(?:e|ed|ing)|chang(?:e|ed|ing)|reschedul(?:e|ed|ing)|postponed?|push(?:ed)?|switch(?:ed)?|shift(?:ed)?|extended|delayed|brought forward)\\b[^.\\n]{0,50}',
+  '\\b(?:(?:mov|chang|reschedul|postpon)(?:e|ed|ing)|(?:push|switch|shift)(?:ed)?|extended|delayed|' +
+    'brought forward)\\b[^.\\n]{0,50}',
 );
 const MOVED_AFTER = ahead(`${TIME} ?[にへ](?!かけ|わた)`);
+const LASTING = ahead(`(?:から|より)の?(${JAPANESE_COUNT})(日|週)間(?![後前以])`);
+/** "Oct 12 - Oct 9" is two dates with a dash between them, and not most of a year. */
+const LONGEST_WITHOUT_YEAR = 300;
 
-function onOrAfter(second: Reading, first: Reading): Serial | undefined {
-  const { written } = second;
-  if (second.kind === 'weekday') return nextWeekday(weekdayOf(second.from), first.from);
-  if (!written || (written.year !== undefined && written.month !== undefined)) return second.from;
-  return candidatesFor({ month: written.month, day: written.day }, first.from).find(
-    (day) => day >= first.from,
-  );
+function moveTo(reading: Reading, day: Serial | undefined): void {
+  if (day === undefined) return;
+  reading.to += day - reading.from;
+  reading.from = day;
+}
+
+function hasFullDate({ written }: Reading): boolean {
+  return written?.year !== undefined && written.month !== undefined;
 }
 
 /** In "Nov 18 - Dec 19, 2015" the year is written once, at the end. */
-function takeYear(first: Reading, second: Reading): void {
+function borrowYear(first: Reading, second: Reading): void {
   const year = second.written?.year;
-  if (year === undefined || first.written?.month === undefined || first.written.year !== undefined)
-    return;
-  const { month, day } = partsOf(first.from);
-  const isYearBefore = month > (second.written?.month ?? month);
-  first.from = first.to = serialOf(isYearBefore ? year - 1 : year, month, day);
+  const { written } = first;
+  if (year === undefined || written?.month === undefined || written.year !== undefined) return;
+  const isYearBefore = written.month > (second.written?.month ?? written.month);
+  moveTo(first, candidatesFor({ ...written, year: isYearBefore ? year - 1 : year }, first.from)[0]);
+}
+
+/** The first day from `first` on that fits what `second` says. */
+function dayAfter(first: Reading, second: Reading): Serial | undefined {
+  const { kind, from, written } = second;
+  if (kind === 'weekday') return nextWeekday(weekdayOf(from), first.from);
+  if (!written || hasFullDate(second)) return from >= first.from ? from : undefined;
+  const reach = hasFullDate(first) ? Infinity : LONGEST_WITHOUT_YEAR;
+  return candidatesFor({ month: written.month, day: written.day }, first.from).find(
+    (day) => day >= first.from && day - first.from <= reach,
+  );
+}
+
+/** "Moved from March 4 to March 11" names two days, and not the week between them. */
+function isMove(first: Reading, second: Reading, joint: string, text: string): boolean {
+  if (holdsAt(MOVED_AFTER, text, second.end)) return true;
+  return joint.includes('to') && holdsAt(MOVED_BEFORE, text, first.start);
+}
+
+function fits(from: Serial, to: Serial, { isQuestion }: Source): boolean {
+  return isQuestion || to - from < MAX_SPAN_DAYS;
 }
 
 /** Completes each of the two from the other, and joins them if they are the ends of a span. */
-function join(first: Reading, second: Reading, { text, isQuestion }: Source): Reading | null {
+function join(first: Reading, second: Reading, source: Source): Reading | null {
+  const { text } = source;
   const joint = text.slice(first.end, second.start);
   const isList = AND.test(joint);
   if (!isList && !THROUGH.test(joint)) return null;
-  const isSpan = isList
-    ? holdsAt(BETWEEN, text, first.start)
-    : !holdsAt(MOVED_AFTER, text, second.end) &&
-      !(/to/.test(joint) && holdsAt(MOVED_BEFORE, text, first.start));
+  const isSpan = isList ? holdsAt(BETWEEN, text, first.start) : !isMove(first, second, joint, text);
   const lacksMonth = second.written !== undefined && second.written.month === undefined;
-  if (!isSpan && !(lacksMonth && (isList || second.kind === 'named'))) return null;
-  takeYear(first, second);
-  const day = second.kind === 'period' ? second.from : onOrAfter(second, first);
-  // A year later is no end of a span, but a date that happens to follow a dash.
-  if (
-    day === undefined ||
-    day < first.from ||
-    (second.written?.year === undefined &&
-      !isQuestion &&
-      day - second.from > 300 &&
-      first.written?.year === undefined &&
-      day - first.from > 300)
-  )
-    return null;
-  second.to += day - second.from;
-  second.from = day;
-  if (!first.weak || (!second.weak && isSpan)) first.weak = second.weak = false;
-  if (!isSpan || (!isQuestion && second.to - first.from >= MAX_SPAN_DAYS)) return null;
-  const weak = first.weak && first.kind !== 'numeric';
-  return {
-    ...first,
-    to: second.to,
-    end: second.end,
-    weak: weak || (first.weak && joint.trim() !== '~'),
-  };
+  if (!isSpan && !lacksMonth) return null;
+
+  borrowYear(first, second);
+  const day = dayAfter(first, second);
+  if (day === undefined) return null;
+  moveTo(second, day);
+  // One sure end vouches for the other, and so does 〜 between two pairs of numbers.
+  const isSure =
+    !first.weak || (isSpan && !second.weak) || (first.kind === 'numeric' && joint.includes('~'));
+  if (isSure) first.weak = second.weak = false;
+  if (!isSpan || !fits(first.from, second.to, source)) return null;
+  return { ...first, to: second.to, end: second.end };
+}
+
+/** 10/9から3日間 */
+function applyLength(reading: Reading, next: Reading | undefined, source: Source): void {
+  const [words, count, unit] = matchAt(LASTING, source.text, reading.end) ?? [];
+  if (!words || (next && next.start < reading.end + words.length)) return;
+  const to = reading.from + numberOf(count) * (unit === '週' ? 7 : 1) - 1;
+  if (to < reading.to || !fits(reading.from, to, source)) return;
+  reading.to = to;
+  reading.end += words.length;
 }
 
 /** "October 9-11" and "10/9〜10/11" cover their days. */
 export function mergeSpans(readings: Reading[], source: Source): Reading[] {
-  return mergeNeighbours(readings, (first, second) => join(first, second, source), LONGEST_JOINT);
+  const merged = mergeNeighbours(
+    readings,
+    (first, second) => join(first, second, source),
+    LONGEST_JOINT,
+  );
+  merged.forEach((reading, index) => applyLength(reading, merged[index + 1], source));
+  return merged;
 }
