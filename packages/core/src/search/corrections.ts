@@ -1,4 +1,5 @@
-import { locate } from '../text/locate';
+import { normalize } from '../text/normalize';
+import { termHits } from './hits';
 import type { Query } from './query';
 import type { Ranked } from './rank';
 import type { SearchResult } from './search-result';
@@ -11,9 +12,12 @@ export function correctionsUsed(
   return query.words.flatMap(({ typed, readings }) => {
     const term = readings.find((reading) => reading.kind === 'correction')?.terms[0]?.term;
     if (!term) return [];
-    for (const { mail } of ranked) {
-      const [span] = locate(mail.text, term, 1);
-      if (span) return [{ typed, used: mail.text.slice(span.start, span.end) }];
+    for (const { candidate } of ranked) {
+      const text = [candidate.subject, candidate.sender, candidate.bodyText, candidate.names].join(
+        '\n',
+      );
+      const [hit] = termHits(text, { terms: [{ term, weight: 1 }], range: null });
+      if (hit) return [{ typed, used: normalize(text.slice(hit.start, hit.end)) }];
     }
     return [];
   });

@@ -35,6 +35,11 @@ export const HONORIFIC = /(?:さん|さま|様|くん|君|ちゃん|先生)(?= ?
 
 export const QUOTED_PHRASE = /["“”]([^"“”]+)["“”]|[「『]([^」』]+)[」』]/g;
 
-/** A month without a day, which mail often names too: "your January bill", "1月分". */
-export const BARE_MONTH =
-  /\b(?:january|february|march|april|may|june|july|august|september|october|november|december)\b|\d{1,2}月/;
+export const MONTH_OR_YEAR =
+  /\b(?:january|february|march|april|may|june|july|august|september|october|november|december)\b|\d{1,2}月|\d{4}/g;
+
+/** A range after one of these is what the mail is about, even beside "sent". */
+export const ABOUT = /\b(?:about|for|regarding) +$/i;
+export const ASKS_AMOUNT =
+  /\bhow much\b|\b(?:cost|price|fee|total|amount)s?\b|いくら|値段|金額|費用|料金/;
+export const ASKS_DATE = /\b(?:when|what (?:time|day|date))\b|いつ|何時|何日|何曜/;

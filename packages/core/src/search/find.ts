@@ -18,7 +18,7 @@ export async function find(sql: Sql, text: string, now: Date): Promise<SearchRes
   return {
     text,
     kind,
-    terms: [...query.senderWords, ...query.words].flatMap((word) => (word.hint ? [] : word.terms)),
+    terms: query.words.flatMap((word) => (word.hint ? [] : word.terms)),
     range,
     rangeMeans,
     sender: query.sender?.name ?? null,

@@ -4,8 +4,8 @@ import type { Focus } from './search-result';
 import { wordsOf } from './words';
 
 /** A word in kana is marked whole, since its pairs turn up inside many other words. */
-export function focusOf({ words, senderWords, range, rangeMeans }: Query): Focus {
-  const terms = [...words, ...senderWords]
+export function focusOf({ words, range, rangeMeans }: Query): Focus {
+  const terms = words
     .filter((word) => !word.hint)
     .flatMap(({ typed, readings }) =>
       readings.flatMap(({ terms }) => {

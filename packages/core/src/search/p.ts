@@ -1,4 +1,17 @@
 export const P = {
+  sn: 0,
+  lg: 0,
+  fill: 0.25,
+  sw: 3,
+  gap: 5,
+  comp: 0.3,
+  ctx: 0.25,
+  pow: 1,
+  delta: 0.5,
+  bulk: 0.8,
+  asks: 1.1,
+  sender: 4,
+  tail: 0.5,
   lone: 0.7,
   char: 0.25,
   oku: 0.5,
@@ -8,10 +21,10 @@ export const P = {
   k1: 1,
   b: 0.6,
   pivot: 1000,
-  floor: 250,
-  quoted: 0.6,
+  floor: 100,
+  quoted: 0.9,
   near: 0.3,
-  pair: 0.2,
+  pair: 0.6,
   window: 120,
   syn: 0.5,
   fix: 0.7,
@@ -24,6 +37,19 @@ export const P = {
     (globalThis as { process?: { env: Record<string, string> } }).process?.env.P ?? '{}',
   ),
 } as Record<
+  | 'sn'
+  | 'lg'
+  | 'fill'
+  | 'sw'
+  | 'gap'
+  | 'comp'
+  | 'ctx'
+  | 'pow'
+  | 'delta'
+  | 'bulk'
+  | 'asks'
+  | 'sender'
+  | 'tail'
   | 'lone'
   | 'char'
   | 'oku'

@@ -2,17 +2,20 @@ import type { Pool } from '../store/candidates';
 import { matchAny, matchPhrase, matchSender } from '../store/match-expression';
 import { P } from './p';
 import type { Query } from './query';
-import type { WeighedTerm } from './weigh';
+import type { WeighedTerm, WeighedWord } from './weigh';
 
 export const RESULT_LIMIT = 50;
 
-/** bm25 costs the same for every message that matches, so the rarest terms choose which do. */
-function matchWords({ words, total }: Query): string | null {
-  const terms = words
-    .filter((word) => !word.hint)
+function termsOf(words: WeighedWord[]): WeighedTerm[] {
+  return words
     .flatMap((word) => word.readings.flatMap((reading) => reading.terms))
     .filter((term) => term.messages > 0)
     .sort((a, b) => b.worth - a.worth);
+}
+
+/** bm25 costs the same for every message that matches, so the rarest terms choose which do. */
+function matchWords({ words, total }: Query): string | null {
+  const terms = termsOf(words.filter((word) => !word.hint));
   if (terms.length === 0) return null;
 
   const choosing: WeighedTerm[] = [];
@@ -23,9 +26,10 @@ function matchWords({ words, total }: Query): string | null {
     messages += term.messages;
   }
   const any = (some: WeighedTerm[]): string => matchAny([...new Set(some.map(({ term }) => term))]);
-  const helping = terms.filter(
-    (term) => !choosing.includes(term) && term.messages < total * P.common,
-  );
+  const helping = [
+    ...terms,
+    ...termsOf(words.filter((word) => word.hint && word.weight === 1)),
+  ].filter((term) => !choosing.includes(term) && term.messages < total * P.common);
   return helping.length > 0
     ? `${any(choosing)} AND ${any([...choosing, ...helping])}`
     : any(choosing);
@@ -43,8 +47,11 @@ export function poolsFor(query: Query): Pool[] {
   if (match) pools.push({ match, arrived, best: P.best, newest: 10 });
   if (sender) {
     const from = matchSender(sender.terms);
-    if (match) pools.push({ match: `${from} AND ${match}`, arrived, best: 20, newest: 5 });
-    pools.push({ match: from, arrived, newest: match ? 10 : RESULT_LIMIT });
+    pools.push(
+      match && !query.senderOnly
+        ? { match: `${from} AND ${match}`, arrived, best: 20, newest: 5 }
+        : { match: from, arrived, newest: RESULT_LIMIT },
+    );
   }
   if (range) {
     const ways = arrived

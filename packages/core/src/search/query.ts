@@ -5,12 +5,14 @@ import { confirmSender, type Sender } from './sender';
 import { weighWords, type WeighedWord } from './weigh';
 
 /** A question, read against the mail that there is. */
-export interface Query extends Pick<Question, 'kind' | 'range' | 'rangeMeans' | 'phrases'> {
-  /** Without the sender's name. */
+export interface Query extends Pick<
+  Question,
+  'kind' | 'range' | 'rangeMeans' | 'phrases' | 'asksFor'
+> {
   words: WeighedWord[];
   sender: Sender | null;
-  /** The sender's name as ordinary words, which other people's mail can hold. */
-  senderWords: WeighedWord[];
+  /** Whether the words say no more than who the sender is. */
+  senderOnly: boolean;
   /** Whether the range is over, so that it may also be when the mail came. */
   isPast: boolean;
   /** How many messages there are. */
@@ -21,16 +23,13 @@ export async function buildQuery(sql: Sql, text: string, now: Date): Promise<Que
   const question = readQuestion(text, now);
   const { words, total } = await weighWords(sql, question);
   const sender = await confirmSender(sql, question.possibleSender);
-  const names = (word: WeighedWord): boolean =>
-    sender !== null &&
-    word.terms.every((term) =>
-      sender.terms.some((own) => own.includes(term) && (word.hint || own === term)),
-    );
+  const isName = (word: WeighedWord): boolean =>
+    word.hint || word.terms.every((term) => sender?.terms.includes(term));
   return {
     ...question,
-    words: words.filter((word) => !names(word)),
+    words,
     sender,
-    senderWords: words.filter(names),
+    senderOnly: sender !== null && words.every(isName),
     isPast: question.range !== null && question.range.to < dayOf(now),
     total,
   };

@@ -13,6 +13,8 @@ export interface Question extends Pick<SearchResult, 'kind' | 'range' | 'rangeMe
   topic: string;
   words: Word[];
   phrases: string[];
+  /** What a useful mail would hold. */
+  asksFor: 'amount' | 'date' | null;
   /** Who the wording suggests as the sender, as typed. */
   possibleSender: string | null;
   /** The last word, if the text stops in it. */
@@ -27,19 +29,17 @@ function meansSomething(text: string): boolean {
 
 function readIntent(
   rest: string,
-  range: DayRange,
-  now: Date,
+  mayBeArrival: boolean,
 ): Pick<Question, 'kind' | 'rangeMeans' | 'topic'> {
   const withoutArrival = rest.replace(cues.ARRIVAL_WORDS, ' ');
   const withoutSchedule = rest.replace(cues.SCHEDULE_WORDS, ' ');
-  const hasBegun = range.from <= dayOf(now);
-  if (hasBegun && withoutArrival !== rest) {
+  if (mayBeArrival && withoutArrival !== rest) {
     return { kind: 'lookup', rangeMeans: 'arrival', topic: withoutArrival };
   }
   if (withoutSchedule !== rest) {
     return { kind: 'schedule', rangeMeans: 'mention', topic: withoutSchedule };
   }
-  if (hasBegun && cues.MAIL_ITSELF.test(rest)) {
+  if (mayBeArrival && cues.MAIL_ITSELF.test(rest)) {
     return { kind: 'lookup', rangeMeans: 'arrival', topic: rest };
   }
   const withoutWhatIsOn = rest.replace(cues.WHAT_IS_ON, ' ');
@@ -48,15 +48,15 @@ function readIntent(
     : { kind: 'lookup', rangeMeans: 'mention', topic: rest };
 }
 
-function monthHint(rangeWords: string, range: DayRange): Word[] {
-  const month =
-    range.from.endsWith('-01') &&
-    range.to.slice(8) >= '28' &&
-    cues.BARE_MONTH.exec(rangeWords)?.[0];
-  if (!month) return [];
-  return [
-    { typed: month, terms: [hasUnspaced(month) ? month : stemOf(month)], weight: 1, hint: true },
-  ];
+/** A whole month or year is often named without any day: "your January bill", "2026年度". */
+function periodHints(rangeWords: string, range: DayRange): Word[] {
+  if (!range.from.endsWith('-01') || range.to.slice(8) < '28') return [];
+  return (rangeWords.match(cues.MONTH_OR_YEAR) ?? []).map((typed) => ({
+    typed,
+    terms: [hasUnspaced(typed) ? typed : stemOf(typed)],
+    weight: 1,
+    hint: true,
+  }));
 }
 
 function possibleSender(text: string): string | null {
@@ -92,7 +92,10 @@ export function readQuestion(input: string, now: Date): Question {
   const rest = blankOut(text, when?.spans ?? []);
   const lowered = normalize(rest).replace(cues.HONORIFIC, ' ');
   const intent = when
-    ? readIntent(lowered, when.range, now)
+    ? readIntent(
+        lowered,
+        when.range.from <= dayOf(now) && !cues.ABOUT.test(text.slice(0, when.spans[0]?.start)),
+      )
     : ({ kind: 'lookup', rangeMeans: 'mention', topic: lowered } as const);
 
   let words = wordsOf(intent.topic);
@@ -101,7 +104,7 @@ export function readQuestion(input: string, now: Date): Question {
   const unfinished = words.filter((word) => word.typed === lastWord && !word.hint).pop() ?? null;
   if (when && words.length > 0) {
     const rangeWords = when.spans.map(({ start, end }) => normalize(text.slice(start, end)));
-    words.push(...monthHint(rangeWords.join(' '), when.range));
+    words.push(...periodHints(rangeWords.join(' '), when.range));
   }
 
   return {
@@ -109,6 +112,11 @@ export function readQuestion(input: string, now: Date): Question {
     range: when?.range ?? null,
     words,
     phrases: quotations.map((match) => match[1] ?? match[2] ?? ''),
+    asksFor: cues.ASKS_AMOUNT.test(lowered)
+      ? 'amount'
+      : cues.ASKS_DATE.test(lowered)
+        ? 'date'
+        : null,
     possibleSender: possibleSender(rest),
     unfinished,
   };

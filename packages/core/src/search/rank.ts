@@ -1,5 +1,5 @@
 import { arrivalBounds, type Candidate } from '../store/candidates';
-import { searchableBody } from '../store/derive';
+import { P } from './p';
 import { locate } from '../text/locate';
 import { phrasePattern } from './phrases';
 import { RESULT_LIMIT } from './pools';
@@ -9,32 +9,42 @@ import { scoredText, scoreWords, type ScoredText } from './score';
 const MENTION_BONUS = 5;
 /** "The invoice last month" may name no day of last month at all. */
 const ARRIVAL_BONUS = 2.5;
-/** Keeps the sender's own mail above mail that only talks of them. */
-const NAMED_SENDER_BONUS = 4;
+/** With nothing else asked, all the sender's mail ties above any that only talks of them. */
+const SENDER_ONLY_SCORE = 1000;
+const CURRENCY_SIGNS = ['¥', '円', '$', '€', '£'];
+const BULK_SIGNS = ['unsubscribe', '配信停止', '配信解除', '配信の停止', '購読解除'];
 
 export interface Ranked {
   candidate: Candidate;
-  mail: ScoredText;
   score: number;
 }
 
-function senderScore(mail: ScoredText, { sender, senderWords }: Query): number {
-  if (!sender) return 0;
+function isFromSender(mail: ScoredText, { sender }: Query): boolean {
   const field = mail.text.slice(mail.senderStart, mail.bodyStart);
-  if (!sender.terms.every((term) => locate(field, term, 1).length > 0))
-    return scoreWords(mail, senderWords) / 2;
-  // The same for all of the sender's mail, so that the newest comes first.
-  const terms = senderWords.flatMap((word) => word.readings[0]?.terms ?? []);
-  return NAMED_SENDER_BONUS + 2 * terms.reduce((sum, term) => sum + term.worth, 0);
+  return sender !== null && sender.terms.every((term) => locate(field, term, 1).length > 0);
+}
+
+function textScore(candidate: Candidate, mail: ScoredText, query: Query): number {
+  const fromSender = isFromSender(mail, query);
+  if (fromSender && query.senderOnly) return SENDER_ONLY_SCORE;
+  let score = scoreWords(mail, query.words);
+  if (score === 0) return 0;
+  const holds = (signs: string[]): boolean => signs.some((sign) => mail.text.includes(sign));
+  if (holds(BULK_SIGNS)) score *= P.bulk;
+  if (
+    query.asksFor === 'amount'
+      ? holds(CURRENCY_SIGNS)
+      : query.asksFor === 'date' && candidate.hasDate
+  )
+    score *= P.asks;
+  return fromSender ? score + P.sender : score;
 }
 
 /** The spec's ranking: term matches, plus 5 for a mention in the range, newer first on a tie. */
 export function rank(candidates: readonly Candidate[], query: Query): Ranked[] {
   const phrases = query.phrases.map(phrasePattern);
-  const byArrival = query.rangeMeans === 'arrival';
-  const [first, last] =
-    query.range && (byArrival || query.isPast) ? arrivalBounds(query.range) : [1, 0];
-  const hasWords = query.words.length > 0;
+  const countsArrival = query.rangeMeans === 'arrival' || query.isPast;
+  const arrival = query.range && countsArrival ? arrivalBounds(query.range) : null;
   const seen = new Set<string>();
   const ranked: Ranked[] = [];
 
@@ -43,20 +53,16 @@ export function rank(candidates: readonly Candidate[], query: Query): Ranked[] {
     if (seen.has(identity)) continue;
     seen.add(identity);
 
-    const attachmentNames = JSON.parse(candidate.names) as string[];
-    const body = hasWords || query.sender ? searchableBody({ ...candidate, attachmentNames }) : '';
-    const mail = scoredText(
-      candidate.subject,
-      candidate.sender,
-      body,
-      JSON.parse(candidate.quotedSpans) as number[],
-    );
-    if (!phrases.every((phrase) => phrase.test(mail.text))) continue;
-
-    let score = scoreWords(mail, query.words) + senderScore(mail, query);
-    if (candidate.mention > 0) score += MENTION_BONUS;
-    else if (candidate.time >= first && candidate.time <= last) score += ARRIVAL_BONUS;
-    if (score > 0) ranked.push({ candidate, mail, score });
+    let score = 0;
+    if (query.words.length > 0) {
+      const mail = scoredText(candidate);
+      if (!phrases.every((phrase) => phrase.test(mail.text))) continue;
+      score = textScore(candidate, mail, query);
+    }
+    if (candidate.namesRange) score += MENTION_BONUS;
+    else if (arrival && candidate.time >= arrival[0] && candidate.time <= arrival[1])
+      score += ARRIVAL_BONUS;
+    if (score > 0) ranked.push({ candidate, score });
   }
 
   return ranked

@@ -1,4 +1,6 @@
 import type { Span } from '../model';
+import type { Candidate } from '../store/candidates';
+import { searchableBody } from '../store/derive';
 import { locate } from '../text/locate';
 import { fold } from '../text/normalize';
 import { hasUnspaced } from '../text/scripts';
@@ -22,15 +24,22 @@ export interface ScoredText {
   quoted: number[];
 }
 
-export function scoredText(
-  subject: string,
-  sender: string,
-  body: string,
-  quoted: number[],
-): ScoredText {
+export function scoredText({
+  subject,
+  sender,
+  bodyText,
+  names,
+  quotedSpans,
+}: Candidate): ScoredText {
+  const body = searchableBody({ bodyText, attachmentNames: JSON.parse(names) as string[] });
   const head = `${fold(subject)}\n`;
   const heads = `${head}${fold(sender)}\n`;
-  return { text: heads + fold(body), senderStart: head.length, bodyStart: heads.length, quoted };
+  return {
+    text: heads + fold(body),
+    senderStart: head.length,
+    bodyStart: heads.length,
+    quoted: JSON.parse(quotedSpans) as number[],
+  };
 }
 
 function isQuoted({ quoted, bodyStart }: ScoredText, start: number): boolean {
@@ -48,7 +57,7 @@ function lengthPenalty(mail: ScoredText): number {
 }
 
 function saturated(matches: number): number {
-  return (matches * (P.k1 + 1)) / (matches + P.k1);
+  return P.delta + ((1 - P.delta) * matches * (P.k1 + 1)) / (matches + P.k1);
 }
 
 interface Found {
@@ -91,7 +100,7 @@ function sequenceBonus(hits: readonly Hit[]): number {
   for (let index = 1; index < hits.length; index++) {
     const before = hits[index - 1]!;
     const hit = hits[index]!;
-    if (hit.key !== before.key + 1 || hit.start - before.end > 5 || byPair[hit.key]) continue;
+    if (hit.key !== before.key + 1 || hit.start - before.end > P.gap || byPair[hit.key]) continue;
     bonus += byPair[hit.key] = Math.min(before.worth, hit.worth);
   }
   return bonus;
@@ -115,8 +124,7 @@ export function scoreWords(mail: ScoredText, words: readonly WeighedWord[]): num
     score += best.score;
     if (word.hint) continue;
     for (const { start, end } of best.spans) {
-      const own = start < mail.bodyStart || !isQuoted(mail, start);
-      hits.push({ start, end, key, worth: best.worth * (own ? 1 : P.quoted) });
+      hits.push({ start, end, key, worth: best.worth });
     }
   }
   if (hits.length === 0) return 0;

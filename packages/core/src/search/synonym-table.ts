@@ -73,8 +73,8 @@ nursery daycare preschool kindergarten 保育園 幼稚園 こども園
 child kid 子供 子ども お子
 mom mum mother 母 ママ
 dad father 父 パパ
-grandma grandmother 祖母 おばあちゃん
-grandpa grandfather 祖父 おじいちゃん
+grandma grandmother granny gran nana 祖母 おばあちゃん
+grandpa grandfather grandad 祖父 おじいちゃん
 phone mobile cell telephone tel 電話 携帯 スマホ
 internet broadband wifi fiber fibre ネット 回線
 computer laptop pc パソコン
@@ -86,6 +86,19 @@ water 水道
 outage blackout shutoff interruption 停電 断水
 trash garbage rubbish waste recycling ゴミ 廃棄 資源
 password passcode pin パスワード 暗証番号
+cookie biscuit クッキー
+elevator lift エレベーター
+petrol fuel gasoline ガソリン
+sofa couch ソファ
+lawyer solicitor attorney 弁護士
+loan mortgage ローン 融資
+donation donate 寄付 寄附
+plumber plumbing leak 水漏れ 漏水
+heater boiler heating 給湯 暖房
+licence license permit 免許 許可
+cancelled canceled
+centre center
+colour color
 photo picture image 写真 画像
 address location venue place 住所 場所 会場 所在地
 closed closure shut 休み 休業 休館 休診 休校

@@ -5,6 +5,7 @@ import { P } from './p';
 import type { Question } from './question';
 import { completionsOf, correctionsOf } from './spelling';
 import { synonymsOf } from './synonyms';
+import { unspacedCorrection } from './unspaced-spelling';
 import type { Word } from './words';
 
 export interface WeighedTerm {
@@ -32,7 +33,7 @@ const ASSUMED_SHARE_OF_HINT = 0.1;
 
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */
 function rarity(messages: number, total: number): number {
-  return Math.log(1 + (total - messages + 0.5) / (messages + 0.5));
+  return Math.pow(Math.log(1 + (total - messages + 0.5) / (messages + 0.5)), P.pow);
 }
 
 function isUncounted(word: Word): boolean {
@@ -105,5 +106,18 @@ export async function weighWords(
     return readings.filter((reading) => reading.terms.some((term) => term.messages > 0));
   }
 
-  return { words: words.map((word) => ({ ...word, readings: readingsOf(word) })), total };
+  const weighed = words.map((word) => ({ ...word, readings: readingsOf(word) }));
+  const respelt = await unspacedCorrection(sql, question.topic, (pair) => byTerm.get(pair) === 0);
+  if (respelt) {
+    const { typed, term, messages } = respelt;
+    const terms = [{ term, messages, worth: P.fix * rarity(messages, total) }];
+    weighed.push({
+      typed,
+      terms: [],
+      weight: 1,
+      hint: false,
+      readings: [{ kind: 'correction', terms }],
+    });
+  }
+  return { words: weighed, total };
 }

@@ -23,8 +23,8 @@ export interface Pool {
 export interface Candidate extends SummaryRow {
   bodyText: string;
   quotedSpans: string;
-  /** 0 for none; 1 if only quoted text names a day of the range; 2 if the sender does. */
-  mention: number;
+  namesRange: number;
+  hasDate: number;
 }
 
 export function arrivalBounds({ from, to }: DayRange): [number, number] {
@@ -77,12 +77,11 @@ export async function readCandidates(
 ): Promise<Candidate[]> {
   if (pools.length === 0) return [];
   const params: SqlValue[] = mentions ? mentionRangeParams(mentions) : [];
-  const mention = mentions
-    ? `(SELECT coalesce(max(2 - quoted), 0) FROM mention NOT INDEXED
-        WHERE mention.serial = message.serial AND ${MENTION_IN_RANGE})`
-    : '0';
+  const anyMention = 'SELECT 1 FROM mention WHERE mention.serial = message.serial';
+  const namesRange = mentions ? `EXISTS (${anyMention} AND ${MENTION_IN_RANGE})` : '0';
   return sql.query(
-    `SELECT ${SUMMARY_COLUMNS}, body_text AS bodyText, quoted_spans AS quotedSpans, ${mention} AS mention
+    `SELECT ${SUMMARY_COLUMNS}, body_text AS bodyText, quoted_spans AS quotedSpans,
+       ${namesRange} AS namesRange, EXISTS (${anyMention}) AS hasDate
      FROM message JOIN message_body USING (serial)
      WHERE serial IN (${pools.map((pool) => poolQuery(pool, params)).join(' UNION ALL ')})
      ORDER BY serial`,
