@@ -154,6 +154,17 @@ test('typed text is not lost without a question', async ({ page }) => {
   await expect(page).toHaveURL('/settings');
 });
 
+test("the browser's Back button asks too", async ({ page, context }) => {
+  await button(page, 'Add mailbox').click();
+  await field(page, 'Email address').fill('kai');
+  // `page.goBack` would wait for a navigation that never happens.
+  const browser = await context.newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL('/');
+});
+
 test('a reload keeps the mail, and a second tab is told why it must wait', async ({
   page,
   context,

@@ -1,7 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:https';
-import { text } from 'node:stream/consumers';
-import { testCertificates } from '@mailsearch/testkit/certificates';
+import { startHttpsServer } from '@mailsearch/testkit/https-server';
 import { expectAccessible } from './support/accessibility';
 import { test as base, expect } from './support/fixtures';
 import { databaseHolds, keychainItems } from './support/mail';
@@ -14,26 +11,25 @@ const ANSWER = 'Your server says to see the contract.';
 /** A server such as a user would run. A browser also needs it to allow CORS; a phone does not. */
 const test = base.extend({
   server: async ({ baseURL }, use) => {
-    const requests = [];
-    const https = createServer((await testCertificates()).trusted, async (request, response) => {
+    const server = await startHttpsServer();
+    server.respond = (response) => {
+      const { method, headers, body } = server.requests.at(-1);
       response.setHeader('Access-Control-Allow-Origin', baseURL);
       response.setHeader('Access-Control-Allow-Headers', '*, authorization');
-      if (request.method === 'OPTIONS') return response.end();
-      const body = JSON.parse(await text(request));
-      requests.push(body);
-      if (request.headers.authorization !== `Bearer ${SECRET}`)
-        return response.writeHead(401).end();
-      response.end(JSON.stringify({ answer: ANSWER, sourceIds: [body.excerpts?.[0].id] }));
-    });
-    await once(https.listen(0, '127.0.0.1'), 'listening');
-    await use({ url: `https://127.0.0.1:${https.address().port}/answer`, requests });
-    https.close().closeAllConnections();
+      if (method === 'OPTIONS') response.end();
+      else if (headers.authorization !== `Bearer ${SECRET}`) response.writeHead(401).end();
+      else response.end(JSON.stringify({ answer: ANSWER, sourceIds: [body.excerpts?.[0].id] }));
+    };
+    await use(server);
+    await server.stop();
   },
 });
 
 // Chromium cannot be handed the throwaway authority that signed the server's certificate.
 test.use({ ignoreHTTPSErrors: true });
 
+const posted = ({ requests }) =>
+  requests.filter(({ method }) => method === 'POST').map(({ body }) => body);
 const toggle = (page) => page.getByRole('switch', { name: 'Answer with my server' });
 const secret = (page) => field(page, 'Bearer secret (optional)');
 
@@ -76,7 +72,7 @@ test('"Test" sends a ping with no mail in it', async ({ page, server }) => {
   await expect(page.getByRole('alert')).toHaveCount(0);
   await button(page, 'Test').click();
   await expect(page.getByText('Your server answered')).toBeVisible();
-  expect(server.requests).toEqual([{ ping: true }, { ping: true }]);
+  expect(posted(server)).toEqual([{ ping: true }, { ping: true }]);
   expect(await keychainItems(page)).toEqual([]);
 });
 
@@ -93,7 +89,7 @@ test('nothing is sent while it is off, and it answers once it is on', async ({ p
   await ask(page, 'parking contract');
   await expect(page.getByText(ANSWER)).toBeVisible();
   // The earlier question was asked while it was off, so turning it on must not send that one.
-  expect(server.requests.map(({ question }) => question)).toEqual(['parking contract']);
+  expect(posted(server).map(({ question }) => question)).toEqual(['parking contract']);
   expect(await keychainItems(page)).toEqual([SECRET]);
   expect(await databaseHolds(page, SECRET)).toBe(false);
 });

@@ -1,1 +1,2 @@
 export { ServerScreen as default } from '@/features/settings/ServerScreen';
+export { CrashScreen as ErrorBoundary } from '@/features/startup/CrashScreen';

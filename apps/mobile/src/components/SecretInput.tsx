@@ -5,7 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { notify } from '@/shared/notify';
 import { FormInput, type FormInputProps } from './FormInput';
 import { IconButton } from './IconButton';
 
@@ -25,7 +25,7 @@ export function SecretInput<Typed extends FieldValues, Clean>({
     // Reading the clipboard is refused when the owner says no to the system's question.
     const text = await getStringAsync().catch(() => '');
     if (text) onPaste(text);
-    else toast(t('form.nothingToPaste'));
+    else notify({ tone: 'info', title: t('form.nothingToPaste') });
   }
 
   return (

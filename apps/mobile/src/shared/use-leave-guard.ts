@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
+import { useBrowserBack } from './use-browser-back';
 
 export interface LeaveGuard {
   /** True while the owner is asked whether to discard what they typed. */
@@ -24,6 +25,10 @@ export function useLeaveGuard(hasChanges: boolean, stepBack?: () => void): Leave
     if (released.current) navigation.dispatch(action);
     else if (stepBack) stepBack();
     else setHeld(action);
+  });
+  useBrowserBack(() => {
+    if (hasChanges) navigation.goBack();
+    return hasChanges;
   });
 
   return {

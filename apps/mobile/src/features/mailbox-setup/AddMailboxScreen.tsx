@@ -10,6 +10,7 @@ import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { AddressField } from './AddressField';
 import { FailureBanner } from './FailureBanner';
+import { FieldAnchor } from './FieldAnchor';
 import { ImportButton } from './ImportButton';
 import { PasswordField } from './PasswordField';
 import { ProviderGuide } from './ProviderGuide';
@@ -83,7 +84,9 @@ export function AddMailboxScreen(): ReactElement {
       <StepIntro step={2} title={t('mailbox.password.title')} message={form.values.email} />
       <FailureBanner form={form} />
       <ProviderGuide provider={form.provider} />
-      <PasswordField form={form} hint={t('mailbox.password.hint')} onSubmit={save.submit} />
+      <FieldAnchor name="password" focus={focus}>
+        <PasswordField form={form} hint={t('mailbox.password.hint')} onSubmit={save.submit} />
+      </FieldAnchor>
       <ServerSection form={form} focus={focus} onSubmit={save.submit} />
     </Screen>
   );

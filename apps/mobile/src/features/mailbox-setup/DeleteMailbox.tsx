@@ -1,9 +1,9 @@
 import type { MailboxOverview } from '@mailsearch/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { DeleteRow } from '@/components/DeleteRow';
 import { useArchive } from '@/features/startup/archive-context';
+import { notify } from '@/shared/notify';
 import { forgetDeletedMail } from '@/shared/query-client';
 
 interface DeleteMailboxProps {
@@ -23,7 +23,7 @@ export function DeleteMailbox({ mailbox, onDeleted }: DeleteMailboxProps): React
       consequence={t('mailbox.delete.consequence', { email: mailbox.email, messages })}
       onDelete={() => mailboxes.remove(mailbox.id).finally(forgetDeletedMail)}
       onDeleted={() => {
-        toast(t('mailbox.delete.done'));
+        notify({ tone: 'success', title: t('mailbox.delete.done') });
         onDeleted();
       }}
       testID="delete-mailbox"

@@ -8,6 +8,7 @@ import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { AddressField } from './AddressField';
 import { DeleteMailbox } from './DeleteMailbox';
 import { FailureBanner } from './FailureBanner';
+import { FieldAnchor } from './FieldAnchor';
 import { ImportButton } from './ImportButton';
 import { LastProblems } from './LastProblems';
 import { PasswordField } from './PasswordField';
@@ -34,12 +35,16 @@ export function EditMailboxForm({ mailbox }: { mailbox: MailboxOverview }): Reac
     >
       <FailureBanner form={form} />
       <LastProblems problems={mailbox.problems} />
-      <AddressField form={form} onSubmit={() => focus.show('password')} />
-      <PasswordField
-        form={form}
-        hint={t(needsPassword ? 'mailbox.password.hint' : 'mailbox.password.keepHint')}
-        onSubmit={save.submit}
-      />
+      <FieldAnchor name="email" focus={focus}>
+        <AddressField form={form} onSubmit={() => focus.show('password')} />
+      </FieldAnchor>
+      <FieldAnchor name="password" focus={focus}>
+        <PasswordField
+          form={form}
+          hint={t(needsPassword ? 'mailbox.password.hint' : 'mailbox.password.keepHint')}
+          onSubmit={save.submit}
+        />
+      </FieldAnchor>
       <ProviderGuide provider={form.provider} />
       <ServerSection form={form} focus={focus} onSubmit={save.submit} />
       <DeleteMailbox mailbox={mailbox} onDeleted={() => guard.leave(goBack)} />

@@ -4,12 +4,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { notify } from '@/shared/notify';
 import { spacing } from '@/shared/theme';
 
 const STEPS = ['first', 'second', 'third'] as const;
@@ -21,7 +21,9 @@ export function ProviderGuide({ provider }: { provider: Provider | null }): Reac
 
   const { id, helpUrl } = provider;
   const openHelp = (): Promise<unknown> =>
-    Linking.openURL(helpUrl).catch(() => toast(t('providers.cannotOpen', { url: helpUrl })));
+    Linking.openURL(helpUrl).catch(() =>
+      notify({ tone: 'error', title: t('providers.cannotOpen', { url: helpUrl }) }),
+    );
   return (
     <Card style={styles.card} testID="provider-guide">
       <Text role="heading" bold>
@@ -29,7 +31,9 @@ export function ProviderGuide({ provider }: { provider: Provider | null }): Reac
       </Text>
       {STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
-          <Badge label={String(index + 1)} />
+          <View style={styles.number}>
+            <Badge label={String(index + 1)} />
+          </View>
           <Text variant="small" style={styles.words}>
             {t(`providers.${id}.${step}`)}
           </Text>
@@ -49,5 +53,6 @@ export function ProviderGuide({ provider }: { provider: Provider | null }): Reac
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  number: { minWidth: spacing.lg },
   words: { flex: 1 },
 });

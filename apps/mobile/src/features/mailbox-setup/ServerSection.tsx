@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
+import { FieldAnchor } from './FieldAnchor';
 import { FoldersField } from './FoldersField';
 import { TlsSwitch } from './TlsSwitch';
 import type { FieldFocus } from './use-field-focus';
@@ -50,35 +51,43 @@ export function ServerSection({ form, focus, onSubmit }: ServerSectionProps): Re
       </RowGroup>
       {serverOpen && (
         <>
-          <FormInput
-            control={control}
-            name="host"
-            label={t('mailbox.server.host')}
-            hint={form.hostIsPreset ? undefined : t('mailbox.server.hostHint')}
-            placeholder="imap.example.com"
-            inputMode="url"
-            returnKeyType="go"
-            onBlur={form.tidyHost}
-            onSubmitEditing={onSubmit}
-          />
-          <FormInput
-            control={control}
-            name="port"
-            label={t('mailbox.server.port')}
-            inputMode="numeric"
-            onSubmitEditing={onSubmit}
-          />
+          <FieldAnchor name="host" focus={focus}>
+            <FormInput
+              control={control}
+              name="host"
+              label={t('mailbox.server.host')}
+              hint={form.hostIsPreset ? undefined : t('mailbox.server.hostHint')}
+              placeholder="imap.example.com"
+              inputMode="url"
+              returnKeyType="go"
+              onBlur={form.tidyHost}
+              onSubmitEditing={onSubmit}
+            />
+          </FieldAnchor>
+          <FieldAnchor name="port" focus={focus}>
+            <FormInput
+              control={control}
+              name="port"
+              label={t('mailbox.server.port')}
+              inputMode="numeric"
+              onSubmitEditing={onSubmit}
+            />
+          </FieldAnchor>
           <TlsSwitch tls={form.values.tls} onChange={form.setTls} />
-          <FormInput
-            control={control}
-            name="userName"
-            label={t('mailbox.server.userName')}
-            hint={t('mailbox.server.userNameHint')}
-            autoComplete="off"
-            returnKeyType="go"
-            onSubmitEditing={onSubmit}
-          />
-          <FoldersField form={form} />
+          <FieldAnchor name="userName" focus={focus}>
+            <FormInput
+              control={control}
+              name="userName"
+              label={t('mailbox.server.userName')}
+              hint={t('mailbox.server.userNameHint')}
+              autoComplete="off"
+              returnKeyType="go"
+              onSubmitEditing={onSubmit}
+            />
+          </FieldAnchor>
+          <FieldAnchor name="folders" focus={focus}>
+            <FoldersField form={form} />
+          </FieldAnchor>
         </>
       )}
     </>

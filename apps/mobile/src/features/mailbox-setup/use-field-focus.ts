@@ -9,6 +9,8 @@ const FOLDED_FIELDS: Place[] = ['host', 'port', 'userName', 'folders'];
 
 export interface FieldFocus {
   scrollRef: RefObject<ScrollView | null>;
+  /** An object, so that showing the same field twice is still a change. */
+  target: { place: Place } | null;
   serverOpen: boolean;
   setServerOpen(open: boolean): void;
   /** Unfolds the field if need be and puts the cursor in it. `root` is the banner on top. */
@@ -18,8 +20,7 @@ export interface FieldFocus {
 export function useFieldFocus({ api, hostIsPreset }: MailboxForm): FieldFocus {
   const scrollRef = useRef<ScrollView>(null);
   const [serverOpen, setServerOpen] = useState(!hostIsPreset);
-  // An object, so that showing the same field twice is still a change.
-  const [target, setTarget] = useState<{ place: Place } | null>(null);
+  const [target, setTarget] = useState<FieldFocus['target']>(null);
   const { setFocus } = api;
 
   useEffect(() => {
@@ -33,8 +34,12 @@ export function useFieldFocus({ api, hostIsPreset }: MailboxForm): FieldFocus {
 
   return {
     scrollRef,
+    target,
     serverOpen,
-    setServerOpen,
+    setServerOpen(open) {
+      setTarget(null);
+      setServerOpen(open);
+    },
     show(place) {
       if (FOLDED_FIELDS.includes(place)) setServerOpen(true);
       setTarget({ place });

@@ -6,11 +6,11 @@ import Server from 'lucide-react-native/icons/server';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useArchive } from '@/features/startup/archive-context';
+import { notify } from '@/shared/notify';
 import { invalidateSettings } from '@/shared/query-client';
 import { useAiStatus, useServerSettings } from './use-settings';
 
@@ -27,7 +27,7 @@ export function AnswerSettings(): ReactElement {
   const toggle = useMutation({
     mutationFn: (enabled: boolean) => ai.setEnabled(enabled),
     onSuccess: invalidateSettings,
-    onError: () => toast.error(t('settings.saveFailed')),
+    onError: () => notify({ tone: 'error', title: t('settings.saveFailed') }),
   });
 
   return (

@@ -2,11 +2,11 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { DeleteRow } from '@/components/DeleteRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useArchive } from '@/features/startup/archive-context';
+import { notify } from '@/shared/notify';
 import { forgetEverything } from '@/shared/query-client';
 import { AnswerSettings } from './AnswerSettings';
 import { MailboxList } from './MailboxList';
@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactElement {
         consequence={t('settings.deleteAll.consequence')}
         onDelete={() => archive.deleteAllData().finally(forgetEverything)}
         onDeleted={() => {
-          toast(t('settings.deleteAll.done'));
+          notify({ tone: 'success', title: t('settings.deleteAll.done') });
           router.dismissTo('/');
         }}
         testID="delete-all"

@@ -8,9 +8,9 @@ import {
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useArchive } from '@/features/startup/archive-context';
 import { goBack } from '@/shared/go-back';
+import { notify } from '@/shared/notify';
 import { invalidateSettings } from '@/shared/query-client';
 import { translatedResolver } from '@/shared/translated-resolver';
 import { useLeaveGuard, type LeaveGuard } from '@/shared/use-leave-guard';
@@ -79,7 +79,7 @@ export function useServerForm(saved: ServerSettings): ServerFormState {
     save: api.handleSubmit(async (form) => {
       if (!(await run('save', form))) return;
       void invalidateSettings();
-      toast(t(form.enabled ? 'server.savedOn' : 'server.savedOff'));
+      notify({ tone: 'success', title: t(form.enabled ? 'server.savedOn' : 'server.savedOff') });
       guard.leave(goBack);
     }),
   };

@@ -87,7 +87,7 @@ export const mailbox = {
   },
   tls: {
     title: 'Use TLS',
-    on: 'Encrypts your password and mail',
+    on: 'Encrypts the connection',
     off: 'Off: others on the network can read your password and mail',
     question: 'Turn off TLS?',
     risk: 'Your password and all of your mail would travel unencrypted, and anyone on the same network could read them. Only do this for a server on a network that you trust.',

@@ -29,7 +29,7 @@ export const server = {
   enabled: 'Answer with my server',
   enabledDescription: 'Replaces on-device answers',
   url: 'Endpoint URL',
-  urlHint: 'https only.',
+  urlHint: 'Only https addresses are accepted.',
   secret: 'Bearer secret (optional)',
   secretHint: "It is kept in this phone's keychain.",
   secretKept: 'A secret is saved. Leave this blank to keep it.',

@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: '設定',
   mailboxes: 'メールボックス',
-  addDescription: 'Gmail、iCloud、Yahoo!など',
+  addDescription: 'Gmail、iCloudなど',
   status: {
     idle: '正常',
     syncing: '取り込み中…',
