@@ -17,10 +17,17 @@ const asIfUnbundled = {
       if (found.external || found.errors.length > 0) return found;
       return { path: pathToFileURL(found.path).href, external: true };
     });
+    // Each source file keeps its own `import.meta.url`.
     build.onLoad({ filter: /\.ts$/ }, async ({ path }) => {
       const source = await readFile(path, 'utf8');
-      const url = JSON.stringify(pathToFileURL(path).href);
-      return { contents: source.replaceAll('import.meta.url', url), loader: 'ts' };
+      if (!source.includes('import.meta')) return undefined;
+      const { code } = await build.esbuild.transform(source, {
+        loader: 'ts',
+        sourcefile: path,
+        sourcemap: 'inline',
+        define: { 'import.meta.url': JSON.stringify(pathToFileURL(path).href) },
+      });
+      return { contents: code };
     });
   },
 };
