@@ -89,6 +89,15 @@ export async function saveOutcome(
   );
 }
 
+export async function saveStopped(sql: Sql, id: string, isStopped: boolean): Promise<void> {
+  const flag = Number(isStopped);
+  await sql.query('UPDATE mailbox SET is_stopped = ? WHERE id = ? AND is_stopped != ?', [
+    flag,
+    id,
+    flag,
+  ]);
+}
+
 /** Leaves the mailbox as if nothing had ever been imported, and without folders. */
 export async function emptyMailbox(sql: Sql, id: string): Promise<void> {
   await deleteMessages(sql, { mailboxId: id });

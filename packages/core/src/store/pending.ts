@@ -54,10 +54,11 @@ export function listSetAside(sql: Sql, folderId: number): Promise<SetAside[]> {
 /** Also true of a mailbox that was saved just before a kill, and so was never listed. */
 export async function hasUntriedMail(sql: Sql): Promise<boolean> {
   const rows = await sql.query(
-    `SELECT 1 FROM pending_uid WHERE NOT refused AND breaks <= ${SUSPECT_BREAKS}
-     UNION ALL
-     SELECT 1 FROM folder JOIN mailbox ON mailbox.id = mailbox_id
-     WHERE uid_validity IS NULL AND problems = '[]'
+    `SELECT 1 FROM folder JOIN mailbox ON mailbox.id = mailbox_id
+     WHERE NOT is_stopped AND (
+       (uid_validity IS NULL AND problems = '[]') OR EXISTS (
+         SELECT 1 FROM pending_uid
+         WHERE folder_id = folder.id AND NOT refused AND breaks <= ${SUSPECT_BREAKS}))
      LIMIT 1`,
   );
   return rows.length > 0;

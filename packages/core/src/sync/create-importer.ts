@@ -1,7 +1,7 @@
 import type { ImapSource } from '../imap/imap-source';
 import type { StoredMailbox } from '../mailboxes/mailbox-types';
 import { createQueue } from '../queue';
-import { listRealMailboxes } from '../store/mailboxes';
+import { listRealMailboxes, saveStopped } from '../store/mailboxes';
 import { hasUntriedMail } from '../store/pending';
 import { ImportRun } from './import-run';
 import type { Importer, ImportEvent, ImportReport } from './importer';
@@ -71,15 +71,21 @@ export function createImporter(deps: ImportDeps): ImportControl {
     return joined.report;
   }
 
-  async function stopJobs(mailboxId?: string): Promise<void> {
-    const chosen = [...jobs].filter(([id]) => mailboxId === undefined || id === mailboxId);
-    await Promise.all(chosen.map(([, job]) => job.stop()));
+  /** Returns the ids of the mailboxes whose import it stopped. */
+  function stopJobs(mailboxId?: string): Promise<string[]> {
+    const chosen = [...jobs].filter(([id, job]) => job.isRunning && (mailboxId ?? id) === id);
+    return Promise.all(chosen.map(([id, job]) => job.stop().then(() => id)));
   }
 
   return {
     start,
     refresh: (mailboxId) => start(mailboxId, null),
-    stop: (mailboxId) => inOrder(() => stopJobs(mailboxId)),
+    stop: (mailboxId) =>
+      inOrder(async () => {
+        const ids = await stopJobs(mailboxId);
+        // If a full disk refuses this, the import merely resumes at the next launch.
+        await Promise.allSettled(ids.map((id) => saveStopped(deps.store, id, true)));
+      }),
     pause: (work, mailboxId) =>
       inOrder(async () => {
         await stopJobs(mailboxId);

@@ -70,16 +70,20 @@ describe('a long import', () => {
     ]);
   });
 
-  it('stops when asked, and carries on with only what is left', async () => {
-    const { rig } = await setUp({ INBOX: numberedMail('inbox', 500) });
+  it('stops when asked, waits for a pull, and carries on with only what is left', async () => {
+    const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 500) });
     const countAtStop = rig.whenSaved(1, () =>
       rig.importer.stop().then(() => rig.count('message')),
     );
     const first = await rig.importer.refresh();
     expect(first).toMatchObject({ saved: await countAtStop, stopped: true, problems: [] });
     expect(await rig.mailboxes.list()).toMatchObject([{ status: 'idle' }]);
-    expect(await rig.importer.hasUnfinishedWork()).toBe(true);
+    expect(await rig.importer.hasUnfinishedWork()).toBe(false);
 
+    server.faults = { cutAfterBytes: 0 };
+    await rig.importer.refresh();
+    expect(await rig.importer.hasUnfinishedWork()).toBe(true);
+    server.faults = {};
     expect(await rig.importer.refresh()).toMatchObject({
       saved: 500 - first.saved,
       stopped: false,

@@ -37,7 +37,7 @@ export interface Importer {
   refresh(mailboxId?: string): Promise<ImportReport>;
   /** Resolves once the import, or that mailbox's part of it, has stopped writing. */
   stop(mailboxId?: string): Promise<void>;
-  /** Whether an earlier import left messages that it never tried. */
+  /** Whether an earlier import left messages that it never tried, and was not ended by `stop`. */
   hasUnfinishedWork(): Promise<boolean>;
   /** Returns the function that unsubscribes. */
   subscribe(listener: (event: ImportEvent) => void): () => void;

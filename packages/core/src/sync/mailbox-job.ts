@@ -4,7 +4,7 @@ import { readPassword, type Keychain } from '../mailboxes/keychain';
 import type { StoredMailbox } from '../mailboxes/mailbox-types';
 import type { OpenSocket } from '../ports';
 import { listFolders } from '../store/folders';
-import { saveOutcome } from '../store/mailboxes';
+import { saveOutcome, saveStopped } from '../store/mailboxes';
 import type { Store } from '../store/store';
 import type { ImportProblem } from './importer';
 import type { Pace } from './pacer';
@@ -48,10 +48,8 @@ export class MailboxJob {
   }
 
   stop(): Promise<void> {
-    if (this.isRunning) {
-      this.isStopped = true;
-      this.source?.abort();
-    }
+    this.isStopped = true;
+    this.source?.abort();
     return this.done;
   }
 
@@ -79,6 +77,7 @@ export class MailboxJob {
   private async importFolders(): Promise<void> {
     const { store, keychain, openSocket, now } = this.deps;
     const { id, host, port, tls, loginName, credentialRef } = this.mailbox;
+    await saveStopped(store, id, false);
     const folders = await listFolders(store, id);
     if (!this.source) {
       const password = await readPassword(keychain, credentialRef);

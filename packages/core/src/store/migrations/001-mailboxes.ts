@@ -17,6 +17,7 @@ CREATE TABLE mailbox (
   tls INTEGER NOT NULL DEFAULT 1,
   credential_ref TEXT NOT NULL DEFAULT '', -- empty for a mailbox without a server
   last_sync_at TEXT,
+  is_stopped INTEGER NOT NULL DEFAULT 0, -- by the owner, so it waits for a pull
   problems TEXT NOT NULL DEFAULT '[]' -- JSON: what went wrong in the last import
 ) STRICT;
 
