@@ -1,0 +1,62 @@
+import { existsSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { Platform } from 'react-native';
+import { openPorts } from '@/services/open-ports';
+import { backup } from './native/private-storage';
+import { ExpoSecureStore, keychain } from './native/secure-store';
+import { sqlite } from './native/sqlite';
+
+test('keeps passwords on this device only', async () => {
+  await (await openPorts()).secrets.set('secret.a', 'password');
+  expect(keychain.items.get('secret.a').keychainAccessible).toBe(
+    ExpoSecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  );
+});
+
+test('keeps passwords from one launch to the next', async () => {
+  await (await openPorts()).secrets.set('secret.a', 'password');
+  sqlite.dropConnections();
+  expect(await (await openPorts()).secrets.get('secret.a')).toBe('password');
+});
+
+test('repeats a write in one trip to native code, and a read in three', async () => {
+  const { database } = await openPorts();
+  await database.exec('CREATE TABLE t (x)');
+  async function crossingsOfRepeated(sql) {
+    await database.query(sql);
+    sqlite.crossings = 0;
+    await database.query(sql);
+    return sqlite.crossings;
+  }
+  expect(await crossingsOfRepeated('INSERT INTO t VALUES (1)')).toBe(1);
+  expect(await crossingsOfRepeated('SELECT x FROM t')).toBe(3);
+});
+
+test("writes SQLite's temporary data to files beside the database", async () => {
+  const { database } = await openPorts();
+  expect(await database.query('PRAGMA temp_store')).toEqual([{ temp_store: 1 }]);
+  expect(await database.query('PRAGMA temp_store_directory')).toEqual([
+    { temp_store_directory: dirname(sqlite.file) },
+  ]);
+});
+
+if (Platform.OS === 'ios') {
+  test('keeps the folder out of backups at each launch', async () => {
+    await openPorts();
+    await openPorts();
+    expect(backup.excluded).toEqual([dirname(sqlite.file), dirname(sqlite.file)]);
+  });
+
+  test('makes no database when it would be backed up', async () => {
+    backup.failing = true;
+    await expect(openPorts()).rejects.toThrow();
+    expect(existsSync(sqlite.file)).toBe(false);
+  });
+
+  test('removes the passwords that an earlier install left', async () => {
+    await (await openPorts()).secrets.set('secret.a', 'password');
+    sqlite.reset();
+    await openPorts();
+    expect(keychain.items.size).toBe(0);
+  });
+}

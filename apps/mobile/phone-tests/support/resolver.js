@@ -1,0 +1,12 @@
+const WORKLETS = /node_modules[\\/]react-native-worklets[\\/]/;
+
+/**
+ * Worklets must load its non-native files under Jest. Its own resolver looks for its name anywhere
+ * in a path, which under pnpm also catches expo-modules-core.
+ */
+module.exports = (request, options) => {
+  const extensions = WORKLETS.test(options.basedir)
+    ? options.extensions.filter((extension) => !extension.includes('native'))
+    : options.extensions;
+  return options.defaultResolver(request, { ...options, extensions });
+};

@@ -1,0 +1,76 @@
+import { composeMail } from '@mailsearch/testkit/compose-mail';
+import { hamMessages } from '@mailsearch/testkit/ham';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { readSamples } from './read-samples';
+import { HAS_HERMES_VM, readSamplesOnHermes } from './run-on-hermes';
+
+/** Invented sentences: charset, text, and its bytes in base64. */
+const LEGACY_TEXTS = [
+  [
+    'iso-2022-jp',
+    '10月9日(木) 14時に更新料24,200円をお支払いください。',
+    'MTAbJEI3bhsoQjkbJEJGfBsoQigbJEJMWhsoQikgMTQbJEI7fiRLOTk/N05BGyhCMjQsMjAwGyRCMV8kciQqO1lKJyQkJC8kQCQ1JCQhIxsoQg==',
+  ],
+  ['shift_jis', 'ｶﾀｶﾅと表計算、令和7年10月10日', 'tsC2xYLGlVyMdo5agUGX35hhN5ROMTCMjjEwk/o='],
+  ['euc-jp', '来週の予定は2025/10/14です。', 'zei9taTOzb3E6qTPMjAyNS8xMC8xNKTHpLmhow=='],
+  ['gbk', '会议在10月9日举行', 'u+HS6dTaMTDUwjnI1b7Z0NA='],
+  ['big5', '會議在10月9日舉行', 't3zEs6ZiMTCk6zmk6cF8puY='],
+  ['euc-kr', '회의는 다음 주입니다', 'yLjAx7TCILTZwL0gwdbA1LTPtNk='],
+  ['windows-1252', 'Café “résumé” due October 9th', 'Q2Fm6SCTculzdW3plCBkdWUgT2N0b2JlciA5dGg='],
+];
+
+const legacyMail = ([charset, , base64]) =>
+  [
+    'From: sender@example.com',
+    `Subject: =?${charset}?B?${base64}?=`,
+    'Date: Wed, 1 Oct 2025 09:00:00 +0900',
+    `Content-Type: text/plain; charset=${charset}`,
+    '',
+    atob(base64),
+  ].join('\r\n');
+
+const binary = (bytes) => Buffer.from(bytes).toString('latin1');
+
+const samples = {
+  mails: [
+    ...LEGACY_TEXTS.map(legacyMail),
+    ...[
+      composeMail({
+        from: '𠮷田 <yoshida@example.com>',
+        subject: 'ＦＵＬＬ　ｗｉｄｔｈ 🚗',
+        html: '<p>Renewal &amp; fee: <b>１０／９</b> 3 pm &hellip; or 9 Oct 2025 &#x1F697;</p>',
+        attachments: [{ name: '契約書.pdf' }],
+      }),
+      composeMail({ subject: 'Too long', text: 'あいうえお かきくけこ\n'.repeat(9000) }),
+      ...hamMessages(100),
+    ].map(binary),
+  ],
+  questions: [
+    "tomorrow's plans",
+    'What did Tanaka say about the parking contract next week?',
+    '今週の予定',
+    '１０月９日のﾁｭｳｼｬｼﾞｮｳの料金はいくら？',
+  ],
+};
+
+describe.runIf(HAS_HERMES_VM)('on the Hermes VM', () => {
+  let onHermes;
+  beforeAll(async () => {
+    onHermes = await readSamplesOnHermes(samples);
+  });
+
+  test('mail, dates, terms and questions are read as on Node', async () => {
+    expect(onHermes).toEqual(JSON.parse(JSON.stringify(await readSamples(samples))));
+  });
+
+  test.each(LEGACY_TEXTS.map((row, index) => [row[0], row[1], index]))(
+    '%s is decoded',
+    (_, text, index) => {
+      expect(onHermes.messages[index]).toMatchObject({ subject: text, bodyText: text });
+    },
+  );
+
+  test('a Japanese date and its time are found', () => {
+    expect(onHermes.messages[0].dates).toMatchObject([{ from: '2025-10-09', time: '14:00' }]);
+  });
+});

@@ -1,0 +1,70 @@
+import { transformAsync } from '@babel/core';
+import { build } from 'esbuild';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { APP, ROOT } from '../build/paths';
+import type { Samples } from './read-samples';
+
+const TOOLS = join(ROOT, 'tools');
+const VM_FOLDERS: Record<string, string> = {
+  'linux-x64': 'linux64-bin',
+  'darwin-x64': 'osx-bin',
+  'darwin-arm64': 'osx-bin',
+};
+const VM_FOLDER = VM_FOLDERS[`${process.platform}-${process.arch}`];
+
+export const HAS_HERMES_VM = VM_FOLDER !== undefined;
+
+/** A phone's globals: Expo's TextDecoder, React Native's limited Blob, Hermes's TextEncoder. */
+const PRELUDE = `
+  import { TextDecoder } from ${JSON.stringify(join(APP, 'node_modules/expo/src/winter/TextDecoder.ts'))};
+  globalThis.TextDecoder = TextDecoder;
+  globalThis.Blob = function () {
+    throw new Error('Blobs cannot be made from bytes');
+  };
+  globalThis.TextEncoder = class {
+    encode(text = '') {
+      const whole = Array.from(text, (c) => (/^[\\ud800-\\udfff]$/.test(c) ? '\\ufffd' : c)).join('');
+      return Uint8Array.from(unescape(encodeURIComponent(whole)), (c) => c.charCodeAt(0));
+    }
+  };
+`;
+
+async function bundle(contents: string): Promise<string> {
+  const { outputFiles } = await build({
+    stdin: { contents, resolveDir: join(TOOLS, 'phone') },
+    bundle: true,
+    write: false,
+    platform: 'neutral',
+    format: 'iife',
+    conditions: ['react-native'],
+    mainFields: ['react-native', 'browser', 'module', 'main'],
+  });
+  // This VM has no classes, async arrow functions or block scopes.
+  const lowered = await transformAsync(outputFiles.map((file) => file.text).join(''), {
+    cwd: TOOLS,
+    compact: false,
+    presets: [['@babel/preset-env', { modules: false }]],
+  });
+  return lowered?.code ?? '';
+}
+
+/** Runs `readSamples` on the Hermes VM. */
+export async function readSamplesOnHermes(samples: Samples): Promise<unknown> {
+  const program = await bundle(`
+    import { readSamples } from './read-samples';
+    readSamples(SAMPLES).then(JSON.stringify, (error) => JSON.stringify(error.stack)).then(print);
+  `);
+  const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
+  const script = join(folder, 'script.js');
+  const input = `var SAMPLES = ${JSON.stringify(samples)};`;
+  writeFileSync(script, [input, await bundle(PRELUDE), program].join('\n'));
+  try {
+    const vm = join(TOOLS, `node_modules/hermes-engine-cli/${VM_FOLDER}/hermes`);
+    return JSON.parse(execFileSync(vm, ['-w', script], { encoding: 'utf8', maxBuffer: Infinity }));
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+}
