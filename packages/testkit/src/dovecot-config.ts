@@ -60,6 +60,10 @@ userdb {
   driver = static
   args = uid=${owner.uid} gid=${owner.gid} home=${root}/home/%u allow_all_users=yes
 }
+# The cache of a mailbox of 100,000 is mapped into memory.
+service imap {
+  vsz_limit = 2G
+}
 service imap-login {
   inet_listener imap {
     port = 0

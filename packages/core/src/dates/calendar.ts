@@ -101,6 +101,7 @@ const PAST_BEFORE = behind(`\\b(?:${PAST_VERB})\\b${CLAUSE}{0,50}`, '\\bsince (?
 const PAST_AFTER = ahead(
   `(?:'s)?(?: \\w{1,12})? (?:was|were|went)\\b`,
   `${CLAUSE}{0,14}(?:ありがとう|お疲れ|お世話になりまし|届いた|来た|きた|もらった|届きまし)`,
+  '(?<=月)のメール',
 );
 const FUTURE_BEFORE = behind(
   `(?:\\b(?:will|would|can|could|should|is|are|due|if|going|coming|hoping|wondering|thinking|planning)|'ll|'d)\\b${CLAUSE}{0,50}`,

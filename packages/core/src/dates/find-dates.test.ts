@@ -465,6 +465,12 @@ describe('offsets', () => {
   });
 });
 
+test('a list of days does not run on from month to month', () => {
+  expect(
+    findDates(`October 1${'~5~10~15~20~25~28~1'.repeat(10_000)}`, RECEIVED).length,
+  ).toBeLessThan(60);
+});
+
 test('a message gives a limited number of days', () => {
   expect(findDates('October 9\n'.repeat(5000), RECEIVED)).toHaveLength(MAX_DAYS_PER_MESSAGE);
 });

@@ -185,7 +185,14 @@ const RANGES: [string, string[]][] = [
   ['05-01..05-31', ['in May', '再来月']],
   [
     '2026-08-01..2026-08-31',
-    ['what came in August', 'August last year', '去年の8月', '8月に届いた'],
+    [
+      'what came in August',
+      'August emails',
+      '8月のメール',
+      'August last year',
+      '去年の8月',
+      '8月に届いた',
+    ],
   ],
   ['2026-01-01..2026-12-31', ['last year', 'in 2026', '去年', '昨年の保険', '2026年', '令和8年']],
   ['01-01..12-31', ['this year', '今年', 'ことし']],
@@ -226,6 +233,7 @@ test.each([
   'May I park here',
   'this may be late',
   "April's recipe",
+  "the link in June's mail",
   'Sun',
   'sun cream',
   'SAT scores',

@@ -53,7 +53,7 @@ export function timesIn(text: string): FoundTime[] {
     const [words, partBefore, hours, minutes, half, japaneseMinutes, partAfter, name] = match;
     const start = match.index;
     const end = start + words.length;
-    // 一時 alone means "for a while", and 1:1 is no time either.
+    // 一時 alone means "for a while".
     if (words === '一時') continue;
     const before = text.slice(Math.max(0, start - 20), start);
     const named = name === 'midnight' ? 0 : 12;

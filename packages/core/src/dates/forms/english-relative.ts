@@ -3,16 +3,23 @@ import { looseWeekday, nearestOnWeekday, nextWeekday, weekdayInWeek } from '../c
 import type { Serial } from '../days';
 import { ENGLISH_COUNT, numberOf } from '../numbers';
 import { oneDay, type Meaning, type Source } from '../reading';
-import { SHIFT, shiftOf, TOMORROW, WEEKDAY, weekdayNamed } from './english-words';
+import { wordCues } from './cues';
+import {
+  SHIFT,
+  shiftOf,
+  TOMORROW,
+  WEEKDAY,
+  weekdayNamed,
+  WEEKDAYS,
+  WORD_ENDS,
+} from './english-words';
 import { form, type Family, type Form } from './form';
 
-/** People leave out the apostrophe of "today's". */
-const ENDS = '(?=s?(?![a-z\\d]))';
 const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week)s? (from|after|before|(?<=\\ba week )on) |\\b(?:the )?day (after|before) )?`;
 
 /** A day that may be counted from, as in "a week from Friday" or "the day after tomorrow". */
 function countable(before: string, fromCue: string, read: Form['read']): Form {
-  return form(COUNTED_FROM + before, fromCue + ENDS, (groups, source, span) => {
+  return form(COUNTED_FROM + before, fromCue + WORD_ENDS, (groups, source, span) => {
     const [count = '1', unit, direction, neighbour] = groups;
     const meaning = read(groups.slice(4), source, span);
     const way = direction ?? neighbour;
@@ -51,9 +58,9 @@ function readWeekday(groups: (string | undefined)[], source: Source, span: Span)
 }
 
 export const ENGLISH_RELATIVE: Family = {
-  cue: new RegExp(
-    `\\b(?:${WEEKDAY}s?\\b|to(?:day|mm?or|ni)|tmr|yesterday|days|this (?:mor|aft|eve)|last ni)`,
-    'g',
+  cues: wordCues(
+    [...WEEKDAYS, 'tod', 'tom', 'ton', 'tmr', 'yes', 'days', 'this ', 'last n'],
+    `${WEEKDAY}s?\\b|today|${TOMORROW}|toni|yesterday|days|this (?:mor|aft|eve)|last ni`,
   ),
   forms: [
     // Fri 9, where the number is no hour and such a day is near

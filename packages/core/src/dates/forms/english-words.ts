@@ -1,5 +1,5 @@
-const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec';
-const WEEKDAYS = 'mon|tue|wed|thu|fri|sat|sun';
+export const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec'.split('|');
+export const WEEKDAYS = 'mon|tue|wed|thu|fri|sat|sun'.split('|');
 
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
@@ -8,18 +8,28 @@ export const WEEKDAY =
   '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)';
 export const TOMORROW = '(?:tomm?orr?ow|tmrw?)';
 export const SHIFT =
-  '(?:this past|this coming|this upcoming|this|next|last|previous|following|coming|upcoming|past|current)';
+  '(?:(?:this )?(?:past|coming|upcoming)|this|next|last|previous|following|current)';
+export const PART = '(?:(early|mid|late|(?:the )?(?:start|beginning|middle|end) of)[ -])?';
+export const PLANS =
+  '(?:plans?|schedule|agenda|calendar|events|appointments|e?-?mails?|messages)\\b';
+/** People leave out the apostrophe of "today's". */
+export const WORD_ENDS = '(?=s?(?![a-z\\d]))';
 
 export function monthOf(name = ''): number {
-  return MONTHS.indexOf(name.slice(0, 3)) / 4 + 1;
+  return MONTHS.indexOf(name.slice(0, 3)) + 1;
 }
 
 export function weekdayNamed(name = ''): number {
-  return WEEKDAYS.indexOf(name.slice(0, 3)) / 4;
+  return WEEKDAYS.indexOf(name.slice(0, 3));
 }
 
 /** How many weeks, months or years ahead a SHIFT word points. */
 export function shiftOf(word = ''): number {
   if (/next|following|coming/.test(word)) return 1;
   return /last|previous|past/.test(word) ? -1 : 0;
+}
+
+/** Which third of a period a PART word means; -1 for all of it. */
+export function thirdNamed(word = ''): number {
+  return [/early|start|beginning/, /mid/, /late|end/].findIndex((third) => third.test(word));
 }

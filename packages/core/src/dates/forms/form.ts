@@ -1,7 +1,7 @@
 import type { Span } from '../../model';
 import { matchAt } from '../../text/sticky';
-import { MAX_CUES } from '../limits';
 import type { Meaning, Reading, Source } from '../reading';
+import type { Cues } from './cues';
 
 type Read = (groups: (string | undefined)[], source: Source, span: Span) => Meaning | null;
 
@@ -11,9 +11,9 @@ export interface Form {
   read: Read;
 }
 
-/** Forms that share a cue: a short pattern that is cheap to scan a whole body for. */
+/** Forms that share a cue: something that is cheap to scan a whole body for. */
 export interface Family {
-  cue: RegExp;
+  cues: Cues;
   /** Tried in order at each cue; the first to give a meaning wins. */
   forms: Form[];
 }
@@ -38,15 +38,13 @@ function readAt(forms: Form[], source: Source, offset: number): Reading | null {
 /** In order. Of two readings that overlap, the longer is kept. */
 export function recognise(families: Family[], source: Source): Reading[] {
   const found: Reading[] = [];
-  for (const { cue, forms } of families) {
-    cue.lastIndex = 0;
-    for (let count = 0; count < MAX_CUES; count++) {
-      const hit = cue.exec(source.text);
-      if (!hit) break;
-      const reading = readAt(forms, source, hit.index);
+  for (const { cues, forms } of families) {
+    let readTo = 0;
+    for (const offset of cues(source.text)) {
+      const reading = offset < readTo ? null : readAt(forms, source, offset);
       if (!reading) continue;
       found.push(reading);
-      cue.lastIndex = Math.max(cue.lastIndex, reading.end);
+      readTo = reading.end;
     }
   }
   const kept: Reading[] = [];

@@ -2,6 +2,7 @@ import { ahead, holdsAt } from '../../text/sticky';
 import { looseWeekday, speaksOfThePast, weekdayInWeek } from '../calendar';
 import { numberOf } from '../numbers';
 import { oneDay } from '../reading';
+import { patternCues } from './cues';
 import { form, type Family } from './form';
 import { JAPANESE_YEAR, japaneseYear, WHOLE_NUMBER } from './japanese';
 import { JAPANESE_SHIFT, japaneseShiftOf } from './japanese-words';
@@ -33,7 +34,7 @@ function thirdNamed(word = ''): number {
 
 /** For questions only. */
 export const JAPANESE_PERIODS: Family = {
-  cue: /[^ -/:-g]/g,
+  cues: patternCues(/[^ -/:-g]/g),
   forms: [
     // 今週末, 来週の土日, 週末
     form(

@@ -9,6 +9,7 @@ import {
 } from '../calendar';
 import { JAPANESE_COUNT, KANJI_NUMERAL, numberOf } from '../numbers';
 import { oneDay, type Source } from '../reading';
+import { patternCues } from './cues';
 import { form, type Family, type Form } from './form';
 import {
   ERA,
@@ -58,9 +59,11 @@ function kana(words: string, daysAhead: number): Form {
 }
 
 export const JAPANESE: Family = {
-  cue: new RegExp(
-    `[月日曜${CIRCLED_WEEKDAYS}]|\\([${WEEKDAY_KANJI}]|[今昨明][朝夜晩]|${KANA_DAYS}`,
-    'g',
+  cues: patternCues(
+    new RegExp(
+      `(?=[月日曜(今昨明あおきけこ${CIRCLED_WEEKDAYS}])(?:[月日曜${CIRCLED_WEEKDAYS}]|\\([${WEEKDAY_KANJI}]|[今昨明][朝夜晩]|${KANA_DAYS})`,
+      'g',
+    ),
   ),
   forms: [
     // 10月9日, 令和8年10月9日, 十月九日, 10月9〜11日

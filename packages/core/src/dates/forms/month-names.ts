@@ -1,7 +1,8 @@
 import { fullYear, writtenDay } from '../calendar';
 import { CARDINAL, numberOf, ONES, ORDINAL } from '../numbers';
 import type { Meaning, Source } from '../reading';
-import { MONTH, monthOf } from './english-words';
+import { wordCues } from './cues';
+import { MONTH, monthOf, MONTHS } from './english-words';
 import { form, type Family } from './form';
 
 const GAP = '(?: {1,2}| {0,2}\\r?\\n)';
@@ -29,7 +30,7 @@ function named(source: Source, month?: string, day?: string, year?: string): Mea
 }
 
 export const MONTH_NAMES: Family = {
-  cue: new RegExp(`${MONTH}(?<![a-z]${MONTH})`, 'g'),
+  cues: wordCues(MONTHS, MONTH),
   forms: [
     // 2026-Oct-09
     form(

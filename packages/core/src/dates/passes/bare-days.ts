@@ -1,8 +1,8 @@
-import { ahead, behind, matchAt } from '../../text/sticky';
+import type { Span } from '../../model';
+import { ahead, behind, holdsAt, matchAt } from '../../text/sticky';
 import { candidatesFor } from '../calendar';
-import type { Serial } from '../days';
 import { NUMBER_ENDS } from '../forms/month-names';
-import { namesItsMonth, type Reading, type Source } from '../reading';
+import { namesItsMonth, oneDay, type Reading, type Source } from '../reading';
 
 const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const LINK = '(?: ?[-~&・] ?| (?:to|through|thru|till|until|and|or) (?:the )?|, ?(?:and |or )?|、)';
@@ -14,72 +14,65 @@ const DAY_AFTER = ahead(
     `(?:(?<=[a-z]|\\S[-~]\\d\\d?)|${NOT_A_COUNT}))(?:,? ((?:19|20)\\d\\d)\\b)?)`,
 );
 const DAY_BEFORE = behind(`(?<![\\w:./-])(${DAY})(${LINK})`);
-
-function bareDay(
-  day: Serial | undefined,
-  start: number,
-  end: number,
-  written: Reading['written'],
-): Reading | null {
-  return day === undefined ? null : { kind: 'named', from: day, to: day, start, end, written };
-}
+const STARTS_WITH_ITS_DAY = ahead('(?:the )?\\d{1,2}[a-z ]');
+/** In characters. "30-2-5-8…" would otherwise run on from month to month. */
+const LONGEST_LIST = 120;
+const WORD_BEFORE = behind('[a-z] ');
 
 function dayAfter(date: Reading, { text }: Source): Reading | null {
   const [words, link = '', , number, year] = matchAt(DAY_AFTER, text, date.end) ?? [];
   if (!words || (date.written?.year && link.includes(','))) return null;
   const written = { day: Number(number), year: year ? Number(year) : undefined };
   const day = candidatesFor({ day: written.day }, date.from).find((serial) => serial > date.from);
+  if (day === undefined) return null;
   // Only a span runs into the next month, and then not far: "March 30-2", but not "March 12 - 3".
-  const isLater = written.day > (date.written?.day ?? 0);
-  if (!isLater && !(/^[-~]$/.test(link) && day !== undefined && day - date.from <= 7)) return null;
-  return bareDay(day, date.end + link.length, date.end + words.length, written);
+  const isSameMonth = written.day > (date.written?.day ?? 0);
+  if (!isSameMonth && !(/^[-~]$/.test(link) && day - date.from <= 7)) return null;
+  return {
+    ...oneDay('named', day),
+    written,
+    start: date.end + link.length,
+    end: date.end + words.length,
+  };
 }
 
 function dayBefore(date: Reading, { text }: Source): Reading | null {
+  if (!holdsAt(STARTS_WITH_ITS_DAY, text, date.start)) return null;
   const [, words, number, link = ''] = matchAt(DAY_BEFORE, text, date.start) ?? [];
-  const last = date.written?.day ?? 0;
   const day = Number(number);
-  if (
-    !words ||
-    day < 1 ||
-    day >= last ||
-    !/^(?:the )?\d{1,2}[a-z ]/.test(text.slice(date.start, date.end))
-  )
-    return null;
-  // "Room 3, 12 March" and "Week 3 - 12 March" are not lists, but "11, 12 and 13 March" is.
-  const isLoose = link.includes(',') || link === ' - ';
-  if (
-    isLoose &&
-    last - day > 1 &&
-    /[a-z] $/.test(text.slice(0, date.start - link.length - words.length).slice(-2))
-  )
-    return null;
+  const distance = (date.written?.day ?? 0) - day;
+  if (!words || day < 1 || distance < 1) return null;
   const end = date.start - link.length;
-  return bareDay(date.from - (last - day), end - words.length, end, { ...date.written, day });
+  const start = end - words.length;
+  // "Room 3, 12 March" and "Week 3 - 12 March" are not lists, but "on 11, 12 and 13 March" is.
+  const isLoose = link.includes(',') || link === ' - ';
+  if (isLoose && distance > 1 && holdsAt(WORD_BEFORE, text, start)) return null;
+  return {
+    ...oneDay('named', date.from - distance),
+    written: { ...date.written, day },
+    start,
+    end,
+  };
+}
+
+/** Each day leads to the next, for as long as they stay in `room`. */
+function chain(date: Reading, step: typeof dayAfter, room: Span, source: Source): Reading[] {
+  const day = step(date, source);
+  if (!day || day.start < room.start || day.end > room.end) return [];
+  return [day, ...chain(day, step, room, source)];
 }
 
 /** Adds the days that borrow a neighbour's month: "October 9-11", "9 and 10 October", "10/9・10". */
 export function addBareDays(readings: Reading[], source: Source): Reading[] {
   const all: Reading[] = [];
-  readings.forEach((reading, index) => {
-    const floor = all[all.length - 1]?.end ?? 0;
-    const ceiling = readings[index + 1]?.start ?? Infinity;
-    const run = [reading];
-    if (namesItsMonth(reading) && !reading.weak) {
-      for (
-        let day = dayBefore(reading, source);
-        day && day.start >= floor;
-        day = dayBefore(day, source)
-      )
-        run.unshift(day);
-      for (
-        let day = dayAfter(reading, source);
-        day && day.end <= ceiling;
-        day = dayAfter(day, source)
-      )
-        run.push(day);
-    }
-    all.push(...run);
+  readings.forEach((date, index) => {
+    if (!namesItsMonth(date) || date.weak) return void all.push(date);
+    const room = {
+      start: all[all.length - 1]?.end ?? 0,
+      end: Math.min(readings[index + 1]?.start ?? Infinity, date.end + LONGEST_LIST),
+    };
+    const before = chain(date, dayBefore, room, source).reverse();
+    all.push(...before, date, ...chain(date, dayAfter, room, source));
   });
   return all;
 }

@@ -24,9 +24,10 @@ function agreeingDay(date: Reading, day: Serial, source: Source): Serial | undef
   return isNearer ? swapped.from : undefined;
 }
 
-function rank(reading: Reading): number {
-  if (namesItsMonth(reading)) return 3;
-  return ['weekday', 'relative', 'dayOfMonth'].indexOf(reading.kind);
+/** Whether `name` is a looser way of saying `date`. */
+function canName(name: Reading, date: Reading): boolean {
+  if (name.kind === 'weekday' && date.kind === 'relative') return true;
+  return (name.kind === 'weekday' || name.kind === 'relative') && date.written !== undefined;
 }
 
 function merge(first: Reading, second: Reading, source: Source): Reading | null {
@@ -34,20 +35,20 @@ function merge(first: Reading, second: Reading, source: Source): Reading | null 
   // The weekday that ends a line is dropped, so that the date is listed by its own line.
   const isWrapped = first.kind === 'weekday' && namesItsMonth(second) && LINE_END.test(joint);
   if (isWrapped) return weekdayOf(first.from) === weekdayOf(second.from) ? second : null;
-  if (rank(first) === rank(second) || Math.min(rank(first), rank(second)) < 0 || !JOINT.test(joint))
-    return null;
-  const [date, name] = rank(first) > rank(second) ? [first, second] : [second, first];
-  if (name.kind === 'dayOfMonth' || (joint.includes('-') && !namesItsMonth(date))) return null;
+
+  const [name, date] = canName(first, second) ? [first, second] : [second, first];
+  if (!canName(name, date) || !JOINT.test(joint)) return null;
   const day = agreeingDay(date, name.from, source);
-  // A wrong weekday is a slip, and the date stands. Other neighbours that disagree are two things.
-  const isSlip =
-    name.kind === 'weekday' && date.written && !joint.includes('-') && !joint.includes('、');
-  if (day === undefined && !isSlip && (date.weak || !namesItsMonth(date) || joint.includes('-')))
-    return null;
-  const closes = joint.includes('(') && source.text[second.end] === ')';
+  const isAgreed = day !== undefined;
+  // A dash mostly makes a span: "Fri 9 - Sun 11".
+  if (joint.includes('-') && !(isAgreed && namesItsMonth(date))) return null;
+  // Where the two disagree, a date that is sure of itself stands.
+  if (!isAgreed && (date.weak || !date.written)) return null;
+
+  const isInBrackets = joint.includes('(') && source.text[second.end] === ')';
+  const end = second.end + (isInBrackets ? 1 : 0);
   const from = day ?? date.from;
-  const weak = day === undefined && date.weak;
-  return { ...date, from, to: from, weak, start: first.start, end: second.end + (closes ? 1 : 0) };
+  return { ...date, from, to: from, weak: false, start: first.start, end };
 }
 
 /** "Friday, October 9", "10/9(金)" and "tomorrow (10/9)" each name one day. */
