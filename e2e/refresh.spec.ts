@@ -143,12 +143,20 @@ test('an import can be searched and stopped, and then only a pull carries it on'
   await button(page, 'Stop').click();
   await expect(page.getByText('Import stopped')).toBeVisible();
   const commands = fakeImap.commands.length;
-  await comeBack(page);
-  await ask(page, '');
+  await page.reload();
   await expect(holdings(page)).toBeVisible();
   expect(fakeImap.commands).toHaveLength(commands);
 
   await pullDown(page);
+  await expect(holdings(page)).toContainText('600 messages');
+});
+
+test('an import that lost its connection carries on when the app comes back', async ({
+  page,
+  fakeImap,
+}) => {
+  await openMidImport(page, fakeImap);
+  await comeBack(page);
   await expect(holdings(page)).toContainText('600 messages');
 });
 
@@ -190,8 +198,9 @@ test('a password that left the keychain is asked for again', async ({ page, fake
 });
 
 test('one failing mailbox is named and holds up no other', async ({ page, fakeImap, dovecot }) => {
+  fakeImap.login.userName = fakeImap.account.userName = 'second@example.com';
   await openWithNotes(page, fakeImap);
-  fakeImap.login.userName = 'second@example.com';
+  fakeImap.login.password = 'changed';
   dovecot.deliver([mail({ subject: 'Peas' }), mail({ subject: 'Beans' })]);
   await addMailbox(page, dovecot.account);
   await expect(page.getByText('2 new messages')).toBeVisible();
@@ -199,7 +208,7 @@ test('one failing mailbox is named and holds up no other', async ({ page, fakeIm
   dovecot.deliver([mail({ subject: 'Leeks' })]);
   await pullDown(page);
   await expect(row(page, 'Leeks')).toBeVisible();
-  await expect(banner(page)).toHaveText([/owner@example.com.*refused the login/]);
+  await expect(banner(page)).toHaveText([/second@example.com.*refused the login/]);
 });
 
 test('full storage stops the import, says what was saved and leaves search working', async ({

@@ -57,7 +57,7 @@ export function Chip({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel ?? label}
+      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       testID={testID}
       style={styles.target}

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { fontFamily, maxTextScale, typography, useColors, type ColorRole } from '@/shared/theme';
+import {
+  fontFamily,
+  maxTextScale,
+  spacing,
+  typography,
+  useColors,
+  type ColorRole,
+} from '@/shared/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -24,6 +31,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={HEADINGS.includes(variant) ? maxTextScale.heading : maxTextScale.body}
       style={[
+        styles.text,
         variants[variant],
         { color: colors[color] },
         bold && styles.bold,
@@ -38,6 +46,8 @@ export function Text({
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
+  // Lets a browser break a long word to fit, as a phone does.
+  text: { minWidth: spacing.none },
   bold: { fontFamily: fontFamily.bold },
   centered: { textAlign: 'center' },
 });

@@ -3,24 +3,27 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
-import { radius, size, stroke, themedStyles, typography } from '@/shared/theme';
+import { radius, size, spacing, themedStyles, typography } from '@/shared/theme';
 import { Icon } from './Icon';
 
 const ICONS = {
-  success: <Icon icon={CircleCheck} color="accentText" />,
-  info: <Icon icon={Info} color="accentText" />,
-  warning: <Icon icon={TriangleAlert} color="warningText" />,
-  error: <Icon icon={CircleAlert} color="dangerText" />,
+  success: <Icon icon={CircleCheck} color="card" />,
+  info: <Icon icon={Info} color="card" />,
+  warning: <Icon icon={TriangleAlert} color="card" />,
+  error: <Icon icon={CircleAlert} color="card" />,
 };
 
 /** Shows what is passed to `notify`. */
 export function Toasts(): ReactElement {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Toaster
       position="bottom-center"
-      theme="system"
+      // Above a footer, so that it never covers the main action.
+      offset={bottom + size.button + spacing.xl}
       visibleToasts={1}
       icons={ICONS}
       positionerStyle={styles.place}
@@ -35,12 +38,7 @@ export function Toasts(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   place: { maxWidth: size.form, alignSelf: 'center' },
-  toast: {
-    borderRadius: radius.control,
-    borderWidth: stroke.border,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  title: { ...typography.small, fontWeight: 'normal', color: colors.text },
-  description: { ...typography.small, color: colors.secondary },
+  toast: { borderRadius: radius.control, backgroundColor: colors.text },
+  title: { ...typography.small, fontWeight: 'normal', color: colors.card },
+  description: { ...typography.small, color: colors.border },
 }));

@@ -10,6 +10,8 @@ const GROUNDS_OF_TEXT = {
   dangerText: [...SURFACES, 'dangerTint'],
   warningText: [...SURFACES, 'warningTint'],
   onFill: ['accentFill', 'accentFillPressed', 'dangerFill', 'dangerFillPressed'],
+  card: ['text'],
+  border: ['text'],
   onCurrentMatch: ['currentMatch'],
 };
 

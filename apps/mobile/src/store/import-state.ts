@@ -8,7 +8,7 @@ interface ImportState {
   report: ImportReport | null;
   /** Messages with a higher serial are marked as new. */
   newAfterSerial: number;
-  /** Then only a pull carries the import on. */
+  /** Deleting a mailbox stops an import too, but only the Stop button gets a toast. */
   stoppedByOwner: boolean;
   /** Mailboxes whose problem banner was closed since the last import. */
   dismissed: string[];

@@ -18,7 +18,9 @@ export function MessageScreen(): ReactElement {
   if (opened) {
     const start = Number.parseInt(offset, 10);
     const line = start >= 0 ? { start, end: start + 1 } : null;
-    return <MessageReader key={`${id}/${offset}`} {...opened} line={line} />;
+    return (
+      <MessageReader key={`${id}/${opened.message.receivedAt}/${offset}`} {...opened} line={line} />
+    );
   }
   return (
     <Screen title={t('message.title')}>

@@ -21,9 +21,10 @@ export function ImportWatcher(): ReactElement | null {
   return importing ? <Awake /> : null;
 }
 
+/** An import that the owner stopped does not count as unfinished. */
 async function carryOn({ importer }: Archive): Promise<void> {
   const unfinished = await importer.hasUnfinishedWork().catch(() => false);
-  if (unfinished && !useImportState.getState().stoppedByOwner) await importer.refresh();
+  if (unfinished) await importer.refresh();
 }
 
 /** A phone that locks itself suspends the import. */

@@ -81,7 +81,6 @@ function Sources({ answer, results }: { answer: Answer; results: MessageSummary[
             <Chip
               key={id}
               label={label}
-              accessibilityLabel={t('answer.openSource', { subject: label })}
               leading={<SourceStar small />}
               trailing={isSample && <Badge label={t('common.sample')} />}
               onPress={() => openMessage(id)}

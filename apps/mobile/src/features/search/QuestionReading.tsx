@@ -9,7 +9,7 @@ import { ChipRow } from '@/components/ChipRow';
 import { Text } from '@/components/Text';
 import { useDateLabels } from '@/shared/use-date-labels';
 
-/** Chips that show how the question was read, and how much it found. */
+/** Chips that show how the question was read, or else how much it found. */
 export function QuestionReading({ search }: { search: SearchResult }): ReactElement {
   const { t } = useTranslation();
   const labels = useDateLabels();
@@ -29,7 +29,7 @@ export function QuestionReading({ search }: { search: SearchResult }): ReactElem
       {corrections.map(({ used }, index) => (
         <Chip key={index} icon={SpellCheck} label={t('search.showing', { used })} />
       ))}
-      {count > 0 && search.kind === 'lookup' && (
+      {count > 0 && !range && !sender && corrections.length === 0 && (
         <Text variant="small" color="secondary" aria-live="polite">
           {count < RESULT_LIMIT
             ? t('search.results', { count })

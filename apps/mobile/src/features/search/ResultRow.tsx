@@ -2,7 +2,7 @@ import type { Focus, MessageSummary } from '@mailsearch/core';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -43,21 +43,22 @@ export const ResultRow = memo(function ResultRow({
     ? (preview?.subject ?? { text: message.subject, highlights: [] })
     : { text: t('search.noSubject'), highlights: [] };
   const snippet = preview?.snippet ?? { text: '', highlights: [] };
+  // A browser names a button from all that is in it. A phone is given the same words.
   const label = [
     starred && t('search.source'),
-    isNew && t('search.new'),
-    isSample && t('common.sample'),
     sender,
-    subject.text,
+    isSample && t('common.sample'),
+    isNew && t('search.new'),
     date,
-    hasAttachments && t('search.hasAttachments'),
+    subject.text,
     snippet.text,
+    hasAttachments && t('search.hasAttachments'),
   ];
 
   return (
     <Pressable
       role="button"
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={Platform.OS === 'web' ? undefined : label.filter(Boolean).join(', ')}
       onPress={() => openMessage(id)}
       testID="result-row"
       style={styles.row}

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { themedStyles } from '@/shared/theme';
 import { useFontsReady } from '@/shared/use-fonts-ready';
 import { ArchiveContext } from './archive-context';
 import { RecoveryScreen } from './RecoveryScreen';
+import { Screens } from './Screens';
 import { useOpening } from './use-opening';
 
 void SplashScreen.preventAutoHideAsync();
@@ -35,7 +35,7 @@ export function AppRoot(): ReactElement {
         {ready && archive && (
           <ArchiveContext value={archive}>
             <QueryClientProvider client={queryClient}>
-              <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+              <Screens />
               <ImportWatcher />
               <Toasts />
             </QueryClientProvider>

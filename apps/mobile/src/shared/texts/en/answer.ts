@@ -7,7 +7,6 @@ export const answer = {
   sources_one: 'Source',
   sources_other: 'Sources',
   closestMatch: 'Closest match',
-  openSource: 'Open starred source: {{subject}}',
   unverified: 'Not found in the mail: {{facts}}',
   reminder: 'Answers are summaries. Check important facts in the starred mail.',
   unavailable: 'AI answers unavailable: {{reason}}',

@@ -9,7 +9,6 @@ export const answer: typeof english = {
   sources_one: '出典',
   sources_other: '出典',
   closestMatch: 'いちばん近いメール',
-  openSource: 'スター付きの出典を開く: {{subject}}',
   unverified: 'メールに見つからない内容: {{facts}}',
   reminder: '回答は要約です。大切な内容はスター付きのメールで確かめてください。',
   unavailable: 'AI回答は使えません（{{reason}}）',

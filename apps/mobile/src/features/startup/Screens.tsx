@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useColors } from '@/shared/theme';
+
+export function Screens(): ReactElement {
+  const contentStyle = { backgroundColor: useColors().page };
+  return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
+}
