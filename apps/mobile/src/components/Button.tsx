@@ -17,7 +17,6 @@ const LOOKS = {
   secondary: { text: 'accentText', ground: 'card', pressed: 'pressed', border: 'border' },
   quiet: { text: 'accentText', pressed: 'pressed' },
   danger: { text: 'onFill', ground: 'dangerFill', pressed: 'dangerFillPressed' },
-  quietDanger: { text: 'dangerText', pressed: 'dangerTint' },
 } satisfies Record<string, Look>;
 
 interface ButtonProps {

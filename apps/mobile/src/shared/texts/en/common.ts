@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Mail Search',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

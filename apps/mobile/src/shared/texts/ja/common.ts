@@ -1,7 +1,6 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  appName: 'メール検索',
   back: '戻る',
   cancel: 'キャンセル',
   close: '閉じる',
