@@ -2,7 +2,7 @@ import { propertyRuns } from '@mailsearch/testkit/property-runs';
 import dayjs from 'dayjs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { quotedSpans } from '../text/quoting';
+import { quotingOf } from '../text/quoting';
 import { dayOf, daysIn } from './days';
 import { findDates } from './find-dates';
 import { fold } from './fold';
@@ -43,7 +43,7 @@ function expectRealDays({ from, to }) {
 test('any body gives real days, in order, each inside its line', () => {
   const property = fc.property(soup, moment, (body, receivedAt) => {
     expect(fold(body)).toHaveLength(body.length);
-    expectInOrder(quotedSpans(body), body);
+    expectInOrder(quotingOf(body).quoted, body);
     const found = findDates(body, receivedAt);
     expectInOrder(found, body);
     for (const date of found) {

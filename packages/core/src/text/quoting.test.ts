@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { quotedSpans } from './quoting';
+import { quotingOf } from './quoting';
 
 function quoted(body: string) {
-  return quotedSpans(body).map(({ start, end }) => body.slice(start, end));
+  return quotingOf(body).quoted.map(({ start, end }) => body.slice(start, end));
 }
 
 describe('an older mail without marks runs to the end', () => {

@@ -55,8 +55,3 @@ export function quotingOf(body: string): Quoting {
   }
   return { quoted: union(body, spans), headers: union(body, [...headers, ...attributions]) };
 }
-
-/** The quoted and forwarded text of a body with its headers; in order, and never overlapping. */
-export function quotedSpans(body: string): Span[] {
-  return quotingOf(body).quoted;
-}

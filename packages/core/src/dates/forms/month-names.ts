@@ -67,7 +67,7 @@ export const MONTH_NAMES: Family = {
     ),
     // 9 October, the 9th of Oct 2026
     form(
-      `${STARTS}(?:the )?(${DAY}|${ORDINAL}|${CARDINAL})((?: day)? of${GAP}|\\.? |-|)`,
+      `${STARTS}(?:the )?(${DAY}|${ORDINAL}|${CARDINAL})((?: day)? of${GAP}|\\.?${GAP}|-|)`,
       `(${MONTH})(?! (?:be|not|have|also|need|take)\\b(?<=may \\w{2,4}))${YEAR}`,
       ([day = '', joint, month, year], source, span) => {
         const meaning = named(source, month, day, year);

@@ -1,7 +1,7 @@
 import type { Reading } from '../reading';
 
 /** No joining word is longer. */
-const MAX_GAP = 12;
+const MAX_GAP = 16;
 
 /** Replaces two readings that stand close together with what `merge` makes of them, if anything. */
 export function mergeNeighbours(

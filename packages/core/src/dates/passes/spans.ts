@@ -71,7 +71,10 @@ function join(first: Reading, second: Reading, source: Source): Reading | null {
   if (!isList && !THROUGH.test(joint)) return null;
   const isSpan = isList ? holdsAt(BETWEEN, text, first.start) : !isMove(first, second, joint, text);
   const lacksMonth = second.written !== undefined && second.written.month === undefined;
-  if (!isSpan && !lacksMonth) return null;
+  // In "next Tuesday or Wednesday" both are next week's.
+  const lacksWeek =
+    first.kind === 'relative' && second.kind === 'weekday' && isList && !second.weak;
+  if (!isSpan && !lacksMonth && !lacksWeek) return null;
 
   borrowYear(first, second);
   const day = dayAfter(first, second);

@@ -4,7 +4,7 @@ import { namesItsMonth, type Reading, type Source } from '../reading';
 import { mergeNeighbours } from './neighbours';
 
 const LINE_END = /^,? {0,2}\r?\n[> ]{0,4}$/;
-const JOINT = /^\.?[ ,、の(-]{0,3}(?:the |on )?$/;
+const JOINT = /^(?:\.| (?:morning|afternoon|evening|night))?[ ,、の(-]{0,3}(?:the |on )?$/;
 
 /** The day that `date` means, given that it is the weekday of `day`. */
 function agreeingDay(date: Reading, day: Serial, source: Source): Serial | undefined {
