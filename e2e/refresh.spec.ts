@@ -189,6 +189,26 @@ test('a refused login links to Edit Mailbox, and a busy server does not', async 
   await expect(field(page, 'App password')).toBeVisible();
 });
 
+test('a missing folder is named, and a skipped message is counted and tried again', async ({
+  page,
+  fakeImap,
+}) => {
+  await openWithNotes(page, fakeImap);
+  fakeImap.faults = {
+    onCommand: (command) =>
+      command.startsWith('EXAMINE') ? { reply: 'NO [NONEXISTENT] Gone' } : undefined,
+  };
+  await pullDown(page);
+  await expect(banner(page)).toContainText('INBOX: The server has no such folder');
+
+  fakeImap.faults = { vanishedUids: fakeImap.deliver([mail({ subject: 'Peas' })]) };
+  await pullDown(page);
+  await expect(page.getByText('1 message was skipped')).toBeVisible();
+  fakeImap.faults = {};
+  await pullDown(page);
+  await expect(row(page, 'Peas')).toBeVisible();
+});
+
 test('a password that left the keychain is asked for again', async ({ page, fakeImap }) => {
   await openWithNotes(page, fakeImap);
   await page.evaluate(() => sessionStorage.clear());

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { radius, size, spacing, themedStyles, typography } from '@/shared/theme';
@@ -15,6 +16,9 @@ const ICONS = {
   error: <Icon icon={CircleAlert} color="card" />,
 };
 
+// Reanimated cannot run sonner-native's own animations in a browser.
+const FADE = { enter: FadeIn, exit: FadeOut };
+
 /** Shows what is passed to `notify`. */
 export function Toasts(): ReactElement {
   const styles = useStyles();
@@ -26,6 +30,7 @@ export function Toasts(): ReactElement {
       offset={bottom + size.button + spacing.xl}
       visibleToasts={1}
       icons={ICONS}
+      animation={FADE}
       positionerStyle={styles.place}
       toastOptions={{
         style: styles.toast,
