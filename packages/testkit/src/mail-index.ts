@@ -3,9 +3,11 @@ import { createMailSearch, type MailSearch } from '@mailsearch/core/search/mail-
 import { ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from '@mailsearch/core/store/mailboxes';
 import { insertMessages, prepareMessage } from '@mailsearch/core/store/messages';
 import { openStore } from '@mailsearch/core/store/open-store';
-import { openNodeDatabase } from '@mailsearch/testkit/node-database';
+import type { Store } from '@mailsearch/core/store/store';
+import { openNodeDatabase } from './node-database';
 
 export interface MailIndex {
+  store: Store;
   search: MailSearch;
   add(messages: readonly MailContent[]): Promise<void>;
 }
@@ -16,12 +18,28 @@ export async function openMailIndex(): Promise<MailIndex> {
   await ensureUnsyncedMailbox(store, LOCAL_MAILBOX_ID);
   let uid = 0;
   return {
+    store,
     search: createMailSearch(store),
-    add(messages) {
-      const prepared = messages.map((content) =>
+    async add(messages) {
+      const prepared = await Promise.all(messages.map((content) =>
         prepareMessage({ mailboxId: LOCAL_MAILBOX_ID, folder: 'INBOX', uid: ++uid }, content),
-      );
+      ));
       return store.transaction((sql) => insertMessages(sql, prepared));
     },
+  };
+}
+
+/** An invented message, received on 1 October 2025 unless it says otherwise. */
+export function mailContent(fields: Partial<MailContent>): MailContent {
+  return {
+    messageIdHeader: null,
+    from: 'desk@example.com',
+    to: [],
+    subject: '',
+    receivedAt: '2025-10-01T00:00:00.000Z',
+    bodyText: '',
+    truncated: false,
+    attachmentNames: [],
+    ...fields,
   };
 }
