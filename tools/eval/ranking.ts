@@ -1,5 +1,5 @@
 import type { DataSet, LabelledQuestion } from './data-sets';
-import { openMailIndex } from './mail-index';
+import { openMailIndex } from '@mailsearch/testkit/mail-index';
 import { percent } from './percent';
 import { openPlainBm25 } from './plain-bm25';
 

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { HOUSEHOLD_NOW, readJsonLines, readJsonSet } from './data-sets';
-import { openMailIndex } from './mail-index';
+import { openMailIndex } from '@mailsearch/testkit/mail-index';
 import { percent } from './percent';
 
 interface PeriodQuestion {

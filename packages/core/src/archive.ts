@@ -43,7 +43,7 @@ function storeLocalMail(store: Store, content: MailContent): Promise<string> {
   return store.transaction(async (sql) => {
     await ensureUnsyncedMailbox(sql, LOCAL_MAILBOX_ID);
     const uid = (await lastUid(sql, place.mailboxId, place.folder)) + 1;
-    const message = prepareMessage({ ...place, uid }, content);
+    const message = await prepareMessage({ ...place, uid }, content);
     await insertMessages(sql, [message]);
     return message.id;
   });

@@ -21,9 +21,11 @@ export async function openMailIndex(): Promise<MailIndex> {
     store,
     search: createMailSearch(store),
     async add(messages) {
-      const prepared = await Promise.all(messages.map((content) =>
-        prepareMessage({ mailboxId: LOCAL_MAILBOX_ID, folder: 'INBOX', uid: ++uid }, content),
-      ));
+      const prepared = await Promise.all(
+        messages.map((content) =>
+          prepareMessage({ mailboxId: LOCAL_MAILBOX_ID, folder: 'INBOX', uid: ++uid }, content),
+        ),
+      );
       return store.transaction((sql) => insertMessages(sql, prepared));
     },
   };

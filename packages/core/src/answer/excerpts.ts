@@ -8,10 +8,12 @@ const MIN_EXCERPT_LENGTH = 10;
 const SHRINK_MARGIN = 0.97;
 
 /** A message as it is offered: `bodyText` is only the passages around the matches. */
-export type Excerpt = Pick<Message, 'subject' | 'from' | 'receivedAt' | 'bodyText'>;
+export interface Excerpt extends Pick<Message, 'subject' | 'from' | 'receivedAt' | 'bodyText'> {
+  whole: Message;
+}
 
-export function excerptOf(message: Excerpt, focus: Focus, maxLength = MAX_EXCERPT_LENGTH): Excerpt {
-  return { ...message, bodyText: excerpt(message, focus, maxLength) };
+export function excerptOf(message: Message, focus: Focus, maxLength = MAX_EXCERPT_LENGTH): Excerpt {
+  return { ...message, whole: message, bodyText: excerpt(message, focus, maxLength) };
 }
 
 /** On the safe side: three letters or spaces to a token, and one for any other character. */
@@ -27,7 +29,9 @@ function shrink(full: Excerpt, focus: Focus, maxTokens: number): Excerpt {
     if (tokens <= maxTokens) return result;
     const length = Math.floor((result.bodyText.length * maxTokens * SHRINK_MARGIN) / tokens);
     result =
-      length < MIN_EXCERPT_LENGTH ? { ...full, bodyText: '' } : excerptOf(full, focus, length);
+      length < MIN_EXCERPT_LENGTH
+        ? { ...full, bodyText: '' }
+        : excerptOf(full.whole, focus, length);
   }
 }
 

@@ -15,8 +15,10 @@ export function createSampleMail(store: Store, mailboxes: Mailboxes, now: () => 
   const mailboxId = SAMPLE_MAILBOX_ID;
   return {
     async load(language) {
-      const messages = sampleMessages(language, now()).map((content, index) =>
-        prepareMessage({ mailboxId, folder: 'INBOX', uid: index + 1 }, content),
+      const messages = await Promise.all(
+        sampleMessages(language, now()).map((content, index) =>
+          prepareMessage({ mailboxId, folder: 'INBOX', uid: index + 1 }, content),
+        ),
       );
       await store.transaction(async (sql) => {
         await ensureUnsyncedMailbox(sql, mailboxId);

@@ -1,6 +1,8 @@
 import { readCandidates } from '../store/candidates';
 import { toSummary } from '../store/message-reads';
 import type { Sql } from '../store/store';
+import type { TermCounter } from '../store/vocabulary';
+import { hasUnspaced } from '../text/scripts';
 import { correctionsUsed } from './corrections';
 import { focusOf } from './focus';
 import { poolsFor } from './pools';
@@ -10,15 +12,26 @@ import { scheduleFor } from './schedule';
 import type { SearchResult } from './search-result';
 
 /** The index chooses about a hundred candidates, and their text is then scored here. */
-export async function find(sql: Sql, text: string, now: Date): Promise<SearchResult> {
-  const query = await buildQuery(sql, text, now);
+export async function find(
+  sql: Sql,
+  countTerms: TermCounter,
+  text: string,
+  now: Date,
+): Promise<SearchResult> {
+  const query = await buildQuery(sql, countTerms, text, now);
   const { kind, range, rangeMeans } = query;
   const focus = focusOf(query);
   const ranked = rank(await readCandidates(sql, poolsFor(query), focus.range), query);
   return {
     text,
     kind,
-    terms: query.words.flatMap((word) => (word.hint ? [] : word.terms)),
+    terms: [
+      ...new Set(
+        query.words.flatMap((word) =>
+          word.hint ? [] : hasUnspaced(word.typed) ? word.terms : [word.typed],
+        ),
+      ),
+    ],
     range,
     rangeMeans,
     sender: query.sender?.name ?? null,

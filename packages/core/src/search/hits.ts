@@ -1,5 +1,6 @@
 import { findDates } from '../dates/find-dates';
 import type { DayRange, Message, Span } from '../model';
+import { lineAfter, lineAround } from '../text/lines';
 import { locate } from '../text/locate';
 import { fold } from '../text/normalize';
 import { unfolder } from '../text/offsets';
@@ -16,29 +17,41 @@ export function inOrder(hits: Hit[]): Hit[] {
 }
 
 /** Where the focus's terms stand in a text, in order. */
-export function termHits(text: string, focus: Focus): Hit[] {
+export function termHits(text: string, focus: Focus, limit = MAX_HITS_PER_TERM): Hit[] {
   if (focus.terms.length === 0) return [];
   const folded = fold(text);
   const unfold = unfolder(text);
   return inOrder(
     focus.terms.flatMap(({ term, weight }, index) =>
-      locate(folded, term, MAX_HITS_PER_TERM).map((span) => ({
-        ...unfold(span),
-        key: index + 1,
-        worth: weight,
-      })),
+      locate(folded, term, limit).map((span) => {
+        const { start, end } = unfold(span);
+        return { start, end, key: index + 1, worth: weight };
+      }),
     ),
   );
 }
 
 /** The dates of a body: those in the range, or all of them without one. */
 export function dateHits(
-  message: Pick<Message, 'bodyText' | 'receivedAt'>,
+  { bodyText, receivedAt, extractedDates }: Message,
   range: DayRange | null,
 ): Hit[] {
-  return findDates(message.bodyText, new Date(message.receivedAt))
-    .filter((date) => !range || (date.from <= range.to && date.to >= range.from))
-    .map(({ start, end }) => ({ start, end, key: DATE_KEY, worth: range ? DATE_WORTH : 0 }));
+  const offsets = extractedDates
+    .filter(({ date }) => !range || (date >= range.from && date <= range.to))
+    .map(({ offset }) => offset);
+  if (offsets.length === 0) return [];
+  // Only where a date starts is stored, so its lines are read again to learn where it ends.
+  const shift = lineAround(bodyText, Math.min(...offsets)).start;
+  const lastLine = lineAround(bodyText, Math.max(...offsets));
+  const lines = bodyText.slice(shift, (lineAfter(bodyText, lastLine) ?? lastLine).end);
+  return findDates(lines, new Date(receivedAt))
+    .filter(({ start }) => offsets.includes(shift + start))
+    .map(({ start, end }) => ({
+      start: shift + start,
+      end: shift + end,
+      key: DATE_KEY,
+      worth: range ? DATE_WORTH : 0,
+    }));
 }
 
 /** Joins hits that touch, as the pairs of a Japanese word do. */

@@ -1,6 +1,7 @@
 import type { Message } from '../model';
 import { readMessages, readNewest, readTotals } from '../store/message-reads';
 import type { Sql } from '../store/store';
+import { createTermCounter } from '../store/vocabulary';
 import { find } from './find';
 import { RESULT_LIMIT } from './pools';
 import { previewOf } from './preview';
@@ -25,8 +26,9 @@ export interface MailSearch {
 }
 
 export function createMailSearch(sql: Sql): MailSearch {
+  const countTerms = createTermCounter(sql);
   return {
-    find: (text, now) => find(sql, text, now),
+    find: (text, now) => find(sql, countTerms, text, now),
     previews: async (ids, focus) =>
       (await readMessages(sql, ids)).map((message) => previewOf(message, focus)),
     messages: (ids) => readMessages(sql, ids),

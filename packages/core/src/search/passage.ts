@@ -22,23 +22,26 @@ export function widen(text: string, stretch: Span, length: number, maxLead: numb
   return { start, end: whole(text, Math.min(text.length, start + length)) };
 }
 
+function endOfLastWord(text: string, start: number, length: number): number {
+  if (start + length >= text.length) return text.length;
+  // Half of an amount or a date would be a wrong one.
+  const unfinished = /[\w,./:-]{1,24}$/.exec(text.slice(start + (length >> 1), start + length));
+  return whole(text, start + length - (unfinished?.[0].length ?? 0));
+}
+
 /** From the first to the last match of the stretch where they are densest. */
 export function bestPassage(body: string, focus: Focus, maxLength: number): Span | null {
   const stretch = densestStretch(termHits(body, focus), maxLength);
   return stretch && { start: stretch.start, end: stretch.end };
 }
 
-export function focusHits(message: Pick<Message, 'bodyText' | 'receivedAt'>, focus: Focus): Hit[] {
+export function focusHits(message: Message, focus: Focus, limit?: number): Hit[] {
   const dates = focus.range ? dateHits(message, focus.range) : [];
-  return inOrder([...termHits(message.bodyText, focus), ...dates]);
+  return inOrder([...termHits(message.bodyText, focus, limit), ...dates]);
 }
 
 /** At most `maxLength` characters of a body: the passages around its best matches, in order. */
-export function excerpt(
-  message: Pick<Message, 'bodyText' | 'receivedAt'>,
-  focus: Focus,
-  maxLength: number,
-): string {
+export function excerpt(message: Message, focus: Focus, maxLength: number): string {
   const body = message.bodyText;
   if (body.length <= maxLength) return body;
   let hits = focusHits(message, focus);
@@ -58,7 +61,7 @@ export function excerpt(
   for (const stretch of stretches.sort((a, b) => a.start - b.start)) {
     const lead = Math.max(length / 3, stretch.start + length - body.length);
     const start = Math.max(reached, widen(body, stretch, length, Math.floor(lead)).start);
-    const end = whole(body, Math.min(body.length, start + length));
+    const end = endOfLastWord(body, start, length);
     text += (text && start > reached ? GAP : '') + body.slice(start, end);
     reached = end;
   }

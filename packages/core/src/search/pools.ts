@@ -1,10 +1,13 @@
 import type { Pool } from '../store/candidates';
-import { matchAny, matchPhrase, matchSender } from '../store/match-expression';
-import { P } from './p';
+import { isLoneCharacter, matchAny, matchPhrase, matchSender } from '../store/match-expression';
 import type { Query } from './query';
 import type { WeighedTerm, WeighedWord } from './weigh';
 
 export const RESULT_LIMIT = 50;
+const MAX_SCORED_BY_INDEX = 3000;
+/** Commoner terms only help to order the chosen, and the commonest are left to the final score. */
+const MAX_HELPING_TERMS = 6;
+const MAX_SHARE_OF_HELPING_TERM = 0.15;
 
 function termsOf(words: WeighedWord[]): WeighedTerm[] {
   return words
@@ -15,24 +18,22 @@ function termsOf(words: WeighedWord[]): WeighedTerm[] {
 
 /** bm25 costs the same for every message that matches, so the rarest terms choose which do. */
 function matchWords({ words, total }: Query): string | null {
-  const terms = termsOf(words.filter((word) => !word.hint));
-  if (terms.length === 0) return null;
-
-  const choosing: WeighedTerm[] = [];
+  const choosing = new Set<string>();
   let messages = 0;
-  for (const term of terms) {
-    if (choosing.length > 0 && messages + term.messages > P.budget) continue;
-    choosing.push(term);
+  for (const term of termsOf(words.filter((word) => !word.hint))) {
+    if (choosing.size > 0 && messages + term.messages > MAX_SCORED_BY_INDEX) continue;
+    choosing.add(term.term);
     messages += term.messages;
   }
-  const any = (some: WeighedTerm[]): string => matchAny([...new Set(some.map(({ term }) => term))]);
-  const helping = [
-    ...terms,
-    ...termsOf(words.filter((word) => word.hint && word.weight === 1)),
-  ].filter((term) => !choosing.includes(term) && term.messages < total * P.common);
-  return helping.length > 0
-    ? `${any(choosing)} AND ${any([...choosing, ...helping])}`
-    : any(choosing);
+  if (choosing.size === 0) return null;
+
+  const helping = termsOf(words.filter((word) => !word.hint || word.weight === 1))
+    .filter(({ term }) => !choosing.has(term) && !isLoneCharacter(term))
+    .filter((term) => term.messages < total * MAX_SHARE_OF_HELPING_TERM)
+    .slice(0, MAX_HELPING_TERMS)
+    .map(({ term }) => term);
+  const chosen = matchAny([...choosing]);
+  return helping.length > 0 ? `${chosen} AND ${matchAny([...choosing, ...helping])}` : chosen;
 }
 
 /** Where to look for the messages that may reach the list. */
@@ -44,7 +45,7 @@ export function poolsFor(query: Query): Pool[] {
   const arrived = range && rangeMeans === 'arrival' ? range : undefined;
   const pools: Pool[] = [];
 
-  if (match) pools.push({ match, arrived, best: P.best, newest: 10 });
+  if (match) pools.push({ match, arrived, best: RESULT_LIMIT, newest: 6 });
   if (sender) {
     const from = matchSender(sender.terms);
     pools.push(

@@ -8,6 +8,7 @@ import { hasUnspaced } from '../text/scripts';
 const SNIPPET_LENGTH = 160;
 /** About what two lines of a row show, so that the matches are not in the part that is cut off. */
 const VISIBLE = { spaced: 72, unspaced: 36 };
+const HITS_PER_TERM = 40;
 const NO_FOCUS: Focus = { terms: [], range: null };
 
 function oneLine(text: string): string {
@@ -16,7 +17,7 @@ function oneLine(text: string): string {
 
 function bodySnippet(message: Message, focus: Focus): MarkedText | null {
   const body = message.bodyText;
-  const hits = focusHits(message, focus);
+  const hits = focusHits(message, focus, HITS_PER_TERM);
   const visible = hasUnspaced(body.slice(0, SNIPPET_LENGTH)) ? VISIBLE.unspaced : VISIBLE.spaced;
   const stretch = densestStretch(hits, visible);
   if (!stretch) return null;
@@ -27,7 +28,7 @@ function bodySnippet(message: Message, focus: Focus): MarkedText | null {
   let reached = span.start;
   const highlights = highlightsOf(within(hits, span)).map(({ start, end, kind }) => {
     const between = oneLine(body.slice(reached, start));
-    text += text === '' ? between.trimStart() : between;
+    text += text === '' ? between.replace(/^[\s>]+/, '') : between;
     const marked = oneLine(body.slice(start, end));
     text += marked;
     reached = end;

@@ -1,5 +1,6 @@
 import { dayOf } from '../dates/days';
 import type { Sql } from '../store/store';
+import type { TermCounter } from '../store/vocabulary';
 import { readQuestion, type Question } from './question';
 import { confirmSender, type Sender } from './sender';
 import { weighWords, type WeighedWord } from './weigh';
@@ -19,9 +20,14 @@ export interface Query extends Pick<
   total: number;
 }
 
-export async function buildQuery(sql: Sql, text: string, now: Date): Promise<Query> {
+export async function buildQuery(
+  sql: Sql,
+  countTerms: TermCounter,
+  text: string,
+  now: Date,
+): Promise<Query> {
   const question = readQuestion(text, now);
-  const { words, total } = await weighWords(sql, question);
+  const { words, total } = await weighWords(sql, countTerms, question);
   const sender = await confirmSender(sql, question.possibleSender);
   const isName = (word: WeighedWord): boolean =>
     word.hint || word.terms.every((term) => sender?.terms.includes(term));

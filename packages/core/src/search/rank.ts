@@ -1,5 +1,4 @@
 import { arrivalBounds, type Candidate } from '../store/candidates';
-import { P } from './p';
 import { locate } from '../text/locate';
 import { phrasePattern } from './phrases';
 import { RESULT_LIMIT } from './pools';
@@ -11,6 +10,11 @@ const MENTION_BONUS = 5;
 const ARRIVAL_BONUS = 2.5;
 /** With nothing else asked, all the sender's mail ties above any that only talks of them. */
 const SENDER_ONLY_SCORE = 1000;
+const SENDER_BONUS = 4;
+/** For an amount when asked how much, or a date when asked when. */
+const HOLDS_WHAT_IS_ASKED = 1.1;
+/** Newsletters talk of everything, and are seldom what is asked for. */
+const BULK_SHARE = 0.8;
 const CURRENCY_SIGNS = ['¥', '円', '$', '€', '£'];
 const BULK_SIGNS = ['unsubscribe', '配信停止', '配信解除', '配信の停止', '購読解除'];
 
@@ -30,14 +34,14 @@ function textScore(candidate: Candidate, mail: ScoredText, query: Query): number
   let score = scoreWords(mail, query.words);
   if (score === 0) return 0;
   const holds = (signs: string[]): boolean => signs.some((sign) => mail.text.includes(sign));
-  if (holds(BULK_SIGNS)) score *= P.bulk;
+  if (holds(BULK_SIGNS)) score *= BULK_SHARE;
   if (
     query.asksFor === 'amount'
       ? holds(CURRENCY_SIGNS)
       : query.asksFor === 'date' && candidate.hasDate
   )
-    score *= P.asks;
-  return fromSender ? score + P.sender : score;
+    score *= HOLDS_WHAT_IS_ASKED;
+  return fromSender ? score + SENDER_BONUS : score;
 }
 
 /** The spec's ranking: term matches, plus 5 for a mention in the range, newer first on a tie. */

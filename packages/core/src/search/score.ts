@@ -5,11 +5,25 @@ import { locate } from '../text/locate';
 import { fold } from '../text/normalize';
 import { hasUnspaced } from '../text/scripts';
 import { densestStretch, type Hit } from './closeness';
-import { P } from './p';
 import type { Reading, WeighedWord } from './weigh';
 
 const SUBJECT_WEIGHT = 3;
 const SENDER_WEIGHT = 2;
+/** Only a little less, because forwarded text is often the only copy of what was written. */
+const QUOTED_WEIGHT = 0.9;
+/** The share of a match's worth that comes from being there at all, however long the mail. */
+const PRESENCE = 0.5;
+/** BM25's k1: how soon repeats stop counting. */
+const SATURATION = 0.6;
+/** A body match is worth 1 in a short mail, and half as much in one this much longer. */
+const HALVING_LENGTH = 1000;
+const SHORTEST_LENGTH = 100;
+/** Words within about a sentence earn this share of their worth again. */
+const TOGETHER_BONUS = 0.3;
+const SENTENCE_LENGTH = { spaced: 120, unspaced: 60 };
+/** So do neighbours in the question that are neighbours in the mail, give or take a short word. */
+const SEQUENCE_BONUS = 0.6;
+const MAX_GAP = 5;
 /** More repeats than this add nothing that could change the order. */
 const MAX_HITS = 16;
 /** A kana word is only there if most of its pairs are: メニュー is no part of スキューバ. */
@@ -51,13 +65,14 @@ function isQuoted({ quoted, bodyStart }: ScoredText, start: number): boolean {
 
 /** In steps, so that mails of much the same length tie and the newer comes first. */
 function lengthPenalty(mail: ScoredText): number {
-  const length = Math.max(P.floor, mail.text.length - mail.bodyStart);
-  const stepped = P.floor * 2 ** (Math.floor(2 * Math.log2(length / P.floor)) / 2);
-  return 1 - P.b + (P.b * stepped) / P.pivot;
+  const length = Math.max(SHORTEST_LENGTH, mail.text.length - mail.bodyStart);
+  const stepped = SHORTEST_LENGTH * 2 ** (Math.floor(2 * Math.log2(length / SHORTEST_LENGTH)) / 2);
+  return 1 + (stepped - SHORTEST_LENGTH) / HALVING_LENGTH;
 }
 
+/** 1 for one match in the body, and less for each further one. */
 function saturated(matches: number): number {
-  return P.delta + ((1 - P.delta) * matches * (P.k1 + 1)) / (matches + P.k1);
+  return PRESENCE + (1 - PRESENCE) * ((matches * (1 + SATURATION)) / (matches + SATURATION));
 }
 
 interface Found {
@@ -78,7 +93,7 @@ function findReading(mail: ScoredText, { terms }: Reading, penalty: number): Fou
       const { start } = spans[at]!;
       if (start < mail.bodyStart)
         matches += start < mail.senderStart ? SUBJECT_WEIGHT : SENDER_WEIGHT;
-      else matches += (isQuoted(mail, start) ? P.quoted : 1) / penalty;
+      else matches += (isQuoted(mail, start) ? QUOTED_WEIGHT : 1) / penalty;
     }
     present++;
     found ??= { score: 0, worth: 0, spans };
@@ -100,7 +115,7 @@ function sequenceBonus(hits: readonly Hit[]): number {
   for (let index = 1; index < hits.length; index++) {
     const before = hits[index - 1]!;
     const hit = hits[index]!;
-    if (hit.key !== before.key + 1 || hit.start - before.end > P.gap || byPair[hit.key]) continue;
+    if (hit.key !== before.key + 1 || hit.start - before.end > MAX_GAP || byPair[hit.key]) continue;
     bonus += byPair[hit.key] = Math.min(before.worth, hit.worth);
   }
   return bonus;
@@ -129,7 +144,7 @@ export function scoreWords(mail: ScoredText, words: readonly WeighedWord[]): num
   }
   if (hits.length === 0) return 0;
   hits.sort((a, b) => a.start - b.start);
-  const reach = hasUnspaced(words[0]!.typed) ? P.window / 2 : P.window;
+  const reach = SENTENCE_LENGTH[hasUnspaced(words[0]!.typed) ? 'unspaced' : 'spaced'];
   const together = densestStretch(hits, reach)?.worth ?? 0;
-  return score + P.near * together + P.pair * sequenceBonus(hits);
+  return score + TOGETHER_BONUS * together + SEQUENCE_BONUS * sequenceBonus(hits);
 }

@@ -52,17 +52,25 @@ function finishedForms(typed: string): string[] {
   );
 }
 
-function oneEditAway(word: string): string[] {
+function editsAt(word: string, index: number): string[] {
+  const head = word.slice(0, index);
+  const tail = word.slice(index);
+  const rest = tail.slice(1);
+  const edits = [head + rest, head + tail.charAt(1) + tail.charAt(0) + tail.slice(2)];
+  for (const letter of ALPHABET) edits.push(head + letter + tail, head + letter + rest);
+  return edits;
+}
+
+/** The terms of the words that are one edit away. */
+function termsOneEditAway({ typed, terms: [term = ''] }: Word): Set<string> {
   const variants: string[] = [];
   // A short word with another first letter is simply another word.
-  for (let index = word.length < 6 ? 1 : 0; index <= word.length; index++) {
-    const head = word.slice(0, index);
-    const tail = word.slice(index);
-    variants.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of ALPHABET)
-      variants.push(head + letter + tail, head + letter + tail.slice(1));
+  for (let index = typed.length < 6 ? 1 : 0; index <= typed.length; index++) {
+    // Stemming hundreds of variants is slow, and an early edit leaves a long word's ending alone.
+    const isEarly = typed.length >= 8 && index < term.length - 4;
+    variants.push(...(isEarly ? editsAt(term, index) : editsAt(typed, index).map(stemOf)));
   }
-  return variants;
+  return new Set(variants);
 }
 
 /** The nearest indexed term of each unknown word: one edit away, or two for a long word. */
@@ -76,7 +84,7 @@ export async function correctionsOf(
     .slice(0, MAX_CORRECTIONS);
   if (words.length === 0) return corrections;
 
-  const variants = words.map((word) => new Set(oneEditAway(word.typed).map(stemOf)));
+  const variants = words.map(termsOneEditAway);
   const known = commonestFirst(
     await knownTerms(
       sql,

@@ -1,5 +1,5 @@
 import type { Sql } from '../store/store';
-import { countTerms, termsBeginning, type TermCount } from '../store/vocabulary';
+import { termsBeginning, type TermCount, type TermCounter } from '../store/vocabulary';
 import { fold } from '../text/normalize';
 import { HAN, HIRAGANA, KATAKANA } from '../text/scripts';
 import { bigramsOf } from '../text/tokenize';
@@ -26,6 +26,7 @@ function variantsAt(word: string, index: number, letters: string[]): string[] {
 /** The nearest spelling in the mail for the first word in kanji or katakana with an unknown pair. */
 export async function unspacedCorrection(
   sql: Sql,
+  countTerms: TermCounter,
   topic: string,
   isUnknown: (pair: string) => boolean,
 ): Promise<(TermCount & { typed: string }) | null> {
@@ -37,7 +38,7 @@ export async function unspacedCorrection(
   const letters = pairs
     .map(({ term }) => term.slice(1))
     .filter((letter) => letter && KANA.test(letter) === KANA.test(word));
-  const { byTerm } = await countTerms(sql, variantsAt(word, index, letters));
+  const { byTerm } = await countTerms(variantsAt(word, index, letters));
   const [term, messages] = [...byTerm].sort((a, b) => b[1] - a[1])[0] ?? [];
   return term && messages ? { typed, term, messages } : null;
 }

@@ -3,7 +3,6 @@ import { HAN, HIRAGANA, KATAKANA, RARE_HAN } from '../text/scripts';
 import { bigramsOf } from '../text/tokenize';
 import { FILLER_PHRASES } from './filler-words';
 import type { Word } from './words';
-import { P } from './p';
 
 // There is no dictionary: a change of script marks the words, and hiragana between them is grammar.
 
@@ -28,6 +27,21 @@ const GRAMMAR = new RegExp(
 /** How the kana after a kanji begin when they inflect it, unlike the ごみ of 粗大ごみ. */
 const ENDING = /^(?:[しさすせでだなまっいんられりわえ]|.[るたてなまっいらりれすしさ])/;
 
+/** Hints that count for this much or less are too many and too common to look up. */
+export const SLIGHT_HINT = 0.5;
+const LONE_KANJI = 0.7;
+const KANA_AFTER_A_WORD = 0.5;
+/** The kanji with the first letter of its ending, which tells 届く from 届け. */
+const VERB_HINT = 0.5;
+/** A compound's single kanji, which tie 歯医者 to 歯科, and pairs that span a particle. */
+const FAINT_HINT = 0.25;
+const HAS_HIRAGANA = new RegExp(`[${HIRAGANA}]`);
+
+/** A long word has many pairs, which together count for less than as many words. */
+export function shareOfPair(pairs: number): number {
+  return pairs ** -0.3;
+}
+
 function word(text: string, weight: number, hint = false): Word {
   const typed = fold(text);
   return { typed, terms: bigramsOf(typed), weight, hint };
@@ -35,53 +49,43 @@ function word(text: string, weight: number, hint = false): Word {
 
 function hanWords(run: string): Word[] {
   const characters = Array.from(run);
-  if (characters.length === 1) return [word(run, P.lone)];
+  if (characters.length === 1) return [word(run, LONE_KANJI)];
+  const pairs = bigramsOf(run);
   return [
-    ...bigramsOf(run).map((pair) => word(pair, Math.pow(characters.length - 1, -P.comp))),
-    ...characters.map((character) => word(character, P.char, true)),
+    ...pairs.map((pair) => word(pair, shareOfPair(pairs.length))),
+    ...characters.map((character) => word(character, FAINT_HINT, true)),
   ];
 }
 
 function hiraganaWords(run: string, before: string, isFirst: boolean): Word[] {
-  if (before && run.length > 1 && !ENDING.test(run) && !GRAMMAR.test(run))
-    return [word(run, P.tail)];
-  if (before) {
-    // An ending, as in 届く: its first letter tells verbs apart, and the rest is mostly grammar.
-    return bigramsOf(before + run).map((pair, index) =>
-      word(pair, index === 0 ? P.oku : P.rest, true),
-    );
-  }
-  if (run.length < 2 || GRAMMAR.test(run)) return [];
-  return [word(run, isFirst ? 1 : P.hira)];
+  const isWord = run.length > 1 && !GRAMMAR.test(run) && !(before && ENDING.test(run));
+  if (isWord) return [word(run, isFirst && !before ? 1 : KANA_AFTER_A_WORD)];
+  return before ? [word(before + run.charAt(0), VERB_HINT, true)] : [];
+}
+
+function phraseWords(phrase: string, position: number): Word[] {
+  return [...phrase.matchAll(SCRIPT_RUNS)].flatMap((match) => {
+    const [text, han, hiragana, katakana] = match;
+    const before = Array.from(phrase.slice(0, match.index)).pop() ?? '';
+    if (hiragana) return hiraganaWords(text, before, position === 0);
+    if (han) return hanWords(text);
+    return katakana ? [word(text, 1)] : bigramsOf(text).map((pair) => word(pair, 1));
+  });
+}
+
+/** The wording around the words. A particle at the end only asks. */
+function contextHints(clause: string): Word[] {
+  return bigramsOf(clause.replace(/[はをがに]$/, ''))
+    .filter((pair) => pair.length > 1 && HAS_HIRAGANA.test(pair))
+    .map((pair) => word(pair, FAINT_HINT, true));
 }
 
 /** The words of a run of Japanese, Chinese, Korean or another script without spaces. */
 export function unspacedWords(run: string): Word[] {
-  const phrases = run
-    .replace(FILLER_PHRASES, ' ')
+  const content = run.replace(FILLER_PHRASES, ' ');
+  const phrases = content
     .replace(PARTICLE_AFTER_WORD, '$1 ')
     .replace(PARTICLE_AFTER_KANA, '$1 ')
     .split(' ');
-  const ctx = P.ctx
-    ? bigramsOf(
-        run
-          .replace(FILLER_PHRASES, ' ')
-          .trim()
-          .replace(/[はをがに]$/, ''),
-      )
-        .filter((p) => !p.includes(' ') && /[ぁ-ゖ]/.test(p))
-        .map((p) => word(p, P.ctx, true))
-    : [];
-  return ctx.concat(
-    phrases.flatMap((phrase, position) =>
-      [...phrase.matchAll(SCRIPT_RUNS)].flatMap(
-        ({ 0: text, 1: han, 2: hiragana, 3: katakana, index }) => {
-          const before = Array.from(phrase.slice(0, index)).pop() ?? '';
-          if (hiragana) return hiraganaWords(text, before, position === 0);
-          if (han) return hanWords(text);
-          return katakana ? [word(text, P.kata)] : bigramsOf(text).map((pair) => word(pair, 1));
-        },
-      ),
-    ),
-  );
+  return [...phrases.flatMap(phraseWords), ...content.split(' ').flatMap(contextHints)];
 }

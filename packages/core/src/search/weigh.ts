@@ -1,17 +1,14 @@
 import type { Sql } from '../store/store';
-import { countTerms } from '../store/vocabulary';
+import { SHARE_OF_COMMON_TERM, type TermCount, type TermCounter } from '../store/vocabulary';
 import { hasUnspaced } from '../text/scripts';
-import { P } from './p';
 import type { Question } from './question';
 import { completionsOf, correctionsOf } from './spelling';
 import { synonymsOf } from './synonyms';
 import { unspacedCorrection } from './unspaced-spelling';
+import { shareOfPair, SLIGHT_HINT } from './unspaced-words';
 import type { Word } from './words';
 
-export interface WeighedTerm {
-  term: string;
-  /** How many messages hold it. */
-  messages: number;
+export interface WeighedTerm extends TermCount {
   /** What one match is worth. */
   worth: number;
 }
@@ -26,98 +23,95 @@ export interface WeighedWord extends Word {
   readings: Reading[];
 }
 
-const OTHER_LANGUAGE = 0.6;
-const COMPLETION_OF_KNOWN_WORD = 0.4;
-/** Counting a lone kanji reads every pair that it begins, which is too slow for a mere hint. */
-const ASSUMED_SHARE_OF_HINT = 0.1;
+/** A term that may be meant in place of a word, and the share of the word's worth that it gets. */
+interface StandIn extends TermCount {
+  kind: Reading['kind'];
+  share: number;
+}
+
+const SHARE = { correction: 0.7, synonym: 0.5, translation: 0.3, completionOfKnownWord: 0.4 };
 
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */
 function rarity(messages: number, total: number): number {
-  return Math.pow(Math.log(1 + (total - messages + 0.5) / (messages + 0.5)), P.pow);
+  return Math.log(1 + (total - messages + 0.5) / (messages + 0.5));
 }
 
-function isUncounted(word: Word): boolean {
-  return word.hint && word.typed.length === 1 && hasUnspaced(word.typed);
+function isCounted(word: Word): boolean {
+  return !(word.hint && word.weight <= SLIGHT_HINT && hasUnspaced(word.typed));
+}
+
+function weigh(word: Word, own: TermCount[], standIns: StandIn[], total: number): WeighedWord {
+  const weight = word.weight * shareOfPair(own.length);
+  const terms = own.map((term) => ({ ...term, worth: weight * rarity(term.messages, total) }));
+  // A stand-in never outweighs the word typed, however rare it is.
+  const ceiling = own.length > 0 ? terms.reduce((sum, { worth }) => sum + worth, 0) : Infinity;
+  const readings: Reading[] = [
+    { kind: 'typed', terms },
+    ...standIns.map(({ kind, share, term, messages }) => ({
+      kind,
+      terms: [{ term, messages, worth: share * Math.min(ceiling, rarity(messages, total)) }],
+    })),
+  ];
+  return {
+    ...word,
+    readings: readings.filter((each) => each.terms.some((term) => term.messages > 0)),
+  };
 }
 
 /** Finds out from the index how each word can be read, and what each reading is worth. */
 export async function weighWords(
   sql: Sql,
-  question: Question,
+  countTerms: TermCounter,
+  { words, unfinished, topic }: Question,
 ): Promise<{ words: WeighedWord[]; total: number }> {
-  const { words, unfinished } = question;
   if (words.length === 0) return { words: [], total: 0 };
-  const synonyms = synonymsOf(words, question.topic);
-  const counted = words.filter((word) => !isUncounted(word)).flatMap((word) => word.terms);
-  const { total, byTerm } = await countTerms(sql, [
-    ...new Set([...counted, ...[...synonyms.values()].flat()]),
-  ]);
-  const count = (term: string): number => byTerm.get(term) ?? total * ASSUMED_SHARE_OF_HINT;
-  const isKnown = (word: Word): boolean => word.terms.some((term) => count(term) > 0);
+  const synonyms = synonymsOf(words, topic);
+  const counted = words.filter(isCounted).flatMap((word) => word.terms);
+  const { total, byTerm } = await countTerms([...counted, ...[...synonyms.values()].flat()]);
+  const withCount = (term: string): TermCount => ({
+    term,
+    messages: byTerm.get(term) ?? total * SHARE_OF_COMMON_TERM,
+  });
+  const isKnown = (word: Word): boolean => word.terms.some((term) => byTerm.get(term) !== 0);
 
-  const mayGrow =
-    unfinished && (unfinished.typed.length >= 3 || words.length === 1 || !isKnown(unfinished));
-  const completions = mayGrow ? await completionsOf(sql, unfinished, isKnown(unfinished)) : [];
-  const corrections = await correctionsOf(
-    sql,
-    words.filter(
-      (word) =>
-        !word.hint &&
-        !isKnown(word) &&
-        !synonyms.get(word)?.length &&
-        !(word === unfinished && completions.length > 0),
-    ),
+  const standIns = new Map<Word, StandIn[]>(
+    words.map((word) => [
+      word,
+      (synonyms.get(word) ?? []).map((term) => ({
+        ...withCount(term),
+        kind: 'synonym',
+        share: hasUnspaced(term) === hasUnspaced(word.typed) ? SHARE.synonym : SHARE.translation,
+      })),
+    ]),
   );
-
-  function readingsOf(word: Word): Reading[] {
-    const weight = word.weight / Math.pow(word.terms.length, 1 - P.multi);
-    const typed = word.terms.map((term) => ({
-      term,
-      messages: count(term),
-      worth: weight * rarity(count(term), total),
-    }));
-    const ceiling = typed.reduce((sum, { worth }) => sum + worth, 0);
-    // A stand-in never outweighs the word typed, however rare it is.
-    const standIn = (
-      kind: Reading['kind'],
-      term: string,
-      messages: number,
-      share: number,
-    ): Reading => ({
-      kind,
-      terms: [{ term, messages, worth: share * Math.min(ceiling, rarity(messages, total)) }],
-    });
-    const correction = corrections.get(word);
-    const readings: Reading[] = [
-      { kind: 'typed', terms: typed },
-      ...(word === unfinished ? completions : []).map(({ term, messages }) =>
-        standIn('completion', term, messages, isKnown(word) ? COMPLETION_OF_KNOWN_WORD : 1),
-      ),
-      ...(correction ? [standIn('correction', correction.term, correction.messages, P.fix)] : []),
-      ...(synonyms.get(word) ?? []).map((term) =>
-        standIn(
-          'synonym',
-          term,
-          count(term),
-          P.syn * (hasUnspaced(term) === hasUnspaced(word.typed) ? 1 : OTHER_LANGUAGE),
-        ),
-      ),
-    ];
-    return readings.filter((reading) => reading.terms.some((term) => term.messages > 0));
+  if (unfinished && (unfinished.typed.length >= 3 || words.length === 1 || !isKnown(unfinished))) {
+    const share = isKnown(unfinished) ? SHARE.completionOfKnownWord : 1;
+    for (const term of await completionsOf(sql, unfinished, isKnown(unfinished))) {
+      standIns.get(unfinished)?.push({ ...term, kind: 'completion', share });
+    }
   }
+  // A word that has synonyms or completions is spelt right.
+  const unknown = words.filter(
+    (word) => !word.hint && !isKnown(word) && !standIns.get(word)?.length,
+  );
+  const asCorrection = (term: TermCount): StandIn[] => [
+    { ...term, kind: 'correction', share: SHARE.correction },
+  ];
+  for (const [word, term] of await correctionsOf(sql, unknown))
+    standIns.set(word, asCorrection(term));
 
-  const weighed = words.map((word) => ({ ...word, readings: readingsOf(word) }));
-  const respelt = await unspacedCorrection(sql, question.topic, (pair) => byTerm.get(pair) === 0);
+  const weighed = words.map((word) =>
+    weigh(word, word.terms.map(withCount), standIns.get(word) ?? [], total),
+  );
+  const respelt = await unspacedCorrection(
+    sql,
+    countTerms,
+    topic,
+    (pair) => byTerm.get(pair) === 0,
+  );
   if (respelt) {
-    const { typed, term, messages } = respelt;
-    const terms = [{ term, messages, worth: P.fix * rarity(messages, total) }];
-    weighed.push({
-      typed,
-      terms: [],
-      weight: 1,
-      hint: false,
-      readings: [{ kind: 'correction', terms }],
-    });
+    const word = { typed: respelt.typed, terms: [], weight: 1, hint: false };
+    weighed.push(weigh(word, [], asCorrection(respelt), total));
   }
   return { words: weighed, total };
 }

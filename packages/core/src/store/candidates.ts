@@ -6,7 +6,7 @@ import { SUMMARY_COLUMNS, type SummaryRow } from './message-reads';
 import type { Sql } from './store';
 
 /** How many hits are looked at to find a pool's distinct mails and to break its ties. */
-const HITS_PER_POOL = 600;
+const HITS_PER_POOL = 300;
 
 /** One way of choosing messages that are worth scoring. All of its conditions must hold. */
 export interface Pool {

@@ -1,7 +1,8 @@
 import { findDates } from '../dates/find-dates';
 import type { MailContent, Span } from '../model';
 import type { SqlValue } from '../ports';
-import { quotedSpans } from '../text/quoting';
+import type { Pace } from '../sync/pacer';
+import { quotingOf } from '../text/quoting';
 import { termText } from '../text/tokenize';
 import { insertRows } from './insert-rows';
 import type { Sql } from './store';
@@ -38,11 +39,19 @@ function lineText(body: string, line: Span, date: Span): string {
     .replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '');
 }
 
-export function derive(mail: IndexedText & Pick<MailContent, 'receivedAt'>): Derived {
+/** Each step can take 20 ms on the longest mail, so `pace` may let the screen in between them. */
+export async function derive(
+  mail: IndexedText & Pick<MailContent, 'receivedAt'>,
+  pace?: Pace,
+): Promise<Derived> {
   const body = mail.bodyText;
+  const terms = termColumns(mail);
+  await pace?.();
+  const quoting = quotingOf(body);
+  await pace?.();
   return {
-    terms: termColumns(mail),
-    mentions: findDates(body, new Date(mail.receivedAt)).map((date) => [
+    terms,
+    mentions: findDates(body, new Date(mail.receivedAt), quoting).map((date) => [
       date.start,
       date.from,
       date.to,
@@ -50,7 +59,7 @@ export function derive(mail: IndexedText & Pick<MailContent, 'receivedAt'>): Der
       Number(date.quoted),
       lineText(body, date.line, date),
     ]),
-    quotedSpans: JSON.stringify(quotedSpans(body).flatMap(({ start, end }) => [start, end])),
+    quotedSpans: JSON.stringify(quoting.quoted.flatMap(({ start, end }) => [start, end])),
   };
 }
 

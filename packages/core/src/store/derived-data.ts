@@ -14,7 +14,9 @@ interface Upkeep {
 async function rebuild(store: Store, afterSerial: number): Promise<void> {
   for (let serial: number | null = afterSerial; serial !== null;) {
     const page = await pageOfStoredText(store, serial, 'true', []);
-    const messages = page.map((text) => ({ serial: text.serial, derived: derive(text) }));
+    const messages = await Promise.all(
+      page.map(async (text) => ({ serial: text.serial, derived: await derive(text) })),
+    );
     const reached: number | null = page[page.length - 1]?.serial ?? null;
     await store.transaction(async (sql) => {
       await sql.query(

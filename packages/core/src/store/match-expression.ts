@@ -3,8 +3,8 @@ import { tokenize } from '../text/tokenize';
 
 // FTS5 query text. Only the tokenizer's terms get in, each quoted, so no input is ever syntax.
 
-function isLoneCharacter(token: string | undefined): boolean {
-  return token !== undefined && hasUnspaced(token) && Array.from(token).length === 1;
+export function isLoneCharacter(token: string): boolean {
+  return hasUnspaced(token) && Array.from(token).length === 1;
 }
 
 /** The text's terms, next to each other and in order. Null if it has none. */

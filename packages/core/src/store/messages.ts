@@ -1,4 +1,5 @@
 import type { MailContent, MessagePlace } from '../model';
+import { createPacer, type Pace } from '../sync/pacer';
 import { derive, insertDerived, termColumns, type Derived } from './derive';
 import { fingerprintOf } from './fingerprint';
 import { insertRows } from './insert-rows';
@@ -15,13 +16,17 @@ export interface PreparedMessage {
 }
 
 /** The slow part of storing a message, done outside the transaction. */
-export function prepareMessage(place: MessagePlace, content: MailContent): PreparedMessage {
+export async function prepareMessage(
+  place: MessagePlace,
+  content: MailContent,
+  pace?: Pace,
+): Promise<PreparedMessage> {
   return {
     id: messageId(place),
     place,
     content,
     fingerprint: fingerprintOf(content),
-    derived: derive(content),
+    derived: await derive(content, pace),
   };
 }
 
@@ -75,7 +80,9 @@ export const CLEAR_INDEX = `INSERT INTO term_index (term_index) VALUES ('delete-
  * behind bm25, so that what is left ranks as if it had been imported alone.
  */
 async function unindex(sql: Sql, condition: string, params: string[]): Promise<void> {
+  const pace = createPacer();
   for (let serial = 0; ;) {
+    await pace();
     const page = await pageOfStoredText(sql, serial, condition, params);
     if (page.length === 0) return;
     await insertRows(

@@ -60,7 +60,7 @@ export async function saveBatch(
       const { content } = result;
       await pace(content.bodyText.length / TEXT_PER_MS);
       const place = { mailboxId: folder.mailboxId, folder: folder.name, uid };
-      ready.set(uid, prepareMessage(place, content));
+      ready.set(uid, await prepareMessage(place, content, pace));
       if (content.receivedAt > saved.newest) saved.newest = content.receivedAt;
       characters += content.bodyText.length;
       if (ready.size >= MAX_COMMIT || characters >= MAX_COMMIT_CHARACTERS) await commit();

@@ -22,9 +22,9 @@ function spacedTerms(folded: string): string {
 
 /** The last character is a term too, so that every character begins one. */
 function unspacedTerms(run: string): string {
-  const pairs = bigramsOf(run);
-  const last = Array.from(pairs[pairs.length - 1] ?? '')[1];
-  return last ? `${pairs.join(' ')} ${last}` : run;
+  // "abc" becomes "a ab bc c" in one native pass.
+  const doubled = run.replace(/[^]/gu, '$& $&');
+  return doubled.slice(doubled.indexOf(' ') + 1);
 }
 
 /** A text's terms in order, with one or more spaces between: what the index is fed. */

@@ -52,6 +52,7 @@ CREATE INDEX mention_by_day ON mention (first_day, last_day);
 -- The rowid is the message's serial. The text is our tokenizer's terms, so FTS5 only splits it.
 CREATE VIRTUAL TABLE term_index USING fts5 (subject, sender, body, content = '', tokenize = 'ascii');
 CREATE VIRTUAL TABLE vocabulary USING fts5vocab (term_index, 'row');
+CREATE VIRTUAL TABLE term_instance USING fts5vocab (term_index, 'instance');
 
 CREATE TABLE upkeep (
   derived_version INTEGER NOT NULL,

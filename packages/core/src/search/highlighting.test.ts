@@ -1,0 +1,68 @@
+import { mailContent, openMailIndex } from '@mailsearch/testkit/mail-index';
+import { expect, it } from 'vitest';
+import { markMessage } from './marks';
+import { excerpt } from './passage';
+
+const FILLER = 'Nothing much is said here.\n'.repeat(300);
+
+async function opened(fields, question) {
+  const { add, search } = await openMailIndex();
+  await add([mailContent(fields)]);
+  const { results, focus } = await search.find(question, new Date('2025-10-08T09:00:00+09:00'));
+  const [message] = await search.messages([results[0].id]);
+  const [preview] = await search.previews([message.id], focus);
+  return { message, focus, preview };
+}
+
+const marked = (text, highlights) =>
+  highlights.map(({ start, end, kind }) => `${kind} ${text.slice(start, end)}`);
+
+it('marks the characters as written, whatever folding did to their length', async () => {
+  const { message, focus } = await opened(
+    { bodyText: '㈱ﾊﾟｰｷﾝｸﾞの駐車場は１０月９日まで。10月20日は休み' },
+    '明日のパーキング 駐車場',
+  );
+  expect(marked(message.bodyText, markMessage(message, focus).body)).toEqual([
+    'term ﾊﾟｰｷﾝｸﾞ',
+    'term 駐車場',
+    'date １０月９日',
+  ]);
+});
+
+it('opens at the passage with most of the words', async () => {
+  const { message, focus } = await opened(
+    { bodyText: `Parking.\n${FILLER}Parked under contract.` },
+    'parking contract',
+  );
+  const { body, best } = markMessage(message, focus);
+  expect(marked(message.bodyText, [body[best]])).toEqual(['term Parked']);
+});
+
+it('makes a snippet of the best passage, without quote marks', async () => {
+  const { preview } = await opened(
+    { subject: 'Gates', bodyText: `${FILLER}${'-'.repeat(60)}\n> > The gate\n> > code is 4` },
+    'gate code',
+  );
+  expect(preview.snippet.text).toBe('The gate code is 4');
+  expect(marked(preview.snippet.text, preview.snippet.highlights)).toEqual([
+    'term gate',
+    'term code',
+  ]);
+  expect(marked('Gates', preview.subject.highlights)).toEqual(['term Gates']);
+});
+
+it('shows the file name when only that matched', async () => {
+  const { preview } = await opened(
+    { bodyText: 'Attached.', attachmentNames: ['a.png', 'lease.pdf'] },
+    'lease',
+  );
+  expect(preview.snippet.text).toBe('lease.pdf');
+});
+
+it('keeps distant matches and dates of the range in a short excerpt', async () => {
+  const bodyText = `${FILLER}The deposit is ¥22,000.\n${FILLER}Come on October 9.\n${FILLER}`;
+  const { message, focus } = await opened({ bodyText }, 'deposit tomorrow');
+  const text = excerpt(message, focus, 400);
+  expect(text.length).toBeLessThanOrEqual(400);
+  expect(text).toMatch(/The deposit is ¥22,000\.[^]*Come on October 9\./);
+});
