@@ -27,7 +27,7 @@ function matchWords({ words, total }: Query): string | null {
   }
   if (choosing.size === 0) return null;
 
-  const helping = termsOf(words.filter((word) => !word.hint || word.weight === 1))
+  const helping = termsOf(words.filter((word) => !word.hint || word.weight >= 1))
     .filter(({ term }) => !choosing.has(term) && !isLoneCharacter(term))
     .filter((term) => term.messages < total * MAX_SHARE_OF_HELPING_TERM)
     .slice(0, MAX_HELPING_TERMS)

@@ -54,7 +54,8 @@ function periodHints(rangeWords: string, range: DayRange): Word[] {
   return (rangeWords.match(cues.MONTH_OR_YEAR) ?? []).map((typed) => ({
     typed,
     terms: [hasUnspaced(typed) ? typed : stemOf(typed)],
-    weight: 1,
+    // Enough that the December bill beats the one that falls due in December.
+    weight: 2,
     hint: true,
   }));
 }

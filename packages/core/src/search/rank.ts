@@ -14,7 +14,7 @@ const SENDER_BONUS = 4;
 /** For an amount when asked how much, or a date when asked when. */
 const HOLDS_WHAT_IS_ASKED = 1.1;
 /** Newsletters talk of everything, and are seldom what is asked for. */
-const BULK_SHARE = 0.8;
+const BULK_SHARE = 0.7;
 const CURRENCY_SIGNS = ['¥', '円', '$', '€', '£'];
 const BULK_SIGNS = ['unsubscribe', '配信停止', '配信解除', '配信の停止', '購読解除'];
 
@@ -34,7 +34,7 @@ function textScore(candidate: Candidate, mail: ScoredText, query: Query): number
   let score = scoreWords(mail, query.words);
   if (score === 0) return 0;
   const holds = (signs: string[]): boolean => signs.some((sign) => mail.text.includes(sign));
-  if (holds(BULK_SIGNS)) score *= BULK_SHARE;
+  if (!fromSender && holds(BULK_SIGNS)) score *= BULK_SHARE;
   if (
     query.asksFor === 'amount'
       ? holds(CURRENCY_SIGNS)

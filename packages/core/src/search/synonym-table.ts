@@ -19,7 +19,7 @@ renew renewal extend extension 更新 継続 延長
 end expire expiry expiration until 満了 終了 期限 切れる 終わる
 deadline due 締切 締め切り 〆切 期限 期日
 start begin commence 開始 始まる
-cancel cancellation terminate キャンセル 解約 取消 取り消し 中止 退会
+cancel cancellation terminate quit キャンセル 解約 取消 取り消し 中止 退会
 change reschedule postpone moved 変更 延期
 appointment booking reservation book reserve 予約
 apply application register registration signup enrol enroll 申込 申し込み 申請 登録 応募
@@ -38,7 +38,7 @@ medicine medication prescription pharmacy 薬 処方
 vaccine vaccination jab immunisation immunization 予防接種 ワクチン 注射
 flu influenza インフル
 sick ill unwell 病気 体調
-glasses spectacles optician 眼鏡 メガネ
+glasses spectacles specs optician lens 眼鏡 メガネ
 vet veterinary veterinarian 獣医 動物病院
 haircut hairdresser salon barber hair 美容院 美容室 床屋 散髪 サロン カット
 gym fitness ジム フィットネス
@@ -103,4 +103,54 @@ photo picture image 写真 画像
 address location venue place 住所 場所 会場 所在地
 closed closure shut 休み 休業 休館 休診 休校
 bring 持ち物 持参 持って
+quote estimate quotation 見積
+deposit bond 敷金 保証金 頭金
+tuition 授業料 月謝 学費 受講料
+bank account 銀行 口座
+transfer remittance wire 送金 振込
+overdue arrears unpaid late 未納 滞納 延滞 未払
+fine penalty 罰金 違約金 反則金
+pension retirement 年金
+points miles rewards ポイント マイル
+collect collection pickup 受け取り 受取 引き取り
+install installation setup fitting 設置 取り付け 工事 開通
+renovation refurbishment remodel リフォーム 改装 改修
+recall リコール 回収
+lost missing 紛失 忘れ物 落とし物 遺失
+clean cleaning laundry 掃除 清掃 クリーニング
+kitchen キッチン 台所
+bathroom toilet restroom トイレ 浴室 風呂
+key lock 鍵 キー
+surgery operation 手術
+therapy treatment physio physiotherapy 治療 施術 整体 整骨 リハビリ
+result outcome grade score 結果 成績
+absent absence 欠席 休み
+teacher tutor instructor 先生 担任 講師
+university college 大学
+library 図書館
+swim pool 水泳 プール スイミング
+soccer football サッカー
+match game 試合
+practice training rehearsal 練習 稽古 リハーサル
+interview 面接
+resign resignation 退職
+birthday 誕生日 バースデー
+baby birth newborn 赤ちゃん 出産
+memorial 法事 法要 回忌
+dog puppy pet 犬 わんちゃん ペット
+cat kitten pet 猫 ペット
+grooming trim トリミング
+flower bouquet florist 花束 お花
+food grocery 食品 食料
+clothes clothing 洋服 衣類
+shoe trainers sneakers boots 靴 シューズ スニーカー
+tyre tire タイヤ
+hire rental レンタル レンタカー
+delay late 遅延 遅れ
+login signin ログイン サインイン
+document paperwork form 書類 用紙
+certificate proof 証明
+vote election ballot 選挙 投票
+survey questionnaire アンケート 調査
+council municipal 市役所 区役所 役場
 `;

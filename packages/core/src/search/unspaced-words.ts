@@ -21,11 +21,11 @@ const SCRIPT_RUNS = new RegExp(
   'g',
 );
 const GRAMMAR = new RegExp(
-  `^(?:${PARTICLE}|[こそあど][のれ]|[あいすな]る|[しいっ][たて](?:い[るた])?|され[るたて].*|とい[うわ].*|いう|ない|こと|もの|ため|くれ[るた]|さん|わたし|うち|か)[かの]?$`,
+  `^(?:${PARTICLE}|[こそあど][のれ]|[あいすな]る|[しいっ][たて](?:い[るた])?|され[るたて].*|とい[うわ].*|いう|いい|ない|なった|あった|こと|もの|ため|くれ[るた]|さん|わたし|うち|か)[かの]?$`,
 );
 
 /** How the kana after a kanji begin when they inflect it, unlike the ごみ of 粗大ごみ. */
-const ENDING = /^(?:[しさすせでだなまっいんられりわえ]|.[るたてなまっいらりれすしさ])/;
+const ENDING = /^(?:[しさすせでだなまっいんられりわえ]|.[るたてなまっいらりれすしさの])/;
 
 /** Hints that count for this much or less are too many and too common to look up. */
 export const SLIGHT_HINT = 0.5;

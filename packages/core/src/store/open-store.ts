@@ -23,7 +23,7 @@ export async function openStore(database: Database): Promise<Store> {
   await store.exec(`
     PRAGMA page_size = 16384;
     PRAGMA journal_mode = WAL;
-    PRAGMA wal_autocheckpoint = 128; -- 2 MB: a larger checkpoint holds up searches
+    PRAGMA wal_autocheckpoint = 256; -- 4 MB: a larger checkpoint holds up searches
     PRAGMA synchronous = NORMAL;
     PRAGMA foreign_keys = ON;
   `);

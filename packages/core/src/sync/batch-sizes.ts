@@ -8,7 +8,7 @@ export const MAX_BATCH = 256;
 export const MAX_BATCH_BYTES = 1_048_576;
 
 /** One transaction's worth: a search waits for it, and in Node it holds the thread. */
-export const MAX_COMMIT = 64;
+export const MAX_COMMIT = 128;
 export const MAX_COMMIT_CHARACTERS = 131_072;
 /** Pending UIDs written by one statement. */
 export const MAX_UIDS_PER_INSERT = 10_000;

@@ -1,12 +1,13 @@
-const CACHE_LIMIT = 50_000;
-
 /** Mail repeats its words, and a look-up is far cheaper than stemming or folding without a JIT. */
-export function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
+export function memoize<Value>(
+  compute: (key: string) => Value,
+  limit = 100_000,
+): (key: string) => Value {
   const cache = new Map<string, Value>();
   return (key) => {
     let value = cache.get(key);
     if (value === undefined) {
-      if (cache.size >= CACHE_LIMIT) cache.clear();
+      if (cache.size >= limit) cache.clear();
       // A substring keeps its whole mail alive; joining makes a copy that does not.
       const copy = key.length > 12 ? key.split('').join('') : key;
       value = compute(copy);

@@ -15,7 +15,7 @@ const MEASURE_BEFORE = behind(
   `\\b(?:rated|ratings?|scor(?:ed?|ing)|ratio|odds)\\b${THEN}`,
   '\\b(?:got|pages?|pp?\\.|step|slide|question|sizes?|ages?|years?|grades?|patch|episode|level|floor|' +
     'gate|rooms?|apt|flat|unit|lot|seats?|track|issue|vol|route|progress)[:. ]{1,2}',
-  '(?:満足度|評価|評点|点数|得点|スコア|確率|割合|比率|縮尺|倍率|進捗|[大小]さじ|[大小]匙|サイズ|ページ|' +
+  '(?:満足度|評価|レビュー|平均|順位|正答|正解|得票|評点|点数|得点|スコア|確率|割合|比率|縮尺|倍率|進捗|[大小]さじ|[大小]匙|サイズ|ページ|' +
     '残り|点中|[約第星★])[はがも: ]{0,2}',
 );
 const RATING_BEFORE = behind(

@@ -51,6 +51,8 @@ CREATE INDEX mention_by_day ON mention (first_day, last_day);
 
 -- The rowid is the message's serial. The text is our tokenizer's terms, so FTS5 only splits it.
 CREATE VIRTUAL TABLE term_index USING fts5 (subject, sender, body, content = '', tokenize = 'ascii');
+-- Imports commit often, and merging eight segments at a time rewrites each term fewer times.
+INSERT INTO term_index (term_index, rank) VALUES ('automerge', 8);
 CREATE VIRTUAL TABLE vocabulary USING fts5vocab (term_index, 'row');
 CREATE VIRTUAL TABLE term_instance USING fts5vocab (term_index, 'instance');
 
