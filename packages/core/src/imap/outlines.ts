@@ -1,8 +1,8 @@
+import { parseDateHeader } from '../mail/date-header';
 import type { MailOutline } from '../mail/mime-part';
 import { readBodyStructure } from './body-structure';
 import type { FetchItem } from './commands';
 import { fetchItems } from './fetch-items';
-import { readInternalDate } from './internal-date';
 import type { Session } from './session';
 import { asNumber, asText } from './values';
 
@@ -21,7 +21,7 @@ export async function fetchOutlines(
       if (size === null) return;
       outlines.set(uid, {
         size,
-        internalDate: readInternalDate(asText(values[1]) ?? ''),
+        internalDate: parseDateHeader(asText(values[1]) ?? '')?.toISOString() ?? null,
         structure: readBodyStructure(values[2]),
       });
     });

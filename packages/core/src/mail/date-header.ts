@@ -16,7 +16,7 @@ const YEAR_FIRST = /(\d{4})[/-](\d{1,2})[/-](\d{1,2})/;
 const TIME =
   /(\d{1,2}):(\d{1,2})(?::(\d{1,2})(?:\.\d+)?)? *([ap]m\b)? *(?:(?:gmt|utc)? *([+-])(\d{1,2}?):?(\d\d)\b|\(?([a-z]+))?/;
 
-/** Reads a Date header, which Hermes's `Date` cannot. A missing or unknown zone counts as UTC. */
+/** Reads a Date header or INTERNALDATE, which Hermes's `Date` cannot. An unknown zone is UTC. */
 export function parseDateHeader(header: string): Date | null {
   const text = header.slice(0, MAX_LENGTH).toLowerCase();
   const [year = 0, month = 0, day = 0] = readDay(text);
