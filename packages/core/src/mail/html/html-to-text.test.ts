@@ -47,6 +47,8 @@ describe('htmlToText', () => {
     '<span style="font-family:&quot;A&quot;;display:none">x</span>',
     '<b><span style="display:none">x</b>',
     '<img style="display:none" alt="x">',
+    '<style>/* } */ .a, .teaser { DISPLAY: none !important }</style><i class="b teaser">x</i>',
+    '<style><!-- @media print { p { color: red } } i.Top { display: none } --></style><i class=Top>x</i>',
   ])('drops %s', (html) => {
     expect(htmlToText(`a${html}b`)).toBe('ab');
   });
@@ -61,6 +63,12 @@ describe('htmlToText', () => {
     '<tr><td hidden>x<td>a',
     '<tr><td><span hidden>x<td>a',
     '<title/>a',
+    '<style>@media (max-width: 600px) { .a { color: red } .b { display: none } }</style><p class=b>a',
+    '<style media="print">.b { display: none }</style><p class=b>a',
+    '<style>.b { display: none } @media screen { .b { display: block } }</style><p class=b>a',
+    '<style>.b { display: none } .open { display: block }</style><p class="b open">a',
+    '<style>.b { display: none }</style><p class=b style="display:block">a',
+    '<style>.c .b, i.b, .b:hover, .bb { display: none }</style><p class=b>a',
   ])('shows %s', (html) => {
     expect(htmlToText(html)).toBe('a');
   });
@@ -72,6 +80,11 @@ describe('htmlToText', () => {
       expect(htmlToText(`start${piece.repeat(1e6 / piece.length)}`)).toMatch(/^start[<&]*$/);
     },
   );
+
+  it.each(['/*', '{', '}', '.a,', '.a{display:none}'])('gets through a sheet of %j', (piece) => {
+    const css = `.b{display:none}${piece.repeat(1e6 / piece.length)}`;
+    expect(htmlToText(`<style>${css}</style><p class=b>x<p class=c>a`)).toBe('a');
+  });
 });
 
 describe('htmlToText on generated HTML', () => {

@@ -11,6 +11,7 @@ export function htmlToText(html: string): string {
   const writer = new LineWriter();
   scanHtml(html, {
     text: (source) => writeText(source, elements.current, writer),
+    style: (css, attributes) => elements.styleSheets.add(css, attributes),
     open(name, attributes) {
       if (!VOID.has(name) && !attributes.endsWith('/')) elements.open(name, attributes);
       if (elements.current.hidden) return;

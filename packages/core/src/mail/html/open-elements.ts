@@ -1,5 +1,6 @@
 import { IMPLIED_ENDS, NOT_INLINE, UNSEEN } from './elements';
 import { findHiding } from './hiding';
+import { StyleSheets } from './style-sheets';
 
 /** An open element, with what it and its ancestors do to the text inside. */
 export interface OpenElement {
@@ -27,6 +28,7 @@ const QUOTATION = /cite|quote/i;
 /** The elements around the current position, in mail's HTML with its missing and stray end tags. */
 export class OpenElements {
   current = DOCUMENT;
+  readonly styleSheets = new StyleSheets();
   private readonly ancestors: OpenElement[] = [];
   /** So that a stray end tag costs no search. */
   private readonly counts = new Map<string, number>();
@@ -41,7 +43,11 @@ export class OpenElements {
     this.current = {
       name,
       container: NOT_INLINE.has(name) ? name : parent.container,
-      hidden: parent.hidden || hiding === 'all' || UNSEEN.has(name),
+      hidden:
+        parent.hidden ||
+        hiding === 'all' ||
+        UNSEEN.has(name) ||
+        this.styleSheets.hides(name, attributes),
       hidesOwnText: hiding === 'ownText',
       preformatted: parent.preformatted || name === 'pre',
       quoted: parent.quoted || (name === 'blockquote' && QUOTATION.test(attributes)),

@@ -1,6 +1,8 @@
 export interface HtmlVisitor {
   /** Entities are still encoded. */
   text(source: string): void;
+  /** The content of a `style` element. */
+  style(css: string, attributes: string): void;
   /** The name is in lower case; the attributes are as written. */
   open(name: string, attributes: string): void;
   close(name: string): void;
@@ -16,7 +18,7 @@ const RAW_TEXT_ENDS = new Map([
   ['title', /<\/title|<\/head|<body/gi],
 ]);
 
-/** Walks over tags and text in one pass, leaving out comments, styles and scripts. */
+/** Walks over tags and text in one pass, leaving out comments and scripts. */
 export function scanHtml(html: string, visitor: HtmlVisitor): void {
   let position = 0;
   while (position < html.length) {
@@ -42,7 +44,9 @@ function scanMarkup(html: string, start: number, visitor: HtmlVisitor): number {
   if (!rawTextEnd) visitor.open(name, attributes);
   if (!rawTextEnd || attributes.endsWith('/')) return end;
   rawTextEnd.lastIndex = end;
-  return rawTextEnd.exec(html)?.index ?? html.length;
+  const contentEnd = rawTextEnd.exec(html)?.index ?? html.length;
+  if (name === 'style') visitor.style(html.slice(end, contentEnd), attributes);
+  return contentEnd;
 }
 
 function scanOtherMarkup(html: string, start: number, visitor: HtmlVisitor): number {

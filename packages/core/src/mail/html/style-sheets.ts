@@ -1,0 +1,51 @@
+import { readAttribute, readDeclarations } from './attributes';
+
+const COMMENT = /\/\*[^]*?(?:\*\/|$)|<!--|-->/g;
+const ANY_SCREEN = /^(?:all|screen)?$/i;
+const CLASS = /\.[\w-]+/g;
+/** `.preheader` or `span.preheader`. */
+const SIMPLE_SELECTOR = /^[a-z\d]*\.[\w-]+$/;
+
+/**
+ * Knows the classes that a mail's style sheets hide. There is no cascade, so a class that any rule
+ * displays, even under a media query, keeps its text.
+ */
+export class StyleSheets {
+  private readonly hiddenSelectors = new Set<string>();
+  private readonly displayedClasses = new Set<string>();
+
+  add(css: string, attributes: string): void {
+    if (!/display/i.test(css)) return;
+    const hasMediaQuery = !ANY_SCREEN.test(readAttribute(attributes, 'media') ?? '');
+    let depth = 0;
+    for (const rule of css.replace(COMMENT, '').split('}')) {
+      const pieces = rule.split('{');
+      depth += pieces.length - 1;
+      if (pieces.length > 1)
+        this.addRule(pieces.at(-2)!, pieces.at(-1)!, hasMediaQuery || depth > 1);
+      depth = Math.max(depth - 1, 0);
+    }
+  }
+
+  hides(name: string, attributes: string): boolean {
+    if (this.hiddenSelectors.size === 0) return false;
+    const classes = (readAttribute(attributes, 'class') ?? '').split(/\s+/).map((it) => `.${it}`);
+    return (
+      classes.some((it) => this.hiddenSelectors.has(it) || this.hiddenSelectors.has(name + it)) &&
+      !classes.some((it) => this.displayedClasses.has(it)) &&
+      !readDeclarations(readAttribute(attributes, 'style') ?? '').has('display')
+    );
+  }
+
+  private addRule(selectors: string, declarations: string, isConditional: boolean): void {
+    const display = /display/i.test(declarations) && readDeclarations(declarations).get('display');
+    if (!display) return;
+    if (display !== 'none') {
+      for (const it of selectors.match(CLASS) ?? []) this.displayedClasses.add(it);
+    } else if (!isConditional) {
+      for (const selector of selectors.split(',').map((it) => it.trim())) {
+        if (SIMPLE_SELECTOR.test(selector)) this.hiddenSelectors.add(selector);
+      }
+    }
+  }
+}
