@@ -58,6 +58,18 @@ export const QUIRKY_MAIL: QuirkyMail[] = [
   ['blank plain', multipart('alternative', plain(' \n\n'), html('Rich')), 'Rich', []],
   ['empty plain', multipart('alternative', plain(''), html('Rich')), 'Rich', []],
   [
+    'invisible plain',
+    multipart('alternative', plain(utf8('\u200c\u00a0\u200b')), html('Rich')),
+    'Rich',
+    [],
+  ],
+  [
+    'named HTML with its images',
+    multipart('related', part('text/html; name=body.html', 'Rich'), file('filename=logo.png')),
+    'Rich',
+    ['logo.png'],
+  ],
+  [
     'an invitation',
     multipart('alternative', html('Rich'), part('text/calendar', 'BEGIN:VCALENDAR')),
     'Rich',
@@ -80,6 +92,23 @@ export const QUIRKY_MAIL: QuirkyMail[] = [
     multipart('mixed', file('filename=a.pdf', 400_000), plain('Hello'), file('filename=b.pdf')),
     'Hello',
     ['a.pdf', 'b.pdf'],
+  ],
+  [
+    'an empty body before a large file',
+    multipart(
+      'mixed',
+      multipart('alternative', plain(''), part('text/html', '')),
+      file('filename=a.pdf', 400_000),
+      file('filename=b.pdf'),
+    ),
+    '',
+    ['a.pdf', 'b.pdf'],
+  ],
+  [
+    'text after a large file of a malformed type',
+    multipart('mixed', file('filename=a.pdf', 400_000).replace('application/', ''), plain('Hello')),
+    'Hello',
+    ['a.pdf'],
   ],
   ['many text parts', multipart('mixed', ...MANY_LINES.map(plain)), MANY_LINES.join('\n\n'), []],
   [

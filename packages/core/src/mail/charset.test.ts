@@ -40,6 +40,8 @@ describe('charsets', () => {
   it.each([
     ['UTF-8 under no label', '', utf8('会議'), '会議'],
     ['UTF-8 labelled US-ASCII', '; charset=us-ascii', utf8('会議'), '会議'],
+    ['UTF-8 labelled as cron does', '; charset=ANSI_X3.4-1968', utf8('会議'), '会議'],
+    ['UTF-8 labelled windows-1252', '; charset=windows-1252', utf8('5 €'), '5 €'],
     ['UTF-8 labelled ISO-8859-1', '; charset=iso-8859-1', utf8('Thé'), 'Thé'],
     ['UTF-8 labelled ISO-2022-JP', '; charset=iso-2022-jp', utf8('会議'), '会議'],
     ['EUC-JP labelled ISO-2022-JP', '; charset=iso-2022-jp', EUC_JP, '会議'],

@@ -19,10 +19,11 @@ export function declaredCharset(part: MimePart): string | null {
 
 /**
  * The charsets to try, in order; null leaves it to an HTML part's meta tag, else windows-1252.
- * Mailers write ISO-8859-1 or ISO-2022-JP by default, whatever they send.
+ * Mailers write ASCII, ISO-8859-1 or ISO-2022-JP by default, whatever they send.
  */
 export function likelyCharsets(declared: string | null): (string | null)[] {
-  if (declared === null || declared === 'iso-8859-1') return ['utf-8', declared];
+  const isWestern = declared === null || normalizeEncoding(declared) === 'windows-1252';
+  if (isWestern) return ['utf-8', declared];
   return declared.startsWith('iso-2022-jp') ? ['utf-8', 'euc-jp', 'shift_jis'] : [declared];
 }
 

@@ -36,7 +36,9 @@ function collect(part: MimePart, isBody: boolean, layout: MailLayout): void {
   if (part.type === 'multipart/alternative') {
     collectAlternatives(part.children, layout);
   } else if (isMultipart(part)) {
-    for (const child of part.children) collect(child, false, layout);
+    // The first of related parts is the text that the others illustrate (RFC 2387, 3.2).
+    const root = part.type === 'multipart/related' ? part.children[0] : undefined;
+    for (const child of part.children) collect(child, child === root, layout);
   } else if (isInlineMessage(part)) {
     layout.blocks.push({ preferred: [part], fallback: [] });
     for (const child of part.children) collect(child, true, layout);

@@ -7,7 +7,7 @@ import {
   MAX_PART_HEADER_BYTES,
 } from './limits';
 import type { MailOutline, MimePart, SectionRequest } from './mime-part';
-import { hasValidType, isForwarded, isMultipart } from './part-kinds';
+import { hasValidType, isForwarded, isMultipart, isNamed } from './part-kinds';
 
 export interface DescribedOutline extends MailOutline {
   structure: MimePart;
@@ -79,9 +79,11 @@ function contentSize(parts: MimePart[]): number {
 
 /**
  * Dovecot describes a multipart whose boundary never occurs as holding one empty part, and a
- * malformed Content-Type as no type at all.
+ * malformed Content-Type as no type at all. That hides nothing of a file whose name is known.
  */
 function hidesText(part: MimePart): boolean {
-  const isEmpty = isMultipart(part) && contentSize(part.children) === 0;
-  return isEmpty || !hasValidType(part) || part.children.some(hidesText);
+  const [first, second] = part.children;
+  const isEmpty = isMultipart(part) && !second && first?.size === 0 && !isMultipart(first);
+  const isUnknown = !hasValidType(part) && !isNamed(part);
+  return isEmpty || isUnknown || part.children.some(hidesText);
 }

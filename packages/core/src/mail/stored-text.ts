@@ -3,6 +3,8 @@ import { MAX_MESSAGE_BYTES } from './limits';
 
 // eslint-disable-next-line no-control-regex -- They are what is being removed.
 const BREAK = /[\0-\x1f\x7f][\0- \x7f]*/g;
+/** A plain part of nothing but spaces and zero-width marks must give way to the HTML one. */
+const VISIBLE = /[^\s\u00ad\u200b\u200c\u2060]/;
 
 /** A subject or a name: a fold, a tab or a control character becomes one space. */
 export function toLine(text: string): string {
@@ -11,6 +13,7 @@ export function toLine(text: string): string {
 
 /** LF line ends, no NUL (SQLite ends a text there), and no blank lines at either end. */
 export function toBodyText(text: string): string {
+  if (!VISIBLE.test(text)) return '';
   const lines = text.replaceAll('\0', '').replaceAll('\r\n', '\n').replaceAll('\r', '\n').trimEnd();
   const firstCharacter = lines.length - lines.trimStart().length;
   return lines.slice(lines.lastIndexOf('\n', firstCharacter) + 1);
