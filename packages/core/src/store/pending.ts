@@ -23,6 +23,9 @@ export const addPending = onUids(
 );
 export const removePending = onUids(`DELETE FROM pending_uid WHERE ${THESE}`);
 export const markRefused = onUids(`UPDATE pending_uid SET refused = 1 WHERE ${THESE}`);
+export const markSuspect = onUids(
+  `UPDATE pending_uid SET breaks = max(breaks + 1, ${SUSPECT_BREAKS}) WHERE ${THESE}`,
+);
 export const countBreak = onUids(`UPDATE pending_uid SET breaks = breaks + 1 WHERE ${THESE}`);
 
 export async function countInLine(sql: Sql, folderId: number): Promise<number> {

@@ -5,6 +5,7 @@ import {
   countInLine,
   listSetAside,
   markRefused,
+  markSuspect,
   nextInLine,
   removePending,
   SUSPECT_BREAKS,
@@ -20,6 +21,11 @@ const BREAKS: readonly ImapFailure[] = ['dropped', 'badResponse', 'timeout'];
 
 /** A server that gives a new UIDVALIDITY at every EXAMINE would have a folder restart at each turn. */
 const MAX_FRESH_STARTS = 2;
+
+/** More in a row than odd messages explain: the server is refusing everything for now. */
+const MAX_REFUSED_IN_A_ROW = 100;
+/** The same, when the server has given nothing at all. */
+const MAX_REFUSED_AT_START = 3;
 
 export interface FolderListener {
   /** `saved` messages were just committed; 0 when only what remains has changed. */
@@ -74,7 +80,9 @@ export class FolderImport {
     const uids = await nextInLine(this.connection.store, this.folder.id, limit);
     if (uids.length === 0) this.inLine = 0;
     const sizes = { first: this.reached === null ? FIRST_BATCH : MAX_BATCH, max: MAX_BATCH };
-    await this.importUids(uids, sizes, (count) => (this.inLine -= count));
+    const refused = await this.importUids(uids, sizes, (count) => (this.inLine -= count));
+    const tooMany = this.reached === null ? MAX_REFUSED_AT_START : MAX_REFUSED_IN_A_ROW;
+    if (refused >= tooMany) throw new ImapError('serverBusy');
   }
 
   /**
@@ -97,15 +105,17 @@ export class FolderImport {
     }
   }
 
+  /** Returns how many messages were skipped after the last one that was saved. */
   private async importUids(
     uids: readonly number[],
     sizes: { first: number; max: number },
     onHandled: (count: number) => void,
-  ): Promise<void> {
+  ): Promise<number> {
     const { store, source } = this.connection;
     const download = startDownload(source, uids, sizes);
     const missing: number[] = [];
     let batch: Batch | null = null;
+    let refusedInARow = 0;
     try {
       while ((batch = await download.next())) {
         const saved = await saveBatch(this.connection, this.folder, batch.mail, (count) => {
@@ -117,14 +127,22 @@ export class FolderImport {
         missing.push(...refused);
         onHandled(refused.length);
         this.reached = saved.newest || this.reached;
-        if (this.listener.isInterrupted()) download.windDown();
+        refusedInARow = saved.newest ? 0 : refusedInARow + refused.length;
+        if (this.listener.isInterrupted() || refusedInARow >= MAX_REFUSED_IN_A_ROW)
+          download.windDown();
       }
     } catch (error) {
       const unsaved = [...(batch?.mail.map(({ uid }) => uid) ?? []), ...download.awaited()];
-      if (isBreak(error)) await countBreak(store, this.folder.id, unsaved);
+      if (isBreak(error)) {
+        // Unlike a lost connection, a response past a limit is no accident.
+        const record = error.code === 'badResponse' ? markSuspect : countBreak;
+        await record(store, this.folder.id, unsaved);
+      }
       throw error;
     }
     if (missing.length > 0) await this.sortOut(missing);
+    return missing.slice(missing.length - refusedInARow).filter((uid) => this.skipped.has(uid))
+      .length;
   }
 
   /** Mail that has left the server stops being pending; the rest counts as skipped. */

@@ -54,11 +54,24 @@ export class MailboxJob {
   }
 
   private async run(): Promise<void> {
-    // A pull that a session never served gets a new one: the app may be back from the background
-    // with a dead connection.
-    do await this.runSession();
-    while (this.session?.isPulled && !this.isStopped);
+    let savedBefore = -1;
+    for (;;) {
+      await this.runSession();
+      // One monstrous message must not hold up the rest, which a new session takes first.
+      const mayGetFurther = this.wasCutByBadResponse() && this.saved > savedBefore;
+      savedBefore = this.saved;
+      // A pull that a session never served gets a new one: the app may be back from the background
+      // with a dead connection.
+      if (this.isStopped || !(mayGetFurther || this.session?.isPulled)) break;
+    }
     this.isRunning = false;
+  }
+
+  private wasCutByBadResponse(): boolean {
+    const [first] = this.problems;
+    return (
+      first?.code === 'badResponse' && first.folder === null && this.session?.hasLoggedIn === true
+    );
   }
 
   private async runSession(): Promise<void> {

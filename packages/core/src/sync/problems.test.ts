@@ -12,9 +12,15 @@ async function setUp(count, folders = ['INBOX']) {
     openImportRig({ openSocket: server.openSocket, database: rig.database, secrets: rig.secrets });
   return { server, rig, id, restart };
 }
+const HUGE = { untagged: '* 1 FETCH (UID 1 BODYSTRUCTURE ({9000000}\r\n', reply: 'OK Done' };
 const replyTo = (pattern, reply) => ({
   onCommand: (command) => (pattern.test(command) ? { reply } : undefined),
 });
+const asksFor = (uid, set) =>
+  set.split(',').some((range) => {
+    const ends = range.split(':').map(Number);
+    return Math.min(...ends) <= uid && uid <= Math.max(...ends);
+  });
 
 describe('status', () => {
   it.each([
@@ -179,11 +185,6 @@ describe('a message that the server will not give', () => {
 
   it('is singled out when it breaks the connection every time', async () => {
     const { server, rig } = await setUp(300);
-    const asksFor = (uid, set) =>
-      set.split(',').some((range) => {
-        const ends = range.split(':').map(Number);
-        return Math.min(...ends) <= uid && uid <= Math.max(...ends);
-      });
     server.faults.onCommand = (command) =>
       command.includes('BODY.PEEK') && asksFor(290, command.split(' ')[2]) ? 'drop' : undefined;
     for (let pull = 1; pull <= 3; pull++) {
@@ -193,5 +194,39 @@ describe('a message that the server will not give', () => {
     expect(await rig.count('message')).toBe(299);
     server.faults = {};
     expect(await rig.importer.refresh()).toMatchObject({ saved: 1, skipped: 0 });
+  });
+
+  it('holds up no other mail when its response passes a limit', async () => {
+    const { server, rig } = await setUp(300);
+    server.faults.onCommand = (command) =>
+      command.includes('BODYSTRUCTURE') && asksFor(290, command.split(' ')[2]) ? HUGE : undefined;
+    expect(await rig.importer.refresh()).toMatchObject({ saved: 299, skipped: 1, problems: [] });
+  });
+
+  it('is an error when every response passes a limit', async () => {
+    const { server, rig } = await setUp(300);
+    server.faults.onCommand = (command) => (command.includes('FETCH') ? HUGE : undefined);
+    server.commands.length = 0;
+    expect((await rig.importer.refresh()).problems).toMatchObject([{ code: 'badResponse' }]);
+    expect(server.commands.filter((command) => command === 'LOGIN')).toHaveLength(2);
+    server.faults = {};
+    expect(await rig.importer.refresh()).toMatchObject({ saved: 300, problems: [] });
+  });
+
+  it.each([3, 2000])('is an error when all of %i are refused', async (count) => {
+    const { server, rig } = await setUp(count);
+    server.faults = replyTo(/FETCH/, 'NO Server Unavailable');
+    expect((await rig.importer.refresh()).problems).toMatchObject([{ code: 'serverBusy' }]);
+    expect(server.commands.length).toBeLessThan(1500);
+    server.faults = {};
+    expect(await rig.importer.refresh()).toMatchObject({ saved: count, skipped: 0, problems: [] });
+  });
+
+  it('is no error when much mail was deleted at once', async () => {
+    const { server, rig } = await setUp(1000);
+    server.faults.onCommand = (command) => {
+      if (command.includes('FETCH')) for (let uid = 11; uid <= 1000; uid++) server.expunge(uid);
+    };
+    expect(await rig.importer.refresh()).toMatchObject({ saved: 10, skipped: 0, problems: [] });
   });
 });
