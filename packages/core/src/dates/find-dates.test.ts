@@ -281,7 +281,7 @@ describe('spans and lists', () => {
 describe('what is no date', () => {
   test.each([
     'クラス内順位は10/18です。',
-    'レビュー平均 10/12 の商品です。',
+    'レビュー平均 10/12。',
     'We are here 24/7.',
     'Support on 24/7 basis',
     '24/7/365',

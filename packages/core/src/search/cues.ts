@@ -1,7 +1,7 @@
 // Words that say how a question is meant. They are matched against normalised text.
 
 export const SCHEDULE_WORDS =
-  /\b(?:plans|planned|schedules?|scheduled|agenda|calendar)\b|予定|よてい|スケジュール|すけじゅーる|日程|用事/g;
+  /\b(?:plans|planned|sched\w+|agenda|calend[ae]r)\b|予定|よてい|スケジュール|すけじゅーる|日程|用事/g;
 
 /** With a range and nothing else, these ask what is on. */
 export const WHAT_IS_ON =
@@ -34,9 +34,6 @@ export const SENDER_PATTERNS = [
 export const HONORIFIC = /(?:さん|さま|様|くん|君|ちゃん|先生)(?= ?(?:から|より|の|が|に|と|は))/g;
 
 export const QUOTED_PHRASE = /["“”]([^"“”]+)["“”]|[「『]([^」』]+)[」』]/g;
-
-export const MONTH_OR_YEAR =
-  /\b(?:january|february|march|april|may|june|july|august|september|october|november|december)\b|\d{1,2}月|\d{4}/g;
 
 /** A range after one of these is what the mail is about, even beside "sent". */
 export const ABOUT = /\b(?:about|for|regarding) +$/i;

@@ -62,6 +62,15 @@ describe('ranking', () => {
     expect((await names('dentist tomorrow'))[0]).toBe('due');
   });
 
+  it('prefers the month that is named to the month that a bill falls due in', async () => {
+    const { names } = await mailbox({
+      august: { subject: 'August bill', bodyText: 'Due on September 20', receivedAt: on('09-01') },
+      september: { subject: 'September bill', bodyText: 'Due on October 20' },
+      ...Object.fromEntries(Array.from({ length: 30 }, (_, index) => [index, 'Garden'])),
+    });
+    expect((await names("last month's bill"))[0]).toBe('september');
+  });
+
   it('prefers words that stand together, and the sender’s own words', async () => {
     const filler = 'Nothing of note happened. '.repeat(10);
     const { names } = await mailbox({

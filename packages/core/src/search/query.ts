@@ -8,7 +8,7 @@ import { weighWords, type WeighedWord } from './weigh';
 /** A question, read against the mail that there is. */
 export interface Query extends Pick<
   Question,
-  'kind' | 'range' | 'rangeMeans' | 'phrases' | 'asksFor'
+  'kind' | 'range' | 'rangeMeans' | 'period' | 'phrases' | 'asksFor'
 > {
   words: WeighedWord[];
   sender: Sender | null;
@@ -33,6 +33,8 @@ export async function buildQuery(
     word.hint || word.terms.every((term) => sender?.terms.includes(term));
   return {
     ...question,
+    // An address is one thing: its "com" alone finds nothing.
+    phrases: sender?.name.includes('@') ? [...question.phrases, sender.name] : question.phrases,
     words,
     sender,
     senderOnly: sender !== null && words.every(isName),

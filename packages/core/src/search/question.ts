@@ -3,14 +3,16 @@ import { readRange } from '../dates/question-range';
 import type { DayRange } from '../model';
 import { fold, normalize } from '../text/normalize';
 import { hasUnspaced, SPACED } from '../text/scripts';
-import { stemOf } from '../text/stem';
 import * as cues from './cues';
-import { MAX_QUESTION_LENGTH, QuestionTooLongError, type SearchResult } from './search-result';
-import { blankOut, wordsOf, type Word } from './words';
+import { plainLookup, readIntent, type Intent } from './intent';
+import { periodTerms } from './period';
+import { MAX_QUESTION_LENGTH, QuestionTooLongError } from './search-result';
+import { asFiller, blankOut, meansSomething, wordsOf, type Word } from './words';
 
-export interface Question extends Pick<SearchResult, 'kind' | 'range' | 'rangeMeans'> {
-  /** Normalised, without the words that say when or how. */
-  topic: string;
+export interface Question extends Intent {
+  range: DayRange | null;
+  /** The terms that name the range, if it is a whole month or year. */
+  period: string[];
   words: Word[];
   phrases: string[];
   /** What a useful mail would hold. */
@@ -23,41 +25,9 @@ export interface Question extends Pick<SearchResult, 'kind' | 'range' | 'rangeMe
 
 const LAST_WORD = new RegExp(`[${SPACED}]+$`);
 
-function meansSomething(text: string): boolean {
-  return wordsOf(text).some((word) => !word.hint);
-}
-
-function readIntent(
-  rest: string,
-  mayBeArrival: boolean,
-): Pick<Question, 'kind' | 'rangeMeans' | 'topic'> {
-  const withoutArrival = rest.replace(cues.ARRIVAL_WORDS, ' ');
-  const withoutSchedule = rest.replace(cues.SCHEDULE_WORDS, ' ');
-  if (mayBeArrival && withoutArrival !== rest) {
-    return { kind: 'lookup', rangeMeans: 'arrival', topic: withoutArrival };
-  }
-  if (withoutSchedule !== rest) {
-    return { kind: 'schedule', rangeMeans: 'mention', topic: withoutSchedule };
-  }
-  if (mayBeArrival && cues.MAIL_ITSELF.test(rest)) {
-    return { kind: 'lookup', rangeMeans: 'arrival', topic: rest };
-  }
-  const withoutWhatIsOn = rest.replace(cues.WHAT_IS_ON, ' ');
-  return withoutWhatIsOn !== rest && !meansSomething(withoutWhatIsOn)
-    ? { kind: 'schedule', rangeMeans: 'mention', topic: '' }
-    : { kind: 'lookup', rangeMeans: 'mention', topic: rest };
-}
-
-/** A whole month or year is often named without any day: "your January bill", "2026年度". */
-function periodHints(rangeWords: string, range: DayRange): Word[] {
-  if (!range.from.endsWith('-01') || range.to.slice(8) < '28') return [];
-  return (rangeWords.match(cues.MONTH_OR_YEAR) ?? []).map((typed) => ({
-    typed,
-    terms: [hasUnspaced(typed) ? typed : stemOf(typed)],
-    // Enough that the December bill beats the one that falls due in December.
-    weight: 2,
-    hint: true,
-  }));
+function isTooLong(text: string): boolean {
+  // No character is longer than two units, so a huge paste need not be counted.
+  return text.length > 2 * MAX_QUESTION_LENGTH || Array.from(text).length > MAX_QUESTION_LENGTH;
 }
 
 function possibleSender(text: string): string | null {
@@ -68,57 +38,58 @@ function possibleSender(text: string): string | null {
   return null;
 }
 
-/** Filler alone is what is looked for, and a lone "in" may be the start of "invoice". */
-function fallbackWords(topic: string, hints: Word[]): Word[] {
-  if (hints.length > 0) return hints.map((word) => ({ ...word, weight: 1, hint: false }));
+function asksFor(text: string): Question['asksFor'] {
+  if (cues.ASKS_AMOUNT.test(text)) return 'amount';
+  return cues.ASKS_DATE.test(text) ? 'date' : null;
+}
+
+function asTyped(typed: string, hint: boolean): Word {
+  return { typed, terms: [typed], weight: 1, hint };
+}
+
+function searchWords(topic: string, hasRange: boolean, lastWord: string): Word[] {
+  const words = wordsOf(topic);
+  if (words.some((word) => !word.hint)) {
+    // One letter of the next word should not reorder the list.
+    const isStartOfWord = (word: Word): boolean =>
+      word.typed === lastWord && /^[a-z]$/.test(lastWord);
+    const hasOthers = words.some((word) => !word.hint && !isStartOfWord(word));
+    return words.map((word) => (hasOthers && isStartOfWord(word) ? asFiller(word) : word));
+  }
+  if (hasRange) return [];
+  // Filler alone is what is looked for, and a lone "in" may be the start of "invoice".
+  if (words.length > 0) return words.map((word) => ({ ...word, weight: 1, hint: false }));
   const typed = fold(topic.trim());
   const isOneWord = /^[a-z]+$/.test(typed) || (hasUnspaced(typed) && typed.length <= 3);
-  return isOneWord ? [{ typed, terms: [typed], weight: 1, hint: false }] : [];
+  return isOneWord ? [asTyped(typed, false)] : [];
 }
 
 export function readQuestion(input: string, now: Date): Question {
-  if (
-    input.length > MAX_QUESTION_LENGTH &&
-    Array.from(input.slice(0, 2 * MAX_QUESTION_LENGTH + 2)).length > MAX_QUESTION_LENGTH
-  ) {
-    throw new QuestionTooLongError();
-  }
+  if (isTooLong(input)) throw new QuestionTooLongError();
   const text = input.normalize('NFKC').replace(/\s+/g, ' ');
-  const quotations = [...text.matchAll(cues.QUOTED_PHRASE)];
-  const unquoted = blankOut(
-    text,
-    quotations.map(({ index, 0: all }) => ({ start: index, end: index + all.length })),
-  );
+  const unquoted = text.replace(cues.QUOTED_PHRASE, (phrase) => ' '.repeat(phrase.length));
   const when = readRange(unquoted, now);
   const rest = blankOut(text, when?.spans ?? []);
   const lowered = normalize(rest).replace(cues.HONORIFIC, ' ');
-  const intent = when
-    ? readIntent(
-        lowered,
-        when.range.from <= dayOf(now) && !cues.ABOUT.test(text.slice(0, when.spans[0]?.start)),
-      )
-    : ({ kind: 'lookup', rangeMeans: 'mention', topic: lowered } as const);
 
-  let words = wordsOf(intent.topic);
-  if (words.every((word) => word.hint)) words = when ? [] : fallbackWords(intent.topic, words);
-  const lastWord = LAST_WORD.exec(fold(rest))?.[0];
-  const unfinished = words.filter((word) => word.typed === lastWord && !word.hint).pop() ?? null;
-  if (when && words.length > 0) {
-    const rangeWords = when.spans.map(({ start, end }) => normalize(text.slice(start, end)));
-    words.push(...periodHints(rangeWords.join(' '), when.range));
-  }
+  const mayBeArrival =
+    when !== null &&
+    when.range.from <= dayOf(now) &&
+    !cues.ABOUT.test(text.slice(0, when.spans[0]?.start));
+  const intent = when ? readIntent(lowered, mayBeArrival) : plainLookup(lowered);
+  const lastWord = LAST_WORD.exec(fold(rest))?.[0] ?? '';
+  const words = searchWords(intent.topic, when !== null, lastWord);
+  const period =
+    when && words.length > 0 && intent.rangeMeans === 'mention' ? periodTerms(when.range) : [];
 
   return {
     ...intent,
     range: when?.range ?? null,
-    words,
-    phrases: quotations.map((match) => match[1] ?? match[2] ?? ''),
-    asksFor: cues.ASKS_AMOUNT.test(lowered)
-      ? 'amount'
-      : cues.ASKS_DATE.test(lowered)
-        ? 'date'
-        : null,
+    period,
+    words: [...words, ...period.map((term) => asTyped(term, true))],
+    phrases: [...text.matchAll(cues.QUOTED_PHRASE)].map((match) => match[1] ?? match[2] ?? ''),
+    asksFor: asksFor(lowered),
     possibleSender: possibleSender(rest),
-    unfinished,
+    unfinished: words.filter((word) => word.typed === lastWord && !word.hint).pop() ?? null,
   };
 }

@@ -1,5 +1,6 @@
 import { arrivalBounds, type Candidate } from '../store/candidates';
 import { locate } from '../text/locate';
+import { fold } from '../text/normalize';
 import { phrasePattern } from './phrases';
 import { RESULT_LIMIT } from './pools';
 import type { Query } from './query';
@@ -26,6 +27,11 @@ export interface Ranked {
 function isFromSender(mail: ScoredText, { sender }: Query): boolean {
   const field = mail.text.slice(mail.senderStart, mail.bodyStart);
   return sender !== null && sender.terms.every((term) => locate(field, term, 1).length > 0);
+}
+
+/** A subject such as "Your January bill" names that month as surely as a date in the body. */
+function namesRange({ namesRange, subject }: Candidate, { period }: Query): boolean {
+  return namesRange === 1 || period.some((term) => locate(fold(subject), term, 1).length > 0);
 }
 
 function textScore(candidate: Candidate, mail: ScoredText, query: Query): number {
@@ -63,7 +69,7 @@ export function rank(candidates: readonly Candidate[], query: Query): Ranked[] {
       if (!phrases.every((phrase) => phrase.test(mail.text))) continue;
       score = textScore(candidate, mail, query);
     }
-    if (candidate.namesRange) score += MENTION_BONUS;
+    if (namesRange(candidate, query)) score += MENTION_BONUS;
     else if (arrival && candidate.time >= arrival[0] && candidate.time <= arrival[1])
       score += ARRIVAL_BONUS;
     if (score > 0) ranked.push({ candidate, score });

@@ -46,7 +46,7 @@ insurance policy cover 保険
 car vehicle auto automobile 車 自動車 車両
 bike bicycle 自転車
 parking garage 駐車場 パーキング 車庫
-flight plane airline 飛行機 フライト 航空 搭乗
+flight fly plane airline 飛行機 フライト 航空 搭乗
 train rail railway 電車 列車 新幹線
 taxi cab タクシー
 hotel accommodation inn lodging stay ホテル 宿 旅館 宿泊

@@ -29,7 +29,7 @@ interface StandIn extends TermCount {
   share: number;
 }
 
-const SHARE = { correction: 0.7, synonym: 0.5, translation: 0.3, completionOfKnownWord: 0.4 };
+const SHARE = { correction: 0.7, synonym: 0.5, translation: 0.45, completionOfKnownWord: 0.4 };
 
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */
 function rarity(messages: number, total: number): number {

@@ -19,7 +19,10 @@ export interface Word {
 
 const PIECES = new RegExp(`(${UNSPACED_RUN})|(?:(?!${UNSPACED_RUN})[^])+`, 'g');
 const WORDS = new RegExp(WORD, 'g');
-const FILLER_WEIGHT = 0.25;
+
+export function asFiller(word: Word): Word {
+  return { ...word, weight: 0.25, hint: true };
+}
 
 function spacedWords(text: string): Word[] {
   const words =
@@ -27,9 +30,9 @@ function spacedWords(text: string): Word[] {
       .replace(/\b\w+n['’]t\b/g, ' ')
       .match(WORDS) ?? [];
   return words.flatMap((typed) => {
-    const hint = FILLER_WORDS.has(typed);
     const terms = termsOfWord(typed).split(' ').filter(Boolean);
-    return terms.map((term) => ({ typed, terms: [term], weight: hint ? FILLER_WEIGHT : 1, hint }));
+    const parts = terms.map((term) => ({ typed, terms: [term], weight: 1, hint: false }));
+    return FILLER_WORDS.has(typed) ? parts.map(asFiller) : parts;
   });
 }
 
@@ -43,6 +46,10 @@ export function wordsOf(text: string): Word[] {
     }
   }
   return [...words.values()];
+}
+
+export function meansSomething(text: string): boolean {
+  return wordsOf(text).some((word) => !word.hint);
 }
 
 export function blankOut(text: string, spans: readonly Span[]): string {
