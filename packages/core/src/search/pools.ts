@@ -6,8 +6,8 @@ import type { WeighedTerm, WeighedWord } from './weigh';
 export const RESULT_LIMIT = 50;
 const MAX_SCORED_BY_INDEX = 3000;
 /** Commoner terms only help to order the chosen, and the commonest are left to the final score. */
-const MAX_HELPING_TERMS = 6;
-const MAX_SHARE_OF_HELPING_TERM = 0.15;
+const MAX_HELPING_TERMS = 5;
+const MAX_SHARE_OF_HELPING_TERM = 0.1;
 
 function termsOf(words: WeighedWord[]): WeighedTerm[] {
   return words
@@ -17,7 +17,7 @@ function termsOf(words: WeighedWord[]): WeighedTerm[] {
 }
 
 /** bm25 costs the same for every message that matches, so the rarest terms choose which do. */
-function matchWords({ words, total }: Query): string | null {
+function choosingTerms({ words }: Query): string[] {
   const choosing = new Set<string>();
   let messages = 0;
   for (const term of termsOf(words.filter((word) => !word.hint))) {
@@ -25,43 +25,56 @@ function matchWords({ words, total }: Query): string | null {
     choosing.add(term.term);
     messages += term.messages;
   }
-  if (choosing.size === 0) return null;
+  return [...choosing];
+}
 
-  const helping = termsOf(words.filter((word) => !word.hint || word.weight >= 1))
-    .filter(({ term }) => !choosing.has(term) && !isLoneCharacter(term))
+function helpingTerms({ words, total }: Query, choosing: string[]): string[] {
+  return termsOf(words.filter((word) => !word.hint || word.weight >= 1))
+    .filter(({ term }) => !choosing.includes(term) && !isLoneCharacter(term))
     .filter((term) => term.messages < total * MAX_SHARE_OF_HELPING_TERM)
     .slice(0, MAX_HELPING_TERMS)
     .map(({ term }) => term);
-  const chosen = matchAny([...choosing]);
-  return helping.length > 0 ? `${chosen} AND ${matchAny([...choosing, ...helping])}` : chosen;
+}
+
+function rangeConditions({
+  range,
+  rangeMeans,
+  isPast,
+}: Query): Pick<Pool, 'mentions' | 'arrived'>[] {
+  if (!range) return [];
+  if (rangeMeans === 'arrival') return [{ arrived: range }];
+  return isPast ? [{ mentions: range }, { arrived: range }] : [{ mentions: range }];
 }
 
 /** Where to look for the messages that may reach the list. */
 export function poolsFor(query: Query): Pool[] {
   const { range, rangeMeans, sender } = query;
-  const phrases = query.phrases.flatMap((phrase) => matchPhrase(phrase) ?? []);
-  const words = matchWords(query);
-  const match = [...phrases, ...(words ? [words] : [])].join(' AND ') || undefined;
   const arrived = range && rangeMeans === 'arrival' ? range : undefined;
+  const phrases = query.phrases.flatMap((phrase) => matchPhrase(phrase) ?? []);
+  const choosing = choosingTerms(query);
+  const helping = helpingTerms(query, choosing);
+  const hasTerms = choosing.length > 0;
+  const chosen = [...phrases, matchAny(choosing)].join(' AND ');
+  const anyTerm = matchAny([...choosing, ...helping]);
+  // A sender or a range leaves few messages, so there any term may choose.
+  const narrowed = { match: [...phrases, anyTerm].join(' AND '), best: 12, newest: 4 };
   const pools: Pool[] = [];
 
-  if (match) pools.push({ match, arrived, best: RESULT_LIMIT, newest: 6 });
+  if (hasTerms && !arrived) {
+    const match = helping.length > 0 ? `${chosen} AND ${anyTerm}` : chosen;
+    pools.push({ match, best: RESULT_LIMIT, newest: 6 });
+  }
   if (sender) {
     const from = matchSender(sender.terms);
     pools.push(
-      match && !query.senderOnly
-        ? { match: `${from} AND ${match}`, arrived, best: 20, newest: 5 }
+      hasTerms && !query.senderOnly
+        ? { ...narrowed, match: `${from} AND ${narrowed.match}`, arrived }
         : { match: from, arrived, newest: RESULT_LIMIT },
     );
   }
-  if (range) {
-    const ways = arrived
-      ? [{ arrived }]
-      : [{ mentions: range }, ...(query.isPast ? [{ arrived: range }] : [])];
-    for (const way of ways) {
-      if (match && !arrived) pools.push({ match, ...way, best: 20, newest: 5 });
-      pools.push({ ...way, newest: match ? 20 : RESULT_LIMIT });
-    }
+  for (const condition of rangeConditions(query)) {
+    if (hasTerms) pools.push({ ...narrowed, ...condition, ...(arrived && { best: RESULT_LIMIT }) });
+    pools.push({ ...condition, newest: hasTerms ? 8 : RESULT_LIMIT });
   }
   return pools;
 }

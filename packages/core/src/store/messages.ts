@@ -76,10 +76,15 @@ export async function insertMessages(
 export const CLEAR_INDEX = `INSERT INTO term_index (term_index) VALUES ('delete-all')`;
 
 /**
- * Hands FTS5 each message's terms again. Unlike `contentless_delete`, that also lowers the totals
- * behind bm25, so that what is left ranks as if it had been imported alone.
+ * Hands FTS5 each message's terms again, to add or to delete them. Unlike `contentless_delete`, that
+ * also lowers the totals behind bm25, so that what is left ranks as if it had been imported alone.
  */
-async function unindex(sql: Sql, condition: string, params: string[]): Promise<void> {
+async function replayTerms(
+  sql: Sql,
+  command: 'delete' | null,
+  condition: string,
+  params: string[],
+): Promise<void> {
   const pace = createPacer();
   for (let serial = 0; ;) {
     await pace();
@@ -88,7 +93,7 @@ async function unindex(sql: Sql, condition: string, params: string[]): Promise<v
     await insertRows(
       sql,
       'term_index (term_index, rowid, subject, sender, body)',
-      page.map((text) => ['delete', text.serial, ...termColumns(text)]),
+      page.map((text) => [command, text.serial, ...termColumns(text)]),
     );
     serial = page[page.length - 1]!.serial;
   }
@@ -109,9 +114,11 @@ export async function deleteMessages(
     params,
   );
   if (!counts?.leaving) return;
-  if (counts.leaving === counts.stored) await sql.exec(CLEAR_INDEX);
-  else await unindex(sql, condition, params);
+  // Tokenizing is the slow part, so it is done for the smaller side.
+  const mostLeave = counts.leaving > counts.stored / 2;
+  await (mostLeave ? sql.exec(CLEAR_INDEX) : replayTerms(sql, 'delete', condition, params));
   await sql.query(`DELETE FROM message WHERE ${condition}`, params);
+  if (mostLeave) await replayTerms(sql, null, 'true', []);
   await sql.exec('UPDATE upkeep SET traces_left = 1');
 }
 

@@ -31,8 +31,11 @@ function derivedData(store) {
   );
 }
 
-it('leaves the index as if deleted mail had never been there', async () => {
-  const store = await indexed();
+it.each([
+  ['half of the mail', MAILS],
+  ['most of the mail', MAILS.slice(0, 60)],
+])('leaves the index as if it had never held what is deleted: %s', async (_share, kept) => {
+  const store = await indexed(kept);
   const mailboxId = SAMPLE_MAILBOX_ID;
   await ensureUnsyncedMailbox(store, mailboxId);
   const more = MAILS.map((mail, uid) =>
@@ -40,7 +43,7 @@ it('leaves the index as if deleted mail had never been there', async () => {
   );
   await insertMessages(store, await Promise.all(more));
   await store.transaction((sql) => deleteMessages(sql, { mailboxId, folder: 'a/b' }));
-  expect(await derivedData(store)).toEqual(await derivedData(await indexed()));
+  expect(await derivedData(store)).toEqual(await derivedData(await indexed(kept)));
 });
 
 it('rebuilds data of another version, and carries on after an interruption', async () => {

@@ -16,7 +16,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
   ё: 'е',
 };
-const INVISIBLE = '\\u00ad\\u0300-\\u036f\\u200b-\\u200d\\u2060\\ufe00-\\ufe0f\\ufeff';
+const INVISIBLE = '\\u0300-\\u036f\\ufe00-\\ufe0f\\u00ad\\u200b-\\u200d\\u2060\\ufeff';
 const FOLDABLE = new RegExp(`[${INVISIBLE}ァ-ヶß-ɏά-ΰςϊ-ώёḀ-ỿ]+`, 'g');
 const DROPPED = new RegExp(`[${INVISIBLE}]`, 'g');
 

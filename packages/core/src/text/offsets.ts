@@ -2,7 +2,7 @@ import type { Span } from '../model';
 import { fold, isAscii } from './normalize';
 
 const JOINING =
-  '\\u0300-\\u036f\\u0591-\\u05c7\\u064b-\\u065f\\u1160-\\u11ff\\u3099\\u309a\\uff9e\\uff9f';
+  '\\u0300-\\u036f\\u0591-\\u05c7\\u064b-\\u065f\\u3099-\\u309a\\u1160-\\u11ff\\uff9e\\uff9f';
 const KEEPS_LENGTH =
   '\\u0000-\\u007f\\u3000-\\u3002ぁ-ゖァ-ー\\u4e00-\\u9fff\\uac00-\\ud7a3\\uff01-\\uff5e';
 /** A character with the marks that join it, or one that folding may lengthen or drop. */
