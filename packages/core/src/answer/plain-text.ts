@@ -1,8 +1,9 @@
 const LINK = /(?:\b(?:https?|ftp):\/\/|\bwww\.|\bmailto:)[!#-'*-;=?-Z^-z~]*[\w/=#-]/gi;
 const MARKDOWN_LINK = /(!?)\[([^[\]\n]*)\]\((?:[a-z]+:|www\.|[/#])[^()\s]*\)/gi;
 const FOOTNOTE = /^\^?m?\d{1,2}$/i;
-const HTML_TAG = /<\/?(?:a|b|i|p|em|strong|img|br|span|div)(?:[\s/][^<>]*)?>/gi;
+const HTML_TAG = /<\/?(?:a|b|i|p|em|strong|img|br|span|div|answer)(?:[\s/][^<>]*)?>/gi;
 const EMPHASIS = /```\w*|`|\*\*|^#{1,6} /gm;
+const ITALICS = /(?<![\w*])(\*|__?)([^\s*_](?:[^\n*_]*[^\s*_])?)\1(?![\w*])/g;
 // eslint-disable-next-line no-control-regex -- these can hide or reorder what is shown
 const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
@@ -21,6 +22,7 @@ export function toPlainText(reply: string): string {
     })
     .replace(HTML_TAG, '')
     .replace(EMPHASIS, '')
-    .replace(LINK, '…');
+    .replace(LINK, '…')
+    .replace(ITALICS, '$2');
   return tidySpaces(text);
 }

@@ -31,13 +31,14 @@ const ids = z.array(z.union([z.string(), z.number()])).nullish();
 export const structuredReply = z.object({
   answer: z.string().nullable(),
   sourceIds: ids,
+  source_ids: ids,
   sources: ids,
 });
 
 /** In the form that the prompt asks for, so that one reader serves models and servers. */
-export function asProse({ answer, sourceIds, sources }: z.infer<typeof structuredReply>): string {
-  const named = sourceIds ?? sources ?? [];
-  const text = clip(answer ?? '', MAX_REPLY_LENGTH / 2);
+export function asProse(reply: z.infer<typeof structuredReply>): string {
+  const named = reply.sourceIds ?? reply.source_ids ?? reply.sources ?? [];
+  const text = clip(reply.answer ?? '', MAX_REPLY_LENGTH / 2);
   return named.length === 0 ? text : `${text}\nSources: ${named.join(', ')}`;
 }
 

@@ -14,7 +14,9 @@ const MAIL = 'e-?mail|mail|message|メール|メッセージ';
 const NAME = `(?:${MAIL}|msg|source|ref|id|出典|根拠|参照)s?[ :=#_-]{0,2}`;
 const NUMBER = `[#^]?(?:m?[1-5][-~]m?[1-5]|m[-_ ]?\\d{1,4}|s?\\d{1,2})(?!\\d)`;
 const ID = `["'「]?(?:${NAME}){0,2}["']?(?:${NUMBER}|${MARK})["'」]?`;
-const LIST = `${ID}(?:(?:[ ,、;&・]|and|と|および|\\n[-*•・]?){0,4}${ID}){0,9}`;
+/** A slash between plain numbers is a date. */
+const SEPARATOR = `[ ,、;&・]|and|と|および|\\n[-*•・]?|[/|+](?= ?(?:m\\d|${MARK}))`;
+const LIST = `${ID}(?:(?:${SEPARATOR}){0,4}${ID}){0,9}`;
 /** Sets an id apart from an ordinary number, as in "(1) bring a pen". */
 const NAMED = new RegExp(`${NAME}|m[-_ ]?\\d|${MARK}`);
 
@@ -26,6 +28,10 @@ const REFERENCES = `(?:ref|reference|(?:(?:${MAIL}) )?id)s?|(?:参照|参考|引
 const SENTENCE_START = '(?<=^|[\\n.!?。([【|-] ?)';
 const LIST_END = '(?:[.。]?(?=$|\\n)|。|\\. |(?= ?[)\\]】]))';
 
+/** The numbers of a list of ids are not ids themselves. */
+const LIST_NUMBER = /(?<=\n)\d[.)] (?=[[(]?m\d)/g;
+const TAGGED = /<(sources?)>[^<>]*<\/\1>/g;
+const AFTER_PREPOSITION = /(?<=\b(?:in|from) )m[1-5](?:(?:,|,? and) m[1-5])*(?![\w@/]|[-.]\w)/g;
 const BARE = /(?<![\w./@#-]|\d )m\d{1,2}(?![\w@/]|[-.]\w)/g;
 const IN_PROSE = new RegExp(
   `(?:${MAIL}|source) ?#?(?:[1-5]|${MARK})(?= (?:says|states|mentions)|によ|に記|には)|` +
@@ -34,7 +40,7 @@ const IN_PROSE = new RegExp(
 );
 const BRACKETED = new RegExp(`[[(<{【〔] ?(?:see |from |per )?${LIST} ?[\\])>}】〕]`, 'g');
 const LABELLED = new RegExp(
-  `(?:(?<![a-z])(?:${SOURCES}) ?(?:[:=は]|is|are)|${SENTENCE_START}(?:${SOURCES}|${REFERENCES}) ?[:=]?)` +
+  `(?:(?<![a-z])(?:the )?(?:${SOURCES}) ?(?:[:=は-]|is|are)|${SENTENCE_START}(?:${SOURCES}|${REFERENCES}) ?[:=]?)` +
     ` ?(?:\\n[-*•・]? ?)?(?:${LIST}|none|n/a|なし)(?:です)?${LIST_END}`,
   'g',
 );
@@ -49,6 +55,8 @@ const LOOSE_ID = new RegExp(
   `${MARK}|(?<=[:,、\\n][ *•・-]{0,2})${ID}(?= ?(?:$|[,、(\\n]|[-:] ))`,
   'g',
 );
+/** Any other label, when it ends the reply and only ids follow it. */
+const OTHERWISE_LABELLED = new RegExp(`(?<=[\\n.!?。] ?)[a-z][a-z ]{0,20}: ?${MARKS}\\.?$`, 'g');
 const TRAILING = new RegExp(`(?<=[\\n.!?。] ?)\\(?${LIST}\\)?$`, 'g');
 
 /** Ids that are part of a sentence leave a noun behind. */
@@ -97,22 +105,29 @@ export function takeSourceIds(
 ): { text: string; indexes: number[] } {
   const unlessMailText = (match: string): string | null =>
     isInMail(match.replace(/^\W|\W$/g, '')) ? null : toMarks(match);
+  const bare = (match: string, written: string): string | null =>
+    /^[MＭ]/.test(written) ? null : unlessMailText(match);
   const bracketed = (match: string): string | null => {
     if (!/^[(<{]/.test(match)) return toMarks(match);
     return NAMED.test(match) ? unlessMailText(match) : null;
   };
 
   let text = reply.replace(new RegExp(MARK, 'g'), '');
+  text = rewrite(text, LIST_NUMBER, () => '- ');
+  text = rewrite(text, TAGGED, toMarks);
   text = rewrite(text, BRACKETED, bracketed);
-  text = rewrite(text, BARE, (match, written) =>
-    /^[MＭ]/.test(written) ? null : unlessMailText(match),
-  );
+  text = rewrite(text, AFTER_PREPOSITION, (match, written) => {
+    const marks = bare(match, written);
+    return marks && `the mail${marks}`;
+  });
+  text = rewrite(text, BARE, bare);
   text = rewrite(text, IN_PROSE, toMarks);
   // A second time for the outer brackets of "(see [m1])" and "[[1], [2]]".
   text = rewrite(text, BRACKETED, bracketed);
   text = rewrite(text, LABELLED, (match) => toMarks(match) + (match.endsWith(' ') ? ' ' : ''));
   text = rewrite(text, LEADING, toMarks);
   text = rewrite(text, LOOSELY_LABELLED, (match) => toMarks((match.match(LOOSE_ID) ?? []).join()));
+  text = rewrite(text, OTHERWISE_LABELLED, toMarks);
   text = rewrite(text, TRAILING, (match) =>
     NAMED.test(match) || /^[(#]/.test(match) ? unlessMailText(match) : null,
   );
