@@ -1,7 +1,6 @@
 // Follows NativeRequest and NativeResponse of expo/fetch.
 import { once } from 'node:events';
 import http from 'node:http';
-import { buffer } from 'node:stream/consumers';
 
 const { SharedObject } = globalThis.expo;
 
@@ -18,12 +17,12 @@ class NativeResponse extends SharedObject {
     return Object.entries(this.received.headers);
   }
 
-  async text() {
-    return String(this.bytes);
-  }
-
   async startStreaming() {
-    return new Uint8Array(this.bytes);
+    this.received
+      .on('data', (chunk) => this.emit('didReceiveResponseData', new Uint8Array(chunk)))
+      .on('end', () => this.emit('didComplete'))
+      .on('error', (error) => this.emit('didFailWithError', error.message));
+    return null;
   }
 
   cancelStreaming() {}
@@ -39,12 +38,11 @@ class NativeRequest extends SharedObject {
     const { method, headers, redirect } = init;
     this.request = http.request(url, { method, headers: Object.fromEntries(headers) }).end(body);
     const [received] = await once(this.request, 'response');
-    const bytes = await buffer(received);
     if (received.statusCode === 307 && redirect !== 'manual') {
       if (redirect === 'error') throw new Error('Redirect is not allowed');
       return this.start(String(new URL(received.headers.location, url)), init, body);
     }
-    Object.assign(this.response, { received, bytes });
+    this.response.received = received;
   }
 
   cancel() {

@@ -1,5 +1,6 @@
 import type { AxiosError } from 'axios';
 import type { DayRange } from '../model';
+import { guardFetch, ReplyTooLargeError } from './guarded-fetch';
 import { asProse, structuredReply } from './reply';
 import { withinTimeLimit } from './time-limit';
 
@@ -31,8 +32,6 @@ export interface ServerQuestion {
   excerpts: { id: string; text: string }[];
 }
 
-const MAX_REPLY_BYTES = 65_536;
-
 export interface ServerClient {
   /** The reply as a model would have written it. */
   ask(endpoint: Endpoint, question: ServerQuestion, signal: AbortSignal): Promise<string>;
@@ -42,15 +41,11 @@ export interface ServerClient {
 function failureOf(error: AxiosError): ServerFailure {
   const status = error.response?.status;
   if (status) return status === 401 || status === 403 ? 'unauthorized' : 'badStatus';
-  return error.code === 'ERR_BAD_RESPONSE' ? 'badReply' : 'unreachable';
+  return error.cause instanceof ReplyTooLargeError ? 'badReply' : 'unreachable';
 }
 
 export function createServerClient(fetch: typeof globalThis.fetch): ServerClient {
-  const env = {
-    // A redirect would send the excerpts elsewhere, and a cookie would outlive "Delete all".
-    fetch: (input: RequestInfo | URL, init?: RequestInit): Promise<Response> =>
-      fetch(input, { ...init, redirect: 'error', credentials: 'omit' }),
-  };
+  const env = { fetch: guardFetch(fetch) };
 
   async function post(endpoint: Endpoint, body: object, signal: AbortSignal): Promise<unknown> {
     // Loaded on first use: most owners never need it, and loading it crashes `node --jitless`.
@@ -61,7 +56,6 @@ export function createServerClient(fetch: typeof globalThis.fetch): ServerClient
         adapter: 'fetch',
         env,
         headers: endpoint.secret ? { Authorization: `Bearer ${endpoint.secret}` } : {},
-        maxContentLength: MAX_REPLY_BYTES,
         signal,
       });
       return response.data;
