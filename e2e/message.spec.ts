@@ -77,6 +77,8 @@ for (const [shape, gap] of [
     await expectMatch('1 of 3', 'heron');
     await button(page, 'Previous match').click();
     await expectMatch('3 of 3', 'nest');
+    await button(page, 'Go to the subject and attachments').click();
+    await expect(page.getByRole('heading', { name: 'Minutes' })).toBeInViewport();
   });
 }
 

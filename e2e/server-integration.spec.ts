@@ -86,6 +86,7 @@ test('nothing is sent while it is off, and it answers once it is on', async ({ p
   await openForm(page);
   await toggle(page).click();
   await saveAndReturn(page);
+  await expect(button(page, 'Ask your server')).toBeVisible();
   await ask(page, 'parking contract');
   await expect(page.getByText(ANSWER)).toBeVisible();
   // The earlier question was asked while it was off, so turning it on must not send that one.

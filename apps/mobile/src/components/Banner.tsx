@@ -24,7 +24,7 @@ const TONES = {
   danger: { icon: CircleAlert, text: 'dangerText', ground: 'dangerTint', border: 'dangerBorder' },
 } as const;
 
-export interface BannerProps extends PropsWithChildren {
+interface BannerProps extends PropsWithChildren {
   tone?: keyof typeof TONES;
   icon?: LucideIcon;
   title?: string;

@@ -1,7 +1,9 @@
-import type { Day, DayRange } from '@mailsearch/core';
+import { dayOf, type Day, type DayRange } from '@mailsearch/core';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ja';
 import type { i18n } from 'i18next';
+
+const YEAR_LENGTH = 4;
 
 type Format = 'time' | 'short' | 'shortWithYear' | 'day' | 'dayWithYear' | 'full';
 
@@ -18,12 +20,14 @@ export function dateLabels({ t, language }: i18n, today: Day): DateLabels {
     dayjs(time)
       .locale(language)
       .format(t(`dates.${format}`));
-  const thisYear = (time: string): boolean => dayjs(time).isSame(today, 'year');
+  const thisYear = (date: Day): boolean =>
+    date.slice(0, YEAR_LENGTH) === today.slice(0, YEAR_LENGTH);
   const day = (date: Day): string => write(date, thisYear(date) ? 'day' : 'dayWithYear');
   return {
     brief(time) {
-      if (dayjs(time).isSame(today, 'day')) return write(time, 'time');
-      return write(time, thisYear(time) ? 'short' : 'shortWithYear');
+      const date = dayOf(new Date(time));
+      if (date === today) return write(time, 'time');
+      return write(time, thisYear(date) ? 'short' : 'shortWithYear');
     },
     full: (time) => write(time, 'full'),
     day,

@@ -2,6 +2,7 @@ import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useImportState } from '@/store/import-state';
 import { rewriteQuestion } from '@/store/query-run';
+import { readAgain } from './read-again';
 
 // All data is local: it never waits for a network, and is only stale once something says so.
 export const queryClient = new QueryClient({
@@ -29,8 +30,12 @@ export const queryKeys = {
   message: [...MAIL, 'message'],
 } as const;
 
+// Every keystroke leaves a result and its previews behind.
+const KEPT_MS = 30_000;
+queryClient.setQueryDefaults(MAIL, { gcTime: KEPT_MS });
+
 async function invalidate(...keys: (readonly string[])[]): Promise<void> {
-  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all(keys.map((queryKey) => readAgain(queryClient, queryKey)));
 }
 
 /** While mail is being added: counts, the newest mail and the current question are read again. */

@@ -1,6 +1,6 @@
 import type { Span } from '@mailsearch/core';
 
-export interface Run<Mark> {
+interface Run<Mark> {
   start: number;
   text: string;
   mark?: Mark;

@@ -26,6 +26,8 @@ export const size = {
   track: 6,
   content: 720,
   form: 560,
+  /** How far past the screen a list draws: FlashList's default on phones, and half a browser's. */
+  drawnAhead: 250,
 } as const;
 
 export const opacity = { disabled: 0.45 } as const;

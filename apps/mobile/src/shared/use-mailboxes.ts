@@ -1,9 +1,12 @@
-import type { MailboxOverview } from '@mailsearch/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Archive, MailboxOverview } from '@mailsearch/core';
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useArchive } from '@/features/startup/archive-context';
 import { queryKeys } from './query-client';
 
+export function mailboxesQuery({ mailboxes }: Archive): FetchQueryOptions<MailboxOverview[]> {
+  return { queryKey: queryKeys.mailboxes, queryFn: () => mailboxes.list() };
+}
+
 export function useMailboxes(): UseQueryResult<MailboxOverview[]> {
-  const { mailboxes } = useArchive();
-  return useQuery({ queryKey: queryKeys.mailboxes, queryFn: () => mailboxes.list() });
+  return useQuery(mailboxesQuery(useArchive()));
 }

@@ -1,3 +1,4 @@
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Highlighter from 'lucide-react-native/icons/highlighter';
@@ -14,9 +15,11 @@ interface MatchStepperProps {
   current: number | null;
   total: number;
   onStep(direction: 1 | -1): void;
+  /** A message opens at its match, which can be far below the subject and the attachment names. */
+  onTop(): void;
 }
 
-export function MatchStepper({ current, total, onStep }: MatchStepperProps): ReactElement {
+export function MatchStepper({ current, total, onStep, onTop }: MatchStepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Footer style={styles.stepper}>
@@ -26,6 +29,13 @@ export function MatchStepper({ current, total, onStep }: MatchStepperProps): Rea
           ? t('message.matches', { count: total })
           : t('message.position', { position: current + 1, total })}
       </Text>
+      <IconButton
+        small
+        icon={ArrowUpToLine}
+        color="secondary"
+        label={t('message.top')}
+        onPress={onTop}
+      />
       <IconButton icon={ChevronUp} label={t('message.previous')} onPress={() => onStep(-1)} />
       <IconButton icon={ChevronDown} label={t('message.next')} onPress={() => onStep(1)} />
     </Footer>

@@ -12,7 +12,7 @@ import { IconLine } from '@/components/IconLine';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { senderName } from '@/shared/sender-name';
-import { spacing } from '@/shared/theme';
+import { size, spacing } from '@/shared/theme';
 import { bodyBlocks } from './body-blocks';
 import { BodyBlock } from './BodyBlock';
 import { CopyButton } from './CopyButton';
@@ -56,6 +56,7 @@ export function MessageReader({
       <FlashList
         ref={list}
         data={blocks}
+        drawDistance={size.drawnAhead}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item, index }) => (
           <BodyBlock
@@ -94,6 +95,7 @@ export function MessageReader({
           current={place.match}
           total={marks.body.length}
           onStep={(direction) => show(stepFrom(marks.body, place, direction))}
+          onTop={() => list.current?.scrollToTop({ animated: false })}
         />
       )}
     </Page>

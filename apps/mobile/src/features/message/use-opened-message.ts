@@ -7,7 +7,7 @@ import {
   type Span,
 } from '@mailsearch/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { searchQuery } from '@/features/search/search-query';
+import { searchQuery } from '@/features/search/list-queries';
 import { useArchive } from '@/features/startup/archive-context';
 import { queryClient, queryKeys } from '@/shared/query-client';
 import { useQueryRun } from '@/store/query-run';

@@ -8,7 +8,7 @@ import { importNotice } from './import-notice';
 import { paced } from './paced';
 
 const LIST_REST_MS = 1500;
-const PROGRESS_REST_MS = 100;
+const PROGRESS_REST_MS = 250;
 
 /** Keeps the screens in step with every import, whoever started it. Returns how to stop that. */
 export function followImports(archive: Archive): () => void {

@@ -19,7 +19,7 @@ import { useAnnouncement } from '@/shared/use-announcement';
 import type { Answering } from '@/store/query-run';
 import { openMessage } from './open-message';
 
-const MAKER_ICONS = { device: Sparkles, server: Server, scripted: FlaskConical };
+export const MAKER_ICONS = { device: Sparkles, server: Server, scripted: FlaskConical };
 
 export function AnswerCard({ search, via, answer }: Answering): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { SearchResult } from '@mailsearch/core';
 import Info from 'lucide-react-native/icons/info';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { useArchive } from '@/features/startup/archive-context';
 import { spacing } from '@/shared/theme';
 import { useAnswerRoute } from '@/shared/use-answer-route';
 import type { Answering } from '@/store/query-run';
-import { AnswerCard } from './AnswerCard';
+import { AnswerCard, MAKER_ICONS } from './AnswerCard';
 import { submitQuestion } from './submit-question';
 
 interface AnswerSlotProps {
@@ -38,7 +37,12 @@ export function AnswerSlot({ search, answering }: AnswerSlotProps): ReactElement
       )}
       {!answering && route && route.via !== 'none' && (
         <ChipRow>
-          <Chip selected icon={Sparkles} label={t('answer.ask')} onPress={ask} />
+          <Chip
+            selected
+            icon={MAKER_ICONS[route.via]}
+            label={t(`answer.ask.${route.via}`)}
+            onPress={ask}
+          />
         </ChipRow>
       )}
     </View>

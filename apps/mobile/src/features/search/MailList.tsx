@@ -1,24 +1,39 @@
 import { toQueryRun } from '@mailsearch/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/Column';
 import { PullToRefresh } from '@/features/refresh/PullToRefresh';
 import { usePull } from '@/features/refresh/use-pull';
-import { spacing } from '@/shared/theme';
+import { size, spacing } from '@/shared/theme';
+import type { Answering } from '@/store/query-run';
 import { listItems, type ListItem } from './list-items';
 import { MailListItem } from './MailListItem';
 import { useAnswering } from './use-answering';
-import { useListing } from './use-listing';
+import { useListing, type Listing } from './use-listing';
 import { questionOf, useSteady } from './use-steady';
 
 export function MailList(): ReactElement {
+  const [listing, touches] = useSteady(useListing());
+  const answering = useAnswering(listing);
+  return (
+    <View style={styles.frame} {...touches}>
+      <Items listing={listing} answering={answering} />
+    </View>
+  );
+}
+
+interface ItemsProps {
+  listing: Listing;
+  answering: Answering | null;
+}
+
+/** Each render measures every row, so a touch or a search that is still running must cause none. */
+const Items = memo(function Items({ listing, answering }: ItemsProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ListItem>>(null);
   const pull = usePull();
-  const [listing, touches] = useSteady(useListing());
-  const answering = useAnswering(listing);
   const items = useMemo(() => listItems(listing), [listing]);
   const starred = useMemo(
     () =>
@@ -33,26 +48,25 @@ export function MailList(): ReactElement {
   useEffect(() => list.current?.scrollToTop({ animated: false }), [question]);
 
   return (
-    <View style={styles.frame} {...touches}>
-      <FlashList
-        ref={list}
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) => (
-          <Column>
-            <MailListItem item={item} listing={listing} answering={answering} starred={starred} />
-          </Column>
-        )}
-        refreshControl={<PullToRefresh {...pull} />}
-        keyboardDismissMode={KEYBOARD_ON_DRAG}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
-        testID="result-list"
-      />
-    </View>
+    <FlashList
+      ref={list}
+      data={items}
+      drawDistance={size.drawnAhead}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => (
+        <Column>
+          <MailListItem item={item} listing={listing} answering={answering} starred={starred} />
+        </Column>
+      )}
+      refreshControl={<PullToRefresh {...pull} />}
+      keyboardDismissMode={KEYBOARD_ON_DRAG}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
+      testID="result-list"
+    />
   );
-}
+});
 
 // react-native-web takes every scroll for a drag, also the one to the top while the owner types.
 const KEYBOARD_ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';

@@ -15,7 +15,7 @@ import { maxTextScale, spacing, themedStyles, typography, useLayout } from '@/sh
 import { useDateLabels } from '@/shared/use-date-labels';
 import { useImportState } from '@/store/import-state';
 import { openMessage } from './open-message';
-import { usePreview } from './use-preview';
+import { usePreview } from './previews';
 
 const SNIPPET_LINES = 2;
 

@@ -1,7 +1,7 @@
 import type { Archive } from '@mailsearch/core';
 import { invalidateSettings, queryClient } from '@/shared/query-client';
 import { beginAsking, dropAnswer, setQuestion, useQueryRun } from '@/store/query-run';
-import { searchQuery } from './search-query';
+import { searchQuery } from './list-queries';
 
 /** The only way that a question reaches a model or a server. */
 export async function submitQuestion(archive: Archive, text: string): Promise<void> {

@@ -2,13 +2,15 @@ import { QuestionTooLongError, type Overview, type SearchResult } from '@mailsea
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useArchive } from '@/features/startup/archive-context';
-import { queryKeys } from '@/shared/query-client';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { useNoticeable } from '@/shared/use-noticeable';
 import { useToday } from '@/shared/use-now';
 import { useImportState } from '@/store/import-state';
 import { useQueryRun } from '@/store/query-run';
-import { searchQuery } from './search-query';
+import { overviewQuery, searchQuery } from './list-queries';
+
+/** Swapping rows for shimmer and back costs more than most searches, so it waits longer than a blank list does. */
+const OLD_ROWS_MS = 1000;
 
 export type Placeholder = 'blank' | 'loading' | 'welcome' | 'emptyMailbox' | 'tooLong' | 'failed';
 
@@ -23,17 +25,17 @@ export function useListing(): Listing {
   const question = useQueryRun((state) => state.question);
   const importing = useImportState(({ progress }) => progress !== null);
   const mailboxes = useMailboxes();
-  const overview = useQuery({
-    queryKey: queryKeys.overview,
-    queryFn: () => archive.search.overview(),
-  });
+  const overview = useQuery(overviewQuery(archive));
   // The earlier rows stay for the moment that the next ones take, so that typing does not flicker.
   const search = useQuery({
     ...searchQuery(archive, question, useToday()),
     placeholderData: keepPreviousData,
   });
   const pending = search.isPending || overview.isPending || mailboxes.isPending;
-  const slow = useNoticeable(pending || search.isPlaceholderData);
+  const slow = useNoticeable(
+    pending || search.isPlaceholderData,
+    pending ? undefined : OLD_ROWS_MS,
+  );
 
   const placeholder = ((): Placeholder | null => {
     if (search.error instanceof QuestionTooLongError) return 'tooLong';
@@ -45,10 +47,12 @@ export function useListing(): Listing {
     return importing ? 'loading' : 'emptyMailbox';
   })();
 
+  // An import keeps changing the overview, which is no reason to draw results again.
+  const shown = search.data ?? overview.data;
   return useMemo(() => {
-    if (placeholder || !overview.data) return { kind: placeholder ?? 'blank' };
-    return search.data
-      ? { kind: 'found', search: search.data }
-      : { kind: 'idle', overview: overview.data };
-  }, [placeholder, overview.data, search.data]);
+    if (placeholder || !shown) return { kind: placeholder ?? 'blank' };
+    return 'results' in shown
+      ? { kind: 'found', search: shown }
+      : { kind: 'idle', overview: shown };
+  }, [placeholder, shown]);
 }

@@ -1,5 +1,6 @@
 import { openArchive, type Archive } from '@mailsearch/core';
 import { useCallback, useEffect, useState } from 'react';
+import { loadFirstScreen } from '@/features/search/list-queries';
 import { openPorts } from '@/services/open-ports';
 
 export type OpeningFailure = 'newerSchema' | 'inUse' | 'failed';
@@ -18,7 +19,9 @@ const FAILURES: Record<string, OpeningFailure> = {
 async function open(): Promise<Archive> {
   const ports = await openPorts();
   try {
-    return await openArchive(ports);
+    const archive = await openArchive(ports);
+    await loadFirstScreen(archive);
+    return archive;
   } catch (error) {
     await ports.database.close();
     throw error;

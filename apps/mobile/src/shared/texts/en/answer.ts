@@ -1,5 +1,5 @@
 export const answer = {
-  ask: 'Get a short answer',
+  ask: { device: 'Get a short answer', server: 'Ask your server' },
   device: 'Answered on this phone',
   server: 'Answered by your server',
   scripted: 'Scripted demo, not AI',

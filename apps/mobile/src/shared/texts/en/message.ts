@@ -19,6 +19,7 @@ export const message = {
   position: '{{position, number}} of {{total, number}}',
   matches_one: '{{count}} match',
   matches_other: '{{count, number}} matches',
+  top: 'Go to the subject and attachments',
   previous: 'Previous match',
   next: 'Next match',
   removed: {

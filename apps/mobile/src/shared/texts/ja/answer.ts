@@ -1,7 +1,7 @@
 import type { answer as english } from '../en/answer';
 
 export const answer: typeof english = {
-  ask: '短い回答を見る',
+  ask: { device: '短い回答を見る', server: 'サーバーに質問する' },
   device: 'この端末で作った回答',
   server: 'あなたのサーバーの回答',
   scripted: 'デモ表示（AIではありません）',

@@ -21,6 +21,7 @@ export const message: typeof english = {
   position: '{{position, number}} / {{total, number}}',
   matches_one: '{{count}}件の一致',
   matches_other: '{{count, number}}件の一致',
+  top: '件名と添付ファイルへ移動',
   previous: '前の一致',
   next: '次の一致',
   removed: {
