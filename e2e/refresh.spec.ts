@@ -237,7 +237,7 @@ test('full storage stops the import, says what was saved and leaves search worki
 }) => {
   await openWithNotes(page, fakeImap);
   const [{ page_count: pages }] = await runSql(page, 'PRAGMA page_count');
-  await runSql(page, `PRAGMA max_page_count = ${Number(pages) + 40}`);
+  await runSql(page, `PRAGMA max_page_count = ${Number(pages) + 20}`);
   fakeImap.deliver(notes(2000));
   await pullDown(page);
 
