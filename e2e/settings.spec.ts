@@ -58,6 +58,15 @@ test('"Delete all local data" asks, then leaves nothing', async ({ page, dovecot
   }
 });
 
+test.describe('with demo answers', () => {
+  test.use({ answers: 'demo' });
+
+  test('the AI toggle says that they are scripted', async ({ page }) => {
+    await page.goto('/settings');
+    await expect(page.getByRole('main')).toContainText(/AI answers\s*Scripted demo, not AI/);
+  });
+});
+
 test.describe('in Japanese', () => {
   test.use({ locale: 'ja-JP' });
 

@@ -6,6 +6,8 @@ export interface AiStatus {
   enabled: boolean;
   /** Whether the toggle has to say what the model's component may report. */
   needsConsent: boolean;
+  /** True where a script stands in for the model. */
+  scripted: boolean;
   /** Null before consent, as asking would already start that component. */
   availability: Availability | null;
 }
@@ -20,13 +22,13 @@ export interface AiSetting {
 const NOT_SUPPORTED: Availability = { available: false, reason: 'notSupported' };
 
 export function createAiSetting(store: Store, answerer: Answerer): AiSetting {
-  const { needsConsent } = answerer;
+  const { needsConsent, scripted } = answerer;
   return {
     async status() {
       const enabled = (await readSettings(store)).aiEnabled ?? !needsConsent;
       const availability =
         needsConsent && !enabled ? null : await answerer.isAvailable().catch(() => NOT_SUPPORTED);
-      return { enabled, needsConsent, availability };
+      return { enabled, needsConsent, scripted, availability };
     },
     async setEnabled(enabled) {
       await writeAiEnabled(store, enabled);

@@ -14,9 +14,10 @@ import { notify } from '@/shared/notify';
 import { invalidateSettings } from '@/shared/query-client';
 import { useAiStatus, useServerSettings } from './use-settings';
 
-function describeAi(t: TFunction, { availability }: AiStatus): string {
+function describeAi(t: TFunction, { availability, scripted }: AiStatus): string {
   if (!availability) return t('settings.ai.unchecked');
-  return t(`settings.ai.${availability.available ? 'available' : availability.reason}`);
+  if (!availability.available) return t(`settings.ai.${availability.reason}`);
+  return t(scripted ? 'answer.scripted' : 'settings.ai.available');
 }
 
 export function AnswerSettings(): ReactElement {
