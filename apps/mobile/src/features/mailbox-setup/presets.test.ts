@@ -6,6 +6,7 @@ test('suggests the domains that continue the address, by language', () => {
   expect(suggestDomains('kai@Y', 'en')).toEqual(['yahoo.com']);
   expect(suggestDomains('ｋａｉ＠ｙ', 'ja')).toEqual(['yahoo.co.jp']);
   expect(suggestDomains('kai@gmail.com', 'en')).toEqual([]);
+  expect(suggestDomains('', 'en')).toEqual([]);
   expect(suggestDomains('kai@example', 'en')).toEqual([]);
 });
 

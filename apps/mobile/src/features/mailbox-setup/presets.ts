@@ -12,7 +12,9 @@ function splitAddress(typed: string): { name: string; domain: string } {
 
 /** The well-known domains that could finish what has been typed. */
 export function suggestDomains(typed: string, language: Language): string[] {
-  const { domain } = splitAddress(typed);
+  const { name, domain } = splitAddress(typed);
+  // Chosen first, a domain would leave the cursor behind it, where the name does not go.
+  if (name === '') return [];
   return COMMON_DOMAINS[language].filter((known) => known.startsWith(domain) && known !== domain);
 }
 
