@@ -16,7 +16,8 @@ const KEEP_MS = 24 * 60 * 60 * 1000;
 async function exportSite(site: string): Promise<void> {
   const draft = join(SITES, 'draft');
   await rm(draft, { recursive: true, force: true });
-  await expoExport(draft, ['--platform', 'web']);
+  // Minifying would double the first build's time, for files that only cross loopback.
+  await expoExport(draft, ['--platform', 'web', '--no-minify']);
   await mkdir(join(draft, 'sqlite'));
   await cp(join(ROOT, WORKER), join(draft, 'sqlite/database-worker.js'));
   for (const name of ['sqlite3.mjs', 'sqlite3.wasm']) {
@@ -37,7 +38,7 @@ export function buildSite(): Promise<string> {
   return withLock(join(CACHE, 'site.lock'), async () => {
     const site = join(SITES, sourceDigest(SOURCES));
     if (!existsSync(site)) {
-      console.error('Building the preview. The first time takes a minute or two.');
+      console.error('Building the preview. The first time takes about a minute.');
       await exportSite(site);
     }
     await utimes(site, new Date(), new Date());
