@@ -11,13 +11,13 @@ import { addMailbox, button, field, fillMailboxForm } from './support/mailbox-fo
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('acceptance 1: empty app', async ({ page }) => {
+test('acceptance check 1: empty app', async ({ page }) => {
   await expect(button(page, 'Try sample mail')).toBeVisible();
   await button(page, 'Add mailbox').click();
   await expect(field(page, 'Email address')).toBeFocused();
 });
 
-test('acceptance 3: read-only import', async ({ page, dovecot }) => {
+test('acceptance check 3: read-only import', async ({ page, dovecot }) => {
   dovecot.deliver(['canoe', 'lantern', 'teapot'].map(mailAbout));
   await addMailbox(page, dovecot.account);
   await expectFound(page, 'lantern');
@@ -37,7 +37,7 @@ test('acceptance 3: read-only import', async ({ page, dovecot }) => {
   expect(await databaseHolds(page, dovecot.account.password)).toBe(false);
 });
 
-test('acceptance 10: bad password', async ({ page, dovecot }) => {
+test('acceptance check 10: bad password', async ({ page, dovecot }) => {
   await fillMailboxForm(page, { ...dovecot.account, password: 'not-the-one' });
   await button(page, 'Import mail').click();
 
@@ -50,7 +50,7 @@ test('acceptance 10: bad password', async ({ page, dovecot }) => {
   expect(await databaseHolds(page, dovecot.account.userName)).toBe(false);
 });
 
-test('acceptance 12: delete mailbox', async ({ page, dovecot }) => {
+test('acceptance check 12: delete mailbox', async ({ page, dovecot }) => {
   dovecot.deliver([mailAbout('zeppelin')]);
   await button(page, 'Try sample mail').click();
   await addMailbox(page, dovecot.account);
