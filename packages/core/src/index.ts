@@ -1,4 +1,4 @@
-export type { Answer, AnswerRoute, AnswerSource } from './answer/answers';
+export type { Answer, AnswerRoute } from './answer/answers';
 export { OFFERED_MESSAGES } from './answer/create-answers';
 export { toQueryRun } from './answer/query-run';
 export { ServerError, type ServerFailure } from './answer/server-client';
@@ -15,12 +15,9 @@ export {
   ALL_MAIL_NAMES,
   PLAIN_PORT,
   providerOf,
-  PROVIDERS,
   TLS_PORT,
   unusableReason,
   type Provider,
-  type ProviderId,
-  type UnusableReason,
 } from './imap/providers';
 export { cleanAddress, cleanFolders, cleanHost, INBOX } from './mailboxes/clean-input';
 export * from './mailboxes/edit-effects';

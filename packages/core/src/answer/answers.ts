@@ -2,7 +2,7 @@ import type { Span } from '../model';
 import type { Availability } from '../ports';
 import type { SearchResult } from '../search/search-result';
 
-export interface AnswerSource {
+interface AnswerSource {
   messageId: string;
   /** The passage of the body that best supports the answer. */
   passage: Span | null;

@@ -1,7 +1,7 @@
 export const TLS_PORT = 993;
 export const PLAIN_PORT = 143;
 
-export type ProviderId = 'gmail' | 'icloud' | 'yahoo' | 'yahooJapan' | 'aol' | 'fastmail';
+type ProviderId = 'gmail' | 'icloud' | 'yahoo' | 'yahooJapan' | 'aol' | 'fastmail';
 
 /** All presets use `TLS_PORT` with TLS. */
 export interface Provider {
@@ -14,7 +14,7 @@ export interface Provider {
   helpUrl: string;
 }
 
-export const PROVIDERS: readonly Provider[] = [
+const PROVIDERS: readonly Provider[] = [
   {
     id: 'gmail',
     domains: ['gmail.com', 'googlemail.com'],
@@ -66,7 +66,11 @@ const UNUSABLE = new Map<string, UnusableReason>([
   ['outlook.com', 'oauthOnly'],
   ['outlook.jp', 'oauthOnly'],
   ['hotmail.com', 'oauthOnly'],
+  ['hotmail.co.jp', 'oauthOnly'],
+  ['hotmail.co.uk', 'oauthOnly'],
   ['live.com', 'oauthOnly'],
+  ['live.jp', 'oauthOnly'],
+  ['msn.com', 'oauthOnly'],
   ['163.com', 'idCommandNeeded'],
   ['126.com', 'idCommandNeeded'],
 ]);

@@ -98,6 +98,7 @@ describe('errors', () => {
     ['email', 'owner@example', 'emailInvalid'],
     ['email', 'a@b@example.com', 'emailInvalid'],
     ['email', 'Owner@Outlook.JP', 'oauthOnly'],
+    ['email', 'owner@hotmail.co.jp', 'oauthOnly'],
     ['email', 'owner＠１６３.com', 'idCommandNeeded'],
     ['email', `${'a'.repeat(300)}@example.com`, 'tooLong'],
     ['password', 'one\r\nA2 DELETE INBOX', 'controlCharacter'],
