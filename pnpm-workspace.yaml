@@ -3,6 +3,11 @@ packages:
   - packages/*
   - tools
   - e2e
+ignoredBuiltDependencies:
+  - '@tree-sitter-grammars/tree-sitter-kotlin'
+  - tree-sitter
+  - tree-sitter-cli
+  - tree-sitter-swift
 onlyBuiltDependencies:
   - better-sqlite3
   - esbuild
@@ -12,10 +17,6 @@ packageExtensions:
     dependencies:
       '@exodus/bytes': ^1.16.0
 patchedDependencies:
+  '@shopify/flash-list@2.0.2': patches/@shopify__flash-list@2.0.2.patch
   postal-mime@4.3.1: patches/postal-mime@4.3.1.patch
   react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch
-ignoredBuiltDependencies:
-  - '@tree-sitter-grammars/tree-sitter-kotlin'
-  - tree-sitter
-  - tree-sitter-cli
-  - tree-sitter-swift
