@@ -4,7 +4,7 @@ import { percent } from './percent';
 import { openPlainBm25 } from './plain-bm25';
 
 /** Where the first right message stands, from 0; Infinity if it is not listed. */
-export interface Outcome {
+interface Outcome {
   question: LabelledQuestion;
   ours: number;
   plain: number;
@@ -20,7 +20,7 @@ function position(
   return index < 0 ? Infinity : index;
 }
 
-export async function askAll({ messages, questions }: DataSet): Promise<Outcome[]> {
+async function askAll({ messages, questions }: DataSet): Promise<Outcome[]> {
   const index = await openMailIndex();
   const plain = openPlainBm25();
   const outcomes: Outcome[] = [];

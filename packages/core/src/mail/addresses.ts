@@ -15,7 +15,7 @@ const parseAddresses = memoize(
         toLine(name && address ? `${name} <${address}>` : address || name),
       )
       .filter(Boolean),
-  500,
+  5000,
 );
 
 /** Each mailbox of a From or To field, as `Name <address>` or whichever of the two it has. */

@@ -101,6 +101,19 @@ describe('ranking', () => {
     expect(await names('調査票')).toEqual(['file']);
   });
 
+  it('finds the only mail with a rare word, however long it is', async () => {
+    const meetings = Array.from({ length: 100 }, (_, index) => [
+      `m${index}`,
+      { subject: 'Meeting' },
+    ]);
+    const others = Array.from({ length: 600 }, (_, index) => [`o${index}`, 'Garden']);
+    const { names } = await mailbox({
+      ...Object.fromEntries([...meetings, ...others]),
+      long: { subject: 'Quokka', bodyText: `${'words '.repeat(40_000)} meeting` },
+    });
+    expect((await names('quokka meeting'))[0]).toBe('long');
+  });
+
   it('lists copies once, but not different mails that share a Message-ID', async () => {
     const copy = { messageIdHeader: 'same', bodyText: 'Rent is 100' };
     const { names } = await mailbox({
@@ -250,6 +263,8 @@ describe('senders and ranges', () => {
     ['what came yesterday', ['new']],
     ['先月届いた', ['old']],
     ['next month', []],
+    ['last month', ['old']],
+    ['zebra last month', []],
   ])('%s finds %j', async (text, expected) => {
     expect(await (await mailbox(MAILS)).names(text)).toEqual(expected);
   });

@@ -4,6 +4,7 @@ import type { Query } from './query';
 import type { WeighedTerm, WeighedWord } from './weigh';
 
 export const RESULT_LIMIT = 50;
+const FEW = 8;
 const MAX_SCORED_BY_INDEX = 3000;
 /** Commoner terms only help to order the chosen, and the commonest are left to the final score. */
 const MAX_HELPING_TERMS = 5;
@@ -36,6 +37,11 @@ function helpingTerms({ words, total }: Query, choosing: string[]): string[] {
     .map(({ term }) => term);
 }
 
+function scarceTerm({ words }: Query): string[] {
+  const [best] = termsOf(words.filter((word) => !word.hint));
+  return best && best.messages <= FEW ? [best.term] : [];
+}
+
 function rangeConditions({
   range,
   rangeMeans,
@@ -63,6 +69,8 @@ export function poolsFor(query: Query): Pool[] {
   if (hasTerms && !arrived) {
     const match = helping.length > 0 ? `${chosen} AND ${anyTerm}` : chosen;
     pools.push({ match, best: RESULT_LIMIT, newest: 6 });
+    // bm25 sinks a very long mail, even the only one that has the word.
+    pools.push(...scarceTerm(query).map((term) => ({ match: matchAny([term]), newest: FEW })));
   }
   if (sender) {
     const from = matchSender(sender.terms);
@@ -74,7 +82,7 @@ export function poolsFor(query: Query): Pool[] {
   }
   for (const condition of rangeConditions(query)) {
     if (hasTerms) pools.push({ ...narrowed, ...condition, ...(arrived && { best: RESULT_LIMIT }) });
-    pools.push({ ...condition, newest: hasTerms ? 8 : RESULT_LIMIT });
+    pools.push({ ...condition, newest: hasTerms ? FEW : RESULT_LIMIT });
   }
   return pools;
 }

@@ -55,6 +55,10 @@ export function rank(candidates: readonly Candidate[], query: Query): Ranked[] {
   const phrases = query.phrases.map(phrasePattern);
   const countsArrival = query.rangeMeans === 'arrival' || query.isPast;
   const arrival = query.range && countsArrival ? arrivalBounds(query.range) : null;
+  const arrivedInRange = ({ time }: Candidate): boolean =>
+    arrival !== null && time >= arrival[0] && time <= arrival[1];
+  // With words, arriving in a past range only lifts mail that has them.
+  const listsArrivals = query.rangeMeans === 'arrival' || query.words.length === 0;
   const seen = new Set<string>();
   const ranked: Ranked[] = [];
 
@@ -70,8 +74,7 @@ export function rank(candidates: readonly Candidate[], query: Query): Ranked[] {
       score = textScore(candidate, mail, query);
     }
     if (namesRange(candidate, query)) score += MENTION_BONUS;
-    else if (arrival && candidate.time >= arrival[0] && candidate.time <= arrival[1])
-      score += ARRIVAL_BONUS;
+    else if (arrivedInRange(candidate) && (score > 0 || listsArrivals)) score += ARRIVAL_BONUS;
     if (score > 0) ranked.push({ candidate, score });
   }
 

@@ -1,8 +1,9 @@
 /**
- * Work between two pauses. With one more step on top it stays under 50 ms, and a shorter slice
- * would waste time: React Native's `setTimeout` waits for the next frame.
+ * Work between two pauses. With one more step and a batch's responses on top it stays under
+ * 50 ms, and a shorter slice would waste time: React Native's `setTimeout`
+ * waits for the next frame.
  */
-const SLICE_MS = 20;
+const SLICE_MS = 12;
 
 /** Resolves at once while the slice has `neededMs` left; otherwise after the screen's turn. */
 export type Pace = (neededMs?: number) => Promise<void>;
