@@ -32,7 +32,8 @@ test('a new user imports 4,150 real messages, asks, reads and refreshes', async 
   dovecot.deliver([
     mail({ subject: 'Kayak rental', text: 'Your kayak is ready on 10/18 at 9:00.' }),
   ]);
-  await expect(page.getByText('Top 50 results')).toBeHidden();
+  await expect(row(page, /New Sequences Window/)).toHaveCount(0);
+  await expect(row(page, 'Kayak rental')).toHaveCount(0);
   await pullDown(page);
   await expect(page.getByText('1 new message', { exact: true })).toBeVisible();
   await expect(row(page, 'Kayak rental')).toContainText('New');
