@@ -30,7 +30,9 @@ function choosingTerms({ words }: Query): string[] {
 }
 
 function helpingTerms({ words, total }: Query, choosing: string[]): string[] {
-  return termsOf(words.filter((word) => !word.hint || word.weight >= 1))
+  // A word that chooses is in every hit already, and its stand-ins would only slow bm25 down.
+  const isOnlyChoice = (word: WeighedWord): boolean => word.terms.join() === choosing.join();
+  return termsOf(words.filter((word) => (!word.hint || word.weight >= 1) && !isOnlyChoice(word)))
     .filter(({ term }) => !choosing.includes(term) && !isLoneCharacter(term))
     .filter((term) => term.messages < total * MAX_SHARE_OF_HELPING_TERM)
     .slice(0, MAX_HELPING_TERMS)
