@@ -188,6 +188,11 @@ describe('words', () => {
     expect(await names('「駐車場の契約」')).toEqual(['ja']);
   });
 
+  it('requires a quoted phrase of small words beside a range', async () => {
+    const { names } = await mailbox({ band: 'The Who play on 10/9', other: 'Dentist on 10/9' });
+    expect(await names('"the who" tomorrow')).toEqual(['band']);
+  });
+
   it('takes any text', async () => {
     const { find } = await mailbox(MAILS);
     const piece = fc.oneof(
@@ -249,8 +254,10 @@ describe('senders and ranges', () => {
   it.each([
     ['emails from Owen', 'Owen', ['new', 'old', 'about']],
     ['from op@example.org', 'op@example.org', ['new', 'old']],
+    ['from Owen (op@example.org)', 'Owen (op@example.org)', ['new', 'old']],
     ['what did Owen say about the ladder', 'Owen', ['old']],
     ['田中さんから', '田中', ['tanaka', 'aboutTanaka']],
+    ['田中花さんから', '田中花', ['tanaka', 'aboutTanaka']],
     ['flight from Haneda', null, ['about']],
   ])('reads the sender of %s', async (text, sender, first) => {
     const { find, names } = await mailbox(MAILS);

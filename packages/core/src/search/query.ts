@@ -1,6 +1,7 @@
 import { dayOf } from '../dates/days';
 import type { Sql } from '../store/store';
 import type { TermCounter } from '../store/vocabulary';
+import { hasUnspaced } from '../text/scripts';
 import { readQuestion, type Question } from './question';
 import { confirmSender, type Sender } from './sender';
 import { weighWords, type WeighedWord } from './weigh';
@@ -30,11 +31,15 @@ export async function buildQuery(
   const { words, total } = await weighWords(sql, countTerms, question);
   const sender = await confirmSender(sql, question.possibleSender);
   const isName = (word: WeighedWord): boolean =>
-    word.hint || word.terms.every((term) => sender?.terms.includes(term));
+    word.hint ||
+    word.terms.every(
+      (term) => sender?.terms.includes(term) || (hasUnspaced(term) && sender?.name.includes(term)),
+    );
+  // An address is one thing: its "com" alone finds nothing.
+  const addresses = sender?.name.split(' ').filter((part) => part.includes('@')) ?? [];
   return {
     ...question,
-    // An address is one thing: its "com" alone finds nothing.
-    phrases: sender?.name.includes('@') ? [...question.phrases, sender.name] : question.phrases,
+    phrases: [...question.phrases, ...addresses],
     words,
     sender,
     senderOnly: sender !== null && words.every(isName),

@@ -68,7 +68,7 @@ export function rank(candidates: readonly Candidate[], query: Query): Ranked[] {
     seen.add(identity);
 
     let score = 0;
-    if (query.words.length > 0) {
+    if (query.words.length > 0 || phrases.length > 0) {
       const mail = scoredText(candidate);
       if (!phrases.every((phrase) => phrase.test(mail.text))) continue;
       score = textScore(candidate, mail, query);
