@@ -11,7 +11,7 @@ import { rank } from './rank';
 import { scheduleFor } from './schedule';
 import type { SearchResult } from './search-result';
 
-/** The index chooses about a hundred candidates, and their text is then scored here. */
+/** The index chooses some dozens of candidates, and their text is then scored here. */
 export async function find(
   sql: Sql,
   countTerms: TermCounter,
@@ -27,9 +27,9 @@ export async function find(
     kind,
     terms: [
       ...new Set(
-        query.words.flatMap((word) =>
-          word.hint ? [] : hasUnspaced(word.typed) ? word.terms : [word.typed],
-        ),
+        query.words
+          .filter((word) => !word.hint)
+          .flatMap((word) => (hasUnspaced(word.typed) ? word.terms : [word.typed])),
       ),
     ],
     range,

@@ -18,10 +18,10 @@ function termsOf(words: WeighedWord[]): WeighedTerm[] {
 }
 
 /** bm25 costs the same for every message that matches, so the rarest terms choose which do. */
-function choosingTerms({ words }: Query): string[] {
+function choosingTerms(terms: WeighedTerm[]): string[] {
   const choosing = new Set<string>();
   let messages = 0;
-  for (const term of termsOf(words.filter((word) => !word.hint))) {
+  for (const term of terms) {
     if (choosing.size > 0 && messages + term.messages > MAX_SCORED_BY_INDEX) continue;
     choosing.add(term.term);
     messages += term.messages;
@@ -39,11 +39,6 @@ function helpingTerms({ words, total }: Query, choosing: string[]): string[] {
     .map(({ term }) => term);
 }
 
-function scarceTerm({ words }: Query): string[] {
-  const [best] = termsOf(words.filter((word) => !word.hint));
-  return best && best.messages <= FEW ? [best.term] : [];
-}
-
 function rangeConditions({
   range,
   rangeMeans,
@@ -59,7 +54,8 @@ export function poolsFor(query: Query): Pool[] {
   const { range, rangeMeans, sender } = query;
   const arrived = range && rangeMeans === 'arrival' ? range : undefined;
   const phrases = query.phrases.flatMap((phrase) => matchPhrase(phrase) ?? []);
-  const choosing = choosingTerms(query);
+  const terms = termsOf(query.words.filter((word) => !word.hint));
+  const choosing = choosingTerms(terms);
   const helping = helpingTerms(query, choosing);
   const hasTerms = choosing.length > 0;
   const chosen = [...phrases, matchAny(choosing)].join(' AND ');
@@ -72,7 +68,8 @@ export function poolsFor(query: Query): Pool[] {
     const match = helping.length > 0 ? `${chosen} AND ${anyTerm}` : chosen;
     pools.push({ match, best: RESULT_LIMIT, newest: 6 });
     // bm25 sinks a very long mail, even the only one that has the word.
-    pools.push(...scarceTerm(query).map((term) => ({ match: matchAny([term]), newest: FEW })));
+    const [best] = terms;
+    if (best && best.messages <= FEW) pools.push({ match: matchAny([best.term]), newest: FEW });
   }
   if (sender) {
     const from = matchSender(sender.terms);
