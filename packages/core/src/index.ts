@@ -26,3 +26,4 @@ export * from './mailboxes/mailbox-types';
 export { dayOf } from './dates/days';
 export { markMessage } from './search/marks';
 export { RESULT_LIMIT } from './search/pools';
+export { guardSocket } from './socket-guard';

@@ -1,4 +1,5 @@
-import { SocketError, type OpenSocket, type SocketFailure } from '@mailsearch/core/ports';
+import type { OpenSocket, SocketFailure } from '@mailsearch/core/ports';
+import { guardSocket } from '@mailsearch/core/socket-guard';
 import net from 'node:net';
 import tls from 'node:tls';
 
@@ -31,23 +32,12 @@ export function createNodeSocketOpener({ ca }: { ca?: string } = {}): OpenSocket
     const socket = secure
       ? tls.connect({ host, port, servername, secureContext, rejectUnauthorized: true })
       : net.connect({ host, port });
-    let open = true;
-
-    function close(): void {
-      open = false;
-      socket.destroy();
-    }
-
-    function end(failure: SocketFailure): void {
-      if (!open) return;
-      close();
-      listener.onEnd(new SocketError(failure));
-    }
+    const { isOpen, close, end } = guardSocket(socket, listener);
 
     socket.setNoDelay(true);
     // A plain view, as on a phone: the core must not come to rely on Buffer's methods.
     socket.on('data', (data) => {
-      if (open) listener.onData(new Uint8Array(data.buffer, data.byteOffset, data.length));
+      if (isOpen()) listener.onData(new Uint8Array(data.buffer, data.byteOffset, data.length));
     });
     socket.on('error', (error) => end(failureOf(error, socket)));
     socket.on('close', () => end('dropped'));

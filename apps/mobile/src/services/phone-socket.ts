@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { SocketError, type OpenSocket, type SocketFailure } from '@mailsearch/core';
+import { guardSocket, type OpenSocket } from '@mailsearch/core';
 import TcpSocket from 'react-native-tcp-socket';
 import { readSocketFailure } from './socket-failure';
 
@@ -10,30 +10,19 @@ export const openPhoneSocket: OpenSocket = ({ host, port, tls }, listener) => {
   // Never add `ca`: on iOS it turns all certificate checks off.
   const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS };
   const socket = tls ? TcpSocket.connectTLS(options) : new TcpSocket.Socket().connect(options);
-  let open = true;
-
-  function close(): void {
-    open = false;
-    socket.destroy();
-  }
-
-  function end(failure: SocketFailure): void {
-    if (!open) return;
-    close();
-    listener.onEnd(new SocketError(failure));
-  }
+  const { isOpen, close, end } = guardSocket(socket, listener);
 
   // With our patch this passes on the native side's own text, which the library is slow to decode.
   socket.setEncoding('base64');
   socket.on('data', (data) => {
-    if (open) listener.onData(fromBase64(String(data)));
+    if (isOpen()) listener.onData(fromBase64(String(data)));
   });
   socket.on('error', (error) => end(readSocketFailure(String(error))));
   socket.on('close', () => end('dropped'));
 
   return {
     write(bytes) {
-      if (open) socket.write(bytes);
+      if (isOpen()) socket.write(bytes);
     },
     close,
   };
