@@ -1,11 +1,21 @@
-import { toQueryRun, type Archive, type QueryRun, type ScheduleLine } from '@mailsearch/core';
+import {
+  toQueryRun,
+  type Archive,
+  type MessageSummary,
+  type QueryRun,
+  type ScheduleLine,
+} from '@mailsearch/core';
 import type { ScriptedAnswerer } from '@mailsearch/testkit/scripted-answerer';
 import type { AskRequest } from './requests';
 
 const RESULTS_WITH_SNIPPETS = 10;
 
 interface AskReply extends QueryRun {
-  results: { id: string; messageIdHeader: string | null; subject: string; snippet: string }[];
+  count: number;
+  results: (Pick<MessageSummary, 'id' | 'messageIdHeader' | 'subject' | 'promotion'> & {
+    snippet: string;
+    changedBy: string | null;
+  })[];
   schedule: Pick<ScheduleLine, 'date' | 'lineText' | 'messageIdHeader'>[];
   prompt?: string;
 }
@@ -28,11 +38,14 @@ export async function ask(
   const previews = await archive.search.previews(shownIds, found.focus);
   return {
     ...run,
-    results: found.results.map(({ id, messageIdHeader, subject }, index) => ({
+    count: found.count,
+    results: found.results.map(({ id, messageIdHeader, subject, changedBy, promotion }, index) => ({
       id,
       messageIdHeader,
       subject,
       snippet: previews[index]?.snippet.text ?? '',
+      changedBy: changedBy?.messageIdHeader ?? null,
+      promotion,
     })),
     schedule: found.schedule.map(({ date, lineText, messageIdHeader }) => ({
       date,

@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
+import { formatPerson, type Message } from '@mailsearch/core';
 import { createMemorySecrets } from '@mailsearch/testkit/memory-secrets';
 import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { createNodeSocketOpener } from '@mailsearch/testkit/node-socket';
@@ -35,10 +36,21 @@ const archive = await openTestArchive({
   openSocket: (address, listener) => openSocket(address, listener),
   secrets,
   answerer,
+  locale: Intl.DateTimeFormat().resolvedOptions().locale,
 });
 
+/** The fields that docs/driver.md lists. */
+function toReply(message: Message): object {
+  const { id, mailboxId, folder, uid, messageIdHeader, subject, receivedAt } = message;
+  const { bodyText, truncated, attachmentNames, extractedDates } = message;
+  const people = { from: formatPerson(message.from), to: message.to.map(formatPerson) };
+  const text = { subject, receivedAt, bodyText, truncated, attachmentNames, extractedDates };
+  return { id, mailboxId, folder, uid, messageIdHeader, ...people, ...text };
+}
+
 async function handle(request: Request): Promise<object> {
-  if ('add' in request) return archive.addMail(readFileSync(callerPath(request.add)));
+  if ('add' in request)
+    return toReply(await archive.addMail(readFileSync(callerPath(request.add))));
   if ('ask' in request) return ask(archive, answerer, request);
   if ('import' in request) {
     const { caFile } = request.import;
@@ -48,7 +60,7 @@ async function handle(request: Request): Promise<object> {
   }
   const [message] = await archive.search.messages([request.open]);
   if (!message) throw new Error(`No message has the id ${request.open}`);
-  return message;
+  return toReply(message);
 }
 
 async function replyTo(line: string): Promise<object> {

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readRawMail } from '@mailsearch/core/mail/read-raw-mail';
 import type { MailContent } from '@mailsearch/core/model';
+import { mailContent } from '@mailsearch/testkit/mail-index';
 
 export interface LabelledQuestion {
   text: string;
@@ -60,16 +61,17 @@ export function readQuestions(dataDir: string, name: string): LabelledQuestion[]
 }
 
 export function readJsonSet(dataDir: string, name: 'household' | 'jsquad'): DataSet {
-  const messages = readJsonLines<JsonMessage>(join(dataDir, name, 'messages.jsonl')).map((row) => ({
-    messageIdHeader: `<${row.id}>`,
-    from: row.fromName ? `${row.fromName} <${row.from}>` : row.from,
-    to: row.to,
-    subject: row.subject,
-    receivedAt: new Date(row.date).toISOString(),
-    bodyText: row.body,
-    truncated: false,
-    attachmentNames: row.attachments ?? [],
-  }));
+  const messages = readJsonLines<JsonMessage>(join(dataDir, name, 'messages.jsonl')).map((row) =>
+    mailContent({
+      messageIdHeader: `<${row.id}>`,
+      from: row.fromName ? `${row.fromName} <${row.from}>` : row.from,
+      to: row.to,
+      subject: row.subject,
+      receivedAt: new Date(row.date).toISOString(),
+      bodyText: row.body,
+      attachmentNames: row.attachments ?? [],
+    }),
+  );
   return { name, messages, questions: readQuestions(dataDir, name) };
 }
 

@@ -1,3 +1,4 @@
+import { formatPerson } from '@mailsearch/core';
 import type { DataSet, LabelledQuestion } from './data-sets';
 import { openMailIndex } from '@mailsearch/testkit/mail-index';
 import { percent } from './percent';
@@ -33,7 +34,7 @@ async function askAll({ messages, questions }: DataSet): Promise<Outcome[]> {
         : messages.filter(({ receivedAt }) => receivedAt > addedUntil && receivedAt <= now);
     addedUntil = now;
     await index.add(arrived);
-    plain.add(arrived);
+    plain.add(arrived.map((mail) => ({ ...mail, from: formatPerson(mail.from) })));
     const { results } = await index.search.find(question.text, question.now);
     outcomes.push({
       question,

@@ -86,4 +86,6 @@ export interface Ports {
   /** Must honour `redirect: 'error'`. */
   fetch: typeof fetch;
   now(): Date;
+  /** The device's, such as `en-GB`: the last word on whether 9/10 is in September. */
+  locale: string;
 }

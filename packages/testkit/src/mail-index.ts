@@ -1,3 +1,5 @@
+import { personOf } from '@mailsearch/core';
+import { BLANK_MAIL } from '@mailsearch/core/mail/blank-mail';
 import type { MailContent } from '@mailsearch/core/model';
 import { createMailSearch, type MailSearch } from '@mailsearch/core/search/mail-search';
 import { ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from '@mailsearch/core/store/mailboxes';
@@ -31,17 +33,20 @@ export async function openMailIndex(): Promise<MailIndex> {
   };
 }
 
+/** People may be written as in a header. */
+export type MailFields = Partial<
+  Omit<MailContent, 'from' | 'to' | 'cc'> & { from: string; to: string[]; cc: string[] }
+>;
+
 /** An invented message, received on 1 October 2025 unless it says otherwise. */
-export function mailContent(fields: Partial<MailContent>): MailContent {
+export function mailContent(fields: MailFields): MailContent {
+  const { from = 'desk@example.com', to = [], cc = [] } = fields;
   return {
-    messageIdHeader: null,
-    from: 'desk@example.com',
-    to: [],
-    subject: '',
+    ...BLANK_MAIL,
     receivedAt: '2025-10-01T00:00:00.000Z',
-    bodyText: '',
-    truncated: false,
-    attachmentNames: [],
     ...fields,
+    from: personOf(from),
+    to: to.map(personOf),
+    cc: cc.map(personOf),
   };
 }

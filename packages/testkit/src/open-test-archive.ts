@@ -13,6 +13,7 @@ export function openTestArchive(ports: Partial<Ports> = {}): Promise<Archive> {
     answerer: createScriptedAnswerer({ unavailable: 'notSupported' }),
     fetch: () => Promise.reject(new Error('This archive was opened without HTTP')),
     now: () => new Date(),
+    locale: 'en-US',
     ...ports,
   });
 }

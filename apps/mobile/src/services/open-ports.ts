@@ -1,5 +1,6 @@
 import type { Ports } from '@mailsearch/core';
 import { fetch as expoFetch } from 'expo/fetch';
+import { locale } from '@/shared/i18n';
 import { createDeviceAnswerer } from './device-answerer';
 import { keychainSecrets } from './keychain-secrets';
 import { openPhoneDatabase } from './phone-database';
@@ -14,5 +15,6 @@ export async function openPorts(): Promise<Ports> {
     // React Native's own fetch follows every redirect.
     fetch: expoFetch as unknown as typeof fetch,
     now: () => new Date(),
+    locale,
   };
 }

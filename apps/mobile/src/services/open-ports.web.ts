@@ -1,6 +1,7 @@
 import type { Answerer, Ports } from '@mailsearch/core';
 import { demoReply } from '@mailsearch/testkit/demo-reply';
 import { createScriptedAnswerer, type Script } from '@mailsearch/testkit/scripted-answerer';
+import { locale } from '@/shared/i18n';
 import { openDatabase } from './database.web';
 import { secrets } from './secrets.web';
 import { openSocket } from './socket.web';
@@ -19,5 +20,6 @@ export async function openPorts(): Promise<Ports> {
     secrets,
     fetch: (input, init) => fetch(input, init),
     now: () => new Date(),
+    locale,
   };
 }

@@ -8,4 +8,6 @@ export const language: Language =
     .map((locale) => locale.languageCode)
     .find((code) => code === 'en' || code === 'ja') ?? 'en';
 
+export const locale = getLocales()[0].languageTag;
+
 export const i18n = createTranslator(language);

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { DayRange } from '../model';
 import type { SearchResult } from '../search/search-result';
 import { HAN, HIRAGANA, KATAKANA } from '../text/scripts';
+import { formatPerson } from '../text/people';
 import { clip } from './clip';
 import { estimateTokens, fitExcerpts, type Excerpt } from './excerpts';
 import { shortId } from './source-ids';
@@ -46,7 +47,7 @@ function rangeText({ from, to }: DayRange): string {
 function fenceMail(message: Excerpt, index: number): string {
   return `<mail id="${shortId(index)}">
 Subject: ${oneLine(clip(message.subject, MAX_SUBJECT_LENGTH))}
-From: ${oneLine(clip(message.from, MAX_SENDER_LENGTH))}
+From: ${oneLine(clip(formatPerson(message.from), MAX_SENDER_LENGTH))}
 Date: ${dayText(message.receivedAt)}
 
 ${defuse(message.bodyText)}

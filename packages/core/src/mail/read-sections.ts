@@ -1,4 +1,6 @@
 import type { MailContent } from '../model';
+import { personOf } from '../text/people';
+import { BLANK_MAIL } from './blank-mail';
 import { declaredCharset } from './charset';
 import { readFileName } from './file-name';
 import { readHeader } from './header';
@@ -57,9 +59,11 @@ export async function readSections(
   const lacksText = bodyText.length < wholeText.length || [...texts.values()].includes(null);
   return {
     content: {
+      ...BLANK_MAIL,
+      textCut: lacksText,
       messageIdHeader: header.messageId,
-      from: header.from,
-      to: header.to,
+      from: personOf(header.from),
+      to: header.to.map(personOf),
       subject: header.subject,
       receivedAt: chooseReceivedAt(outline.internalDate, header.date, now),
       bodyText,

@@ -50,7 +50,7 @@ describe.each([
 
   it('uses only example addresses, and leaves no placeholder', () => {
     for (const { from, to, bodyText } of sampleMessages(language, WEDNESDAY)) {
-      for (const address of [from, ...to]) expect(address).toMatch(/[@.]example\.(com|org|net)>$/);
+      for (const { address } of [from, ...to]) expect(address).toMatch(/[@.]example\.(com|org|net)$/);
       expect(bodyText).not.toMatch(/[{}]|Invalid Date/);
     }
   });

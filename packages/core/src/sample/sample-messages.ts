@@ -1,6 +1,8 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/ja';
+import { BLANK_MAIL } from '../mail/blank-mail';
 import type { Language, MailContent } from '../model';
+import { personOf } from '../text/people';
 import english from './messages.en.json';
 import japanese from './messages.ja.json';
 
@@ -22,16 +24,17 @@ export function sampleMessages(language: Language, now: Date): MailContent[] {
   return messages.map(({ received, body, ...headers }, index) => {
     const [day = '', time] = received.split(' ');
     return {
+      ...BLANK_MAIL,
       ...headers,
+      from: personOf(headers.from),
       messageIdHeader: `<sample-${index + 1}@example.com>`,
-      to: [to],
+      to: [personOf(to)],
       receivedAt: dayjs(`${resolveDay(day, today).format('YYYY-MM-DD')} ${time}`).toISOString(),
       bodyText: body
         .join('\n')
         .replace(PLACEHOLDER, (_, reference: string, format: string) =>
           resolveDay(reference, today).format(format),
         ),
-      truncated: false,
     };
   });
 }

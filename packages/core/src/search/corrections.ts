@@ -16,7 +16,7 @@ export function correctionsUsed(
       const text = [candidate.subject, candidate.sender, candidate.bodyText, candidate.names].join(
         '\n',
       );
-      const [hit] = termHits(text, { terms: [{ term, weight: 1 }], range: null });
+      const [hit] = termHits(text, { terms: [{ term, weight: 1 }], range: null, asksFor: null });
       if (hit) return [{ typed, used: normalize(text.slice(hit.start, hit.end)) }];
     }
     return [];

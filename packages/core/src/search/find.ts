@@ -37,6 +37,10 @@ export async function find(
     sender: query.sender?.name ?? null,
     corrections: correctionsUsed(query, ranked),
     focus,
+    filters: [],
+    count: ranked.length,
+    rangeOnly: 0,
+    nothingInRange: false,
     results: ranked.map(({ candidate }) => toSummary(candidate)),
     schedule: kind === 'schedule' && range ? await scheduleFor(sql, range) : [],
   };

@@ -4,7 +4,7 @@ import type { Focus } from './search-result';
 import { wordsOf } from './words';
 
 /** A word in kana is marked whole, since its pairs turn up inside many other words. */
-export function focusOf({ words, range, rangeMeans }: Query): Focus {
+export function focusOf({ words, range, rangeMeans, asksFor }: Query): Focus {
   const terms = words
     .filter((word) => !word.hint)
     .flatMap(({ typed, readings }) =>
@@ -17,7 +17,11 @@ export function focusOf({ words, range, rangeMeans }: Query): Focus {
           : [{ term: typed, weight }];
       }),
     );
-  return { terms, range: rangeMeans === 'mention' ? range : null };
+  return {
+    terms,
+    range: rangeMeans === 'mention' ? range : null,
+    asksFor: asksFor === 'date' ? 'day' : asksFor,
+  };
 }
 
 /** The words of any text, all worth the same. */
@@ -27,5 +31,5 @@ export function focusOn(text: string): Focus {
     term: terms.length === 1 ? terms[0]! : typed,
     weight: 1,
   }));
-  return { terms, range: null };
+  return { terms, range: null, asksFor: null };
 }

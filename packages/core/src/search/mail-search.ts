@@ -1,11 +1,11 @@
-import type { Message } from '../model';
+import type { Message, MessageSummary } from '../model';
 import { readMessages, readNewest, readTotals } from '../store/message-reads';
 import type { Sql } from '../store/store';
 import { createTermCounter } from '../store/vocabulary';
 import { find } from './find';
 import { RESULT_LIMIT } from './pools';
 import { previewOf } from './preview';
-import type { Focus, MessageSummary, RowPreview, SearchResult } from './search-result';
+import type { Focus, RowPreview, SearchRequest, SearchResult } from './search-result';
 
 export interface Overview {
   messageCount: number;
@@ -17,7 +17,7 @@ export interface Overview {
 
 export interface MailSearch {
   /** Rejects with `QuestionTooLongError`. */
-  find(text: string, now: Date): Promise<SearchResult>;
+  find(request: SearchRequest | string, now: Date): Promise<SearchResult>;
   /** Without a focus, a snippet is the start of the body. Removed messages are left out. */
   previews(ids: readonly string[], focus: Focus | null): Promise<RowPreview[]>;
   /** In the order asked. Removed messages are left out. */
@@ -28,7 +28,8 @@ export interface MailSearch {
 export function createMailSearch(sql: Sql): MailSearch {
   const countTerms = createTermCounter(sql);
   return {
-    find: (text, now) => find(sql, countTerms, text, now),
+    find: (request, now) =>
+      find(sql, countTerms, typeof request === 'string' ? request : request.text, now),
     previews: async (ids, focus) =>
       (await readMessages(sql, ids)).map((message) => previewOf(message, focus)),
     messages: (ids) => readMessages(sql, ids),

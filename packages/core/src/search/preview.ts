@@ -9,7 +9,7 @@ const SNIPPET_LENGTH = 160;
 /** About what two lines of a row show, so that the matches are not in the part that is cut off. */
 const VISIBLE = { spaced: 72, unspaced: 36 };
 const HITS_PER_TERM = 40;
-const NO_FOCUS: Focus = { terms: [], range: null };
+const NO_FOCUS: Focus = { terms: [], range: null, asksFor: null };
 
 function oneLine(text: string): string {
   return text.replace(/\s*\n[\s>]*|\s+/g, ' ');

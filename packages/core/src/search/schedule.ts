@@ -2,6 +2,7 @@ import type { DayRange } from '../model';
 import { mentionsIn } from '../store/mentions';
 import { messageId } from '../store/message-id';
 import type { Sql } from '../store/store';
+import { personOf } from '../text/people';
 import type { ScheduleLine } from './search-result';
 
 function wording(line: { date: string; lineText: string }): string {
@@ -26,7 +27,7 @@ export async function scheduleFor(sql: Sql, range: DayRange): Promise<ScheduleLi
       offset: row.offset,
       messageId: messageId(row),
       messageIdHeader: row.messageIdHeader,
-      from: row.sender,
+      from: personOf(row.sender),
       isSample: row.isSample === 1,
     }));
 }

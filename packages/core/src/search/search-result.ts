@@ -1,4 +1,4 @@
-import type { Day, DayRange, Span } from '../model';
+import type { Day, DayRange, FactKind, MessageSummary, Person, Span } from '../model';
 
 export interface Highlight extends Span {
   kind: 'term' | 'date';
@@ -15,18 +15,34 @@ export interface Focus {
   /** Index terms, each with its worth. */
   terms: { term: string; weight: number }[];
   range: DayRange | null;
+  /** The kind of fact that the question asks for. */
+  asksFor: FactKind | null;
 }
 
-export interface MessageSummary {
-  id: string;
-  /** Grows with every stored message and is never reused: higher means imported later. */
-  serial: number;
-  messageIdHeader: string | null;
-  from: string;
-  subject: string;
-  receivedAt: string;
-  hasAttachments: boolean;
-  isSample: boolean;
+/** A condition that every listed mail meets. */
+export type Filter = {
+  /** Its words in the question, where it was typed as an operator. */
+  source?: Span;
+  /** Typed with a minus: only mail that does not meet it. */
+  negated?: boolean;
+} & (
+  | { kind: 'from' | 'to' | 'subject' | 'filename' | 'word'; text: string }
+  /** By the day of arrival: `before` leaves the day out, `after` includes it. */
+  | { kind: 'before' | 'after'; day: Day }
+  | { kind: 'hasFiles' | 'sent' }
+);
+
+export interface SearchRequest {
+  text: string;
+  /** Beside those that the text holds. */
+  filters?: readonly Filter[];
+  order?: 'best' | 'newest';
+  /** How many to list; `RESULT_LIMIT` by default. */
+  limit?: number;
+  /** Corrects no spelling. */
+  exact?: boolean;
+  /** Leaves the question's range out. */
+  ignoreRange?: boolean;
 }
 
 /** The highlighted parts of a result row, made only for rows on screen. */
@@ -46,7 +62,7 @@ export interface ScheduleLine {
   offset: number;
   messageId: string;
   messageIdHeader: string | null;
-  from: string;
+  from: Person;
   isSample: boolean;
 }
 
@@ -62,8 +78,16 @@ export interface SearchResult {
   /** Words found nowhere in the mail, with the word searched for instead. */
   corrections: { typed: string; used: string }[];
   focus: Focus;
-  /** Best first, at most 50. */
+  /** The request's own, and those typed as operators. */
+  filters: Filter[];
+  /** How many mails match. */
+  count: number;
+  /** In the order asked, up to the request's limit. */
   results: MessageSummary[];
+  /** How many of the last results only fit the range, and have none of the words. */
+  rangeOnly: number;
+  /** The question has words and a range, and no mail has both. */
+  nothingInRange: boolean;
   /** By date, then time. Empty for a lookup. */
   schedule: ScheduleLine[];
 }

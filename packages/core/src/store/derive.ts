@@ -2,6 +2,7 @@ import { findDates } from '../dates/find-dates';
 import type { MailContent, Span } from '../model';
 import type { SqlValue } from '../ports';
 import type { Pace } from '../sync/pacer';
+import { formatPerson } from '../text/people';
 import { quotingOf } from '../text/quoting';
 import { termText } from '../text/tokenize';
 import { insertRows } from './insert-rows';
@@ -28,7 +29,11 @@ export function searchableBody(mail: Pick<IndexedText, 'bodyText' | 'attachmentN
 }
 
 export function termColumns(mail: IndexedText): string[] {
-  return [termText(mail.subject), termText(mail.from), termText(searchableBody(mail))];
+  return [
+    termText(mail.subject),
+    termText(formatPerson(mail.from)),
+    termText(searchableBody(mail)),
+  ];
 }
 
 function lineText(body: string, line: Span, date: Span): string {

@@ -1,6 +1,7 @@
 import { daysIn } from '../dates/days';
-import type { Day, Message, MessagePlace } from '../model';
-import type { MessageSummary } from '../search/search-result';
+import { BLANK_MAIL } from '../mail/blank-mail';
+import type { Day, Message, MessagePlace, MessageSummary } from '../model';
+import { personOf } from '../text/people';
 import { messageId, placeOf } from './message-id';
 import { LAST_SERIAL } from './messages';
 import type { Sql } from './store';
@@ -26,11 +27,15 @@ export function toSummary(row: SummaryRow): MessageSummary {
     id: messageId(row),
     serial: row.serial,
     messageIdHeader: row.messageIdHeader,
-    from: row.sender,
+    from: personOf(row.sender),
     subject: row.subject,
     receivedAt: new Date(row.time).toISOString(),
     hasAttachments: row.names !== '[]',
     isSample: row.isSample === 1,
+    sentTo: null,
+    promotion: false,
+    story: row.serial,
+    changedBy: null,
   };
 }
 
@@ -44,13 +49,18 @@ interface MessageRow extends SummaryRow {
 function toMessage(row: MessageRow): Message {
   const mentions = JSON.parse(row.mentions) as [number, Day, Day, string][];
   return {
+    ...BLANK_MAIL,
+    isOwn: false,
+    facts: [],
+    quoted: [],
+    footers: [],
     id: messageId(row),
     mailboxId: row.mailboxId,
     folder: row.folder,
     uid: row.uid,
     messageIdHeader: row.messageIdHeader,
-    from: row.sender,
-    to: JSON.parse(row.recipients) as string[],
+    from: personOf(row.sender),
+    to: (JSON.parse(row.recipients) as string[]).map(personOf),
     subject: row.subject,
     receivedAt: new Date(row.time).toISOString(),
     bodyText: row.bodyText,

@@ -1,5 +1,6 @@
 import type { MailContent, MessagePlace } from '../model';
 import { createPacer, type Pace } from '../sync/pacer';
+import { formatPerson } from '../text/people';
 import { derive, insertDerived, termColumns, type Derived } from './derive';
 import { fingerprintOf } from './fingerprint';
 import { insertRows } from './insert-rows';
@@ -49,7 +50,7 @@ export async function insertMessages(
       place.folder,
       place.uid,
       content.messageIdHeader,
-      content.from,
+      formatPerson(content.from),
       content.subject,
       new Date(content.receivedAt).getTime(),
       JSON.stringify(content.attachmentNames),
@@ -63,7 +64,7 @@ export async function insertMessages(
     messages.map(({ content }, index) => [
       firstSerial + index,
       Number(content.truncated),
-      JSON.stringify(content.to),
+      JSON.stringify(content.to.map(formatPerson)),
       content.bodyText,
     ]),
   );

@@ -1,4 +1,5 @@
 import type { SqlValue } from '../ports';
+import { personOf } from '../text/people';
 import type { IndexedText } from './derive';
 import type { Sql } from './store';
 
@@ -10,7 +11,11 @@ export interface StoredText extends IndexedText {
   receivedAt: string;
 }
 
-type Row = Omit<StoredText, 'attachmentNames' | 'receivedAt'> & { names: string; time: number };
+type Row = Omit<StoredText, 'from' | 'attachmentNames' | 'receivedAt'> & {
+  from: string;
+  names: string;
+  time: number;
+};
 
 /** The next page, by rising serial, of the messages that meet `condition`. */
 export async function pageOfStoredText(
@@ -28,6 +33,7 @@ export async function pageOfStoredText(
   );
   return rows.map(({ names, time, ...text }) => ({
     ...text,
+    from: personOf(text.from),
     attachmentNames: JSON.parse(names) as string[],
     receivedAt: new Date(time).toISOString(),
   }));

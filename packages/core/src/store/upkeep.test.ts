@@ -39,7 +39,7 @@ it.each([
   const mailboxId = SAMPLE_MAILBOX_ID;
   await ensureUnsyncedMailbox(store, mailboxId);
   const more = MAILS.map((mail, uid) =>
-    prepareMessage({ mailboxId, folder: 'a/b', uid }, { ...mail, from: '駐車場' }),
+    prepareMessage({ mailboxId, folder: 'a/b', uid }, { ...mail, from: { name: '駐車場', address: '' } }),
   );
   await insertMessages(store, await Promise.all(more));
   await store.transaction((sql) => deleteMessages(sql, { mailboxId, folder: 'a/b' }));

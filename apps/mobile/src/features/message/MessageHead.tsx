@@ -1,4 +1,4 @@
-import type { Highlight, Message } from '@mailsearch/core';
+import { formatPerson, type Highlight, type Message } from '@mailsearch/core';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,9 +51,12 @@ export function MessageHead({ message, subjectMarks, starred }: MessageHeadProps
         </View>
       )}
       <View style={styles.fields}>
-        <Field label={t('message.from')} value={from || t('search.noSender')} />
+        <Field label={t('message.from')} value={formatPerson(from) || t('search.noSender')} />
         {to.length > 0 && (
-          <Field label={t('message.to')} value={to.slice(0, recipients).join(', ')} />
+          <Field
+            label={t('message.to')}
+            value={to.slice(0, recipients).map(formatPerson).join(', ')}
+          />
         )}
         {to.length > recipients && (
           <ChipRow>

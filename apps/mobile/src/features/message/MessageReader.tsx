@@ -1,4 +1,4 @@
-import type { Span } from '@mailsearch/core';
+import { nameOf, type Span } from '@mailsearch/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
@@ -11,7 +11,6 @@ import { Header } from '@/components/Header';
 import { IconLine } from '@/components/IconLine';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
-import { senderName } from '@/shared/sender-name';
 import { size, spacing } from '@/shared/theme';
 import { bodyBlocks } from './body-blocks';
 import { BodyBlock } from './BodyBlock';
@@ -50,7 +49,7 @@ export function MessageReader({
     <Page>
       {/* The sender stays in view when the message opens far down. */}
       <Header
-        title={senderName(message.from) || t('message.title')}
+        title={nameOf(message.from) || t('message.title')}
         trailing={body ? <CopyButton text={body} /> : null}
       />
       <FlashList

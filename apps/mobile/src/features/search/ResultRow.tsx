@@ -1,4 +1,4 @@
-import type { Focus, MessageSummary } from '@mailsearch/core';
+import { nameOf, type Focus, type MessageSummary } from '@mailsearch/core';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { MarkedText } from '@/components/MarkedText';
 import { SourceStar } from '@/components/SourceStar';
 import { Text } from '@/components/Text';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
-import { senderName } from '@/shared/sender-name';
 import { maxTextScale, spacing, themedStyles, typography, useLayout } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import { useImportState } from '@/store/import-state';
@@ -37,7 +36,7 @@ export const ResultRow = memo(function ResultRow({
   const preview = usePreview(message, focus);
   const { id, serial, isSample, hasAttachments } = message;
   const isNew = useImportState(({ newAfterSerial }) => !isSample && serial > newAfterSerial);
-  const sender = senderName(message.from) || t('search.noSender');
+  const sender = nameOf(message.from) || t('search.noSender');
   const date = useDateLabels().brief(message.receivedAt);
   const subject = message.subject
     ? (preview?.subject ?? { text: message.subject, highlights: [] })

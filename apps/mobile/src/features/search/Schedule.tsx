@@ -1,4 +1,4 @@
-import type { Day, ScheduleLine } from '@mailsearch/core';
+import { nameOf, type Day, type ScheduleLine } from '@mailsearch/core';
 import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { IconLine } from '@/components/IconLine';
 import { SourceStar } from '@/components/SourceStar';
 import { Text } from '@/components/Text';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
-import { senderName } from '@/shared/sender-name';
 import { radius, size, spacing, stroke, themedStyles } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import { openMessage } from './open-message';
@@ -58,7 +57,7 @@ export function ScheduleEntry({ line, last }: { line: ScheduleLine; last: boolea
         <View style={styles.sender}>
           <SourceStar small />
           <Text variant="caption" color="secondary" numberOfLines={1} style={styles.name}>
-            {senderName(line.from) || t('search.noSender')}
+            {nameOf(line.from) || t('search.noSender')}
           </Text>
           {line.isSample && <Badge label={t('common.sample')} />}
         </View>
