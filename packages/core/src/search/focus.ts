@@ -1,7 +1,7 @@
 import { normalize } from '../text/normalize';
 import type { Query } from './query';
 import type { Focus } from './search-result';
-import { wordsOf } from './words';
+import { wordsOf } from './question/words';
 
 /** A word in kana is marked whole, since its pairs turn up inside many other words. */
 export function focusOf({ words, range, rangeMeans, asksFor }: Query): Focus {

@@ -2,8 +2,8 @@ import { dayOf } from '../dates/days';
 import type { Sql } from '../store/store';
 import type { TermCounter } from '../store/vocabulary';
 import { hasUnspaced } from '../text/scripts';
-import { readQuestion, type Question } from './question';
-import { confirmSender, type Sender } from './sender';
+import { readQuestion, type Question } from './question/question';
+import { confirmSender, type Sender } from './question/sender';
 import { weighWords, type WeighedWord } from './weigh';
 
 /** A question, read against the mail that there is. */

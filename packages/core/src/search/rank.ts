@@ -1,7 +1,7 @@
 import { arrivalBounds, type Candidate } from '../store/candidates';
 import { locate } from '../text/locate';
 import { fold } from '../text/normalize';
-import { phrasePattern } from './phrases';
+import { phrasePattern } from './question/phrases';
 import { RESULT_LIMIT } from './pools';
 import type { Query } from './query';
 import { scoredText, scoreWords, type ScoredText } from './score';

@@ -1,12 +1,12 @@
 import type { Sql } from '../store/store';
 import { SHARE_OF_COMMON_TERM, type TermCount, type TermCounter } from '../store/vocabulary';
 import { hasUnspaced } from '../text/scripts';
-import type { Question } from './question';
-import { completionsOf, correctionsOf } from './spelling';
+import type { Question } from './question/question';
+import { completionsOf, correctionsOf } from './question/spelling';
 import { synonymsOf } from './synonyms';
-import { unspacedCorrection } from './unspaced-spelling';
-import { shareOfPair, SLIGHT_HINT } from './unspaced-words';
-import type { Word } from './words';
+import { unspacedCorrection } from './question/unspaced-spelling';
+import { shareOfPair, SLIGHT_HINT } from './question/unspaced-words';
+import type { Word } from './question/words';
 
 export interface WeighedTerm extends TermCount {
   /** What one match is worth. */

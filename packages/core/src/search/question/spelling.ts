@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
-import type { Sql } from '../store/store';
-import { knownTerms, termsBeginning, type TermCount } from '../store/vocabulary';
-import { stemOf } from '../text/stem';
+import type { Sql } from '../../store/store';
+import { knownTerms, termsBeginning, type TermCount } from '../../store/vocabulary';
+import { stemOf } from '../../text/stem';
 import type { Word } from './words';
 
 const ALPHABET = Array.from('abcdefghijklmnopqrstuvwxyz');

@@ -1,8 +1,8 @@
-import type { Sql } from '../store/store';
-import { termsBeginning, type TermCount, type TermCounter } from '../store/vocabulary';
-import { fold } from '../text/normalize';
-import { HAN, HIRAGANA, KATAKANA } from '../text/scripts';
-import { bigramsOf } from '../text/tokenize';
+import type { Sql } from '../../store/store';
+import { termsBeginning, type TermCount, type TermCounter } from '../../store/vocabulary';
+import { fold } from '../../text/normalize';
+import { HAN, HIRAGANA, KATAKANA } from '../../text/scripts';
+import { bigramsOf } from '../../text/tokenize';
 
 const WORDS = new RegExp(`(?<![${HAN}])[${HAN}]{3,6}(?![${HAN}])|[${KATAKANA}]{3,12}`, 'g');
 const KANA = new RegExp(`[${HIRAGANA}ー]`);

@@ -1,8 +1,8 @@
-import { matchSender } from '../store/match-expression';
-import type { Sql } from '../store/store';
-import { anyMatches } from '../store/vocabulary';
-import { normalize } from '../text/normalize';
-import { HAN } from '../text/scripts';
+import { matchSender } from '../../store/match-expression';
+import type { Sql } from '../../store/store';
+import { anyMatches } from '../../store/vocabulary';
+import { normalize } from '../../text/normalize';
+import { HAN } from '../../text/scripts';
 import { wordsOf } from './words';
 
 export interface Sender {

@@ -1,5 +1,5 @@
 import { ARRIVAL_WORDS, MAIL_ITSELF, SCHEDULE_WORDS, WHAT_IS_ON } from './cues';
-import type { SearchResult } from './search-result';
+import type { SearchResult } from '../search-result';
 import { meansSomething } from './words';
 
 export interface Intent extends Pick<SearchResult, 'kind' | 'rangeMeans'> {

@@ -1,7 +1,7 @@
-import type { Span } from '../model';
-import { fold } from '../text/normalize';
-import { UNSPACED_RUN, WORD } from '../text/scripts';
-import { termsOfWord } from '../text/stem';
+import type { Span } from '../../model';
+import { fold } from '../../text/normalize';
+import { UNSPACED_RUN, WORD } from '../../text/scripts';
+import { termsOfWord } from '../../text/stem';
 import { FILLER_WORDS } from './filler-words';
 import { unspacedWords } from './unspaced-words';
 

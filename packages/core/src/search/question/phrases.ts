@@ -1,5 +1,5 @@
-import { fold } from '../text/normalize';
-import { hasUnspaced, SPACED, UNSPACED, UNSPACED_RUN } from '../text/scripts';
+import { fold } from '../../text/normalize';
+import { hasUnspaced, SPACED, UNSPACED, UNSPACED_RUN } from '../../text/scripts';
 
 const PIECES = new RegExp(`${UNSPACED_RUN}|[${SPACED}]+`, 'g');
 

@@ -1,6 +1,6 @@
-import { fold } from '../text/normalize';
-import { HAN, HIRAGANA, KATAKANA, RARE_HAN } from '../text/scripts';
-import { bigramsOf } from '../text/tokenize';
+import { fold } from '../../text/normalize';
+import { HAN, HIRAGANA, KATAKANA, RARE_HAN } from '../../text/scripts';
+import { bigramsOf } from '../../text/tokenize';
 import { FILLER_PHRASES } from './filler-words';
 import type { Word } from './words';
 

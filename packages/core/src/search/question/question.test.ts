@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { readQuestion } from './question';
-import { QuestionTooLongError } from './search-result';
+import { QuestionTooLongError } from '../search-result';
 
 const WEDNESDAY = new Date('2025-10-08T09:00:00+09:00');
 const read = (text) => readQuestion(text, WEDNESDAY);

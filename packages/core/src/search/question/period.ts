@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { dayOf } from '../dates/days';
-import type { DayRange } from '../model';
-import { stemOf } from '../text/stem';
+import { dayOf } from '../../dates/days';
+import type { DayRange } from '../../model';
+import { stemOf } from '../../text/stem';
 
 /** The names of a whole month or year, which mail gives without a day: "January bill", "1月分". */
 export function periodTerms({ from, to }: DayRange): string[] {

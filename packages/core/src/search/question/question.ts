@@ -1,12 +1,12 @@
-import { dayOf } from '../dates/days';
-import { readRange } from '../dates/question-range';
-import type { DayRange } from '../model';
-import { fold, normalize } from '../text/normalize';
-import { hasUnspaced, SPACED } from '../text/scripts';
+import { dayOf } from '../../dates/days';
+import { readRange } from '../../dates/question-range';
+import type { DayRange } from '../../model';
+import { fold, normalize } from '../../text/normalize';
+import { hasUnspaced, SPACED } from '../../text/scripts';
 import * as cues from './cues';
 import { plainLookup, readIntent, type Intent } from './intent';
 import { periodTerms } from './period';
-import { MAX_QUESTION_LENGTH, QuestionTooLongError } from './search-result';
+import { MAX_QUESTION_LENGTH, QuestionTooLongError } from '../search-result';
 import { asFiller, blankOut, meansSomething, wordsOf, type Word } from './words';
 
 export interface Question extends Intent {
