@@ -1,6 +1,6 @@
 import { findDates } from '@mailsearch/core/dates/find-dates';
 import { readRawMail } from '@mailsearch/core/mail/read-raw-mail';
-import { readQuestion } from '@mailsearch/core/search/question';
+import { readQuestion } from '@mailsearch/core/search/question/question';
 import { tokenize } from '@mailsearch/core/text/tokenize';
 
 export interface Samples {
