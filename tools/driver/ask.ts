@@ -10,7 +10,7 @@ import type { AskRequest } from './requests';
 
 const RESULTS_WITH_SNIPPETS = 10;
 
-interface AskReply extends QueryRun {
+export interface AskReply extends QueryRun {
   count: number;
   results: (Pick<MessageSummary, 'id' | 'messageIdHeader' | 'subject' | 'promotion'> & {
     snippet: string;

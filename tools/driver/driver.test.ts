@@ -77,7 +77,10 @@ it('stars nothing without a card', async () => {
       messageIdHeader,
       subject,
       snippet: expect.stringContaining('parking'),
+      changedBy: null,
+      promotion: false,
     })),
+    count: 2,
     schedule: [],
   });
 });

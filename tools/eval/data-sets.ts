@@ -75,17 +75,22 @@ export function readJsonSet(dataDir: string, name: 'household' | 'jsquad'): Data
   return { name, messages, questions: readQuestions(dataDir, name) };
 }
 
-export function readEnronFiles(dataDir: string): Buffer[] {
-  const folder = mkdtempSync(join(tmpdir(), 'enron-'));
+/** The `.eml` files of a `.tar.gz`, by name. */
+export function readMailArchive(file: string): Buffer[] {
+  const folder = mkdtempSync(join(tmpdir(), 'mail-'));
   try {
-    execFileSync('tar', ['-xzf', join(dataDir, 'enron', 'messages.tar.gz'), '-C', folder]);
+    execFileSync('tar', ['-xzf', file, '-C', folder]);
     return readdirSync(folder, { recursive: true, encoding: 'utf8' })
-      .filter((file) => file.endsWith('.eml'))
+      .filter((name) => name.endsWith('.eml'))
       .sort()
-      .map((file) => readFileSync(join(folder, file)));
+      .map((name) => readFileSync(join(folder, name)));
   } finally {
     rmSync(folder, { recursive: true });
   }
+}
+
+export function readEnronFiles(dataDir: string): Buffer[] {
+  return readMailArchive(join(dataDir, 'enron', 'messages.tar.gz'));
 }
 
 export async function readEnronSet(dataDir: string): Promise<DataSet> {

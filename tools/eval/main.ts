@@ -1,25 +1,36 @@
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import { readEnronSet, readJsonSet } from './data-sets';
 import { evaluateDates } from './dates';
-import { evaluateRanking, RANKING_HEADING } from './ranking';
+import { evaluateInboxes } from './inboxes';
+import { evaluateRanking } from './ranking';
 import { evaluateSchedules } from './schedules';
 
-// The labels were made for this time zone.
-process.env.TZ = 'Asia/Tokyo';
+const { values, positionals } = parseArgs({
+  options: { misses: { type: 'boolean', default: false } },
+  allowPositionals: true,
+});
+const [folder, ...chosen] = positionals;
+const dataDir = resolve(process.env.INIT_CWD ?? '.', folder ?? '');
 
-const [folder] = process.argv.slice(2);
-if (!folder) {
-  console.error('Usage: npm run eval -- DATA_FOLDER (its layout is in docs/search.md)');
+const PARTS: Record<string, () => Promise<string[]> | string[]> = {
+  inboxes: () => evaluateInboxes(dataDir, values.misses),
+  household: () => evaluateRanking(readJsonSet(dataDir, 'household')),
+  enron: async () => evaluateRanking(await readEnronSet(dataDir)),
+  jsquad: () => evaluateRanking(readJsonSet(dataDir, 'jsquad')),
+  schedules: () => evaluateSchedules(dataDir),
+  dates: () => evaluateDates(dataDir),
+};
+
+if (!folder || chosen.some((name) => !(name in PARTS))) {
+  console.error(`Usage: npm run eval -- DATA_FOLDER [PART...] [--misses]
+The parts are ${Object.keys(PARTS).join(', ')}. The folder's layout is in docs/search.md.`);
   process.exit(2);
 }
-const dataDir = resolve(process.env.INIT_CWD ?? '.', folder);
 
-console.log(RANKING_HEADING);
-for (const set of [
-  readJsonSet(dataDir, 'household'),
-  await readEnronSet(dataDir),
-  readJsonSet(dataDir, 'jsquad'),
-]) {
-  console.log((await evaluateRanking(set)).join('\n'));
+for (const [name, evaluate] of Object.entries(PARTS)) {
+  if (chosen.length > 0 && !chosen.includes(name)) continue;
+  // The labels were made for this zone, unless a part has its own.
+  process.env.TZ = 'Asia/Tokyo';
+  console.log((await evaluate()).join('\n'));
 }
-console.log(['', ...(await evaluateSchedules(dataDir)), '', ...evaluateDates(dataDir)].join('\n'));

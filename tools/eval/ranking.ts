@@ -56,7 +56,7 @@ function row(label: string, outcomes: Outcome[]): string {
   return `${label.padEnd(22)}${String(outcomes.length).padStart(9)}   ${scores.join('   ')}`;
 }
 
-export const RANKING_HEADING = `${'first / top five, %'.padEnd(22)}questions      plain BM25     Mail Search`;
+const HEADING = `${'first / top five, %'.padEnd(22)}questions      plain BM25     Mail Search`;
 
 export async function evaluateRanking(set: DataSet): Promise<string[]> {
   const outcomes = await askAll(set);
@@ -67,5 +67,5 @@ export async function evaluateRanking(set: DataSet): Promise<string[]> {
       outcomes.filter(({ question }) => question.kind === kind),
     ),
   );
-  return [row(set.name, outcomes), ...(kinds.length > 1 ? byKind : [])];
+  return [HEADING, row(set.name, outcomes), ...(kinds.length > 1 ? byKind : []), ''];
 }
