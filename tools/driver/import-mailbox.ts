@@ -1,7 +1,7 @@
 import type { Archive, ImportReport, MailboxStatus, Secrets } from '@mailsearch/core';
 import { cleanFolders } from '@mailsearch/core/mailboxes/clean-input';
 import { MailboxError } from '@mailsearch/core/mailboxes/mailbox-types';
-import { statusAfter } from '@mailsearch/core/sync/problems';
+import { statusAfter } from '@mailsearch/core';
 import type { ImportRequest } from './requests';
 
 interface ImportReply {

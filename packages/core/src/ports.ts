@@ -9,6 +9,8 @@ export interface Database {
   close(): Promise<void>;
 }
 
+export type Sql = Pick<Database, 'query' | 'exec'>;
+
 export interface ServerAddress {
   host: string;
   port: number;

@@ -1,6 +1,6 @@
 import type { AnswerRoute } from '@mailsearch/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { queryKeys } from './query-client';
 
 const DOWNLOAD_POLL_MS = 10_000;

@@ -1,6 +1,6 @@
 import type { Archive, MailboxOverview } from '@mailsearch/core';
 import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { queryKeys } from './query-client';
 
 export function mailboxesQuery({ mailboxes }: Archive): FetchQueryOptions<MailboxOverview[]> {

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { i18n, language } from './i18n';
 import { notify } from './notify';
 import { forgetDeletedMail } from './query-client';

@@ -1,22 +1,13 @@
 import type { MailOutline, SectionRequest } from '../mail/mime-part';
-import type { ServerAddress, SocketFailure } from '../ports';
+import type { ServerAddress } from '../ports';
+import type { ImapFailure } from '../problem-codes';
 
 export interface ImapAccount extends ServerAddress {
   userName: string;
   password: string;
 }
 
-export type ImapFailure =
-  | SocketFailure
-  | 'authFailed'
-  | 'appPasswordNeeded'
-  | 'loginDisabled'
-  | 'serverBusy'
-  | 'overQuota'
-  | 'notImap'
-  | 'folderMissing'
-  | 'badResponse'
-  | 'cancelled';
+export type { ImapFailure };
 
 export class ImapError extends Error {
   constructor(

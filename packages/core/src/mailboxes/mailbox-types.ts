@@ -1,6 +1,6 @@
-import type { Mailbox } from '../model';
 import type { ServerAddress } from '../ports';
-import type { ImportFailure, ImportProblem, ImportReport } from '../sync/importer';
+import type { StoredMailbox } from '../store/mailboxes';
+import type { ImportFailure, ImportReport } from '../sync/importer';
 
 /** Cleaned values, as `mailboxFormSchema` gives them. */
 export interface MailboxSettings extends ServerAddress {
@@ -12,12 +12,7 @@ export interface MailboxSettings extends ServerAddress {
   folders: string[];
 }
 
-export interface StoredMailbox extends Mailbox {
-  /** The user name that the server accepted. */
-  loginName: string;
-  /** What went wrong in the last import: the mailbox as a whole first, then single folders. */
-  problems: ImportProblem[];
-}
+export type { StoredMailbox };
 
 export interface MailboxOverview extends StoredMailbox {
   messageCount: number;

@@ -6,7 +6,7 @@ import type { ImportControl } from '../sync/create-importer';
 import type { ImportDeps } from '../sync/mailbox-job';
 import { causeOf } from '../sync/problems';
 import { cleanFolders } from './clean-input';
-import { readPassword } from './keychain';
+import { readPassword } from '../keychain';
 import {
   MailboxError,
   type Mailboxes,
@@ -15,7 +15,7 @@ import {
   type SaveOptions,
   type StoredMailbox,
 } from './mailbox-types';
-import { randomId } from './random-id';
+import { randomId } from '../random-id';
 import { checkEdit, refuseRepeat, writeEdit, writeMailbox } from './save-mailbox';
 import { checkFolders, findAllMail, logIn, type Login, type LoginRequest } from './server-checks';
 

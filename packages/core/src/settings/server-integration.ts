@@ -1,5 +1,5 @@
 import { ServerError, type Endpoint, type ServerClient } from '../answer/server-client';
-import { KeychainError, type Keychain } from '../mailboxes/keychain';
+import { KeychainError, type Keychain } from '../keychain';
 import { releaseKey } from '../store/keychain-keys';
 import { readSettings, writeServer, type StoredServer } from '../store/settings';
 import type { Sql, Store } from '../store/store';

@@ -1,7 +1,7 @@
 import { findDates } from '../dates/find-dates';
 import type { MailContent, Span } from '../model';
 import type { SqlValue } from '../ports';
-import type { Pace } from '../sync/pacer';
+import type { Pace } from '../pacing';
 import { formatPerson } from '../text/people';
 import { quotingOf } from '../text/quoting';
 import { termText } from '../text/tokenize';

@@ -1,6 +1,5 @@
-import type { MailboxSettings, StoredMailbox } from '../mailboxes/mailbox-types';
-import type { ImportProblem } from '../sync/importer';
-import { statusAfter } from '../sync/problems';
+import type { Mailbox } from '../model';
+import { statusAfter, type ImportProblem } from '../problem-codes';
 import { listFolders, type Folder } from './folders';
 import { releaseKey } from './keychain-keys';
 import { deleteMessages } from './messages';
@@ -10,11 +9,17 @@ export const SAMPLE_MAILBOX_ID = 'sample';
 /** Holds mail that was added from files. */
 export const LOCAL_MAILBOX_ID = 'local';
 
-export interface MailboxAccount extends Omit<MailboxSettings, 'password' | 'folders'> {
-  id: string;
+export interface StoredMailbox extends Mailbox {
+  /** The user name that the server accepted. */
   loginName: string;
-  credentialRef: string;
+  /** What went wrong in the last import: the mailbox as a whole first, then single folders. */
+  problems: ImportProblem[];
 }
+
+export type MailboxAccount = Pick<
+  StoredMailbox,
+  'id' | 'email' | 'userName' | 'loginName' | 'host' | 'port' | 'tls' | 'credentialRef'
+>;
 
 interface MailboxRow extends Omit<MailboxAccount, 'tls'> {
   tls: number;

@@ -1,5 +1,5 @@
 import type { MailContent, MessagePlace } from '../model';
-import { createPacer, type Pace } from '../sync/pacer';
+import { createPacer, type Pace } from '../pacing';
 import { formatPerson } from '../text/people';
 import { derive, insertDerived, termColumns, type Derived } from './derive';
 import { fingerprintOf } from './fingerprint';

@@ -6,8 +6,9 @@ import { hasUntriedMail } from '../store/pending';
 import { ImportRun } from './import-run';
 import type { Importer, ImportEvent, ImportReport } from './importer';
 import { MailboxJob, type ImportDeps } from './mailbox-job';
-import { createPacer } from './pacer';
-import { causeOf, statusAfter } from './problems';
+import { createPacer } from '../pacing';
+import { statusAfter } from '../problem-codes';
+import { causeOf } from './problems';
 
 /** The importer, as the rest of the core sees it. */
 export interface ImportControl extends Importer {

@@ -137,7 +137,7 @@ async function createWorld() {
     server.faults = {};
     if (!report) await launch();
     await app.leaveRoom(100_000);
-    expect(report?.problems.map(({ code }) => code) ?? []).not.toContain('storageFailed');
+    expect(report?.problems.map(({ code }) => code) ?? []).not.toContain('unexpected');
     expect((await app.mailboxes.list()).map(({ status }) => status)).not.toContain('syncing');
   }
 

@@ -1,16 +1,6 @@
-import type { ImapFailure } from '../imap/imap-source';
+import type { ImportProblem } from '../problem-codes';
 
-export type ImportFailure =
-  ImapFailure | 'storageFull' | 'storageFailed' | 'passwordMissing' | 'keychainUnavailable';
-
-export interface ImportProblem {
-  mailboxId: string;
-  email: string;
-  /** Set when only this folder failed. */
-  folder: string | null;
-  code: ImportFailure;
-  serverText: string | null;
-}
+export type { ImportFailure, ImportProblem } from '../problem-codes';
 
 /** Counts over all mailboxes of the running import. `saved` only counts committed messages. */
 export interface ImportProgress {

@@ -1,13 +1,13 @@
 import { createImapSource } from '../imap/client';
 import { ImapError, type ImapSource } from '../imap/imap-source';
-import { readPassword, type Keychain } from '../mailboxes/keychain';
+import { readPassword, type Keychain } from '../keychain';
 import type { StoredMailbox } from '../mailboxes/mailbox-types';
 import type { OpenSocket } from '../ports';
 import { listFolders } from '../store/folders';
 import { saveOutcome, saveStopped } from '../store/mailboxes';
 import type { Store } from '../store/store';
 import type { ImportProblem } from './importer';
-import type { Pace } from './pacer';
+import type { Pace } from '../pacing';
 import { causeOf, type Cause } from './problems';
 import { Session } from './session';
 

@@ -3,7 +3,7 @@ import { clearFolder, savePosition, type Folder } from '../store/folders';
 import { addPending } from '../store/pending';
 import type { Store } from '../store/store';
 import { MAX_UIDS_PER_INSERT } from './batch-sizes';
-import type { Pace } from './pacer';
+import type { Pace } from '../pacing';
 
 /** What the steps of one mailbox's import share. */
 export interface Connection {

@@ -2,7 +2,7 @@ import type { MailboxOverview } from '@mailsearch/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteRow } from '@/components/DeleteRow';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { notify } from '@/shared/notify';
 import { forgetDeletedMail } from '@/shared/query-client';
 

@@ -30,7 +30,7 @@ export function noteFailure(t: TFunction, error: unknown, hostIsPreset: boolean)
   if (error instanceof AllMailMissingError) {
     return { field: 'root', message: t('mailbox.archived.missing') };
   }
-  const failure = error instanceof MailboxError ? error : new MailboxError('storageFailed');
+  const failure = error instanceof MailboxError ? error : new MailboxError('unexpected');
   // A phone in airplane mode finds no host, and a preset's host cannot be misspelt.
   const code = failure.code === 'hostNotFound' && hostIsPreset ? 'offline' : failure.code;
   const advice = t(`mailbox.failure.${code}`, {

@@ -2,7 +2,7 @@ import { editEffects, type MailboxSettings, type StoredMailbox } from '@mailsear
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { forgetDeletedMail, invalidateMail } from '@/shared/query-client';
 import type { LeaveGuard } from '@/shared/use-leave-guard';
 import { hasAllMail, withAllMail } from './archived-mail';

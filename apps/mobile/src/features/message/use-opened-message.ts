@@ -8,7 +8,7 @@ import {
 } from '@mailsearch/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { searchQuery } from '@/features/search/list-queries';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { queryClient, queryKeys } from '@/shared/query-client';
 import { useQueryRun } from '@/store/query-run';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { spacing } from '@/shared/theme';
 import { useNoticeable } from '@/shared/use-noticeable';
 import { useImportState } from '@/store/import-state';

@@ -2,7 +2,7 @@ import type { Archive } from '@mailsearch/core';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { useImportState } from '@/store/import-state';
 import { followImports } from './follow-imports';
 

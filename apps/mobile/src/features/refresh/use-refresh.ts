@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 
 /** Imports new mail, or joins the running import. */
 export function useRefresh(): () => void {

@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { IconLine } from '@/components/IconLine';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { spacing } from '@/shared/theme';
 import { useAnswerRoute } from '@/shared/use-answer-route';
 import type { Answering } from '@/store/query-run';

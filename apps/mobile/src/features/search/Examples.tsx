@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { SectionTitle } from '@/components/SectionTitle';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { spacing } from '@/shared/theme';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { rewriteQuestion } from '@/store/query-run';

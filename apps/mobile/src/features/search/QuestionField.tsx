@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { InputBox } from '@/components/InputBox';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { setQuestion, useQueryRun } from '@/store/query-run';
 import { submitQuestion } from './submit-question';
 

@@ -1,6 +1,6 @@
 import type { Archive, Focus, MessageSummary, RowPreview } from '@mailsearch/core';
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { queryClient, queryKeys } from '@/shared/query-client';
 
 /** About as many rows as the list mounts at its top. */

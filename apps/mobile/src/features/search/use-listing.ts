@@ -1,7 +1,7 @@
 import { QuestionTooLongError, type Overview, type SearchResult } from '@mailsearch/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { useNoticeable } from '@/shared/use-noticeable';
 import { useToday } from '@/shared/use-now';

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { notify } from '@/shared/notify';
 import { invalidateSettings } from '@/shared/query-client';
 import { useAiStatus, useServerSettings } from './use-settings';

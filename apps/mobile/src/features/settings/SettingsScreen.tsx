@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DeleteRow } from '@/components/DeleteRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { notify } from '@/shared/notify';
 import { forgetEverything } from '@/shared/query-client';
 import { AnswerSettings } from './AnswerSettings';

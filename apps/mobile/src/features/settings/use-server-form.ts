@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { goBack } from '@/shared/go-back';
 import { notify } from '@/shared/notify';
 import { invalidateSettings } from '@/shared/query-client';

@@ -1,6 +1,6 @@
 import type { AiStatus, ServerSettings } from '@mailsearch/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useArchive } from '@/features/startup/archive-context';
+import { useArchive } from '@/shared/archive-context';
 import { queryKeys } from '@/shared/query-client';
 
 /** The model is turned on and downloaded outside the app, which is not told. */

@@ -10,7 +10,7 @@ import { i18n } from '@/shared/i18n';
 import { queryClient } from '@/shared/query-client';
 import { themedStyles } from '@/shared/theme';
 import { useFontsReady } from '@/shared/use-fonts-ready';
-import { ArchiveContext } from './archive-context';
+import { ArchiveContext } from '@/shared/archive-context';
 import { RecoveryScreen } from './RecoveryScreen';
 import { Screens } from './Screens';
 import { useOpening } from './use-opening';

@@ -47,6 +47,7 @@ const failure: Record<MailboxFailure, string> = {
     'The keychain is unavailable, so nothing was saved. Unlock or restart your phone, then try again.',
   storageFull: 'This phone is out of space. Free some, then try again.',
   storageFailed: 'Saving on this phone failed. Please try again.',
+  unexpected: 'Something unexpected went wrong. Please try again.',
   alreadyAdded: 'This address is already added. You can edit it in Settings.',
   mailboxGone: 'This mailbox was deleted. You can add it again in Settings.',
   cancelled: 'That was stopped before it finished. Please try again.',

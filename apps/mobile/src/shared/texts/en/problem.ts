@@ -23,4 +23,5 @@ export const problem = {
   cancelled: 'The import was interrupted.',
   storageFull: 'Free some space on this phone, then pull down to carry on. Search still works.',
   storageFailed: 'Mail could not be saved on this phone.',
+  unexpected: 'Something unexpected went wrong. Please try again.',
 } satisfies Record<ImportFailure, string>;

@@ -22,4 +22,5 @@ export const problem: typeof english = {
   cancelled: '取り込みが中断されました。',
   storageFull: '端末の空き容量を増やしてから、下に引いて再開してください。検索はそのまま使えます。',
   storageFailed: 'この端末にメールを保存できませんでした。',
+  unexpected: '予期しない問題が起きました。もう一度お試しください。',
 };

@@ -1,9 +1,9 @@
 import { createMemorySecrets } from '@mailsearch/testkit/memory-secrets';
 import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { expect, it } from 'vitest';
-import { releaseKey, unusedKeys } from '../store/keychain-keys';
-import { openStore } from '../store/open-store';
-import { createKeychain, KeychainError } from './keychain';
+import { KeychainError } from '../keychain';
+import { createKeychain, releaseKey, unusedKeys } from './keychain-keys';
+import { openStore } from './open-store';
 
 async function open() {
   const store = await openStore(openNodeDatabase());

@@ -1,0 +1,41 @@
+import type { MailboxStatus } from './model';
+import type { SocketFailure } from './ports';
+
+export type ImapFailure =
+  | SocketFailure
+  | 'authFailed'
+  | 'appPasswordNeeded'
+  | 'loginDisabled'
+  | 'serverBusy'
+  | 'overQuota'
+  | 'notImap'
+  | 'folderMissing'
+  | 'badResponse'
+  | 'cancelled';
+
+export type StorageFailure = 'storageFull' | 'storageFailed';
+
+export type ImportFailure =
+  ImapFailure | StorageFailure | 'passwordMissing' | 'keychainUnavailable' | 'unexpected';
+
+export interface ImportProblem {
+  mailboxId: string;
+  email: string;
+  /** Set when only this folder failed. */
+  folder: string | null;
+  code: ImportFailure;
+  serverText: string | null;
+}
+
+const FIXED_BY_A_PASSWORD: readonly ImportFailure[] = [
+  'authFailed',
+  'appPasswordNeeded',
+  'passwordMissing',
+];
+
+/** The status of a mailbox that is not being imported, from the codes of its last import. */
+export function statusAfter(problems: readonly { code: string }[]): MailboxStatus {
+  if (problems.length === 0) return 'idle';
+  const needsPassword = problems.some(({ code }) => FIXED_BY_A_PASSWORD.some((it) => it === code));
+  return needsPassword ? 'authFailed' : 'error';
+}
