@@ -26,6 +26,6 @@ export * from './mailboxes/edit-effects';
 export * from './mailboxes/form-schema';
 export * from './mailboxes/mailbox-types';
 export { dayOf } from './dates/days';
-export { markMessage } from './search/marks';
+export { markMessage } from './search/present/marks';
 export { RESULT_LIMIT } from './search/pools';
 export { guardSocket } from './socket-guard';

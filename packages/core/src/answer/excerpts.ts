@@ -1,5 +1,5 @@
 import type { Message } from '../model';
-import { excerpt } from '../search/passage';
+import { excerpt } from '../search/present/passage';
 import type { Focus } from '../search/search-result';
 
 const MAX_EXCERPT_LENGTH = 2000;

@@ -1,6 +1,6 @@
 import type { Message, Span } from '../model';
 import { focusOn } from '../search/focus';
-import { bestPassage } from '../search/passage';
+import { bestPassage } from '../search/present/passage';
 import type { Focus } from '../search/search-result';
 import { lineAround } from '../text/lines';
 import type { Answer } from './answers';

@@ -1,5 +1,5 @@
 import { normalize } from '../text/normalize';
-import { termHits } from './hits';
+import { termHits } from './present/hits';
 import type { Query } from './query';
 import type { Ranked } from './rank';
 import type { SearchResult } from './search-result';

@@ -4,7 +4,7 @@ import type { Sql } from '../store/store';
 import { createTermCounter } from '../store/vocabulary';
 import { find } from './find';
 import { RESULT_LIMIT } from './pools';
-import { previewOf } from './preview';
+import { previewOf } from './present/preview';
 import type { Focus, RowPreview, SearchRequest, SearchResult } from './search-result';
 
 export interface Overview {

@@ -4,7 +4,7 @@ import { searchableBody } from '../store/derive';
 import { locate } from '../text/locate';
 import { fold } from '../text/normalize';
 import { hasUnspaced } from '../text/scripts';
-import { densestStretch, type Hit } from './closeness';
+import { densestStretch, type Hit } from './present/closeness';
 import type { Reading, WeighedWord } from './weigh';
 
 const SUBJECT_WEIGHT = 3;

@@ -1,7 +1,7 @@
-import type { Message, Span } from '../model';
+import type { Message, Span } from '../../model';
 import { densestStretch, type Hit } from './closeness';
 import { dateHits, inOrder, termHits } from './hits';
-import type { Focus } from './search-result';
+import type { Focus } from '../search-result';
 
 const GAP = '\n…\n';
 const MAX_PIECES = 3;

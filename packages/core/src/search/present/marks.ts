@@ -1,7 +1,7 @@
-import type { Message } from '../model';
+import type { Message } from '../../model';
 import { densestStretch } from './closeness';
 import { dateHits, highlightsOf, inOrder, termHits } from './hits';
-import type { Focus, MessageMarks } from './search-result';
+import type { Focus, MessageMarks } from '../search-result';
 
 const PASSAGE_LENGTH = 160;
 

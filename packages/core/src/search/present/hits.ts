@@ -1,11 +1,11 @@
-import { findDates } from '../dates/find-dates';
-import type { DayRange, Message, Span } from '../model';
-import { lineAfter, lineAround } from '../text/lines';
-import { locate } from '../text/locate';
-import { fold } from '../text/normalize';
-import { unfolder } from '../text/offsets';
+import { findDates } from '../../dates/find-dates';
+import type { DayRange, Message, Span } from '../../model';
+import { lineAfter, lineAround } from '../../text/lines';
+import { locate } from '../../text/locate';
+import { fold } from '../../text/normalize';
+import { unfolder } from '../../text/offsets';
 import type { Hit } from './closeness';
-import type { Focus, Highlight } from './search-result';
+import type { Focus, Highlight } from '../search-result';
 
 /** Nobody steps through more, and each costs the screen a text node. */
 const MAX_HITS_PER_TERM = 500;

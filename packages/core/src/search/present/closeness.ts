@@ -1,4 +1,4 @@
-import type { Span } from '../model';
+import type { Span } from '../../model';
 
 export interface Hit extends Span {
   /** Hits with the same key count once in a stretch. */

@@ -1,9 +1,9 @@
-import type { Message } from '../model';
+import type { Message } from '../../model';
 import { densestStretch } from './closeness';
 import { highlightsOf, termHits, within } from './hits';
 import { focusHits, widen } from './passage';
-import type { Focus, MarkedText, RowPreview } from './search-result';
-import { hasUnspaced } from '../text/scripts';
+import type { Focus, MarkedText, RowPreview } from '../search-result';
+import { hasUnspaced } from '../../text/scripts';
 
 const SNIPPET_LENGTH = 160;
 /** About what two lines of a row show, so that the matches are not in the part that is cut off. */
