@@ -29,7 +29,7 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
 const styles = StyleSheet.create({
   badge: {
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.hair,
+    paddingVertical: spacing.xxs,
     borderRadius: radius.round,
   },
 });

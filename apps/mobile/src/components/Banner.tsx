@@ -91,12 +91,12 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: spacing.sm,
+    gap: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.control,
     borderWidth: stroke.border,
   },
   words: { flex: 1, gap: spacing.xxs },
   action: { alignItems: 'flex-start', marginTop: spacing.xxs },
-  dismiss: { margin: -spacing.sm },
+  dismiss: { margin: -spacing.md },
 });

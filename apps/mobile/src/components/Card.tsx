@@ -7,4 +7,4 @@ export function Card({ style, ...rest }: ViewProps & { tinted?: boolean }): Reac
   return <CardSlice first last style={[styles.card, style]} {...rest} />;
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });
+const styles = StyleSheet.create({ card: { gap: spacing.xs } });

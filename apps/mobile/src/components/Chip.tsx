@@ -75,7 +75,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
     marginVertical: spacing.xxs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxs,
     borderRadius: radius.chip,
     borderWidth: stroke.border,

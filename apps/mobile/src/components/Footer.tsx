@@ -31,5 +31,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  column: { gap: spacing.xs, paddingVertical: spacing.sm },
+  column: { gap: spacing.xs, paddingVertical: spacing.xs },
 }));

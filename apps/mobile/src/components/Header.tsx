@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   title: { flex: 1 },
-  trailing: { minWidth: size.iconButton, alignItems: 'center' },
+  trailing: { minWidth: size.touch, alignItems: 'center' },
 });

@@ -45,8 +45,8 @@ export function IconButton({
 
 const useStyles = themedStyles((colors) => ({
   button: {
-    width: size.iconButton,
-    height: size.iconButton,
+    width: size.touch,
+    height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

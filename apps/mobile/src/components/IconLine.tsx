@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/shared/theme';
+import { spacing, typography } from '@/shared/theme';
 import { Icon } from './Icon';
 import { Text, type TextProps } from './Text';
 
@@ -24,6 +24,6 @@ export function IconLine({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.xs },
-  icon: { paddingTop: spacing.hair },
+  icon: { height: typography.small.lineHeight, justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -63,7 +63,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: spacing.sm,
+    paddingStart: spacing.md,
     paddingEnd: spacing.xxs,
     borderRadius: radius.control,
     backgroundColor: colors.card,

@@ -80,9 +80,9 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   pressed: { backgroundColor: colors.pressed },
   tile: {

@@ -13,7 +13,7 @@ export function Shimmer({ width }: { width: DimensionValue }): ReactElement {
   return (
     <Placeholder
       width={useWindowDimensions().width}
-      height={spacing.sm}
+      height={spacing.md}
       isInteraction={false}
       stopAutoRun={useReducedMotion()}
       shimmerColors={[colors.pressed, colors.border, colors.pressed]}

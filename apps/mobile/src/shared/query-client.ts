@@ -39,7 +39,7 @@ async function invalidate(...keys: (readonly string[])[]): Promise<void> {
 }
 
 /** While mail is being added: counts, the newest mail and the current question are read again. */
-export function invalidateLists(): Promise<void> {
+export function rereadLists(): Promise<void> {
   return invalidate(LISTS, queryKeys.mailboxes);
 }
 

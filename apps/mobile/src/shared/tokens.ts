@@ -1,9 +1,7 @@
 export const spacing = {
   none: 0,
-  hair: 2,
   xxs: 4,
   xs: 8,
-  sm: 12,
   md: 16,
   lg: 24,
   xl: 32,
@@ -19,7 +17,7 @@ export const iconSize = { small: 16, medium: 20, large: 24 } as const;
 export const size = {
   touch: 48,
   button: 52,
-  iconButton: 44,
+
   chip: 40,
   iconTile: 40,
   handle: 40,

@@ -51,7 +51,7 @@ export function ProviderGuide({ provider }: { provider: Provider | null }): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.xs },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
   number: { minWidth: spacing.lg },
   words: { flex: 1 },

@@ -96,10 +96,10 @@ function Field({ label, value }: { label: string; value: string }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  head: { gap: spacing.sm, paddingBottom: spacing.sm },
+  head: { gap: spacing.md, paddingBottom: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fields: { gap: spacing.xxs },
   field: { flexDirection: 'row', gap: spacing.xs },
-  label: { minWidth: size.iconButton },
+  label: { minWidth: size.touch },
   value: { flex: 1 },
 });

@@ -101,4 +101,4 @@ export function MessageReader({
   );
 }
 
-const styles = StyleSheet.create({ cut: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ cut: { paddingTop: spacing.md } });

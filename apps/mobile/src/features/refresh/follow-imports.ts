@@ -2,7 +2,7 @@ import type { Archive, ImportProgress, ImportReport, MailboxOverview } from '@ma
 import * as Haptics from 'expo-haptics';
 import { i18n } from '@/shared/i18n';
 import { notify } from '@/shared/notify';
-import { invalidateLists, invalidateMail, queryClient, queryKeys } from '@/shared/query-client';
+import { rereadLists, invalidateMail, queryClient, queryKeys } from '@/shared/query-client';
 import { useImportState } from '@/store/import-state';
 import { importNotice } from './import-notice';
 import { paced } from './paced';
@@ -13,7 +13,7 @@ const PROGRESS_REST_MS = 250;
 /** Keeps the screens in step with every import, whoever started it. Returns how to stop that. */
 export function followImports(archive: Archive): () => void {
   let latest: ImportProgress | null = null;
-  const lists = paced(invalidateLists, LIST_REST_MS);
+  const lists = paced(rereadLists, LIST_REST_MS);
   const bar = paced(async () => useImportState.setState({ progress: latest }), PROGRESS_REST_MS);
 
   return archive.importer.subscribe((event) => {

@@ -49,4 +49,4 @@ export function AnswerSlot({ search, answering }: AnswerSlotProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ slot: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ slot: { paddingBottom: spacing.xs } });

@@ -104,7 +104,7 @@ const useStyles = themedStyles((colors) => ({
   card: { gap: spacing.xxs },
   pressed: { backgroundColor: colors.pressed },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  stack: { gap: spacing.hair },
+  stack: { gap: spacing.xxs },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
 }));

@@ -73,7 +73,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.touch,
     gap: spacing.xs,
     marginTop: spacing.xs,
-    padding: spacing.sm,
+    padding: spacing.md,
     borderRadius: radius.control,
     borderWidth: stroke.border,
     borderColor: colors.accentBorder,

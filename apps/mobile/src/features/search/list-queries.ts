@@ -25,7 +25,7 @@ export function searchQuery(
   };
 }
 
-export function overviewQuery(archive: Archive): FetchQueryOptions<Overview> {
+export function holdingsQuery(archive: Archive): FetchQueryOptions<Overview> {
   return {
     queryKey: queryKeys.overview,
     async queryFn() {
@@ -39,7 +39,7 @@ export function overviewQuery(archive: Archive): FetchQueryOptions<Overview> {
 /** Read behind the splash screen, so that the first frame has its rows. It never rejects. */
 export async function loadFirstScreen(archive: Archive): Promise<void> {
   await Promise.all([
-    queryClient.prefetchQuery(overviewQuery(archive)),
+    queryClient.prefetchQuery(holdingsQuery(archive)),
     queryClient.prefetchQuery(mailboxesQuery(archive)),
     queryClient.prefetchQuery(searchQuery(archive, '')),
   ]);

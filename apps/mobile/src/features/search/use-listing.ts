@@ -7,7 +7,7 @@ import { useNoticeable } from '@/shared/use-noticeable';
 import { useToday } from '@/shared/use-now';
 import { useImportState } from '@/store/import-state';
 import { useQueryRun } from '@/store/query-run';
-import { overviewQuery, searchQuery } from './list-queries';
+import { holdingsQuery, searchQuery } from './list-queries';
 
 /** Swapping rows for shimmer and back costs more than most searches, so it waits longer than a blank list does. */
 const OLD_ROWS_MS = 1000;
@@ -25,7 +25,7 @@ export function useListing(): Listing {
   const question = useQueryRun((state) => state.question);
   const importing = useImportState(({ progress }) => progress !== null);
   const mailboxes = useMailboxes();
-  const overview = useQuery(overviewQuery(archive));
+  const overview = useQuery(holdingsQuery(archive));
   // The earlier rows stay for the moment that the next ones take, so that typing does not flicker.
   const search = useQuery({
     ...searchQuery(archive, question, useToday()),
