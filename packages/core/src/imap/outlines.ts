@@ -21,7 +21,7 @@ export async function fetchOutlines(
       if (size === null) return;
       outlines.set(uid, {
         size,
-        internalDate: parseDateHeader(asText(values[1]) ?? '')?.toISOString() ?? null,
+        internalDate: parseDateHeader(asText(values[1]) ?? '')?.moment.toISOString() ?? null,
         structure: readBodyStructure(values[2]),
       });
     });

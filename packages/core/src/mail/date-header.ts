@@ -4,7 +4,7 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 // prettier-ignore
 const ZONE_HOURS = new Map(Object.entries({
   est: -5, edt: -4, cst: -6, cdt: -5, mst: -7, mdt: -6, pst: -8, pdt: -7,
-  bst: 1, cet: 1, cest: 2, eet: 2, eest: 3, jst: 9, kst: 9,
+  ut: 0, utc: 0, gmt: 0, z: 0, bst: 1, cet: 1, cest: 2, eet: 2, eest: 3, jst: 9, kst: 9,
 }));
 
 const MAX_LENGTH = 100;
@@ -16,16 +16,22 @@ const YEAR_FIRST = /(\d{4})[/-](\d{1,2})[/-](\d{1,2})/;
 const TIME =
   /(\d{1,2}):(\d{1,2})(?::(\d{1,2})(?:\.\d+)?)? *([ap]m\b)? *(?:(?:gmt|utc)? *([+-])(\d{1,2}?):?(\d\d)\b|\(?([a-z]+))?/;
 
-/** Reads a Date header or INTERNALDATE, which Hermes's `Date` cannot. An unknown zone is UTC. */
-export function parseDateHeader(header: string): Date | null {
+export interface WrittenDate {
+  moment: Date;
+  /** Minutes east of UTC; null if it names no known zone, and then it is read as UTC. */
+  offset: number | null;
+}
+
+/** Reads a Date header or INTERNALDATE, which Hermes's `Date` cannot. */
+export function parseDateHeader(header: string): WrittenDate | null {
   const text = header.slice(0, MAX_LENGTH).toLowerCase();
   const [year = 0, month = 0, day = 0] = readDay(text);
   if (month < 1 || month > 12) return null;
   const midnight = new Date(Date.UTC(year, month - 1, day));
-  const seconds = readSecondsInUtc(text);
-  if (midnight.getUTCDate() !== day || seconds === null) return null;
-  const date = new Date(midnight.getTime() + seconds * 1000);
-  return date.getUTCFullYear() <= 9999 ? date : null;
+  const time = readTime(text);
+  if (midnight.getUTCDate() !== day || !time) return null;
+  const moment = new Date(midnight.getTime() + (time.seconds - (time.offset ?? 0) * 60) * 1000);
+  return moment.getUTCFullYear() <= 9999 ? { moment, offset: time.offset } : null;
 }
 
 function readDay(text: string): number[] {
@@ -47,15 +53,19 @@ function yearOf(digits = ''): number {
   return year < 1000 ? year + 1900 : year;
 }
 
-/** Seconds from the day's midnight in UTC, or null for a time that no clock shows. */
-function readSecondsInUtc(text: string): number | null {
+/** Seconds from midnight, or null for a time that no clock shows. */
+function readTime(text: string): { seconds: number; offset: number | null } | null {
   const match = TIME.exec(text);
-  if (!match) return 0;
+  if (!match) return { seconds: 0, offset: null };
   const [, hour, minute, second = 0, half, sign, zoneHour, zoneMinute, zoneName = ''] = match;
   if (Number(hour) > 23 || Number(minute) > 59 || Number(second) > 60) return null;
   const hours = half ? (Number(hour) % 12) + (half === 'pm' ? 12 : 0) : Number(hour);
-  const zoneMinutes = sign
-    ? (Number(zoneHour) * 60 + Number(zoneMinute)) * (sign === '-' ? -1 : 1)
-    : (ZONE_HOURS.get(zoneName) ?? 0) * 60;
-  return (hours * 60 + Number(minute) - zoneMinutes) * 60 + Number(second);
+  const seconds = (hours * 60 + Number(minute)) * 60 + Number(second);
+  if (!sign) {
+    const zoneHours = ZONE_HOURS.get(zoneName);
+    return { seconds, offset: zoneHours === undefined ? null : zoneHours * 60 };
+  }
+  const minutes = Number(zoneHour) * 60 + Number(zoneMinute);
+  // -0000 says that the zone is not known (RFC 5322, 3.3).
+  return { seconds, offset: sign === '+' ? minutes : -minutes || null };
 }

@@ -3,8 +3,9 @@ import { rawMail, utf8 } from '@mailsearch/testkit/raw-mail';
 import fc from 'fast-check';
 import { addressParser } from 'postal-mime';
 import { describe, expect, it } from 'vitest';
-import { readAddresses } from './addresses';
-import { readHeader } from './header';
+import { formatPerson } from '../text/people';
+import { readHeader, readPeople } from './header';
+import { MAX_BULK_HEADER_LENGTH, MAX_REFERENCES } from './limits';
 
 const read = (text: string) => readHeader(rawMail(`${text}\n\n`), null);
 
@@ -39,7 +40,7 @@ describe('addresses', () => {
     // The bytes of あ and 社 hold a quote and an angle bracket.
     ['\x1b$B$"<R\x1b(B <desk@example.com>', ['あ社 <desk@example.com>']],
   ])('reads %j', (field, to) => {
-    expect(read(`To: ${field}`).to).toEqual(to);
+    expect(read(`To: ${field}`).to.map(formatPerson)).toEqual(to);
   });
 
   it('reads every To field', () => {
@@ -52,7 +53,7 @@ describe('addresses', () => {
       const parsed = addressParser(field, { flatten: true }).map(({ name, address }) =>
         name && address ? `${name} <${address}>` : address || name,
       );
-      expect(readAddresses(field)).toEqual(parsed.filter(Boolean));
+      expect(readPeople(field).map(formatPerson)).toEqual(parsed.filter(Boolean));
     });
     fc.assert(property, propertyRuns(1000));
   });
@@ -65,7 +66,7 @@ describe('header', () => {
     [' 1@example.com', '1@example.com'],
     ['', null],
   ])('reads the Message-ID %j', (field, messageId) => {
-    expect(read(`Message-Id:${field}`).messageId).toBe(messageId);
+    expect(read(`Message-Id:${field}`).messageIdHeader).toBe(messageId);
   });
 
   it('reads on past a line that is no field', () => {
@@ -73,6 +74,39 @@ describe('header', () => {
   });
 
   it('gives empty values for missing fields', () => {
-    expect(read('')).toEqual({ messageId: null, from: '', to: [], subject: '', date: '' });
+    expect(read('')).toEqual({
+      messageIdHeader: null,
+      from: { name: '', address: '' },
+      to: [],
+      cc: [],
+      inReplyTo: null,
+      references: [],
+      bulkHeaders: {},
+      subject: '',
+      date: '',
+    });
+  });
+
+  it('keeps the sender and Cc as people', () => {
+    expect(read('From: "Lee <3" <ann@example.com>\nCC: Bo <bo@example.com>')).toMatchObject({
+      from: { name: 'Lee <3', address: 'ann@example.com' },
+      cc: [{ name: 'Bo', address: 'bo@example.com' }],
+    });
+  });
+
+  it('keeps the parent, and the first and the latest references', () => {
+    const ids = Array.from({ length: 50 }, (_, index) => `<${index}@example.com>`);
+    const header = read(`In-Reply-To: Your note ${ids[49]}\nReferences: ${ids.join('\n ')}`);
+    expect(header.inReplyTo).toBe(ids[49]);
+    expect(header.references).toEqual([ids[0], ...ids.slice(1 - MAX_REFERENCES)]);
+    expect(read(`References: ${ids[0]}${ids[1]}`).references).toEqual(ids.slice(0, 2));
+  });
+
+  it('keeps the start of each header that tells bulk mail', () => {
+    const link = `<https://example.com/${'a'.repeat(500)}>`;
+    expect(read(`Precedence: bulk\nLIST-Unsubscribe:\n ${link}\nX-Mailer: x`).bulkHeaders).toEqual({
+      precedence: 'bulk',
+      'list-unsubscribe': link.slice(0, MAX_BULK_HEADER_LENGTH),
+    });
   });
 });

@@ -1,33 +1,105 @@
-import { decodeWords } from 'postal-mime';
-import { readAddresses } from './addresses';
+import { addressParser, decodeWords } from 'postal-mime';
+import type { MailContent, Person } from '../model';
+import { sliceWhole } from '../text/characters';
+import { memoize } from '../text/memoize';
+import { formatPerson, personOf } from '../text/people';
 import { decodeHeaderBytes } from './charset';
-import { fieldValue, splitFields, valueOf } from './header-block';
+import { fieldValue, splitFields, valueOf, type HeaderField } from './header-block';
+import { MAX_BULK_HEADER_LENGTH, MAX_REFERENCES } from './limits';
 import { toLine } from './stored-text';
 
-export interface MailHeader {
-  messageId: string | null;
-  from: string;
-  to: string[];
-  subject: string;
+const BULK_FIELDS = [
+  'list-id',
+  'list-unsubscribe',
+  'list-post',
+  'precedence',
+  'auto-submitted',
+  'feedback-id',
+];
+const SHOWN_FIELDS = ['from', 'to', 'cc', 'subject', 'date'];
+
+const sectionOf = (fields: string[]): string => `HEADER.FIELDS (${fields.join(' ').toUpperCase()})`;
+
+export const HEADER_SECTION = sectionOf([
+  ...SHOWN_FIELDS,
+  'message-id',
+  'in-reply-to',
+  'references',
+  ...BULK_FIELDS,
+]);
+export const FORWARDED_HEADER_SECTION = sectionOf(SHOWN_FIELDS);
+
+export interface MailHeader extends Pick<
+  MailContent,
+  'messageIdHeader' | 'from' | 'to' | 'cc' | 'inReplyTo' | 'references' | 'bulkHeaders' | 'subject'
+> {
   /** As written. */
   date: string;
 }
 
+const MESSAGE_ID = /<[^<>]+>/g;
+const ADDRESS = /[\w+-]+(?:\.[\w+-]+)*@[\w-]+(?:\.[\w-]+)*/.source;
+const NAME = /[\w.'-]+(?: [\w.'-]+)*/.source;
+/** `ann@example.com` or `Ann Lee <ann@example.com>`. */
+const PLAIN_MAILBOX = new RegExp(`^(?:${ADDRESS}|${NAME} <${ADDRESS}>)$`);
+
+/** The same senders write again and again. */
+const parsePeople = memoize(
+  (field): Person[] =>
+    addressParser(field, { flatten: true })
+      .map(({ name, address = '' }) => ({ name: toLine(name), address: toLine(address) }))
+      .filter(({ name, address }) => name || address),
+  5000,
+);
+
+/** Each mailbox of a From, To or Cc field. */
+export function readPeople(field: string): readonly Person[] {
+  // Without a JIT the full grammar takes half the time of a whole message, and few need it.
+  const entries = field.split(',').map((entry) => entry.trim());
+  const arePlain = entries.every((entry) => PLAIN_MAILBOX.test(entry));
+  return arePlain ? entries.map(personOf) : parsePeople(field);
+}
+
 export function readHeader(bytes: Uint8Array, bodyCharset: string | null): MailHeader {
   const fields = splitFields(decodeHeaderBytes(bytes, bodyCharset));
-  const messageId = toLine(fieldValue(fields, 'message-id'));
+  const line = (name: string): string => toLine(fieldValue(fields, name));
+  const people = (name: string): Person[] =>
+    fields.flatMap((field) => (field.name === name ? readPeople(valueOf(field)) : []));
+  const messageId = line('message-id');
+  const references = line('references').match(MESSAGE_ID) ?? [];
+  // The first names the thread, and the last the nearest parents (RFC 5537, 3.4.4).
+  references.splice(1, references.length - MAX_REFERENCES);
   return {
-    messageId: /<[^<>]+>/.exec(messageId)?.[0] ?? (messageId || null),
-    from: readAddresses(fieldValue(fields, 'from')).join(', '),
-    to: fields.flatMap((field) => (field.name === 'to' ? readAddresses(valueOf(field)) : [])),
-    subject: toLine(decodeWords(toLine(fieldValue(fields, 'subject')))),
-    date: toLine(fieldValue(fields, 'date')),
+    messageIdHeader: messageId.match(MESSAGE_ID)?.[0] ?? (messageId || null),
+    from: people('from')[0] ?? { name: '', address: '' },
+    to: people('to'),
+    cc: people('cc'),
+    inReplyTo: line('in-reply-to').match(MESSAGE_ID)?.[0] ?? null,
+    references,
+    bulkHeaders: readBulkHeaders(fields),
+    subject: toLine(decodeWords(line('subject'))),
+    date: line('date'),
   };
 }
 
+function readBulkHeaders(fields: HeaderField[]): Record<string, string> {
+  const found: Record<string, string> = {};
+  for (const field of fields) {
+    if (!BULK_FIELDS.includes(field.name)) continue;
+    found[field.name] ??= sliceWhole(toLine(valueOf(field)), 0, MAX_BULK_HEADER_LENGTH);
+  }
+  return found;
+}
+
 /** The lines that a mail program puts above a forwarded message. */
-export function formatForwardedHeader({ from, date, subject, to }: MailHeader): string {
-  const lines = Object.entries({ From: from, Date: date, Subject: subject, To: to.join(', ') })
+export function formatForwardedHeader({ from, date, subject, to, cc }: MailHeader): string {
+  const lines = Object.entries({
+    From: formatPerson(from),
+    Date: date,
+    Subject: subject,
+    To: to.map(formatPerson).join(', '),
+    Cc: cc.map(formatPerson).join(', '),
+  })
     .filter(([, value]) => value)
     .map(([name, value]) => `${name}: ${value}`);
   return ['---------- Forwarded message ----------', ...lines].join('\n');

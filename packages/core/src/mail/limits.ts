@@ -15,3 +15,9 @@ export const MAX_MIME_DEPTH = 20;
 
 /** Parts of one raw message that are looked at. An empty part costs its sender five bytes. */
 export const MAX_MIME_PARTS = 500;
+
+/** Of a References field, which grows with every reply. */
+export const MAX_REFERENCES = 20;
+
+/** Of a header that tells bulk mail. The rest is a tracking token. */
+export const MAX_BULK_HEADER_LENGTH = 100;

@@ -1,4 +1,5 @@
 import { allot, type SizedSection } from './allot';
+import { FORWARDED_HEADER_SECTION, HEADER_SECTION } from './header';
 import { layOut, preferredParts, type MailLayout } from './layout';
 import {
   MAX_FETCHED_PARTS,
@@ -12,8 +13,6 @@ import { hasValidType, isForwarded, isMultipart, isNamed } from './part-kinds';
 export interface DescribedOutline extends MailOutline {
   structure: MimePart;
 }
-
-export const HEADER_SECTION = 'HEADER.FIELDS (FROM TO SUBJECT DATE MESSAGE-ID)';
 
 /** What to fetch of a message first: its header fields, then the text that will be kept. */
 export function planSections(outline: MailOutline): SectionRequest[] {
@@ -52,7 +51,7 @@ export function planSecondRound(
 
 /** Of a forwarded message only the header is text of its own. */
 export function textSection(part: MimePart): string {
-  return isForwarded(part) ? `${part.section}.${HEADER_SECTION}` : part.section;
+  return isForwarded(part) ? `${part.section}.${FORWARDED_HEADER_SECTION}` : part.section;
 }
 
 export function partHeaderSection(part: MimePart): string {

@@ -1,8 +1,9 @@
 import { file, multipart, part, rawMail } from '@mailsearch/testkit/raw-mail';
 import { describe, expect, it } from 'vitest';
+import { HEADER_SECTION } from './header';
 import { MAX_FETCHED_PARTS, MAX_MESSAGE_BYTES } from './limits';
 import type { SectionRequest } from './mime-part';
-import { HEADER_SECTION, planSections } from './plan';
+import { planSections } from './plan';
 import { describeRawMail } from './raw-structure';
 import { readMail } from './read-mail';
 
@@ -90,7 +91,7 @@ describe('readMail', () => {
       `To: ${to.join(',\n ')}\nSubject: Lease\n\n${'a'.repeat(3e5)}`,
     );
     expect(await readMail(outline, fetch(planSections(outline)), NOW)).toMatchObject({
-      content: { to, subject: 'Lease' },
+      content: { to: to.map((address) => ({ address })), subject: 'Lease' },
     });
   });
 

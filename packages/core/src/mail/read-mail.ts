@@ -10,7 +10,10 @@ export async function readMail(
   outline: MailOutline,
   sections: Uint8Array[],
   now: Date,
+  deliveredAfter?: string | null,
 ): Promise<ReadMail> {
-  if (isFetchedInParts(outline)) return readSections(outline, sections, now);
-  return { content: await readRawMail(sections[0] ?? new Uint8Array(), now, outline) };
+  if (isFetchedInParts(outline)) return readSections(outline, sections, { now, deliveredAfter });
+  return {
+    content: await readRawMail(sections[0] ?? new Uint8Array(), now, outline, deliveredAfter),
+  };
 }

@@ -1,6 +1,7 @@
 import { QUIRKY_MAIL } from '@mailsearch/testkit/quirky-mail';
 import { file, multipart, part, rawMail, utf8 } from '@mailsearch/testkit/raw-mail';
 import { describe, expect, it } from 'vitest';
+import { BLANK_MAIL } from './blank-mail';
 import { MAX_MESSAGE_BYTES, MAX_MIME_DEPTH } from './limits';
 import { readRawMail } from './read-raw-mail';
 
@@ -27,9 +28,11 @@ describe('readRawMail', () => {
       'Message-ID: <1@example.com>',
     ];
     expect(await read(`${prefix}${header.join('\n')}\n\nOne\nTwo\n`)).toEqual({
+      ...BLANK_MAIL,
       messageIdHeader: '<1@example.com>',
-      from: 'Desk <desk@example.com>',
-      to: ['owner@example.com'],
+      from: { name: 'Desk', address: 'desk@example.com' },
+      to: [{ name: '', address: 'owner@example.com' }],
+      sentOffset: 540,
       subject: 'Lease',
       receivedAt: '2026-03-06T00:00:00.000Z',
       bodyText: 'One\nTwo',

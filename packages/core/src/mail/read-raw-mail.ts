@@ -18,6 +18,7 @@ export async function readRawMail(
   file: Uint8Array,
   now: Date,
   onServer?: MailOutline,
+  deliveredAfter?: string | null,
 ): Promise<MailContent> {
   const prefix = FILE_PREFIX.exec(latin1toString(file.subarray(0, MAX_PREFIX_BYTES)));
   const bytes = file.subarray(prefix?.[0].length);
@@ -30,7 +31,7 @@ export async function readRawMail(
     for (const request of read.more) {
       sections.push(section(request.section).subarray(0, request.maxBytes));
     }
-    read = await readSections(outline, sections, now);
+    read = await readSections(outline, sections, { now, deliveredAfter });
   }
   return read.content;
 }

@@ -1,22 +1,21 @@
 import type { MailContent } from '../model';
-import { personOf } from '../text/people';
 import { BLANK_MAIL } from './blank-mail';
 import { declaredCharset } from './charset';
 import { readFileName } from './file-name';
-import { readHeader } from './header';
+import { parseDateHeader } from './date-header';
+import { HEADER_SECTION, readHeader } from './header';
 import { layOut, preferredParts, type MailLayout } from './layout';
 import { MAX_MESSAGE_BYTES } from './limits';
 import type { MimePart, SectionRequest } from './mime-part';
 import { readPartText } from './part-text';
 import {
-  HEADER_SECTION,
   partHeaderSection,
   planFirstRound,
   planSecondRound,
   textSection,
   type DescribedOutline,
 } from './plan';
-import { chooseReceivedAt } from './received-at';
+import { chooseReceivedAt, type Arrival } from './received-at';
 import { cutToLimit } from './stored-text';
 
 /** `more`: fetch these too, append their bytes to the sections and read again. */
@@ -34,7 +33,7 @@ type PartTexts = Map<MimePart, string | null>;
 export async function readSections(
   outline: DescribedOutline,
   sections: Uint8Array[],
-  now: Date,
+  arrival: Arrival,
 ): Promise<ReadMail> {
   const layout = layOut(outline.structure);
   const requests = planFirstRound(outline, layout);
@@ -53,7 +52,8 @@ export async function readSections(
 
   const [firstPart] = texts.keys();
   const charset = firstPart ? declaredCharset(firstPart) : null;
-  const header = readHeader(fetched.get(HEADER_SECTION) ?? new Uint8Array(), charset);
+  const { date, ...header } = readHeader(fetched.get(HEADER_SECTION) ?? new Uint8Array(), charset);
+  const sent = parseDateHeader(date);
   const wholeText = joinTexts(layout, texts);
   const bodyText = cutToLimit(wholeText);
   const lacksText = bodyText.length < wholeText.length || [...texts.values()].includes(null);
@@ -61,11 +61,9 @@ export async function readSections(
     content: {
       ...BLANK_MAIL,
       textCut: lacksText,
-      messageIdHeader: header.messageId,
-      from: personOf(header.from),
-      to: header.to.map(personOf),
-      subject: header.subject,
-      receivedAt: chooseReceivedAt(outline.internalDate, header.date, now),
+      ...header,
+      sentOffset: sent?.offset ?? null,
+      receivedAt: chooseReceivedAt(outline.internalDate, sent?.moment, arrival),
       bodyText,
       truncated: outline.size > MAX_MESSAGE_BYTES || lacksText,
       attachmentNames: await readFileNames(layout.files, fetched, charset),

@@ -20,7 +20,20 @@ describe('parseDateHeader', () => {
     ['2026/3/6 09:05:30 +0900', '2026-03-06T00:05:30'],
     ['6 March 2026', '2026-03-06T00:00:00'],
   ])('reads %s', (header, utc) => {
-    expect(parseDateHeader(header)?.toISOString()).toBe(`${utc}.000Z`);
+    expect(parseDateHeader(header)?.moment.toISOString()).toBe(`${utc}.000Z`);
+  });
+
+  it.each([
+    ['+0530', 330],
+    ['-0800 (PST)', -480],
+    ['JST', 540],
+    ['GMT', 0],
+    ['+0000', 0],
+    ['-0000', null],
+    ['XYZ', null],
+    ['', null],
+  ])('gives the offset of %j', (zone, offset) => {
+    expect(parseDateHeader(`6 Mar 2026 09:00:00 ${zone}`)?.offset).toBe(offset);
   });
 
   it.each([
@@ -38,6 +51,8 @@ describe('parseDateHeader', () => {
 describe('chooseReceivedAt', () => {
   const internalDate = '2026-03-13T00:00:00.000Z';
   const now = new Date('2026-04-01T00:00:00.000Z');
+  const choose = (onServer: string | null, header: string, deliveredAfter?: string) =>
+    chooseReceivedAt(onServer, parseDateHeader(header)?.moment, { now, deliveredAfter });
 
   it.each([
     ['a week earlier', '6 Mar 2026 00:00:00 +0000', internalDate],
@@ -46,11 +61,27 @@ describe('chooseReceivedAt', () => {
     ['from a clock that was never set', '1 Jan 1970 00:00:07 +0000', internalDate],
     ['unreadable', 'Soon', internalDate],
   ])('with a Date header that is %s', (_kind, header, receivedAt) => {
-    expect(chooseReceivedAt(internalDate, header, now)).toBe(receivedAt);
+    expect(choose(internalDate, header)).toBe(receivedAt);
+  });
+
+  it('prefers a good Date header to an INTERNALDATE of 1970', () => {
+    expect(choose('1970-01-01T00:00:00.000Z', '13 Mar 2026 09:00 +0900')).toBe(internalDate);
+  });
+
+  it('disbelieves an old Date header on mail that was just delivered', () => {
+    expect(choose(internalDate, '1 Jan 2009 00:00 +0000', '2026-03-12T00:00:00.000Z')).toBe(
+      internalDate,
+    );
+  });
+
+  it('keeps the date of old mail that was filed since the last refresh', () => {
+    expect(choose(internalDate, '1 Jan 2009 00:00 +0000', '2026-03-20T00:00:00.000Z')).toBe(
+      '2009-01-01T00:00:00.000Z',
+    );
   });
 
   it('without INTERNALDATE takes the header, then the present', () => {
-    expect(chooseReceivedAt(null, '13 Mar 2026 09:00 +0900', now)).toBe(internalDate);
-    expect(chooseReceivedAt(null, '', now)).toBe(now.toISOString());
+    expect(choose(null, '13 Mar 2026 09:00 +0900')).toBe(internalDate);
+    expect(choose(null, '')).toBe(now.toISOString());
   });
 });

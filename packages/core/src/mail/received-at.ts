@@ -1,21 +1,28 @@
-import { parseDateHeader } from './date-header';
-
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 /** A clock that was never set says 1970 or 1980. */
-const FIRST_YEAR = 1981;
+const FIRST_MOMENT = Date.UTC(1981, 0);
+
+/** What the importer knows of a message's arrival. */
+export interface Arrival {
+  now: Date;
+  /** A time at which the message was not yet in its folder, if it is known to be newly delivered. */
+  deliveredAfter?: string | null;
+}
 
 /**
  * INTERNALDATE, unless the Date header is more than a week earlier: moving mail between servers
- * can reset INTERNALDATE to the day of the move.
+ * can reset INTERNALDATE to the day of the move. Of mail that was just delivered, it is the
+ * sender's clock that is wrong.
  */
 export function chooseReceivedAt(
   internalDate: string | null,
-  dateHeader: string,
-  now: Date,
+  sent: Date | undefined,
+  { now, deliveredAfter }: Arrival,
 ): string {
-  const sent = parseDateHeader(dateHeader);
   if (internalDate === null) return (sent ?? now).toISOString();
-  if (!sent || sent.getUTCFullYear() < FIRST_YEAR) return internalDate;
-  const wasReset = new Date(internalDate).getTime() - sent.getTime() > WEEK_MS;
-  return wasReset ? sent.toISOString() : internalDate;
+  if (!sent || sent.getTime() < FIRST_MOMENT) return internalDate;
+  const arrived = new Date(internalDate).getTime();
+  if (arrived < FIRST_MOMENT) return sent.toISOString();
+  if (deliveredAfter && internalDate >= deliveredAfter) return internalDate;
+  return arrived - sent.getTime() > WEEK_MS ? sent.toISOString() : internalDate;
 }
