@@ -13,14 +13,8 @@ export type { AiStatus } from './settings/ai-setting';
 export * from './settings/server-form';
 export { NewerSchemaError } from './store/open-store';
 export type * from './sync/importer';
-export {
-  ALL_MAIL_NAMES,
-  PLAIN_PORT,
-  providerOf,
-  TLS_PORT,
-  unusableReason,
-  type Provider,
-} from './imap/providers';
+export { PLAIN_PORT, providerOf, TLS_PORT, unusableReason, type Provider } from './imap/providers';
+export * from './mailboxes/all-mail';
 export { cleanAddress, cleanFolders, cleanHost, INBOX } from './mailboxes/clean-input';
 export * from './mailboxes/edit-effects';
 export * from './mailboxes/form-schema';

@@ -1,4 +1,6 @@
 import {
+  hasAllMail,
+  withoutAllMail,
   cleanAddress,
   cleanFolders,
   cleanHost,
@@ -15,7 +17,6 @@ import { useState } from 'react';
 import { useForm, useWatch, type PathValue, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { translatedResolver } from '@/shared/translated-resolver';
-import { hasAllMail, withoutAllMail } from './archived-mail';
 import { hostAfterAddress, portAfterTls, presetHost } from './presets';
 
 export interface MailboxForm {

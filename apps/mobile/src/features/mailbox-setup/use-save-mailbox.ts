@@ -1,11 +1,16 @@
-import { editEffects, type MailboxSettings, type StoredMailbox } from '@mailsearch/core';
+import {
+  editEffects,
+  hasAllMail,
+  withAllMail,
+  type MailboxSettings,
+  type StoredMailbox,
+} from '@mailsearch/core';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArchive } from '@/shared/archive-context';
 import { forgetDeletedMail, invalidateMail } from '@/shared/query-client';
 import type { LeaveGuard } from '@/shared/use-leave-guard';
-import { hasAllMail, withAllMail } from './archived-mail';
 import { AllMailMissingError, noteFailure, type FailureNote, type FieldName } from './failure-note';
 import type { MailboxForm } from './use-mailbox-form';
 

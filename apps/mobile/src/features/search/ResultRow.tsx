@@ -9,10 +9,10 @@ import { Icon } from '@/components/Icon';
 import { MarkedText } from '@/components/MarkedText';
 import { SourceStar } from '@/components/SourceStar';
 import { Text } from '@/components/Text';
+import { useIsNew } from '@/features/refresh/use-new-marks';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
 import { maxTextScale, spacing, themedStyles, typography, useLayout } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
-import { useImportState } from '@/store/import-state';
 import { openMessage } from './open-message';
 import { usePreview } from './previews';
 
@@ -35,7 +35,7 @@ export const ResultRow = memo(function ResultRow({
   const textScale = Math.min(useWindowDimensions().fontScale, maxTextScale.body);
   const preview = usePreview(message, focus);
   const { id, serial, isSample, hasAttachments } = message;
-  const isNew = useImportState(({ newAfterSerial }) => !isSample && serial > newAfterSerial);
+  const isNew = useIsNew(serial);
   const sender = nameOf(message.from) || t('search.noSender');
   const date = useDateLabels().brief(message.receivedAt);
   const subject = message.subject

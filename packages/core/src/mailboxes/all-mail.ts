@@ -1,4 +1,5 @@
-import { ALL_MAIL_NAMES, cleanFolders, INBOX } from '@mailsearch/core';
+import { ALL_MAIL_NAMES } from '../imap/providers';
+import { cleanFolders, INBOX } from './clean-input';
 
 const isAllMail = (folder: string): boolean => ALL_MAIL_NAMES.includes(folder);
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { hasAllMail, withAllMail, withoutAllMail } from './archived-mail';
+import { hasAllMail, withAllMail, withoutAllMail } from './all-mail';
 
 test("All Mail takes the inbox's place, and gives it back", () => {
   const folders = withAllMail(['INBOX', 'Receipts'], '[Gmail]/すべてのメール');

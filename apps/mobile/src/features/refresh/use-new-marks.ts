@@ -1,0 +1,5 @@
+import { useImportState } from '@/store/import-state';
+
+export function useIsNew(serial: number): boolean {
+  return useImportState(({ newAfterSerial }) => serial > newAfterSerial);
+}
