@@ -1,0 +1,115 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { fold, normalize } from '../../text/normalize';
+import { UNSPACED } from '../../text/scripts';
+import { everydayWords, isEverydayWord, lookUp } from './lexicon';
+import { parseLine, SUBJECTS } from './table';
+
+const typed = (text) => lookUp(text).map((sense) => sense.typed);
+const senseOf = (text) => lookUp(text).find((sense) => sense.typed === fold(text));
+
+describe('English', () => {
+  it('gives folded wordings in both languages, without the typed one', () => {
+    const { same, related } = senseOf('Dentists');
+    expect(same).toEqual(expect.arrayContaining(['dental', '歯科', 'でんたる']));
+    expect(same).not.toContain('dentist');
+    expect(related).toContain('hygienist');
+  });
+
+  it.each([
+    ['what I bought', ['bought']],
+    ['ＲＥＮＥＷＩＮＧ', ['renewing']],
+    ['X-rays', ['x rays']],
+    ["doctor's note", ['doctors', 'doctors note']],
+    ['picked up', ['picked up']],
+    ['picked a jabberwocky', []],
+    ['jabの件', ['jab']],
+  ])('finds whole words and phrases by stem in %s', (text, expected) => {
+    expect(typed(text).sort()).toEqual(expected);
+  });
+
+  it('merges the senses of an entry', () => {
+    expect(senseOf('cancel').same).toEqual(expect.arrayContaining(['中止', '解約']));
+  });
+
+  it('keeps apart two entries with one stem', () => {
+    expect(senseOf('medical').same).not.toContain('prescription');
+    expect(senseOf('medications').same).toContain('prescription');
+  });
+
+  it('leads from a key, but never to a key or from a related word', () => {
+    expect(senseOf('shot').same).toContain('vaccine');
+    expect(senseOf('vaccine').same).not.toContain('shot');
+    expect(lookUp('phlebotomy')).toEqual([]);
+  });
+});
+
+describe('Japanese', () => {
+  it.each([
+    ['歯医者の予約', ['歯医者', '予約']],
+    ['日程変更', ['日程', '日程変更', '変更']],
+    ['薬はどこ', ['薬']],
+    ['火薬', []],
+    ['はいしゃ', ['はいしゃ']],
+    ['あのはいしゃのよやくはいつ', ['はいしゃ', 'よやく']],
+    ['はいしゃよやく', ['はいしゃ', 'よやく']],
+    ['たしか', []],
+    ['しかし', []],
+    ['めがね', ['めがね']],
+    ['ﾒｶﾞﾈ', ['めがね']],
+    ['オペラント', []],
+    ['プチマッサージ', ['まっさーじ']],
+    ['X線', ['x線']],
+  ])('finds the entries of %s', (text, expected) => {
+    expect(typed(text).sort()).toEqual(expected.sort());
+  });
+
+  it('never searches for a reading', () => {
+    expect(senseOf('はいしゃ').same).toContain('歯科');
+    expect(senseOf('歯科').same).not.toContain('はいしゃ');
+  });
+});
+
+it('covers only what the text holds, whatever the text', () => {
+  const unit = fc.constantFrom(...'歯医者薬のはがカットーｶﾞß\u200b𠮷 (x', 'jab ', 'check', 'up');
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 30 }), (text) =>
+      typed(text).every((words) => words.split(' ').every((word) => fold(text).includes(word))),
+    ),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+it('knows everyday words from misspellings', () => {
+  expect(['Dentist', 'dentists', 'hygienist', '歯医者'].every(isEverydayWord)).toBe(true);
+  expect(['dentsit', 'insurence', '歯医社', ''].some(isEverydayWord)).toBe(false);
+  expect(everydayWords()).toContain('pharmacy');
+});
+
+describe('the table', () => {
+  const lines = SUBJECTS.flatMap((subject) => subject.trim().split('\n'));
+  const entry = `[a-z0-9${UNSPACED}]+(?: [a-z0-9]+)*`;
+  const list = `${entry}(?:, ${entry})*`;
+  const shape = new RegExp(`^${list}(?: \\(${list}\\))?(?: > ${list})?$`);
+
+  it('has only well-formed lines, with no entry twice', () => {
+    const faulty = lines.filter((line) => {
+      const entries = Object.values(parseLine(line)).flat();
+      const isSound = line === normalize(line) && entries.length > 1;
+      return !isSound || new Set(entries).size < entries.length || !shape.test(line);
+    });
+    expect(faulty).toEqual([]);
+  });
+
+  it('searches for no Japanese so short that it lies inside unrelated words', () => {
+    const searched = lines.map(parseLine).flatMap(({ same, related }) => [...same, ...related]);
+    expect(
+      searched.filter((wording) => wording.length === 1 && !/[犬猫鍵靴]/.test(wording)),
+    ).toEqual([]);
+  });
+
+  it('can reach every entry', () => {
+    const wordings = lines.map(parseLine).flatMap(({ same, keys }) => [...same, ...keys]);
+    expect(wordings.filter((wording) => !senseOf(wording))).toEqual([]);
+  });
+});
