@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { fold, normalize } from '../../text/normalize';
 import { UNSPACED } from '../../text/scripts';
+import { tokenize } from '../../text/tokenize';
 import { everydayWords, isEverydayWord, lookUp } from './lexicon';
 import { parseLine, SUBJECTS } from './table';
 
@@ -37,6 +38,11 @@ describe('English', () => {
     expect(senseOf('medications').same).toContain('prescription');
   });
 
+  it('counts the stop words of a phrase', () => {
+    expect(typed('when is check-in')).toContain('check in');
+    expect(typed('check the bins')).toEqual(['bins']);
+  });
+
   it('leads from a key, but never to a key or from a related word', () => {
     expect(senseOf('shot').same).toContain('vaccine');
     expect(senseOf('vaccine').same).not.toContain('shot');
@@ -50,11 +56,16 @@ describe('Japanese', () => {
     ['日程変更', ['日程', '日程変更', '変更']],
     ['薬はどこ', ['薬']],
     ['火薬', []],
+    ['3本', []],
+    ['車の保険', ['車', '車の保険', '保険']],
     ['はいしゃ', ['はいしゃ']],
     ['あのはいしゃのよやくはいつ', ['はいしゃ', 'よやく']],
     ['はいしゃよやく', ['はいしゃ', 'よやく']],
     ['たしか', []],
     ['しかし', []],
+    ['さがす', []],
+    ['パンダ', []],
+    ['電気料金', ['電気', '電気料金', '料金']],
     ['めがね', ['めがね']],
     ['ﾒｶﾞﾈ', ['めがね']],
     ['オペラント', []],
@@ -106,6 +117,12 @@ describe('the table', () => {
     expect(
       searched.filter((wording) => wording.length === 1 && !/[犬猫鍵靴]/.test(wording)),
     ).toEqual([]);
+  });
+
+  it('searches for no phrase that is one word without its stop words', () => {
+    const searched = lines.map(parseLine).flatMap(({ same, related }) => [...same, ...related]);
+    const phrases = searched.filter((wording) => wording.includes(' '));
+    expect(phrases.filter((phrase) => tokenize(phrase).length < 2)).toEqual([]);
   });
 
   it('can reach every entry', () => {

@@ -24,7 +24,8 @@ interface Match extends Entry {
 const CACHE_SIZE = 2000;
 const WORDS = new RegExp(`[${SPACED}]+`, 'g');
 const LETTER = new RegExp(`[${SPACED}]`);
-const KANJI = new RegExp(`[${HAN}]`);
+/** Beside these a lone kanji is part of a word, or a counter. */
+const KANJI_OR_DIGIT = new RegExp(`[${HAN}0-9]`);
 const KATAKANA_LETTER = new RegExp(`[${KATAKANA}]`);
 const FOLDED_KANA = /^[ぁ-ゖー]+$/;
 const PARTICLE_BEFORE = /(?:.[のはがをにでともへや]|から|まで|って|[おご])$/;
@@ -84,7 +85,7 @@ function isWholeWord(match: Match, all: Match[], written: string, folded: string
   const before = folded.charAt(start - 1);
   const after = folded.charAt(end);
   if (LETTER.test(typed.charAt(0)) && LETTER.test(before)) return false;
-  if (!FOLDED_KANA.test(typed)) return typed.length > 1 || !KANJI.test(before + after);
+  if (!FOLDED_KANA.test(typed)) return typed.length > 1 || !KANJI_OR_DIGIT.test(before + after);
 
   const isKatakana = (index: number): boolean => KATAKANA_LETTER.test(written.charAt(index));
   const inKatakana = isKatakana(start);
@@ -118,6 +119,7 @@ function japaneseMatches(written: string, folded: string): Match[] {
     inner.start >= outer.start && inner.end <= outer.end && inner.typed !== outer.typed;
   const spans = (start: number, end: number): boolean =>
     start === end ||
+    (folded[start] === 'の' && spans(start + 1, end)) ||
     words.some((word) => word.start === start && word.end <= end && spans(word.end, end));
   // 電気料金 is made of 電気 and 料金, but 歯医者 is no kind of 医者.
   return words.filter((inner) =>

@@ -1,5 +1,17 @@
-import { HEALTH } from './subjects/health';
+import { CARS } from './subjects/cars';
+import { FAMILY } from './subjects/family';
 import { GENERAL } from './subjects/general';
+import { HEALTH } from './subjects/health';
+import { HOME } from './subjects/home';
+import { LEISURE } from './subjects/leisure';
+import { MONEY } from './subjects/money';
+import { OFFICIALDOM } from './subjects/officialdom';
+import { PETS } from './subjects/pets';
+import { PHONES } from './subjects/phones';
+import { SCHOOL } from './subjects/school';
+import { SHOPPING } from './subjects/shopping';
+import { TRAVEL } from './subjects/travel';
+import { WORK } from './subjects/work';
 
 /**
  * One sense a line, in lower case, with a comma and a space between entries:
@@ -8,10 +20,26 @@ import { GENERAL } from './subjects/general';
  *
  * - `same`: wordings that mean about the same. Each finds the others.
  * - `key`: leads to the sense but is never searched for. These are kana readings, words that
- *   mostly mean something else in mail, and Japanese that lies inside unrelated words.
+ *   (or whose stems) mostly mean something else, Japanese that lies inside unrelated words, and
+ *   phrases such as "check in" of which the index keeps only one word.
  * - `related`: words whose presence suggests that a mail is about this. They lead nowhere.
  */
-export const SUBJECTS: readonly string[] = [GENERAL, HEALTH];
+export const SUBJECTS: readonly string[] = [
+  CARS,
+  FAMILY,
+  GENERAL,
+  HEALTH,
+  HOME,
+  LEISURE,
+  MONEY,
+  OFFICIALDOM,
+  PETS,
+  PHONES,
+  SCHOOL,
+  SHOPPING,
+  TRAVEL,
+  WORK,
+];
 
 export interface Line {
   same: string[];

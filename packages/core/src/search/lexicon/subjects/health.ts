@@ -18,15 +18,15 @@ crown, root canal, 被せ物, 根管治療, 差し歯 (銀歯) > dental, endodon
 wisdom tooth, extraction, 親知らず, 抜歯 (tooth out, おやしらず) > oral surgery, 口腔外科
 braces, orthodontist, orthodontic, aligner, 矯正, 歯列矯正 (ortho, きょうせい) > retainer, マウスピース
 denture, false teeth, 入れ歯, 義歯 (いれば) > implant, インプラント
-checkup, check up, health check, physical exam, annual physical, wellness visit, 健康診断, 健診, 検診, 人間ドック (physical, medical, けんしん, けんこうしんだん) > examination, screening, fasting, 問診, 受診
+checkup, check up, health check, physical exam, annual physical, wellness visit, 健康診断, 健診, 検診, 人間ドック (physical, medical, けんしん, けんこうしんだん) > examination, screening, 問診, 受診
 screening, 検診, がん検診 (cancer check) > mammogram, cervical, bowel, 精密検査
-mammogram, breast screening, マンモグラフィ, 乳がん検診 (マンモ) > imaging
+mammogram, breast screening, マンモグラフィ, 乳がん検診 (マンモ)
 smear, pap test, cervical screening, 子宮頸がん, 子宮がん検診 > hpv, 婦人科
 colonoscopy, endoscopy, gastroscopy, 内視鏡, 胃カメラ, 大腸カメラ (いかめら) > bowel prep, gastroenterology, バリウム, 消化器
-blood test, blood work, bloodwork, lab work, blood draw, 血液検査, 採血 (bloods, labs, さいけつ) > pathology, phlebotomy, lab results, cholesterol, fasting
+blood test, blood work, bloodwork, lab work, blood draw, 血液検査, 採血 (bloods, labs, さいけつ) > pathology, phlebotomy, lab results, cholesterol
 test results, lab results, 検査結果, 健診結果 > patient portal, pathology, 判定, 再検査
-x ray, xray, radiology, レントゲン, x線 > imaging, 放射線
-scan, mri, ct, ultrasound, imaging, 超音波, エコー, 画像検査 (sonogram) > radiology
+x ray, xray, radiology, レントゲン, x線 > 放射線
+scan, mri, ct, ultrasound, 超音波, 画像検査 (sonogram, エコー, imaging) > radiology
 medicine, medication, prescription, 処方, お薬, 医薬品 (meds, pills, drugs, tablets, script, rx, 薬, くすり, 薬代, しょほうせん) > pharmacy, refill, dose, 薬局, 調剤, 服用
 pharmacy, chemist, drugstore, 薬局, ドラッグストア, 調剤 (drug store, やっきょく, 薬屋) > prescription, pharmacist, 処方
 refill, repeat prescription, リフィル > pharmacy, medication
@@ -50,7 +50,7 @@ ent, ear nose and throat, otolaryngology, 耳鼻科, 耳鼻咽喉科 (ear doctor
 hearing test, audiologist, audiology, hearing aid, 補聴器, 聴力 (hearing, ほちょうき)
 optician, optometrist, optometry, eye test, eye exam, sight test, eye care, ophthalmologist, 眼科, 視力検査 (eye doctor, eye, 目医者, めいしゃ, がんか) > vision, optical, lenses, 視力, 眼底
 glasses, spectacles, eyeglasses, eyewear, 眼鏡, メガネ (specs) > frames, lenses, optician, optical, varifocal, レンズ, フレーム
-contact lens, コンタクトレンズ, コンタクト (contacts) > optical, dailies, 眼科, ワンデー
+contact lens, コンタクトレンズ, コンタクト (contacts) > optical, 眼科, ワンデー
 cataract, 白内障 > ophthalmology, 眼科
 paediatrician, pediatrician, pediatrics, paediatric, 小児科, こどもクリニック (kids doctor, しょうにか) > well child, 乳幼児健診
 gynaecologist, gynecologist, obgyn, ob gyn, womens health, 婦人科, 産婦人科, レディースクリニック (gyno, ふじんか) > obstetrics
@@ -60,7 +60,7 @@ orthopaedic, orthopedic, 整形外科 (bone doctor, せいけいげか) > fractu
 physio, physiotherapy, physiotherapist, physical therapy, rehab, rehabilitation, リハビリ, 理学療法 (pt) > exercises, 整形外科, 整骨
 chiropractor, chiropractic, osteopath, 整体, 整骨院, 接骨院, カイロプラクティック (chiro, せいたい) > adjustment, spinal, 施術, 骨盤
 back pain, bad back, lower back, 腰痛, ぎっくり腰 (腰, ようつう) > physio, lumbar, chiropractic, 整体, 整形外科
-injury, injured, 怪我, ケガ, 負傷 (hurt) > sprain, fracture, first aid, 骨折, 捻挫
+injury, injured, 怪我, 負傷 (hurt, ケガ) > sprain, fracture, first aid, 骨折, 捻挫
 massage, マッサージ, もみほぐし (肩こり) > spa, remedial, deep tissue, 施術, 整体, リラクゼーション
 acupuncture, 鍼灸, はり治療 (鍼, しんきゅう) > 施術
 podiatrist, podiatry, chiropodist, フットケア (foot doctor) > orthotics
@@ -68,7 +68,7 @@ therapist, therapy, counselling, counseling, counsellor, counselor, psychologist
 speech therapy, speech pathologist, 言語聴覚, 療育 > occupational therapy
 dietitian, nutritionist, 栄養士, 栄養指導 (diet, ダイエット) > 保健指導
 treatment, 治療, 施術, 処置 (ちりょう) > therapy
-medical bill, patient statement, 医療費, 診療費, 治療費 (doctors bill, hospital bill, 病院代, いりょうひ) > copay, patient balance, explanation of benefits, 自己負担
+medical bill, patient statement, 医療費, 診療費, 治療費 (doctors bill, hospital bill, 病院代, いりょうひ) > copay, patient balance, explanation of benefits, 自己負担, 診療
 health insurance, health plan, medical insurance, health cover, health fund, 健康保険, 医療保険, 健保 (国保, けんこうほけん) > explanation of benefits, deductible, copay, 被保険者
 insurance card, member id card, 保険証, 資格確認書 (ほけんしょう) > 被保険者証
 sick note, doctors note, medical certificate, fit note, 診断書 (しんだんしょ) > 登園許可
@@ -79,8 +79,25 @@ care manager, ケアマネージャー, ケアマネジャー, ケアマネ > �
 wheelchair, mobility aid, 車椅子, 車いす (くるまいす) > accessible, 福祉用具
 vitamins, supplement, サプリメント, サプリ, ビタミン > protein, プロテイン
 haircut, hair cut, hairdresser, barber, hair salon, salon, 美容院, 美容室, ヘアサロン, 理容, 床屋, 散髪 (hair, びよういん, とこや, さんぱつ, 髪, 髪の毛) > stylist, blow dry, trim, カット, スタイリスト, サロン
-hair colour, hair color, highlights, ヘアカラー, 白髪染め (hair dye, roots) > salon, balayage, カラー, 美容室
+hair colour, hair color, ヘアカラー, 白髪染め (hair dye, roots, highlights) > salon, balayage, カラー, 美容室
 manicure, pedicure, nail salon, ネイル (nails, mani, pedi) > gel, ジェル
 facial, beautician, beauty salon, エステ, フェイシャル > spa, lashes, brows, まつげ
 waxing, hair removal, 脱毛 (だつもう) > laser
+baby checkup, well child, well baby, health visitor, 乳幼児健診, 乳児健診, 歳児健診 (baby check) > pediatrics, paediatric, 保健センター
+urine test, urinalysis, 尿検査, 検尿, 検便 (urine sample, stool sample) > specimen
+fasting, 絶食 (nil by mouth, ぜっしょく) > 空腹
+questionnaire, intake form, medical history, 問診票, 予診票 (もんしんひょう)
+urologist, urology, 泌尿器 > prostate, bladder
+neurologist, neurology, 神経内科, 脳神経 (migraine, headache, 頭痛)
+sleep study, sleep clinic, sleep apnea, sleep apnoea, 無呼吸 (snoring, insomnia, いびき, 不眠) > cpap
+oncology, oncologist, cancer, 腫瘍 (癌, chemo) > biopsy, chemotherapy, 抗がん剤
+shingles, zoster, 帯状疱疹 > vaccine
+chickenpox, chicken pox, varicella, 水ぼうそう, 水痘 (水疱瘡)
+measles, mmr, 麻しん, 麻疹 (はしか) > 風しん
+painkiller, pain relief, ibuprofen, paracetamol, acetaminophen, 痛み止め, 鎮痛 (いたみどめ)
+antibiotic, 抗生物質, 抗生剤 > amoxicillin
+whitening, ホワイトニング > dental, 歯科
+mouthguard, mouth guard, night guard, retainer, マウスピース
+visiting hours, 面会, お見舞い (見舞, おみまい) > ward, 病棟
+first aid, cpr, 応急手当, 救命 > aed
 `;
