@@ -1,3 +1,4 @@
+import { isMonthTerm, isWholeTerm } from '../text/compounds';
 import { hasUnspaced } from '../text/scripts';
 import { tokenize } from '../text/tokenize';
 
@@ -20,7 +21,8 @@ export function matchPhrase(text: string): string | null {
 
 /** A term is a stem, or literal text in an unspaced script. */
 export function matchTerm(term: string): string {
-  return (hasUnspaced(term) && matchPhrase(term)) || `"${term}"`;
+  const isLiteral = hasUnspaced(term) && !isWholeTerm(term) && !isMonthTerm(term);
+  return (isLiteral && matchPhrase(term)) || `"${term}"`;
 }
 
 export function matchAny(terms: readonly string[]): string {

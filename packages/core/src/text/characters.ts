@@ -1,6 +1,6 @@
 /** The inside of a character class: what takes no room on screen and is no part of a word. */
 export const INVISIBLE =
-  '\\u00ad\\u034f\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2064\\u2066-\\u2069\\ufeff';
+  '\\u034f\\u00ad\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2064\\u2066-\\u2069\\ufeff';
 
 const INVISIBLES = new RegExp(`[${INVISIBLE}]`, 'g');
 /** Emoji, Arabic and Indic scripts are drawn differently without their joiners. */

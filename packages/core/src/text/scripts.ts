@@ -25,3 +25,6 @@ const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED}]|${RARE_HAN}`);
 export function hasUnspaced(text: string): boolean {
   return UNSPACED_CHARACTER.test(text);
 }
+
+/** Where a mail program broke a line of unspaced script, with the next line's indent or quote marks. */
+export const LINE_WRAP = '\\r?\\n[ >]{0,8}';

@@ -18,14 +18,16 @@ export function stemOf(letters: string): string {
 }
 
 /** A folded word's terms, with spaces between; empty for a stop word. */
-export const termsOfWord = memoize((word): string => {
+export function readWord(word: string): string {
   if (STOP_WORDS.has(word) || word.length > MAX_WORD_LENGTH) return '';
   if (/^[a-z]+$/.test(word)) return stemOf(word);
   if (word.includes(',')) return word.replaceAll(',', '');
   // Split, so that "B14", "B-14" and "B 14" are the same.
   const halves = /^([a-z]+)(\d+)$/.exec(word) ?? /^(\d+)([a-z]+)$/.exec(word);
   return halves ? halves.slice(1).map(termsOfWord).filter(Boolean).join(' ') : word;
-});
+}
+
+export const termsOfWord = memoize(readWord);
 
 /** Strings with one of which every word that has this term begins. */
 export const beginningsOf = memoize((term): string[] => {

@@ -2,8 +2,7 @@ import { findDates } from '../../dates/find-dates';
 import type { DayRange, Message, Span } from '../../model';
 import { lineAfter, lineAround } from '../../text/lines';
 import { locate } from '../../text/locate';
-import { fold } from '../../text/normalize';
-import { unfolder } from '../../text/offsets';
+import { foldWithOffsets } from '../../text/offsets';
 import type { Hit } from './closeness';
 import type { Focus, Highlight } from '../search-result';
 
@@ -19,8 +18,7 @@ export function inOrder(hits: Hit[]): Hit[] {
 /** Where the focus's terms stand in a text, in order. */
 export function termHits(text: string, focus: Focus, limit = MAX_HITS_PER_TERM): Hit[] {
   if (focus.terms.length === 0) return [];
-  const folded = fold(text);
-  const unfold = unfolder(text);
+  const { folded, unfold } = foldWithOffsets(text);
   return inOrder(
     focus.terms.flatMap(({ term, weight }, index) =>
       locate(folded, term, limit).map((span) => {
