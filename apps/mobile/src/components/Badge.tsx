@@ -1,6 +1,8 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { maxTextScale, radius, spacing, useColors } from '@/shared/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TONES = {
@@ -11,14 +13,16 @@ const TONES = {
 
 interface BadgeProps {
   label: string;
+  icon?: LucideIcon;
   tone?: keyof typeof TONES;
 }
 
-export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
+export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactElement {
   const colors = useColors();
   const { text, ground } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
+      {icon && <Icon icon={icon} size="small" color={text} />}
       <Text variant="caption" color={text} maxFontSizeMultiplier={maxTextScale.chip}>
         {label}
       </Text>
@@ -28,6 +32,9 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xxs,
     borderRadius: radius.round,

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { maxTextScale, radius, size, spacing, stroke, themedStyles } from '@/shared/theme';
@@ -14,17 +15,20 @@ interface ChipProps {
   /** Without it the chip only informs, and is smaller. */
   onPress?(): void;
   selected?: boolean;
+  /** Makes the chip a switch, with a tick while it is on. */
+  checked?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
 
 export function Chip({
   label,
-  icon,
+  checked,
+  icon = checked ? Check : undefined,
   leading,
   trailing,
   onPress,
-  selected = false,
+  selected = checked,
   accessibilityLabel,
   testID,
 }: ChipProps): ReactElement {
@@ -56,7 +60,8 @@ export function Chip({
   if (!onPress) return face(false);
   return (
     <Pressable
-      role="button"
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       testID={testID}

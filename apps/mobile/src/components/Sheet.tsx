@@ -1,5 +1,12 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +14,7 @@ import { radius, size, spacing, spring, themedStyles } from '@/shared/theme';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
+const FILL = { flex: 1 };
 
 export interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -27,7 +35,9 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
       aria-label={panel.title}
       onRequestClose={panel.onClose}
     >
-      <Panel {...panel} />
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <Panel {...panel} />
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -59,6 +69,7 @@ function Panel({ title, message, onClose, children }: Omit<SheetProps, 'visible'
           </View>
         </GestureDetector>
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {message ? (

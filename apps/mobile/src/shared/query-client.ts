@@ -1,7 +1,8 @@
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { NO_CHOICES } from '@/store/choices';
 import { useImportState } from '@/store/import-state';
-import { rewriteQuestion } from '@/store/query-run';
+import { choose, rewriteQuestion } from '@/store/query-run';
 import { readAgain } from './read-again';
 
 // All data is local: it never waits for a network, and is only stale once something says so.
@@ -26,6 +27,7 @@ export const queryKeys = {
   answerRoute: ['settings', 'answerRoute'],
   overview: [...LISTS, 'overview'],
   search: [...LISTS, 'search'],
+  senders: [...LISTS, 'senders'],
   preview: [...MAIL, 'preview'],
   message: [...MAIL, 'message'],
 } as const;
@@ -64,6 +66,7 @@ export async function forgetDeletedMail(): Promise<void> {
 /** After "Delete all local data": the question, the last import and the settings go too. */
 export async function forgetEverything(): Promise<void> {
   rewriteQuestion('');
+  choose(NO_CHOICES);
   useImportState.setState(useImportState.getInitialState());
   await Promise.all([forgetDeletedMail(), invalidateSettings()]);
 }

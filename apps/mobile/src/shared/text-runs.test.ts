@@ -9,7 +9,7 @@ const MARKS = [
 
 const drawn = (part?) =>
   textRuns(TEXT, MARKS, part)
-    .map(({ text, mark }) => (mark ? `[${text}]` : text))
+    .map(({ start, end, mark }) => (mark ? `[${TEXT.slice(start, end)}]` : TEXT.slice(start, end)))
     .join('');
 
 test('marks fall on exactly their characters', () => {

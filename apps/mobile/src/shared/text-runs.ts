@@ -1,8 +1,6 @@
 import type { Span } from '@mailsearch/core';
 
-interface Run<Mark> {
-  start: number;
-  text: string;
+interface Run<Mark> extends Span {
   mark?: Mark;
 }
 
@@ -28,7 +26,7 @@ export function textRuns<Mark extends Span>(
   let position = part.start;
   const runTo = (end: number, mark?: Mark): void => {
     if (end <= position) return;
-    runs.push({ start: position, text: text.slice(position, end), mark });
+    runs.push({ start: position, end, mark });
     position = end;
   };
   for (let index = firstSpanAfter(marks, part.start); ; index++) {

@@ -19,6 +19,7 @@ export const size = {
   button: 52,
 
   chip: 40,
+  longestChip: 240,
   iconTile: 40,
   handle: 40,
   track: 6,

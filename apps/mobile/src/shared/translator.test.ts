@@ -28,6 +28,8 @@ test('counts read well without Intl.PluralRules, as on Hermes', () => {
 test.each(['<b>R&D</b>', '$t(common.back)', '{{sender}}', "$& $' $1"])(
   '%s stays text',
   (sender) => {
-    expect(createTranslator('en').t('search.from', { sender })).toBe(`from ${sender}`);
+    expect(createTranslator('en').t('search.operators.from', { text: sender })).toBe(
+      `from ${sender}`,
+    );
   },
 );

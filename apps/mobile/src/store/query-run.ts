@@ -1,5 +1,6 @@
 import type { Answer, SearchResult } from '@mailsearch/core';
 import { create } from 'zustand';
+import { NO_CHOICES, type Asked, type Choices, type Overrides } from './choices';
 
 export interface Answering {
   /** The results that the question was asked over. */
@@ -9,9 +10,9 @@ export interface Answering {
   answer: Answer | null;
 }
 
-interface QueryRunState {
-  /** What is searched for: the field's text, trimmed, once typing has paused. */
-  question: string;
+interface QueryRunState extends Asked {
+  /** The serials of the rows whose folded mail is shown. */
+  unfolded: number[];
   /** Counts the times that the app, not the keyboard, set the question. */
   rewrites: number;
   answering: Answering | null;
@@ -19,6 +20,9 @@ interface QueryRunState {
 
 export const useQueryRun = create<QueryRunState>(() => ({
   question: '',
+  choices: NO_CHOICES,
+  overrides: {},
+  unfolded: [],
   rewrites: 0,
   answering: null,
 }));
@@ -42,7 +46,34 @@ export function setQuestion(text: string): void {
   const question = text.trim();
   if (question === useQueryRun.getState().question) return;
   dropAnswer();
-  useQueryRun.setState({ question });
+  useQueryRun.setState({ question, overrides: {}, unfolded: [] });
+}
+
+/** Another list is asked for, which starts at its top and has no answer yet. */
+function relist(change: Partial<Asked>): void {
+  const { overrides } = { ...useQueryRun.getState(), ...change };
+  dropAnswer();
+  useQueryRun.setState({ ...change, overrides: { ...overrides, limit: undefined }, unfolded: [] });
+}
+
+export function choose(change: Partial<Choices>): void {
+  relist({ choices: { ...useQueryRun.getState().choices, ...change } });
+}
+
+export function override(change: Omit<Overrides, 'limit'>): void {
+  relist({ overrides: { ...useQueryRun.getState().overrides, ...change } });
+}
+
+export function showUpTo(limit: number): void {
+  useQueryRun.setState(({ overrides }) => ({ overrides: { ...overrides, limit } }));
+}
+
+export function toggleFold(serial: number): void {
+  useQueryRun.setState(({ unfolded }) => ({
+    unfolded: unfolded.includes(serial)
+      ? unfolded.filter((other) => other !== serial)
+      : [...unfolded, serial],
+  }));
 }
 
 /** Sets the question and puts it in the field. */

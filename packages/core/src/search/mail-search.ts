@@ -1,4 +1,5 @@
-import type { Message, MessageSummary } from '../model';
+import type { Person, Message, MessageSummary } from '../model';
+import { readSenders } from '../store/browse';
 import { readMessages, readNewest, readTotals } from '../store/message-reads';
 import type { Sql } from '../store/store';
 import { createTermCounter } from '../store/vocabulary';
@@ -23,6 +24,8 @@ export interface MailSearch {
   /** In the order asked. Removed messages are left out. */
   messages(ids: readonly string[]): Promise<Message[]>;
   overview(): Promise<Overview>;
+  /** Senders whose name or address holds the text, those who write most first. */
+  senders(text: string, limit: number): Promise<Person[]>;
 }
 
 export function createMailSearch(sql: Sql): MailSearch {
@@ -33,6 +36,7 @@ export function createMailSearch(sql: Sql): MailSearch {
     previews: async (ids, focus) =>
       (await readMessages(sql, ids)).map((message) => previewOf(message, focus)),
     messages: (ids) => readMessages(sql, ids),
+    senders: (text, limit) => readSenders(sql, text, limit),
     overview: async () => ({
       ...(await readTotals(sql)),
       newest: await readNewest(sql, RESULT_LIMIT),

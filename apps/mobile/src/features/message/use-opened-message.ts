@@ -27,9 +27,7 @@ async function open(archive: Archive, id: string): Promise<OpenedMessage | null>
   const [message] = await archive.search.messages([id]);
   if (!message) return null;
   // A question that failed has nothing to mark, and the message can still be read.
-  const search = await queryClient
-    .ensureQueryData(searchQuery(archive, useQueryRun.getState().question))
-    .catch(() => null);
+  const search = await queryClient.ensureQueryData(searchQuery(archive)).catch(() => null);
   const answer = useQueryRun.getState().answering?.answer ?? null;
   return {
     message,

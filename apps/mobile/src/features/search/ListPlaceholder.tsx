@@ -1,15 +1,13 @@
-import { MAX_QUESTION_LENGTH, type SearchResult } from '@mailsearch/core';
+import { MAX_QUESTION_LENGTH } from '@mailsearch/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Scissors from 'lucide-react-native/icons/scissors';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useRefresh } from '@/features/refresh/use-refresh';
 import { invalidateMail } from '@/shared/query-client';
-import { useDateLabels } from '@/shared/use-date-labels';
 import { LoadingRows } from './LoadingRows';
 import type { Placeholder } from './use-listing';
 import { Welcome } from './Welcome';
@@ -54,13 +52,4 @@ export function ListPlaceholder({ kind }: { kind: Placeholder }): ReactElement |
         </EmptyState>
       );
   }
-}
-
-export function NoMatch({ search: { range } }: { search: SearchResult }): ReactElement {
-  const { t } = useTranslation();
-  const labels = useDateLabels();
-  const message = range
-    ? t('search.noMatch.inRange', { range: labels.range(range) })
-    : t('search.noMatch.body');
-  return <EmptyState icon={SearchX} title={t('search.noMatch.title')} message={message} />;
 }

@@ -7,15 +7,15 @@ import { Column } from '@/components/Column';
 import { PullToRefresh } from '@/features/refresh/PullToRefresh';
 import { usePull } from '@/features/refresh/use-pull';
 import { size, spacing } from '@/shared/theme';
-import type { Answering } from '@/store/query-run';
-import { listItems, type ListItem } from './list-items';
+import { useQueryRun, type Answering } from '@/store/query-run';
+import { listItems, listKey, type ListItem } from './list-items';
 import { MailListItem } from './MailListItem';
 import { useAnswering } from './use-answering';
-import { useListing, type Listing } from './use-listing';
-import { questionOf, useSteady } from './use-steady';
+import type { Listing } from './use-listing';
+import { useSteady } from './use-steady';
 
-export function MailList(): ReactElement {
-  const [listing, touches] = useSteady(useListing());
+export function MailList({ listing: latest }: { listing: Listing }): ReactElement {
+  const [listing, touches] = useSteady(latest);
   const answering = useAnswering(listing);
   return (
     <View style={styles.frame} {...touches}>
@@ -34,7 +34,7 @@ const Items = memo(function Items({ listing, answering }: ItemsProps): ReactElem
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ListItem>>(null);
   const pull = usePull();
-  const items = useMemo(() => listItems(listing), [listing]);
+  const unfolded = useQueryRun((state) => state.unfolded);
   const starred = useMemo(
     () =>
       new Set(
@@ -44,8 +44,12 @@ const Items = memo(function Items({ listing, answering }: ItemsProps): ReactElem
       ),
     [listing, answering],
   );
-  const question = questionOf(listing);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [question]);
+  const items = useMemo(
+    () => listItems(listing, { starred, unfolded }),
+    [listing, starred, unfolded],
+  );
+  const key = listKey(listing);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [key]);
 
   return (
     <FlashList

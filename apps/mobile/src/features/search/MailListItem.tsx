@@ -6,8 +6,10 @@ import { spacing } from '@/shared/theme';
 import type { Answering } from '@/store/query-run';
 import { AnswerSlot } from './AnswerSlot';
 import { Examples } from './Examples';
+import { FoldBar } from './FoldBar';
 import type { ListItem } from './list-items';
-import { ListPlaceholder, NoMatch } from './ListPlaceholder';
+import { NoMatch, OutOfRange, RangeOnlyTitle, ShowMore } from './ListNotes';
+import { ListPlaceholder } from './ListPlaceholder';
 import { ListStatus } from './ListStatus';
 import { ResultRow } from './ResultRow';
 import { ScheduleDay, ScheduleEntry, ScheduleTitle } from './Schedule';
@@ -56,8 +58,19 @@ export function MailListItem({
           message={item.message}
           focus={listing.kind === 'found' ? listing.search.focus : null}
           starred={starred.has(item.message.id)}
+          first={item.first}
+          last={item.last}
+          best={item.best}
         />
       );
+    case 'fold':
+      return <FoldBar fold={item.fold} open={item.open} />;
+    case 'outOfRange':
+      return <OutOfRange search={item.search} />;
+    case 'rangeOnly':
+      return <RangeOnlyTitle search={item.search} />;
+    case 'more':
+      return <ShowMore search={item.search} />;
   }
 }
 

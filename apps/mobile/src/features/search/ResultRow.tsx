@@ -1,24 +1,28 @@
-import { nameOf, type Focus, type MessageSummary } from '@mailsearch/core';
+import type { Focus, MessageSummary } from '@mailsearch/core';
+import History from 'lucide-react-native/icons/history';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
+import { CardSlice } from '@/components/CardSlice';
 import { Icon } from '@/components/Icon';
 import { MarkedText } from '@/components/MarkedText';
 import { SourceStar } from '@/components/SourceStar';
 import { Text } from '@/components/Text';
 import { useIsNew } from '@/features/refresh/use-new-marks';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
-import { maxTextScale, spacing, themedStyles, typography, useLayout } from '@/shared/theme';
+import { correspondentOf } from '@/shared/correspondent';
+import { maxTextScale, spacing, stroke, themedStyles, typography, useLayout } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
+import type { RowPlace } from './list-items';
 import { openMessage } from './open-message';
 import { usePreview } from './previews';
 
 const SNIPPET_LINES = 2;
+const BEST_SNIPPET_LINES = 3;
 
-interface ResultRowProps {
+interface ResultRowProps extends RowPlace {
   message: MessageSummary;
   focus: Focus | null;
   starred: boolean;
@@ -28,15 +32,18 @@ export const ResultRow = memo(function ResultRow({
   message,
   focus,
   starred,
+  first,
+  last,
+  best,
 }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { stacked } = useLayout();
   const textScale = Math.min(useWindowDimensions().fontScale, maxTextScale.body);
   const preview = usePreview(message, focus);
-  const { id, serial, isSample, hasAttachments } = message;
+  const { id, serial, isSample, hasAttachments, changedBy } = message;
   const isNew = useIsNew(serial);
-  const sender = nameOf(message.from) || t('search.noSender');
+  const sender = correspondentOf(t, message);
   const date = useDateLabels().brief(message.receivedAt);
   const subject = message.subject
     ? (preview?.subject ?? { text: message.subject, highlights: [] })
@@ -50,6 +57,7 @@ export const ResultRow = memo(function ResultRow({
     isNew && t('search.new'),
     date,
     subject.text,
+    changedBy && t('search.changedLater'),
     snippet.text,
     hasAttachments && t('search.hasAttachments'),
   ];
@@ -60,11 +68,11 @@ export const ResultRow = memo(function ResultRow({
       aria-label={Platform.OS === 'web' ? undefined : label.filter(Boolean).join(', ')}
       onPress={() => openMessage(id)}
       testID="result-row"
-      style={styles.row}
+      style={last && styles.apart}
       {...useRefreshAction()}
     >
       {({ pressed }) => (
-        <Card style={[styles.card, pressed && styles.pressed]}>
+        <CardSlice first={first} last={last} style={[styles.card, pressed && styles.pressed]}>
           <View style={stacked ? styles.stack : styles.line}>
             <View style={[styles.line, !stacked && styles.grow]}>
               <Text variant="small" color="secondary" numberOfLines={1} style={styles.shrink}>
@@ -84,24 +92,29 @@ export const ResultRow = memo(function ResultRow({
             <MarkedText bold numberOfLines={2} style={styles.grow} {...subject} />
             {starred && <SourceStar />}
           </View>
+          {changedBy && (
+            <View style={styles.line}>
+              <Badge tone="warning" icon={History} label={t('search.changedLater')} />
+            </View>
+          )}
           {/* Its room is kept from the start, so that rows do not move when previews arrive. */}
           <View style={{ minHeight: SNIPPET_LINES * typography.small.lineHeight * textScale }}>
             <MarkedText
               variant="small"
               color="secondary"
-              numberOfLines={SNIPPET_LINES}
+              numberOfLines={best ? BEST_SNIPPET_LINES : SNIPPET_LINES}
               {...snippet}
             />
           </View>
-        </Card>
+        </CardSlice>
       )}
     </Pressable>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  row: { marginBottom: spacing.xs },
-  card: { gap: spacing.xxs },
+  apart: { marginBottom: spacing.xs },
+  card: { gap: spacing.xxs, paddingVertical: spacing.md, borderTopWidth: stroke.border },
   pressed: { backgroundColor: colors.pressed },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stack: { gap: spacing.xxs },

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.xxs,
   },
   field: { flex: 1 },
   // Lines the glyph, not its touch target, up with the cards.

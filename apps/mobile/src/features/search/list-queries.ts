@@ -1,26 +1,45 @@
-import { dayOf, type Archive, type Day, type Overview, type SearchResult } from '@mailsearch/core';
+import {
+  dayOf,
+  type Archive,
+  type Day,
+  type Overview,
+  type SearchRequest,
+  type SearchResult,
+} from '@mailsearch/core';
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { queryClient, queryKeys } from '@/shared/query-client';
 import { mailboxesQuery } from '@/shared/use-mailboxes';
+import { requestOf, type Asked } from '@/store/choices';
+import { useQueryRun } from '@/store/query-run';
+import { foldsOf } from './list-items';
 import { loadFirstPreviews } from './previews';
 
+/** A result with the request that it answers, since it stays on screen while the next is made. */
+export interface Found extends SearchResult {
+  request: SearchRequest;
+}
+
 /**
- * Each question has a key of its own, so a slow earlier one can never replace a newer one. The day
- * is in the key because "tomorrow" changes at midnight. A blank question gives null.
+ * Each request has a key of its own, so a slow earlier one can never replace a newer one. The day
+ * is in the key because "tomorrow" changes at midnight. With nothing to search for, it gives null.
  */
 export function searchQuery(
   archive: Archive,
-  question: string,
+  asked: Asked = useQueryRun.getState(),
   today: Day = dayOf(new Date()),
-): FetchQueryOptions<SearchResult | null> {
+): FetchQueryOptions<Found | null> {
+  const request = requestOf(asked, today);
   return {
-    queryKey: [...queryKeys.search, question, today],
+    queryKey: [...queryKeys.search, request, today],
     async queryFn() {
-      if (!question) return null;
-      const found = await archive.search.find(question, new Date());
+      if (!request) return null;
+      const found = await archive.search.find(request, new Date());
       // A schedule's rows are below its lines, mostly out of sight.
-      if (found.kind === 'lookup') await loadFirstPreviews(archive, found.results, found.focus);
-      return found;
+      if (found.kind === 'lookup') {
+        const rows = foldsOf(found.results, request).map(({ lead }) => lead);
+        await loadFirstPreviews(archive, rows, found.focus);
+      }
+      return { ...found, request };
     },
   };
 }
@@ -41,6 +60,6 @@ export async function loadFirstScreen(archive: Archive): Promise<void> {
   await Promise.all([
     queryClient.prefetchQuery(holdingsQuery(archive)),
     queryClient.prefetchQuery(mailboxesQuery(archive)),
-    queryClient.prefetchQuery(searchQuery(archive, '')),
+    queryClient.prefetchQuery(searchQuery(archive)),
   ]);
 }

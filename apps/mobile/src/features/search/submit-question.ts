@@ -9,12 +9,12 @@ export async function submitQuestion(archive: Archive, text: string): Promise<vo
   const signal = beginAsking();
   try {
     const [search, route] = await Promise.all([
-      queryClient.fetchQuery(searchQuery(archive, useQueryRun.getState().question)),
+      queryClient.fetchQuery(searchQuery(archive)),
       archive.answers.route(),
     ]);
     void invalidateSettings();
     if (signal.aborted || route.via === 'none') return;
-    if (search?.kind !== 'lookup' || search.results.length === 0) return;
+    if (!search?.text || search.kind !== 'lookup' || search.results.length === 0) return;
 
     useQueryRun.setState({ answering: { search, via: route.via, answer: null } });
     const answer = await archive.answers.answer(search, new Date(), signal);

@@ -1,13 +1,14 @@
-import { QuestionTooLongError, type Overview, type SearchResult } from '@mailsearch/core';
+import { QuestionTooLongError, type Overview } from '@mailsearch/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useArchive } from '@/shared/archive-context';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { useNoticeable } from '@/shared/use-noticeable';
 import { useToday } from '@/shared/use-now';
 import { useImportState } from '@/store/import-state';
 import { useQueryRun } from '@/store/query-run';
-import { holdingsQuery, searchQuery } from './list-queries';
+import { holdingsQuery, searchQuery, type Found } from './list-queries';
 
 /** Swapping rows for shimmer and back costs more than most searches, so it waits longer than a blank list does. */
 const OLD_ROWS_MS = 1000;
@@ -16,19 +17,19 @@ export type Placeholder = 'blank' | 'loading' | 'welcome' | 'emptyMailbox' | 'to
 
 /** What the Search screen lists. */
 export type Listing =
-  | { kind: Placeholder }
-  | { kind: 'idle'; overview: Overview }
-  | { kind: 'found'; search: SearchResult };
+  { kind: Placeholder } | { kind: 'idle'; overview: Overview } | { kind: 'found'; search: Found };
 
 export function useListing(): Listing {
   const archive = useArchive();
-  const question = useQueryRun((state) => state.question);
+  const asked = useQueryRun(
+    useShallow(({ question, choices, overrides }) => ({ question, choices, overrides })),
+  );
   const importing = useImportState(({ progress }) => progress !== null);
   const mailboxes = useMailboxes();
   const overview = useQuery(holdingsQuery(archive));
   // The earlier rows stay for the moment that the next ones take, so that typing does not flicker.
   const search = useQuery({
-    ...searchQuery(archive, question, useToday()),
+    ...searchQuery(archive, asked, useToday()),
     placeholderData: keepPreviousData,
   });
   const pending = search.isPending || overview.isPending || mailboxes.isPending;
