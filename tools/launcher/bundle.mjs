@@ -9,6 +9,8 @@ const asIfUnbundled = {
     // Libraries stay where they are, next to their native code and data files.
     build.onResolve({ filter: /^[^./]/ }, async ({ path, kind, resolveDir, pluginData }) => {
       if (pluginData?.resolving || path.startsWith('@mailsearch/')) return undefined;
+      // Node would want an import attribute for JSON.
+      if (path.endsWith('.json')) return undefined;
       const found = await build.resolve(path, {
         kind,
         resolveDir,

@@ -62,7 +62,7 @@ function restore({ start, end }: Span, question: string): Span {
 }
 
 /** The days that a question asks about, in the device's time zone. */
-export function readRange(question: string, now: Date): QuestionRange | null {
+export function readRange(question: string, now: Date, _locale?: string): QuestionRange | null {
   const source = sourceOf(question.replace(EXTRA_SPACE, ''), now, true);
   const [first, ...others] = readDates(FORMS, source);
   if (!first) return null;

@@ -9,7 +9,11 @@ export function correctionsUsed(
   query: Query,
   ranked: readonly Ranked[],
 ): SearchResult['corrections'] {
-  return query.words.flatMap(({ typed, readings }) => {
+  const firsts = query.words.filter(
+    (word, index) => word.standIns[0] !== query.words[index - 1]?.standIns[0],
+  );
+  return firsts.flatMap(({ standIns, readings }) => {
+    const typed = standIns[0]?.typed ?? '';
     const term = readings.find((reading) => reading.kind === 'correction')?.terms[0]?.term;
     if (!term) return [];
     for (const { candidate } of ranked) {

@@ -20,7 +20,7 @@ export function focusOf({ words, range, rangeMeans, asksFor }: Query): Focus {
   return {
     terms,
     range: rangeMeans === 'mention' ? range : null,
-    asksFor: asksFor === 'date' ? 'day' : asksFor,
+    asksFor,
   };
 }
 

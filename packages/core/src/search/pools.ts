@@ -1,5 +1,5 @@
 import type { Pool } from '../store/candidates';
-import { isLoneCharacter, matchAny, matchPhrase, matchSender } from '../store/match-expression';
+import { isLoneCharacter, matchAny, matchPeople, matchPhrase } from '../store/match-expression';
 import type { Query } from './query';
 import type { WeighedTerm, WeighedWord } from './weigh';
 
@@ -72,7 +72,7 @@ export function poolsFor(query: Query): Pool[] {
     if (best && best.messages <= FEW) pools.push({ match: matchAny([best.term]), newest: FEW });
   }
   if (sender) {
-    const from = matchSender(sender.terms);
+    const from = matchPeople('from', sender.terms);
     pools.push(
       hasTerms && !query.senderOnly
         ? { ...narrowed, match: `${from} AND ${narrowed.match}`, arrived }

@@ -3,7 +3,8 @@ import type { Sql } from '../store/store';
 import type { TermCounter } from '../store/vocabulary';
 import { hasUnspaced } from '../text/scripts';
 import { readQuestion, type Question } from './question/question';
-import { confirmSender, type Sender } from './question/sender';
+import { resolveQuestion } from './question/resolve';
+import type { NamedPerson } from './question/people';
 import { weighWords, type WeighedWord } from './weigh';
 
 /** A question, read against the mail that there is. */
@@ -12,7 +13,7 @@ export interface Query extends Pick<
   'kind' | 'range' | 'rangeMeans' | 'period' | 'phrases' | 'asksFor'
 > {
   words: WeighedWord[];
-  sender: Sender | null;
+  sender: NamedPerson | null;
   /** Whether the words say no more than who the sender is. */
   senderOnly: boolean;
   /** Whether the range is over, so that it may also be when the mail came. */
@@ -27,19 +28,16 @@ export async function buildQuery(
   text: string,
   now: Date,
 ): Promise<Query> {
-  const question = readQuestion(text, now);
-  const { words, total } = await weighWords(sql, countTerms, question);
-  const sender = await confirmSender(sql, question.possibleSender);
+  const question = await resolveQuestion(sql, readQuestion(text, now));
+  const { words, total } = await weighWords(countTerms, question);
+  const sender = question.people.find(({ role }) => role === 'from') ?? null;
   const isName = (word: WeighedWord): boolean =>
     word.hint ||
     word.terms.every(
       (term) => sender?.terms.includes(term) || (hasUnspaced(term) && sender?.name.includes(term)),
     );
-  // An address is one thing: its "com" alone finds nothing.
-  const addresses = sender?.name.split(' ').filter((part) => part.includes('@')) ?? [];
   return {
     ...question,
-    phrases: [...question.phrases, ...addresses],
     words,
     sender,
     senderOnly: sender !== null && words.every(isName),

@@ -44,7 +44,7 @@ function textScore(candidate: Candidate, mail: ScoredText, query: Query): number
   if (
     query.asksFor === 'amount'
       ? holds(CURRENCY_SIGNS)
-      : query.asksFor === 'date' && candidate.hasDate
+      : query.asksFor === 'day' && candidate.hasDate
   )
     score *= HOLDS_WHAT_IS_ASKED;
   return fromSender ? score + SENDER_BONUS : score;

@@ -108,3 +108,14 @@ export class QuestionTooLongError extends Error {
     this.name = 'QuestionTooLongError';
   }
 }
+
+export class UnreadableDateError extends Error {
+  /** The operator with its value, as typed. */
+  readonly typed: string;
+
+  constructor(typed: string) {
+    super(`"${typed}" does not name a date. Write it as in before:2027/01/31`);
+    this.name = 'UnreadableDateError';
+    this.typed = typed;
+  }
+}

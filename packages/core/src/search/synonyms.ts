@@ -2,7 +2,7 @@ import { fold } from '../text/normalize';
 import { hasUnspaced } from '../text/scripts';
 import { stemOf } from '../text/stem';
 import { SYNONYM_TABLE } from './synonym-table';
-import type { Word } from './question/words';
+import type { Word } from './question/word';
 
 interface Table {
   groupsByTerm: Map<string, string[]>;

@@ -1,12 +1,9 @@
-import type { Sql } from '../store/store';
 import { SHARE_OF_COMMON_TERM, type TermCount, type TermCounter } from '../store/vocabulary';
 import { hasUnspaced } from '../text/scripts';
 import type { Question } from './question/question';
-import { completionsOf, correctionsOf } from './question/spelling';
 import { synonymsOf } from './synonyms';
-import { unspacedCorrection } from './question/unspaced-spelling';
 import { shareOfPair, SLIGHT_HINT } from './question/unspaced-words';
-import type { Word } from './question/words';
+import type { Word } from './question/word';
 
 export interface WeighedTerm extends TermCount {
   /** What one match is worth. */
@@ -36,6 +33,11 @@ function rarity(messages: number, total: number): number {
   return Math.log(1 + (total - messages + 0.5) / (messages + 0.5));
 }
 
+function termOf(run: string[]): string {
+  if (!hasUnspaced(run[0]!)) return run.join(' ');
+  return run.reduce((text, pair) => text + pair.slice(-1));
+}
+
 function isCounted(word: Word): boolean {
   return !(word.hint && word.weight <= SLIGHT_HINT && hasUnspaced(word.typed));
 }
@@ -60,14 +62,20 @@ function weigh(word: Word, own: TermCount[], standIns: StandIn[], total: number)
 
 /** Finds out from the index how each word can be read, and what each reading is worth. */
 export async function weighWords(
-  sql: Sql,
   countTerms: TermCounter,
-  { words, unfinished, topic }: Question,
+  { words, topic }: Question,
 ): Promise<{ words: WeighedWord[]; total: number }> {
   if (words.length === 0) return { words: [], total: 0 };
   const synonyms = synonymsOf(words, topic);
   const counted = words.filter(isCounted).flatMap((word) => word.terms);
-  const { total, byTerm } = await countTerms([...counted, ...[...synonyms.values()].flat()]);
+  const others = words
+    .flatMap((word) => [...word.variants, ...word.standIns.map((each) => each.terms)])
+    .map(termOf);
+  const { total, byTerm } = await countTerms([
+    ...counted,
+    ...others,
+    ...[...synonyms.values()].flat(),
+  ]);
   const withCount = (term: string): TermCount => ({
     term,
     messages: byTerm.get(term) ?? total * SHARE_OF_COMMON_TERM,
@@ -84,34 +92,25 @@ export async function weighWords(
       })),
     ]),
   );
-  if (unfinished && (unfinished.typed.length >= 3 || words.length === 1 || !isKnown(unfinished))) {
-    const share = isKnown(unfinished) ? SHARE.completionOfKnownWord : 1;
-    for (const term of await completionsOf(sql, unfinished, isKnown(unfinished))) {
-      standIns.get(unfinished)?.push({ ...term, kind: 'completion', share });
-    }
+  for (const word of words) {
+    const completed = isKnown(word) ? SHARE.completionOfKnownWord : 1;
+    standIns.get(word)?.push(
+      ...word.variants.map((run): StandIn => ({
+        ...withCount(termOf(run)),
+        kind: 'synonym',
+        share: 1,
+      })),
+      ...word.standIns.map(({ kind, terms }) => ({
+        ...withCount(termOf(terms)),
+        kind,
+        share: kind === 'correction' ? SHARE.correction : completed,
+      })),
+    );
   }
-  // A word that has synonyms or completions is spelt right.
-  const unknown = words.filter(
-    (word) => !word.hint && !isKnown(word) && !standIns.get(word)?.length,
-  );
-  const asCorrection = (term: TermCount): StandIn[] => [
-    { ...term, kind: 'correction', share: SHARE.correction },
-  ];
-  for (const [word, term] of await correctionsOf(sql, unknown))
-    standIns.set(word, asCorrection(term));
-
-  const weighed = words.map((word) =>
-    weigh(word, word.terms.map(withCount), standIns.get(word) ?? [], total),
-  );
-  const respelt = await unspacedCorrection(
-    sql,
-    countTerms,
-    topic,
-    (pair) => byTerm.get(pair) === 0,
-  );
-  if (respelt) {
-    const word = { typed: respelt.typed, terms: [], weight: 1, hint: false };
-    weighed.push(weigh(word, [], asCorrection(respelt), total));
-  }
-  return { words: weighed, total };
+  return {
+    words: words.map((word) =>
+      weigh(word, word.terms.map(withCount), standIns.get(word) ?? [], total),
+    ),
+    total,
+  };
 }

@@ -64,33 +64,49 @@ export function createTermCounter(sql: Sql): TermCounter {
   };
 }
 
+/** During a rebuild, the mail that it has not reached is only in the index before. */
+const GENERATIONS = [''];
+
+function inBoth(select: (prefix: string) => string): string {
+  return `SELECT term, sum(doc) AS messages FROM (${GENERATIONS.map(select).join(' UNION ALL ')})
+    GROUP BY term`;
+}
+
 /** Those of the terms that the index holds. */
 export function knownTerms(sql: Sql, terms: readonly string[]): Promise<TermCount[]> {
+  const asked = JSON.stringify([...new Set(terms)]);
   return sql.query(
-    'SELECT term, doc AS messages FROM json_each(?) CROSS JOIN vocabulary ON term = value',
-    [JSON.stringify(terms)],
+    inBoth(
+      (prefix) =>
+        `SELECT term, doc FROM json_each(?) CROSS JOIN ${prefix}vocabulary ON term = value`,
+    ),
+    GENERATIONS.map(() => asked),
   );
 }
 
-/** For each prefix, the first `limit` terms in alphabetical order that begin with it. */
-export function termsBeginning(
-  sql: Sql,
-  prefixes: readonly string[],
-  limit: number,
-): Promise<TermCount[]> {
-  const select = `SELECT * FROM (SELECT term, doc AS messages FROM vocabulary
-    WHERE term >= ? AND term <= ? || ${LAST_CHARACTER} LIMIT ${limit})`;
+/** The first `limit` terms in alphabetical order that begin so, from each generation. */
+export function termsBeginning(sql: Sql, start: string, limit: number): Promise<TermCount[]> {
   return sql.query(
-    prefixes.map(() => select).join(' UNION '),
-    prefixes.flatMap((prefix) => [prefix, prefix]),
+    inBoth(
+      (prefix) => `SELECT * FROM (SELECT term, doc FROM ${prefix}vocabulary
+        WHERE term >= ? AND term <= ? || ${LAST_CHARACTER} LIMIT ${limit})`,
+    ),
+    GENERATIONS.flatMap(() => [start, start]),
   );
 }
 
-/** For each FTS5 expression, whether any message matches it. */
+/** The index before may have no column of recipients. */
+function forOldIndex(expression: string): string {
+  return expression.includes('{recipients}') ? '""' : expression.replace(' recipients}', '}');
+}
+
+/** For each FTS5 expression, whether any mail matches it. */
 export async function anyMatches(sql: Sql, expressions: readonly string[]): Promise<boolean[]> {
+  if (expressions.length === 0) return [];
   const rows = await sql.query<{ found: number }>(
-    'SELECT EXISTS (SELECT 1 FROM term_index WHERE term_index MATCH value) AS found FROM json_each(?)',
-    [JSON.stringify(expressions)],
+    `SELECT EXISTS (SELECT 1 FROM term_index WHERE term_index MATCH value ->> 1) AS found
+     FROM json_each(?)`,
+    [JSON.stringify(expressions.map((each) => [each, forOldIndex(each)]))],
   );
   return rows.map((row) => row.found === 1);
 }

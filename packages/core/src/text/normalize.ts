@@ -62,6 +62,12 @@ function foldCharacter(character: string): string {
   return PLAIN_LETTERS[character] ?? character.normalize('NFD').replace(DROPPED, '');
 }
 
+export function toKatakana(folded: string): string {
+  return folded.replace(/[ぁ-ゖ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + KANA_DISTANCE),
+  );
+}
+
 const foldRun = memoize((run) => run.split('').map(foldCharacter).join(''));
 
 const encoder = new TextEncoder();

@@ -1,5 +1,5 @@
 import { fold } from '../../text/normalize';
-import { hasUnspaced, SPACED, UNSPACED, UNSPACED_RUN } from '../../text/scripts';
+import { hasUnspaced, LINE_WRAP, SPACED, UNSPACED, UNSPACED_RUN } from '../../text/scripts';
 
 const PIECES = new RegExp(`${UNSPACED_RUN}|[${SPACED}]+`, 'g');
 
@@ -8,5 +8,8 @@ export function phrasePattern(phrase: string): RegExp {
   const pieces = fold(phrase).match(PIECES) ?? [];
   const before = hasUnspaced(pieces[0] ?? '') ? '' : `(?:^|[^${SPACED}])`;
   const after = hasUnspaced(pieces[pieces.length - 1] ?? '') ? '' : `(?![${SPACED}])`;
-  return new RegExp(before + pieces.join(`[^${SPACED}${UNSPACED}]{0,12}`) + after);
+  const wrapped = pieces.map((piece) =>
+    hasUnspaced(piece) ? Array.from(piece).join(`(?:${LINE_WRAP})?`) : piece,
+  );
+  return new RegExp(before + wrapped.join(`[^${SPACED}${UNSPACED}]{0,12}`) + after);
 }

@@ -1,95 +1,141 @@
 import { dayOf } from '../../dates/days';
 import { readRange } from '../../dates/question-range';
-import type { DayRange } from '../../model';
-import { fold, normalize } from '../../text/normalize';
-import { hasUnspaced, SPACED } from '../../text/scripts';
-import * as cues from './cues';
-import { plainLookup, readIntent, type Intent } from './intent';
-import { periodTerms } from './period';
-import { MAX_QUESTION_LENGTH, QuestionTooLongError } from '../search-result';
-import { asFiller, blankOut, meansSomething, wordsOf, type Word } from './words';
+import type { FactKind } from '../../model';
+import { withoutInvisible } from '../../text/characters';
+import { compatibilityForm, fold, normalize } from '../../text/normalize';
+import { hasUnspaced } from '../../text/scripts';
+import {
+  MAX_QUESTION_LENGTH,
+  QuestionTooLongError,
+  type Filter,
+  type SearchRequest,
+} from '../search-result';
+import {
+  periodTerms,
+  plainLookup,
+  readIntent,
+  readIntentWithoutRange,
+  type Intent,
+} from './intent';
+import { readOperators } from './operators';
+import { peopleIn, saysOwnerWrote, withoutWhoWrote, type NamedPerson } from './people';
+import { readPick, type TimePick } from './pick';
+import { factAskedFor, wantsFile, wantsOffer, withoutAskingWords, withWants } from './wants';
+import { asFiller, asMeant, plainWord, type Word } from './word';
+import { wordsOf } from './words';
 
 export interface Question extends Intent {
-  range: DayRange | null;
+  /** The last are hints for the terms of `period`. */
+  words: Word[];
+  /** Each must hold word for word. */
+  phrases: string[];
+  /** The request's own, then those typed as operators. */
+  filters: Filter[];
+  people: NamedPerson[];
+  /** The owner's own mail is meant. */
+  wroteIt: boolean;
   /** The terms that name the range, if it is a whole month or year. */
   period: string[];
-  words: Word[];
-  phrases: string[];
+  pick: TimePick | null;
   /** What a useful mail would hold. */
-  asksFor: 'amount' | 'date' | null;
-  /** Who the wording suggests as the sender, as typed. */
-  possibleSender: string | null;
-  /** The last word, if the text stops in it. */
-  unfinished: Word | null;
+  asksFor: FactKind | null;
+  /** Advertising is what is looked for. */
+  wantsOffer: boolean;
+  wantsFile: boolean;
+  /** No spelling is to be corrected. */
+  exact: boolean;
+  /** The last word's `typed`, if the text stops in it. */
+  unfinished: string | null;
 }
 
-const LAST_WORD = new RegExp(`[${SPACED}]+$`);
+const QUOTED_PHRASE = /["“”]([^"“”]+)["“”]|[「『]([^」』]+)[」』]/g;
+const ABOUT = /\b(?:about|for|regarding) +$/i;
 
 function isTooLong(text: string): boolean {
   // No character is longer than two units, so a huge paste need not be counted.
   return text.length > 2 * MAX_QUESTION_LENGTH || Array.from(text).length > MAX_QUESTION_LENGTH;
 }
 
-function possibleSender(text: string): string | null {
-  for (const pattern of cues.SENDER_PATTERNS) {
-    const name = pattern.exec(text)?.[1];
-    if (name && meansSomething(normalize(name))) return name;
-  }
-  return null;
-}
-
-function asksFor(text: string): Question['asksFor'] {
-  if (cues.ASKS_AMOUNT.test(text)) return 'amount';
-  return cues.ASKS_DATE.test(text) ? 'date' : null;
-}
-
-function asTyped(typed: string, hint: boolean): Word {
-  return { typed, terms: [typed], weight: 1, hint };
-}
-
-function searchWords(topic: string, hasRange: boolean, lastWord: string): Word[] {
-  const words = wordsOf(topic);
-  if (words.some((word) => !word.hint)) {
-    // One letter of the next word should not reorder the list.
-    const isStartOfWord = (word: Word): boolean =>
-      word.typed === lastWord && /^[a-z]$/.test(lastWord);
-    const hasOthers = words.some((word) => !word.hint && !isStartOfWord(word));
-    return words.map((word) => (hasOthers && isStartOfWord(word) ? asFiller(word) : word));
-  }
-  if (hasRange) return [];
-  // Filler alone is what is looked for, and a lone "in" may be the start of "invoice".
-  if (words.length > 0) return words.map((word) => ({ ...word, weight: 1, hint: false }));
+/** `hasOtherAim` says that the question lists mail even without words. */
+function searchWords(
+  topic: string,
+  hasOtherAim: boolean,
+  stopsInLetter: string | undefined,
+): Word[] {
+  const all = wordsOf(topic);
+  const words = withWants(all, topic);
+  const isMeant = (word: Word): boolean => !word.hint && word.typed !== stopsInLetter;
+  // One letter of the next word should not reorder the list.
+  if (words.some(isMeant))
+    return words.map((word) => (word.hint || isMeant(word) ? word : asFiller(word)));
+  // With nothing else, "phone number" is what is looked for, and so is filler.
+  if (all.some((word) => !word.hint)) return all;
+  if (hasOtherAim) return [];
+  if (all.length > 0) return all.map(asMeant);
+  // A lone "in" may be the start of "invoice".
   const typed = fold(topic.trim());
   const isOneWord = /^[a-z]+$/.test(typed) || (hasUnspaced(typed) && typed.length <= 3);
-  return isOneWord ? [asTyped(typed, false)] : [];
+  return isOneWord ? [plainWord(typed, [typed])] : [];
 }
 
-export function readQuestion(input: string, now: Date): Question {
-  if (isTooLong(input)) throw new QuestionTooLongError();
-  const text = input.normalize('NFKC').replace(/\s+/g, ' ');
-  const unquoted = text.replace(cues.QUOTED_PHRASE, (phrase) => ' '.repeat(phrase.length));
-  const when = readRange(unquoted, now);
-  const rest = blankOut(text, when?.spans ?? []);
-  const lowered = normalize(rest).replace(cues.HONORIFIC, ' ');
+/** Throws `QuestionTooLongError` or `UnreadableDateError`. */
+export function readQuestion(asked: SearchRequest | string, now: Date, locale = 'en-US'): Question {
+  const request = typeof asked === 'string' ? { text: asked } : asked;
+  if (isTooLong(request.text)) throw new QuestionTooLongError();
+  const operators = readOperators(request.text, now, locale);
+  const filters = [...(request.filters ?? []), ...operators.filters];
+  const text = compatibilityForm(withoutInvisible(operators.rest)).replace(/\s+/g, ' ');
+  const phrases = [...text.matchAll(QUOTED_PHRASE)].map((match) => match[1] ?? match[2] ?? '');
 
-  const mayBeArrival =
-    when !== null &&
-    when.range.from <= dayOf(now) &&
-    !cues.ABOUT.test(text.slice(0, when.spans[0]?.start));
-  const intent = when ? readIntent(lowered, mayBeArrival) : plainLookup(lowered);
-  const lastWord = LAST_WORD.exec(fold(rest))?.[0] ?? '';
-  const words = searchWords(intent.topic, when !== null, lastWord);
-  const period =
-    when && words.length > 0 && intent.rangeMeans === 'mention' ? periodTerms(when.range) : [];
+  // Quoted words are only words: no range, person or cue is read from them.
+  const unquoted = text.replace(QUOTED_PHRASE, ' ');
+  const when = readRange(unquoted, now, locale);
+  const rest = (when?.spans ?? []).reduceRight(
+    (left, { start, end }) => `${left.slice(0, start)} ${left.slice(end)}`,
+    unquoted,
+  );
+  const lowered = normalize(rest);
+  const wroteIt = saysOwnerWrote(lowered);
+  const subject = withoutWhoWrote(lowered, wroteIt);
+  const isNarrowed = filters.length > 0 || phrases.length > 0;
+  const today = dayOf(now);
+  const read = when
+    ? readIntent(subject, {
+        range: when.range,
+        today,
+        isSubject: ABOUT.test(unquoted.slice(0, when.spans[0]?.start)),
+        ownerWrote: wroteIt,
+        isNarrowed,
+      })
+    : readIntentWithoutRange(subject, today);
+  const intent = request.ignoreRange ? plainLookup(read.topic) : read;
+
+  const hasOtherAim = read.range !== null || filters.length > 0 || wroteIt;
+  const { pick, rest: picked } = readPick(intent.topic, !hasOtherAim && subject === lowered);
+  const topic = [withoutAskingWords(picked).trim() ? withoutAskingWords(picked) : picked]
+    .concat(phrases.map(normalize))
+    .join(' ');
+  const ending = fold(rest);
+  const stopsInLetter = /(?:^|\s)([a-z])$/.exec(ending)?.[1];
+  const words = searchWords(topic, (hasOtherAim || pick !== null) && !phrases[0], stopsInLetter);
+  const { range, rangeMeans } = intent;
+  const period = range && words.length > 0 && rangeMeans === 'mention' ? periodTerms(range) : [];
+  const last = words.filter((word) => !word.hint && ending.endsWith(word.typed)).pop();
 
   return {
     ...intent,
-    range: when?.range ?? null,
+    topic,
+    words: [...words, ...period.map((term) => ({ ...plainWord(term, [term]), hint: true }))],
+    phrases,
+    filters,
+    people: peopleIn(rest),
+    wroteIt,
     period,
-    words: [...words, ...period.map((term) => asTyped(term, true))],
-    phrases: [...text.matchAll(cues.QUOTED_PHRASE)].map((match) => match[1] ?? match[2] ?? ''),
-    asksFor: asksFor(lowered),
-    possibleSender: possibleSender(rest),
-    unfinished: words.filter((word) => word.typed === lastWord && !word.hint).pop() ?? null,
+    pick,
+    asksFor: factAskedFor(lowered),
+    wantsOffer: wantsOffer(lowered),
+    wantsFile: wantsFile(lowered, words),
+    exact: request.exact ?? false,
+    unfinished: last && !hasUnspaced(last.typed) ? last.typed : null,
   };
 }

@@ -1,115 +1,146 @@
 import { distance } from 'fastest-levenshtein';
 import type { Sql } from '../../store/store';
-import { knownTerms, termsBeginning, type TermCount } from '../../store/vocabulary';
+import { knownTerms, termsBeginning } from '../../store/vocabulary';
 import { stemOf } from '../../text/stem';
-import type { Word } from './words';
+import { STOP_WORDS } from '../../text/stop-words';
+import { everydayWords, isEverydayWord } from '../lexicon/lexicon';
+import type * as EnglishWords from './english-words';
+import type { StandIn } from './word';
+
+export type Dictionary = typeof EnglishWords;
 
 const ALPHABET = Array.from('abcdefghijklmnopqrstuvwxyz');
-const COMPLETIONS = 5;
-/** One or two letters begin a large part of the vocabulary, and reading all of it is slow. */
-const TERMS_READ_FOR_SHORT_PREFIX = 150;
-const TERMS_READ = 2000;
-/** Bounds the work for a pasted paragraph of unknown words. */
+const VOWELS = 'aeiouy';
+/** How likely each slip is, against one another. */
+const LIKELIHOOD = { doubling: 8, swap: 8, omission: 4, vowel: 3, other: 1, twoSlips: 0.1 };
+const FIRST_LETTER = 0.25;
+const EVERYDAY = 2;
+/** A word of the lexicon that no mail has may still find mail through its synonyms. */
+const MESSAGES_OF_SYNONYM = 0.2;
 const MAX_CORRECTIONS = 3;
+const CLOSE_RUNNER_UP = 1 / 3;
+const MIN_LENGTH_FOR_TWO_SLIPS = 7;
+const NAMES_READ = 2000;
 
-function commonestFirst(terms: TermCount[]): TermCount[] {
-  return terms.sort((a, b) => b.messages - a.messages);
+export function isSpeltRight(word: string, dictionary: Dictionary): boolean {
+  return dictionary.isEnglishWord(word) || isEverydayWord(word);
 }
 
-/** The commonest terms that a half-typed word may become. */
-export async function completionsOf(
-  sql: Sql,
-  { typed, terms }: Word,
-  isKnown: boolean,
-): Promise<TermCount[]> {
-  const prefix = /\d/.test(typed) ? terms[0]! : typed;
-  const longer = await termsBeginning(
-    sql,
-    [prefix],
-    prefix.length < 3 ? TERMS_READ_FOR_SHORT_PREFIX : TERMS_READ,
-  );
-  const others = longer.filter(({ term }) => term !== terms[0]);
-  if (others.length > 0 || isKnown || !/^[a-z]+$/.test(typed))
-    return commonestFirst(others).slice(0, COMPLETIONS);
-  // "appointme" has already passed its stem, "appoint".
-  return knownTerms(sql, finishedForms(typed).map(stemOf));
-}
-
-const ENDINGS =
-  'ing ings ed es ies ied ment ation ition ion ance ence ery ary ity ness able ible ally ly ful ive ous ize ise ant ent al er ate'.split(
-    ' ',
-  );
-
-/** The words made by finishing an ending that the text stops inside. */
-function finishedForms(typed: string): string[] {
-  return ENDINGS.flatMap((ending) =>
-    Array.from(ending, (_, length) => length)
-      .filter(
-        (length) =>
-          length > 0 && typed.length - length >= 3 && typed.endsWith(ending.slice(0, length)),
-      )
-      .map((length) => typed + ending.slice(length)),
-  );
-}
-
-function editsAt(word: string, index: number): string[] {
-  const head = word.slice(0, index);
-  const tail = word.slice(index);
-  const rest = tail.slice(1);
-  const edits = [head + rest, head + tail.charAt(1) + tail.charAt(0) + tail.slice(2)];
-  for (const letter of ALPHABET) edits.push(head + letter + tail, head + letter + rest);
-  return edits;
-}
-
-/** The terms of the words that are one edit away. */
-function termsOneEditAway({ typed, terms: [term = ''] }: Word): Set<string> {
-  const variants: string[] = [];
+/** What may have been meant, with one slip, and how likely that slip is. */
+function oneSlipAway(typed: string): Map<string, number> {
+  const meant = new Map<string, number>();
   // A short word with another first letter is simply another word.
   for (let index = typed.length < 6 ? 1 : 0; index <= typed.length; index++) {
-    // Stemming hundreds of variants is slow, and an early edit leaves a long word's ending alone.
-    const isEarly = typed.length >= 8 && index < term.length - 4;
-    variants.push(...(isEarly ? editsAt(term, index) : editsAt(typed, index).map(stemOf)));
+    const add = (word: string, likelihood: number): void => {
+      const scaled = index === 0 ? likelihood * FIRST_LETTER : likelihood;
+      if (scaled > (meant.get(word) ?? 0)) meant.set(word, scaled);
+    };
+    const head = typed.slice(0, index);
+    const here = typed.charAt(index);
+    const rest = typed.slice(index + 1);
+    add(head + rest, head.endsWith(here) ? LIKELIHOOD.doubling : LIKELIHOOD.other);
+    add(head + rest.charAt(0) + here + rest.slice(1), LIKELIHOOD.swap);
+    for (const letter of ALPHABET) {
+      const isVowelSlip = VOWELS.includes(letter) && VOWELS.includes(here);
+      add(head + letter + rest, isVowelSlip ? LIKELIHOOD.vowel : LIKELIHOOD.other);
+      add(head + letter + here + rest, letter === here ? LIKELIHOOD.doubling : LIKELIHOOD.omission);
+    }
   }
-  return new Set(variants);
+  meant.delete(typed);
+  return meant;
 }
 
-/** The nearest indexed term of each unknown word: one edit away, or two for a long word. */
+interface Candidate {
+  word: string;
+  term: string;
+  likelihood: number;
+}
+
+/** Stemming hundreds of non-words is slow, and a name's stem mostly differs in its last letter only. */
+function asName(word: string, likelihood: number): Candidate {
+  return { word, term: word.replace(/([^aeiou])y$/, '$1i').replace(/[es]$/, ''), likelihood };
+}
+
+async function bestOf(
+  sql: Sql,
+  typed: string,
+  words: Candidate[],
+  names: Candidate[],
+  dictionary: Dictionary,
+): Promise<StandIn[]> {
+  const terms = [...words, ...names].map(({ term }) => term);
+  const known = new Map((await knownTerms(sql, terms)).map((row) => [row.term, row.messages]));
+  const isWordsTerm = (term: string): boolean =>
+    dictionary.englishWordsBeginning(term.slice(0, -1)).some((word) => stemOf(word) === term);
+  const scored = [
+    ...words,
+    ...names.filter(
+      ({ word, term }) => known.has(term) && stemOf(word) === term && !isWordsTerm(term),
+    ),
+  ]
+    .map((candidate) => {
+      const isEveryday = isEverydayWord(candidate.word);
+      const messages = known.get(candidate.term) ?? (isEveryday ? MESSAGES_OF_SYNONYM : 0);
+      const score = candidate.likelihood * Math.log1p(messages) * (isEveryday ? EVERYDAY : 1);
+      return { ...candidate, score };
+    })
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score);
+  return scored
+    .filter(({ term }, index) => scored.findIndex((other) => other.term === term) === index)
+    .filter(({ score }) => score >= scored[0]!.score * CLOSE_RUNNER_UP)
+    .slice(0, MAX_CORRECTIONS)
+    .map(({ word, term }) => ({ kind: 'correction', terms: [term], word, typed }));
+}
+
+/**
+ * The real words, and the names in the mail, that a misspelt word most likely is: one slip away,
+ * or two for a long word. Stems are never compared, since "shutle" is near the stem of "shutting".
+ */
 export async function correctionsOf(
   sql: Sql,
-  unknown: readonly Word[],
-): Promise<Map<Word, TermCount>> {
-  const corrections = new Map<Word, TermCount>();
-  const words = unknown
-    .filter((word) => /^[a-z]{4,24}$/.test(word.typed))
-    .slice(0, MAX_CORRECTIONS);
-  if (words.length === 0) return corrections;
-
-  const variants = words.map(termsOneEditAway);
-  const known = commonestFirst(
-    await knownTerms(
-      sql,
-      variants.flatMap((each) => [...each]),
-    ),
-  );
-  words.forEach((word, index) => {
-    const nearest = known.find(({ term }) => variants[index]!.has(term));
-    if (nearest) corrections.set(word, nearest);
+  typed: string,
+  dictionary: Dictionary,
+): Promise<StandIn[]> {
+  const asWord = (word: string, likelihood: number): Candidate => ({
+    word,
+    term: stemOf(word),
+    likelihood,
   });
-
-  const long = words.filter((word) => !corrections.has(word) && word.terms[0]!.length >= 7);
-  if (long.length === 0) return corrections;
-  const alike = commonestFirst(
-    await termsBeginning(
-      sql,
-      long.map((word) => word.typed.slice(0, 3)),
-      TERMS_READ,
-    ),
-  );
-  for (const word of long) {
-    const nearest = alike.find(
-      ({ term }) => term.length >= 6 && distance(term, word.terms[0]!) <= 2,
-    );
-    if (nearest) corrections.set(word, nearest);
+  const realWords = (prefix: string): string[] => [
+    ...dictionary.englishWordsBeginning(prefix),
+    ...everydayWords().filter((word) => word.startsWith(prefix)),
+  ];
+  const real = new Set(realWords(typed.charAt(0)));
+  const words: Candidate[] = [];
+  const names: Candidate[] = [];
+  for (const [word, likelihood] of oneSlipAway(typed)) {
+    const keepsFirst = word[0] === typed[0];
+    if (keepsFirst ? real.has(word) : isSpeltRight(word, dictionary)) {
+      if (!STOP_WORDS.has(word)) words.push(asWord(word, likelihood));
+    } else if (word.length >= 4) {
+      names.push({ word, term: word, likelihood });
+      if (likelihood >= LIKELIHOOD.swap) names.push(asWord(word, likelihood));
+      else if (/[yes]$/.test(word)) names.push(asName(word, likelihood));
+    }
   }
-  return corrections;
+  const near = await bestOf(sql, typed, words, names, dictionary);
+  if (near.length > 0 || typed.length < MIN_LENGTH_FOR_TWO_SLIPS) return near;
+
+  const isTwoAway = (word: string): boolean =>
+    word.length >= MIN_LENGTH_FOR_TWO_SLIPS - 1 &&
+    Math.abs(word.length - typed.length) <= 2 &&
+    distance(word, typed) <= 2;
+  const alike = await termsBeginning(sql, typed.slice(0, 3), NAMES_READ);
+  return bestOf(
+    sql,
+    typed,
+    realWords(typed.slice(0, 2))
+      .filter(isTwoAway)
+      .map((word) => asWord(word, LIKELIHOOD.twoSlips)),
+    alike
+      .filter(({ term }) => /^[a-z]+$/.test(term) && isTwoAway(term))
+      .map(({ term }) => ({ word: term, term, likelihood: LIKELIHOOD.twoSlips })),
+    dictionary,
+  );
 }

@@ -1,8 +1,9 @@
 import { fold } from '../../text/normalize';
 import { HAN, HIRAGANA, KATAKANA, RARE_HAN } from '../../text/scripts';
 import { bigramsOf } from '../../text/tokenize';
+import { isEverydayWord } from '../lexicon/lexicon';
 import { FILLER_PHRASES } from './filler-words';
-import type { Word } from './words';
+import { plainWord, type Word } from './word';
 
 // There is no dictionary: a change of script marks the words, and hiragana between them is grammar.
 
@@ -35,6 +36,7 @@ const KANA_AFTER_A_WORD = 0.5;
 const VERB_HINT = 0.5;
 /** A compound's single kanji, which tie 歯医者 to 歯科, and pairs that span a particle. */
 const FAINT_HINT = 0.25;
+const KANA_ONLY = new RegExp(`^[${HIRAGANA}ー]{2,}$`);
 const HAS_HIRAGANA = new RegExp(`[${HIRAGANA}]`);
 
 /** A long word has many pairs, which together count for less than as many words. */
@@ -44,7 +46,7 @@ export function shareOfPair(pairs: number): number {
 
 function word(text: string, weight: number, hint = false): Word {
   const typed = fold(text);
-  return { typed, terms: bigramsOf(typed), weight, hint };
+  return { ...plainWord(typed, bigramsOf(typed)), weight, hint };
 }
 
 function hanWords(run: string): Word[] {
@@ -82,6 +84,8 @@ function contextHints(clause: string): Word[] {
 
 /** The words of a run of Japanese, Chinese, Korean or another script without spaces. */
 export function unspacedWords(run: string): Word[] {
+  // おやつ and いつも only look like grammar.
+  if (KANA_ONLY.test(run) && isEverydayWord(run)) return [word(run, 1)];
   const content = run.replace(FILLER_PHRASES, ' ');
   const phrases = content
     .replace(PARTICLE_AFTER_WORD, '$1 ')
