@@ -5,7 +5,7 @@ import { DAY_FORMS, readDates } from '../dates/read-dates';
 import { sourceOf, type Reading } from '../dates/reading';
 import { findTimes, type FoundTime } from '../dates/times';
 import type { Day, Message, Span } from '../model';
-import { findAmounts } from './amounts';
+import { findAmounts } from '../insight/facts/amounts';
 
 /** A date, time or amount in the answer. */
 export interface Fact extends Span {

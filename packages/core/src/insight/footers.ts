@@ -1,9 +1,91 @@
 import type { Span } from '../model';
 import { lineAround } from '../text/lines';
 import type { Quoting } from '../text/quoting';
+import type { Cue } from './cues/find-cues';
+import { isWithin, passageOf, sentenceAround, type Passage } from './passage';
 
-/** In order, and never overlapping each other or quoted text. */
+/** A phone number, a street number, a day or a sum: people ask for these, wherever they stand. */
+const FIGURE = /\d/;
+const ADDRESSES = /(?:https?:\/\/|www\.)\S+|\S{1,64}@\S+/g;
+const LONGEST_LINK_LABEL = 32;
+const LONGEST_LINK_ROW = 600;
+/** What may lie between two pieces of boilerplate, or after the last, and be part of it. */
+const LONGEST_FILLING = 400;
+const LINK_LINES = /(?:\s{1,4}[<(]?https?:\/\/\S+[ \t]*(?=\n|$))+/y;
+/** "Do not reply" and "view in browser" often stand above a mail's content. */
+const SHORTEST_CONTENT = 60;
+
+const hasFigure = (plain: string): boolean =>
+  FIGURE.test(plain) && FIGURE.test(plain.replace(ADDRESSES, ''));
+
+/** "Privacy policy | Contact us", or a link's label alone on its line. */
+function linkRowAround(plain: string, cue: Cue): Span | null {
+  const line = lineAround(plain, cue.start);
+  if (line.end - line.start > LONGEST_LINK_ROW) return null;
+  const text = plain.slice(line.start, line.end);
+  if (/^\W*copyright\W+(?:c\W+)?\d{4}/.test(text)) return line;
+  const labels = text.replace(ADDRESSES, '|').split(/[|·•/]| - | {2}/);
+  const isLabel = (label: string): boolean =>
+    label.trim().length <= LONGEST_LINK_LABEL && !/\d|[a-z][.?!] *$|。/.test(label);
+  const isRow = labels.length > 1 || text.trim().length <= cue.phrase.length + 4;
+  return isRow && labels.every(isLabel) ? line : null;
+}
+
+function boilerplateOf({ text, plain, cues }: Passage): Span[] {
+  const spans: Span[] = [];
+  let reached = 0;
+  for (const cue of cues) {
+    const { kind } = cue;
+    if (cue.start < reached) continue;
+    if (kind !== 'boilerplate' && kind !== 'optOut' && kind !== 'footerLink') continue;
+    const span = kind === 'footerLink' ? linkRowAround(plain, cue) : sentenceAround(text, cue.start);
+    if (!span) continue;
+    LINK_LINES.lastIndex = span.end;
+    const end = LINK_LINES.test(plain) ? LINK_LINES.lastIndex : span.end;
+    spans.push({ start: Math.max(span.start, reached), end });
+    reached = end;
+  }
+  const sign = plain.lastIndexOf('©');
+  if (sign >= reached) {
+    spans.push({ start: Math.max(reached, lineAround(plain, sign).start, sign - 12), end: sentenceAround(text, sign).end });
+  }
+  return spans;
+}
+
+/** `footersOf`, for a body that is already read. */
+export function footersIn(body: Passage, quoted: Span[]): Span[] {
+  const { plain } = body;
+  const footers: Span[] = [];
+  let content = 0;
+  const fills = (start: number, end: number): boolean => {
+    if (end - start > LONGEST_FILLING) return false;
+    const between = plain.slice(start, end);
+    if (between.trim() === '') return true;
+    const isOneParagraph = !between.includes('\n\n');
+    return content >= SHORTEST_CONTENT && !hasFigure(between) && (isOneParagraph || !/[.。?!]\s/.test(between));
+  };
+  const touchesQuote = (start: number, end: number): boolean =>
+    isWithin(quoted, start) || quoted.some((quote) => quote.start >= start && quote.start < end);
+
+  for (const span of boilerplateOf(body)) {
+    if (touchesQuote(span.start, span.end)) continue;
+    const last = footers[footers.length - 1];
+    if (last && fills(last.end, span.start) && !touchesQuote(last.end, span.start)) {
+      last.end = span.end;
+    } else {
+      content += span.start - (last?.end ?? 0);
+      footers.push(span);
+    }
+  }
+  const last = footers[footers.length - 1];
+  if (last) {
+    const { end } = lineAround(plain, last.end);
+    if (end > last.end && fills(last.end, end)) last.end = end;
+  }
+  return footers;
+}
+
+/** Boilerplate, in order. It never overlaps quoted text, and depends on nothing but the body. */
 export function footersOf(body: string, { quoted }: Quoting): Span[] {
-  const at = body.search(/unsubscribe|配信停止/i);
-  return at < 0 || quoted.length > 0 ? [] : [lineAround(body, at)];
+  return footersIn(passageOf(body), quoted);
 }

@@ -1,21 +1,16 @@
-import type { Fact, MailContent, Span } from '../model';
+import type { MailContent } from '../model';
 import { quotingOf } from '../text/quoting';
 import { findDays } from './day-facts';
-import { footersOf } from './footers';
+import { promotionPoints } from './promotion';
+import { readingOf, type Reading } from './reading';
 
 /** What one mail says by itself, before it is linked to others. */
-export interface Insight {
-  quoted: Span[];
-  footers: Span[];
-  /** The subject's first, each in order. */
-  facts: Fact[];
+export interface Insight extends Reading {
+  promotionPoints: number;
 }
 
 export function readInsight(mail: MailContent, locale: string): Insight {
   const quoting = quotingOf(mail.bodyText);
-  return {
-    quoted: quoting.quoted,
-    footers: footersOf(mail.bodyText, quoting),
-    facts: findDays(mail, quoting, locale),
-  };
+  const reading = readingOf(mail, quoting.quoted, findDays(mail, quoting, locale));
+  return { ...reading, promotionPoints: promotionPoints(reading) };
 }

@@ -1,6 +1,9 @@
-import { fold } from '../dates/fold';
-import { CARDINAL, KANJI_NUMERAL, numberOf } from '../dates/numbers';
-import type { Span } from '../model';
+import { fold } from '../../dates/fold';
+import { CARDINAL, KANJI_NUMERAL, numberOf } from '../../dates/numbers';
+import type { Span } from '../../model';
+import { memoize } from '../../text/memoize';
+import { hasUnspaced } from '../../text/scripts';
+import { matchAt } from '../../text/sticky';
 
 export interface Amount extends Span {
   value: number;
@@ -21,6 +24,9 @@ const CURRENCIES = {
 };
 const SPELLINGS = Object.entries(CURRENCIES).map(
   ([currency, { before, after }]) => [currency, new RegExp(`^(?:${before}|${after})$`)] as const,
+);
+const currencyOf = memoize(
+  (sign) => SPELLINGS.find(([, spelling]) => spelling.test(sign))?.[0] ?? null,
 );
 const SCALES: Record<string, number | undefined> = {
   hundred: 1e2,
@@ -59,6 +65,7 @@ function decimalValue(digits: string): number {
 
 /** Reads "24,200", "2万4200", "2.42万", "二万四千二百" or "twenty". */
 function valueOf(numeral: string): number {
+  if (/^\d+(?:\.\d\d?)?$/.test(numeral)) return Number(numeral);
   for (const [sign, scale] of JAPANESE_SCALES) {
     const [high = '', low] = numeral.split(sign);
     if (low !== undefined) return (high ? valueOf(high) : 1) * scale + (low ? valueOf(low) : 0);
@@ -66,16 +73,45 @@ function valueOf(numeral: string): number {
   return /^[\d.,]+$/.test(numeral) ? decimalValue(numeral) : numberOf(numeral);
 }
 
+function amountOf(match: RegExpExecArray): Amount | null {
+  const [words, before, numeral = '', scale = '', after] = match;
+  const sign = after ?? before;
+  const currency = sign ? currencyOf(sign) : null;
+  if (currency === null && !/\d[,.]\d\d|\d{3}|[万億]/.test(numeral)) return null;
+  const value = Math.round(valueOf(numeral) * (SCALES[scale] ?? 1) * 100) / 100;
+  return { start: match.index, end: match.index + words.length, value, currency };
+}
+
 /** Sums of money, and the figures that are long enough to be one. */
 export function findAmounts(text: string): Amount[] {
-  const amounts: Amount[] = [];
-  for (const match of fold(text).matchAll(AMOUNT)) {
-    const [words, before, numeral = '', scale = '', after] = match;
-    const sign = after ?? before ?? '';
-    const currency = SPELLINGS.find(([, spelling]) => spelling.test(sign))?.[0] ?? null;
-    if (currency === null && !/\d[,.]\d\d|\d{3}|[万億]/.test(numeral)) continue;
-    const value = Math.round(valueOf(numeral) * (SCALES[scale] ?? 1) * 100) / 100;
-    amounts.push({ start: match.index, end: match.index + words.length, value, currency });
+  return [...fold(text).matchAll(AMOUNT)].flatMap((match) => amountOf(match) ?? []);
+}
+
+/** Where a currency is named. Each choice starts with a rare character, which keeps the scan fast. */
+const CURRENCY = new RegExp(
+  `[$£€¥₩₹￡￥￦\\\\円\\d](?:(?<=[^\\d円]) ?\\d|(?<=円)|(?<=\\d)(?: ?(?:${spellings('after')})|(?<=\\b[a-z]{3} ?.)(?<=(?:${spellings('before')}) ?.)))`,
+  'g',
+);
+const NUMERAL_BEFORE = new RegExp(`(?<=((?:[a-z]{3} ?)?(?:[\\d,.万億]|${KANJI_NUMERAL}){0,24}))`, 'y');
+const LONGEST_AMOUNT = 48;
+
+/** The sums that name their currency, in a text in plain form. */
+export function findMoney(plain: string, limit: number): Amount[] {
+  const sums: Amount[] = [];
+  CURRENCY.lastIndex = 0;
+  for (let tries = 0, sign; tries < limit && (sign = CURRENCY.exec(plain)); tries++) {
+    const { index } = sign;
+    // Only a Japanese keyboard means yen by a backslash.
+    if (plain[index] === '\\' && !hasUnspaced(plain.slice(Math.max(0, index - 40), index + 40))) continue;
+    const from = index - matchAt(NUMERAL_BEFORE, plain, index)![1]!.length;
+    const near = plain.slice(from, index + LONGEST_AMOUNT);
+    let match = matchAt(AMOUNT, near, 0);
+    while (match && from + AMOUNT.lastIndex <= index) match = AMOUNT.exec(near);
+    AMOUNT.lastIndex = 0;
+    const amount = match && amountOf(match);
+    if (!amount?.currency || from + amount.start < (sums[sums.length - 1]?.end ?? 0)) continue;
+    sums.push({ ...amount, start: from + amount.start, end: from + amount.end });
+    CURRENCY.lastIndex = from + amount.end;
   }
-  return amounts;
+  return sums;
 }

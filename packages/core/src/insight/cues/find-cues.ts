@@ -1,0 +1,110 @@
+import type { Span } from '../../model';
+import { hasUnspaced } from '../../text/scripts';
+import type { CueKind, CueTable } from './cue-kinds';
+import { ENGLISH_CUES } from './english';
+import { JAPANESE_CUES } from './japanese';
+
+export interface Cue extends Span {
+  kind: CueKind;
+  phrase: string;
+}
+
+/** What a long mail is, it says at its start; its footer is at its end. */
+const HEAD_LENGTH = 6000;
+const TAIL_LENGTH = 2500;
+
+function spellingsOf(phrase: string): string[] {
+  const choice = /\(([^()]*)\)/.exec(phrase);
+  if (!choice) return [phrase];
+  return choice[1]!.split('|').flatMap((each) => spellingsOf(phrase.replace(choice[0], each)));
+}
+
+function kindsByPhrase(table: CueTable): Map<string, CueKind[]> {
+  const kinds = new Map<string, CueKind[]>();
+  for (const [kind, phrases] of Object.entries(table) as [CueKind, string][]) {
+    for (const phrase of new Set(phrases.split(/,\s*/).flatMap(spellingsOf))) {
+      kinds.set(phrase, [...(kinds.get(phrase) ?? []), kind]);
+    }
+  }
+  return kinds;
+}
+
+function grouped<Key>(phrases: string[], keyOf: (phrase: string) => Key): Map<Key, string[]> {
+  const groups = new Map<Key, string[]>();
+  for (const phrase of phrases) {
+    const key = keyOf(phrase);
+    if (!groups.get(key)?.push(phrase)) groups.set(key, [phrase]);
+  }
+  return groups;
+}
+
+/** A pattern that tries each letter once, however many phrases share it. */
+function trieOf(phrases: string[], depth: number): string {
+  const longer = phrases.filter((phrase) => phrase.length > depth);
+  const branches = [...grouped(longer, (phrase) => phrase[depth])].map(
+    ([letter, rest]) => (letter === ' ' ? '\\s' : letter) + trieOf(rest, depth + 1),
+  );
+  if (longer.length < phrases.length) branches.push('\\b');
+  return branches.length > 1 ? `(?:${branches.join('|')})` : branches[0]!;
+}
+
+const pairAt = (text: string, at: number): number =>
+  ((text.charCodeAt(at) << 14) ^ text.charCodeAt(at + 1)) | 0;
+
+type Finder = (text: string, shift: number, cues: Cue[]) => void;
+
+function englishFinder(): Finder {
+  const kinds = kindsByPhrase(ENGLISH_CUES);
+  const pattern = new RegExp(`\\b${trieOf([...kinds.keys()], 0)}`, 'g');
+  return (text, shift, cues) => {
+    pattern.lastIndex = 0;
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+      const phrase = kinds.has(match[0]) ? match[0] : match[0].replace(/\s/g, ' ');
+      const start = match.index + shift;
+      for (const kind of kinds.get(phrase)!) {
+        cues.push({ kind, phrase, start, end: start + phrase.length });
+      }
+      pattern.lastIndex = match.index + 2;
+    }
+  };
+}
+
+/** With hundreds of first characters, a look-up is faster than a pattern. */
+function japaneseFinder(): Finder {
+  const kinds = kindsByPhrase(JAPANESE_CUES);
+  const byPair = grouped([...kinds.keys()], (phrase) => pairAt(phrase, 0));
+  const opensPhrase = new Uint8Array(0x10000);
+  for (const phrase of kinds.keys()) opensPhrase[phrase.charCodeAt(0)] = 1;
+  return (text, shift, cues) => {
+    for (let at = 0, last = text.length - 1; at < last; at++) {
+      const phrases = opensPhrase[text.charCodeAt(at)] && byPair.get(pairAt(text, at));
+      if (!phrases) continue;
+      for (const phrase of phrases) {
+        if (!text.startsWith(phrase, at)) continue;
+        const start = at + shift;
+        for (const kind of kinds.get(phrase)!) {
+          cues.push({ kind, phrase, start, end: start + phrase.length });
+        }
+      }
+    }
+  };
+}
+
+let findEnglish: Finder | undefined;
+let findJapanese: Finder | undefined;
+
+/** The telling phrases of a text in plain form, in order. One pass serves all of `insight/`. */
+export function findCues(plain: string): Cue[] {
+  const cues: Cue[] = [];
+  const scan = (start: number, end: number): void => {
+    const text = plain.slice(start, end);
+    (findEnglish ??= englishFinder())(text, start, cues);
+    if (!hasUnspaced(text)) return;
+    (findJapanese ??= japaneseFinder())(text, start, cues);
+    cues.sort((a, b) => a.start - b.start);
+  };
+  const isLong = plain.length > HEAD_LENGTH + TAIL_LENGTH;
+  scan(0, isLong ? HEAD_LENGTH : plain.length);
+  if (isLong) scan(plain.length - TAIL_LENGTH, plain.length);
+  return cues;
+}

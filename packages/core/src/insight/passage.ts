@@ -1,0 +1,55 @@
+import { fold } from '../dates/fold';
+import type { Span } from '../model';
+import { findCues, type Cue } from './cues/find-cues';
+
+/** A subject or a body, ready to be read. Offsets into `text` and `plain` agree. */
+export interface Passage {
+  text: string;
+  plain: string;
+  cues: Cue[];
+}
+
+export function passageOf(text: string): Passage {
+  const plain = fold(text);
+  return { text, plain, cues: findCues(plain) };
+}
+
+export function isWithin(spans: readonly Span[], offset: number): boolean {
+  let low = 0;
+  for (let high = spans.length; low < high; ) {
+    const middle = (low + high) >> 1;
+    if (spans[middle]!.end <= offset) low = middle + 1;
+    else high = middle;
+  }
+  return low < spans.length && spans[low]!.start <= offset;
+}
+
+const LONGEST_REACH = 400;
+const ABBREVIATION =
+  '\\b(?:[A-Za-z]|Mrs?|Ms|Dr|St|Ave|Rd|[Nn]o|Inc|Ltd|Co|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thur?s?|Fri|Sat|Sun)';
+/** A line that was wrapped: a long one that goes on in lower case or fills a usual width, or a Japanese clause. */
+const WRAPPED =
+  '(?<=[^\\n]{40}[^\\n.!?:]\\n)[a-z]|(?<=(?:^|\\n)[^\\n]{62,78}[a-z,]\\n)[A-Z\\d(](?![^\\n:]{0,24}: )|(?<=[、をにがはのてでと]\\n)[^\\n■●・【※]';
+const SENTENCE_END = `[.!?。！？\\n](?:(?<=[。！？])|(?<=[!?])(?!\\w)|(?<=\\.)(?!\\S)(?<!${ABBREVIATION}.)|(?<=\\n)(?!${WRAPPED}))`;
+const NEXT_END = new RegExp(SENTENCE_END, 'g');
+
+/** The sentence that holds an offset, with its full stop. Only a wrapped one spans lines. */
+export function sentenceAround(text: string, offset: number): Span {
+  const from = Math.max(0, offset - LONGEST_REACH);
+  const near = text.slice(from, offset + LONGEST_REACH);
+  const at = offset - from;
+  let start = 0;
+  let end = near.length;
+  // Most sentences start on their own line or the one before, so the search starts there.
+  NEXT_END.lastIndex = Math.max(0, near.lastIndexOf('\n\n', at), near.lastIndexOf('.\n', at - 2));
+  while (NEXT_END.test(near)) {
+    const past = NEXT_END.lastIndex;
+    if (past <= at) start = past;
+    else {
+      end = near[past - 1] === '\n' ? past - 1 : past;
+      break;
+    }
+  }
+  while (start < at && near[start] === ' ') start++;
+  return { start: from + start, end: from + end };
+}

@@ -1,0 +1,41 @@
+import type { DayFact, Fact, MailContent, Span } from '../model';
+import type { Cue } from './cues/find-cues';
+import { findTextFacts, type CodeFact } from './facts/text-facts';
+import { footersIn } from './footers';
+import { isWithin, passageOf, type Passage } from './passage';
+
+/** A mail with all that was found in its text. */
+export interface Reading {
+  mail: MailContent;
+  subject: Passage;
+  body: Passage;
+  quoted: Span[];
+  footers: Span[];
+  /** The subject's first, each in order. */
+  facts: Fact[];
+  /** Those outside footers. */
+  codes: CodeFact[];
+  /** The body's, outside quoted text and footers. */
+  ownCues: Cue[];
+}
+
+/** Days are given, because a stored mail has them already and they cost the most to find. */
+export function readingOf(mail: MailContent, quoted: Span[], days: DayFact[]): Reading {
+  const subject = passageOf(mail.subject);
+  const body = passageOf(mail.bodyText);
+  const footers = footersIn(body, quoted);
+  const inSubject = findTextFacts(subject, 'subject', []);
+  const inBody = findTextFacts(body, 'body', quoted);
+  return {
+    mail,
+    subject,
+    body,
+    quoted,
+    footers,
+    facts: [...days, ...inSubject.facts, ...inBody.facts].sort((a, b) =>
+      a.field === b.field ? a.start - b.start : a.field === 'subject' ? -1 : 1,
+    ),
+    codes: [...inSubject.codes, ...inBody.codes.filter(({ start }) => !isWithin(footers, start))],
+    ownCues: body.cues.filter(({ start }) => !isWithin(quoted, start) && !isWithin(footers, start)),
+  };
+}
