@@ -38,7 +38,8 @@ function boilerplateOf({ text, plain, cues }: Passage): Span[] {
     const { kind } = cue;
     if (cue.start < reached) continue;
     if (kind !== 'boilerplate' && kind !== 'optOut' && kind !== 'footerLink') continue;
-    const span = kind === 'footerLink' ? linkRowAround(plain, cue) : sentenceAround(text, cue.start);
+    const span =
+      kind === 'footerLink' ? linkRowAround(plain, cue) : sentenceAround(text, cue.start);
     if (!span) continue;
     LINK_LINES.lastIndex = span.end;
     const end = LINK_LINES.test(plain) ? LINK_LINES.lastIndex : span.end;
@@ -47,7 +48,10 @@ function boilerplateOf({ text, plain, cues }: Passage): Span[] {
   }
   const sign = plain.lastIndexOf('©');
   if (sign >= reached) {
-    spans.push({ start: Math.max(reached, lineAround(plain, sign).start, sign - 12), end: sentenceAround(text, sign).end });
+    spans.push({
+      start: Math.max(reached, lineAround(plain, sign).start, sign - 12),
+      end: sentenceAround(text, sign).end,
+    });
   }
   return spans;
 }
@@ -62,7 +66,11 @@ export function footersIn(body: Passage, quoted: Span[]): Span[] {
     const between = plain.slice(start, end);
     if (between.trim() === '') return true;
     const isOneParagraph = !between.includes('\n\n');
-    return content >= SHORTEST_CONTENT && !hasFigure(between) && (isOneParagraph || !/[.。?!]\s/.test(between));
+    return (
+      content >= SHORTEST_CONTENT &&
+      !hasFigure(between) &&
+      (isOneParagraph || !/[.。?!]\s/.test(between))
+    );
   };
   const touchesQuote = (start: number, end: number): boolean =>
     isWithin(quoted, start) || quoted.some((quote) => quote.start >= start && quote.start < end);

@@ -16,7 +16,7 @@ export function passageOf(text: string): Passage {
 
 export function isWithin(spans: readonly Span[], offset: number): boolean {
   let low = 0;
-  for (let high = spans.length; low < high; ) {
+  for (let high = spans.length; low < high;) {
     const middle = (low + high) >> 1;
     if (spans[middle]!.end <= offset) low = middle + 1;
     else high = middle;

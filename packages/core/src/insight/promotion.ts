@@ -14,7 +14,15 @@ const WORDING: Partial<Record<CueKind, { subject: number; body: number; most: nu
   community: { subject: -3, body: -2, most: 6 },
 };
 const SENDER: Record<AddressRole, number> = { marketing: 2, office: 0, person: 0, service: -2 };
-const CODE: Record<CodeUse, number> = { booking: -6, invoice: -6, oneTime: -6, access: -3, account: -1, other: 0, offer: 0 };
+const CODE: Record<CodeUse, number> = {
+  booking: -6,
+  invoice: -6,
+  oneTime: -6,
+  access: -3,
+  account: -1,
+  other: 0,
+  offer: 0,
+};
 const SIGNS = {
   bulk: 2,
   /** Friends talk of sales and bargains too. */
@@ -37,7 +45,8 @@ function wordingPoints({ subject, ownCues }: Reading): number {
     }
   }
   let points = 0;
-  for (const [kind, sum] of sums) points += Math.sign(sum) * Math.min(Math.abs(sum), WORDING[kind]!.most);
+  for (const [kind, sum] of sums)
+    points += Math.sign(sum) * Math.min(Math.abs(sum), WORDING[kind]!.most);
   return points;
 }
 
@@ -49,7 +58,8 @@ export function promotionPoints(reading: Reading): number {
   const isBulk =
     'list-unsubscribe' in bulkHeaders ||
     /bulk/i.test(bulkHeaders['precedence'] ?? '') ||
-    (footers.length > 0 && body.cues.some((cue) => cue.kind === 'optOut' || cue.phrase === 'unsubscribe'));
+    (footers.length > 0 &&
+      body.cues.some((cue) => cue.kind === 'optOut' || cue.phrase === 'unsubscribe'));
   const isDiscussion = /mailto/i.test(bulkHeaders['list-post'] ?? '');
   return Math.floor(
     wordingPoints(reading) +

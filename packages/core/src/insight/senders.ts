@@ -6,9 +6,24 @@ export type AddressRole = 'marketing' | 'service' | 'office' | 'person';
 
 const part = (words: string): RegExp => new RegExp(`(?:^|[^a-z])(?:${words})(?![a-z])`);
 const ROLES: [AddressRole, RegExp][] = [
-  ['marketing', part('offers?|deals?|promo(?:tions?)?|marketing|campaigns?|sales?|specials|savings|rewards|e?news(?:letters?)?|(?:mail|mel|mer)?mag(?:a|azine)?|digest|discover|recommendations?')],
-  ['service', part('orders?|receipts?|billing|bills?|invoices?|payments?|statements?|bookings?|reservations?|reserve|yoyaku|appointments?|confirm(?:ation)?s?|shipping|shipment|tracking|delivery|security|verify|accounts?|claims|tickets?')],
-  ['office', part('no.?reply|do.?not.?reply|info|hello|hi|mail(?:er)?|e?mails?|team|support|help|service|customer\\w*|contact|office|admin|reception|frontdesk|enquiries|notif\\w+|notices?|alerts?|updates?|reminders?|bulletin|secretary|members?(?:hip)?|shop|store|club|events?|system|auto\\w*|jimu\\w*|renraku|oshirase')],
+  [
+    'marketing',
+    part(
+      'offers?|deals?|promo(?:tions?)?|marketing|campaigns?|sales?|specials|savings|rewards|e?news(?:letters?)?|(?:mail|mel|mer)?mag(?:a|azine)?|digest|discover|recommendations?',
+    ),
+  ],
+  [
+    'service',
+    part(
+      'orders?|receipts?|billing|bills?|invoices?|payments?|statements?|bookings?|reservations?|reserve|yoyaku|appointments?|confirm(?:ation)?s?|shipping|shipment|tracking|delivery|security|verify|accounts?|claims|tickets?',
+    ),
+  ],
+  [
+    'office',
+    part(
+      'no.?reply|do.?not.?reply|info|hello|hi|mail(?:er)?|e?mails?|team|support|help|service|customer\\w*|contact|office|admin|reception|frontdesk|enquiries|notif\\w+|notices?|alerts?|updates?|reminders?|bulletin|secretary|members?(?:hip)?|shop|store|club|events?|system|auto\\w*|jimu\\w*|renraku|oshirase',
+    ),
+  ],
 ];
 
 export const roleOf = memoize((address): AddressRole => {
@@ -19,7 +34,9 @@ export const roleOf = memoize((address): AddressRole => {
 /** The registered part of an address's domain: `shop.co.uk` for `a@mail.shop.co.uk`. */
 export function organisationOf(address: string): string {
   const labels = address.slice(address.lastIndexOf('@') + 1).split('.');
-  const hasLongSuffix = /^(?:com?|org?|net?|ac|ed|edu|gov?|gr|lg|sch|nhs|asn)\.[a-z]{2}$/.test(labels.slice(-2).join('.'));
+  const hasLongSuffix = /^(?:com?|org?|net?|ac|ed|edu|gov?|gr|lg|sch|nhs|asn)\.[a-z]{2}$/.test(
+    labels.slice(-2).join('.'),
+  );
   return labels.slice(hasLongSuffix ? -3 : -2).join('.');
 }
 
@@ -29,7 +46,8 @@ export const partyOf = memoize(
   10_000,
 );
 
-const SUBJECT_PREFIX = /^\s*(?:\[[^\]]{1,40}\]\s*)?(?:(re|aw|sv|返信)|fwd?|転送)(?:\[\d+\]|\d)?\s*[:：]/i;
+const SUBJECT_PREFIX =
+  /^\s*(?:\[[^\]]{1,40}\]\s*)?(?:(re|aw|sv|返信)|fwd?|転送)(?:\[\d+\]|\d)?\s*[:：]/i;
 
 export function isReply(mail: MailContent): boolean {
   return mail.inReplyTo !== null || SUBJECT_PREFIX.exec(mail.subject)?.[1] !== undefined;

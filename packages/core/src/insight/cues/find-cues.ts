@@ -42,7 +42,7 @@ function grouped<Key>(phrases: string[], keyOf: (phrase: string) => Key): Map<Ke
 function trieOf(phrases: string[], depth: number): string {
   const longer = phrases.filter((phrase) => phrase.length > depth);
   const branches = [...grouped(longer, (phrase) => phrase[depth])].map(
-    ([letter, rest]) => (letter === ' ' ? '\\s' : letter) + trieOf(rest, depth + 1),
+    ([letter, rest]) => letter + trieOf(rest, depth + 1),
   );
   if (longer.length < phrases.length) branches.push('\\b');
   return branches.length > 1 ? `(?:${branches.join('|')})` : branches[0]!;
@@ -51,20 +51,35 @@ function trieOf(phrases: string[], depth: number): string {
 const pairAt = (text: string, at: number): number =>
   ((text.charCodeAt(at) << 14) ^ text.charCodeAt(at + 1)) | 0;
 
+function addCues(cues: Cue[], kinds: CueKind[], phrase: string, start: number): void {
+  for (let index = 0; index < kinds.length; index++) {
+    cues.push({ kind: kinds[index]!, phrase, start, end: start + phrase.length });
+  }
+}
+
 type Finder = (text: string, shift: number, cues: Cue[]) => void;
 
+/** The pattern knows only each phrase's opening: V8 does not optimise one of over 20 KB. */
 function englishFinder(): Finder {
   const kinds = kindsByPhrase(ENGLISH_CUES);
-  const pattern = new RegExp(`\\b${trieOf([...kinds.keys()], 0)}`, 'g');
-  return (text, shift, cues) => {
+  const longestFirst = [...kinds.keys()].sort((a, b) => b.length - a.length);
+  const openingOf = (phrase: string): string => /^\S+(?: \S+)?/.exec(phrase)![0];
+  const byOpening = grouped(longestFirst, openingOf);
+  for (const [opening, phrases] of byOpening) {
+    const [word = ''] = opening.split(' ');
+    if (word !== opening && kinds.has(word)) phrases.push(word);
+  }
+  const pattern = new RegExp(`\\b${trieOf([...byOpening.keys()], 0)}`, 'g');
+  return (wrapped, shift, cues) => {
+    const text = wrapped.split('\n').join(' ');
     pattern.lastIndex = 0;
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-      const phrase = kinds.has(match[0]) ? match[0] : match[0].replace(/\s/g, ' ');
-      const start = match.index + shift;
-      for (const kind of kinds.get(phrase)!) {
-        cues.push({ kind, phrase, start, end: start + phrase.length });
-      }
-      pattern.lastIndex = match.index + 2;
+      const at = match.index;
+      pattern.lastIndex = at + 2;
+      const phrase = byOpening
+        .get(match[0])!
+        .find((each) => text.startsWith(each, at) && !(text.charCodeAt(at + each.length) > 96));
+      if (phrase) addCues(cues, kinds.get(phrase)!, phrase, at + shift);
     }
   };
 }
@@ -80,11 +95,7 @@ function japaneseFinder(): Finder {
       const phrases = opensPhrase[text.charCodeAt(at)] && byPair.get(pairAt(text, at));
       if (!phrases) continue;
       for (const phrase of phrases) {
-        if (!text.startsWith(phrase, at)) continue;
-        const start = at + shift;
-        for (const kind of kinds.get(phrase)!) {
-          cues.push({ kind, phrase, start, end: start + phrase.length });
-        }
+        if (text.startsWith(phrase, at)) addCues(cues, kinds.get(phrase)!, phrase, at + shift);
       }
     }
   };

@@ -92,7 +92,10 @@ const CURRENCY = new RegExp(
   `[$£€¥₩₹￡￥￦\\\\円\\d](?:(?<=[^\\d円]) ?\\d|(?<=円)|(?<=\\d)(?: ?(?:${spellings('after')})|(?<=\\b[a-z]{3} ?.)(?<=(?:${spellings('before')}) ?.)))`,
   'g',
 );
-const NUMERAL_BEFORE = new RegExp(`(?<=((?:[a-z]{3} ?)?(?:[\\d,.万億]|${KANJI_NUMERAL}){0,24}))`, 'y');
+const NUMERAL_BEFORE = new RegExp(
+  `(?<=((?:[a-z]{3} ?)?(?:[\\d,.万億]|${KANJI_NUMERAL}){0,24}))`,
+  'y',
+);
 const LONGEST_AMOUNT = 48;
 
 /** The sums that name their currency, in a text in plain form. */
@@ -102,7 +105,8 @@ export function findMoney(plain: string, limit: number): Amount[] {
   for (let tries = 0, sign; tries < limit && (sign = CURRENCY.exec(plain)); tries++) {
     const { index } = sign;
     // Only a Japanese keyboard means yen by a backslash.
-    if (plain[index] === '\\' && !hasUnspaced(plain.slice(Math.max(0, index - 40), index + 40))) continue;
+    if (plain[index] === '\\' && !hasUnspaced(plain.slice(Math.max(0, index - 40), index + 40)))
+      continue;
     const from = index - matchAt(NUMERAL_BEFORE, plain, index)![1]!.length;
     const near = plain.slice(from, index + LONGEST_AMOUNT);
     let match = matchAt(AMOUNT, near, 0);

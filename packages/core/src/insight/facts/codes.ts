@@ -23,13 +23,31 @@ export interface Code extends Span {
 
 /** By the words up to the label's end. The first that fits decides; null is no code at all. */
 const USES: [CodeUse | null, RegExp][] = [
-  [null, /(?:phone|\btel|mobile|cell|fax|contact|free|emergency|post|postal|zip|area|dress|source|error|status|company|vat|charity|registered|wales|scotland|message|content|bug|\bin|電話|携帯|郵便|fax)\W?(?:number|no|code|id|order|case|番号)$/],
-  ['offer', /(?:promo\w*|discount|coupon|voucher|offer|referral|with|クーポン|キャンペーン|割引|招待|紹介) ?(?:code|コード|番号)$/],
-  ['oneTime', /(?:verif|one.time|single.use|security|log.?in|sign.?in|authenticat|temporary|\botp|認証|ワンタイム|確認コ|セキュリティ|仮パ)[^.。]{0,16}$/],
-  ['access', /(?:\bgate|door|lock|entry|access|alarm|keypad|key ?safe|garage|wi-?fi|network|wireless)[^.。]{0,12}$|pass(?:word|phrase|code)$|\bpin$|combination$|パスワード|暗証|解錠|ロック|キー|鍵/],
-  ['account', /(?:account|acct|customer|member|policy|patient|student|client|user|card|loyalty|flyer|tax|meter|nhs|licen[cs]e|passport|payment|sort|routing|meeting|客様|客さま|会員|口座|契約|証券|診察券|カード|ユーザー|ログイン|地点)[^.。]{0,12}$/],
+  [
+    null,
+    /(?:phone|\btel|mobile|cell|fax|contact|free|emergency|post|postal|zip|area|dress|source|error|status|company|vat|charity|registered|wales|scotland|message|content|bug|\bin|電話|携帯|郵便|fax)\W?(?:number|no|code|id|order|case|番号)$/,
+  ],
+  [
+    'offer',
+    /(?:promo\w*|discount|coupon|voucher|offer|referral|with|クーポン|キャンペーン|割引|招待|紹介) ?(?:code|コード|番号)$/,
+  ],
+  [
+    'oneTime',
+    /(?:verif|one.time|single.use|security|log.?in|sign.?in|authenticat|temporary|\botp|認証|ワンタイム|確認コ|セキュリティ|仮パ)[^.。]{0,16}$/,
+  ],
+  [
+    'access',
+    /(?:\bgate|door|lock|entry|access|alarm|keypad|key ?safe|garage|wi-?fi|network|wireless)[^.。]{0,12}$|pass(?:word|phrase|code)$|\bpin$|combination$|パスワード|暗証|解錠|ロック|キー|鍵/,
+  ],
+  [
+    'account',
+    /(?:account|acct|customer|member|policy|patient|student|client|user|card|loyalty|flyer|tax|meter|nhs|licen[cs]e|passport|payment|sort|routing|meeting|客様|客さま|会員|口座|契約|証券|診察券|カード|ユーザー|ログイン|地点)[^.。]{0,12}$/,
+  ],
   ['invoice', /(?:invoice|receipt|bill|statement|transaction|請求|領収|取引)[^.。]{0,12}$/],
-  ['booking', /(?:order|booking|reservation|confirmation|tracking|parcel|shipment|consignment|itinerary|trip|claim|case|ticket|application|request|quote|job|\bref|reference|locator|pnr|注文|予約|受付|確認|申込|申し込み|伝票|追跡|送り状|問い?合わ?せ|照会|整理)\W?(?:number|no|code|id|ref|reference|番号|コード|ナンバー)?$/],
+  [
+    'booking',
+    /(?:order|booking|reservation|confirmation|tracking|parcel|shipment|consignment|itinerary|trip|claim|case|ticket|application|request|quote|job|\bref|reference|locator|pnr|注文|予約|受付|確認|申込|申し込み|伝票|追跡|送り状|問い?合わ?せ|照会|整理)\W?(?:number|no|code|id|ref|reference|番号|コード|ナンバー)?$/,
+  ],
 ];
 const LABEL_REACH = 28;
 
@@ -42,13 +60,17 @@ const GAP = new RegExp(
     `)?${OPENING}`,
   'y',
 );
-const TOKEN = /(?:[a-z]{2,3} (?=\d{2,}\b))?[a-z\d]{1,30}(?:[-/][a-z\d]{1,20}){0,5}(?:(?<=\b\d{3,4})(?: \d{3,4}\b){1,5})?#?(?![a-z\d@%]|[.,:]\d|\.[a-z])/y;
-const SEAT = /(?:\d{1,2}号車 ?)?(?:[a-z]{1,2}[-列]?)?\d{1,3}(?:番? ?[a-k](?![a-z]))?[番席]?(?![a-z\d%]|[.,:]\d)/y;
+const TOKEN =
+  /(?:[a-z]{2,3} (?=\d{2,}\b))?[a-z\d]{1,30}(?:[-/][a-z\d]{1,20}){0,5}(?:(?<=\b\d{3,4})(?: \d{3,4}\b){1,5})?#?(?![a-z\d@%]|[.,:]\d|\.[a-z])/y;
+const SEAT =
+  /(?:\d{1,2}号車 ?)?(?:[a-z]{1,2}[-列]?)?\d{1,3}(?:番? ?[a-k](?![a-z]))?[番席]?(?![a-z\d%]|[.,:]\d)/y;
 const SECRET = /[!-~]{3,63}[a-z\d!#$%&*@]/y;
-const COUNTED = / ?(?:[年月日時円件名個点桁]|(?:days|hours|minutes|items|points|people|miles|digits?)\b)/y;
+const COUNTED =
+  / ?(?:[年月日時円件名個点桁]|(?:days|hours|minutes|items|points|people|miles|digits?)\b)/y;
 /** A one-time code often has a line to itself, or comes before its label. */
 const ALONE_BELOW = /[^]{0,160}?\n[ *]*(\d{4,8}|\d{3}[ -]\d{3})[ *]*(?=\n|$)/y;
-const BEFORE_LABEL = /(?<=\b(\d{4,8})( (?:is|as) (?:your|the) [^\n.]{0,40}| ?[がは]あなたの[^\n。]{0,20}))/y;
+const BEFORE_LABEL =
+  /(?<=\b(\d{4,8})( (?:is|as) (?:your|the) [^\n.]{0,40}| ?[がは]あなたの[^\n。]{0,20}))/y;
 const NAMES_CODE = /code$|^pin$|^otp$|コード|番号/;
 const NAMES_SECRET = /^pass(?:word|phrase)|^key|パスワード|キー/;
 /** Cheap, since most labels are ordinary words with no code near. */
@@ -62,7 +84,9 @@ function spanAfter({ text, plain }: Passage, label: Cue): Span | null {
   if (NAMES_SECRET.test(label.phrase)) {
     const secret = matchAt(SECRET, plain, start)?.[0];
     if (!secret || /^https?:/.test(secret) || (!tie && label.phrase === 'key')) return null;
-    const isMarked = /["'「『]$/.test(gap) || (tie === ':' && !gap.includes('\n') && holdsAt(/ *(?:\n|$)/y, plain, start + secret.length));
+    const isMarked =
+      /["'「『]$/.test(gap) ||
+      (tie === ':' && !gap.includes('\n') && holdsAt(/ *(?:\n|$)/y, plain, start + secret.length));
     const isOdd = /\d|[a-z][A-Z]|\w-\w+-\w/.test(text.slice(start, start + secret.length));
     return isOdd || (isMarked && label.phrase !== 'key') ? spanOf(secret) : null;
   }
@@ -78,8 +102,10 @@ function spanAfter({ text, plain }: Passage, label: Cue): Span | null {
     return isNamed && !isShouted && /^[A-Z]{5,12}$/.test(written) ? spanOf(token) : null;
   }
   const isLoose = tie === undefined && !/code|pin|番号|コード|flight|便/.test(label.phrase);
-  const isOrdinary = /^(?:\d+(?:st|nd|rd|th|[ap]m|s|-[a-z]{3,}.*)|\d\d?[-/]\d\d?(?:[-/]\d+)?)$/.test(token);
-  if (isOrdinary || (isLoose && /^(?:(?:19|20)\d\d(?:[-/]\d+)?|\d{3}|\d+00)$/.test(token))) return null;
+  const isOrdinary =
+    /^(?:\d+(?:st|nd|rd|th|[ap]m|s|-[a-z]{3,}.*)|\d\d?[-/]\d\d?(?:[-/]\d+)?)$/.test(token);
+  if (isOrdinary || (isLoose && /^(?:(?:19|20)\d\d(?:[-/]\d+)?|\d{3}|\d+00)$/.test(token)))
+    return null;
   return token.length >= 3 ? spanOf(token) : null;
 }
 
@@ -107,9 +133,15 @@ export function findCodes(passage: Passage, limit: number): Code[] {
         ? spanAfter(passage, label)
         : null) ?? spanApart(passage, label);
     if (!span || span.start < (codes[codes.length - 1]?.end ?? 0)) continue;
-    const words = plain.slice(Math.max(0, label.start - LABEL_REACH), label.end).replace(/^[^]*\n/, '');
+    const words = plain
+      .slice(Math.max(0, label.start - LABEL_REACH), label.end)
+      .replace(/^[^]*\n/, '');
     const [use] = USES.find(([, pattern]) => pattern.test(words)) ?? ['other' as const];
-    if (use === null || (use === 'other' && /^(?:no|number|id)$/.test(label.phrase) && span.end - span.start < 5)) continue;
+    if (
+      use === null ||
+      (use === 'other' && /^(?:no|number|id)$/.test(label.phrase) && span.end - span.start < 5)
+    )
+      continue;
     const value = NAMES_SECRET.test(label.phrase)
       ? text.slice(span.start, span.end)
       : plain.slice(span.start, span.end).replace(/[ -]/g, '').toUpperCase();

@@ -6,7 +6,8 @@ export interface Found extends Span {
 }
 
 /** Seven digits or more, as phone numbers are grouped anywhere. */
-const DIGIT_GROUPS = /[+(\d](?<![\w.,/=#$£€¥+-].)(?:[\d()]|[ .-](?=[\d(])){6,22}\d(?![\w@%/]|[.,:-]\d)/g;
+const DIGIT_GROUPS =
+  /[+(\d](?<![\w.,/=#$£€¥+-].)(?:[\d()]|[ .-](?=[\d(])){6,22}\d(?![\w@%/]|[.,:-]\d)/g;
 const PHONE_SHAPES = new RegExp(
   `^(?:${[
     '\\+\\d.{7,}',
@@ -16,7 +17,8 @@ const PHONE_SHAPES = new RegExp(
     '1[38]00 \\d{3} \\d{3}',
   ].join('|')})$`,
 );
-const PHONE_LABEL = /(?<=(?:phone|\btel|mobile|\bcell|\bcall|\bring|\btext|電話|携帯|連絡先)[^\d\n.]{0,16}\.? ?)/y;
+const PHONE_LABEL =
+  /(?<=(?:phone|\btel|mobile|\bcell|\bcall|\bring|\btext|電話|携帯|連絡先)[^\d\n.]{0,16}\.? ?)/y;
 const FEWEST_DIGITS = { labelled: 7, bare: 10 };
 const MOST_DIGITS = 15;
 
@@ -24,21 +26,27 @@ const MOST_DIGITS = 15;
 export function findPhones(plain: string, limit: number): Found[] {
   const phones: Found[] = [];
   DIGIT_GROUPS.lastIndex = 0;
-  for (let match; phones.length < limit && (match = DIGIT_GROUPS.exec(plain)); ) {
+  for (let match; phones.length < limit && (match = DIGIT_GROUPS.exec(plain));) {
     const skipped = /^\([^)]*$/.test(match[0]) ? 1 : 0;
     const written = match[0].slice(skipped);
     const start = match.index + skipped;
     const value = written.replace(/\(0\)|[^\d+]/g, '');
     const isPhone =
-      (value.length >= FEWEST_DIGITS.bare && /\D|^0[789]/.test(written) && PHONE_SHAPES.test(written)) ||
-      (value.length >= FEWEST_DIGITS.labelled && !/^\d{4}[-.]\d\d?[-.]\d\d?$|^\d\d?[-.]\d\d?[-.]\d{4}$/.test(written) && holdsAt(PHONE_LABEL, plain, start));
-    if (isPhone && value.length <= MOST_DIGITS) phones.push({ start, end: start + written.length, value });
+      (value.length >= FEWEST_DIGITS.bare &&
+        /\D|^0[789]/.test(written) &&
+        PHONE_SHAPES.test(written)) ||
+      (value.length >= FEWEST_DIGITS.labelled &&
+        !/^\d{4}[-.]\d\d?[-.]\d\d?$|^\d\d?[-.]\d\d?[-.]\d{4}$/.test(written) &&
+        holdsAt(PHONE_LABEL, plain, start));
+    if (isPhone && value.length <= MOST_DIGITS)
+      phones.push({ start, end: start + written.length, value });
   }
   return phones;
 }
 
 /** A scheme's colon, or the dot after "www" or before a common ending. */
-const LINK_SIGN = /[:.](?:\/\/(?<=https?...)|(?<=\bwww\.)(?=\w)|(?<=\w\.)(?:com|org|net|gov|edu|jp|uk|au)\b(?![@-]|\.?\w*@))/g;
+const LINK_SIGN =
+  /[:.](?:\/\/(?<=https?...)|(?<=\bwww\.)(?=\w)|(?<=\w\.)(?:com|org|net|gov|edu|jp|uk|au)\b(?![@-]|\.?\w*@))/g;
 const HOST_BEFORE = /(?<=([\w.@/=+-]{0,80}))/y;
 const REST_OF_LINK = /[!#-;=?-Z_a-z~]{1,2000}/y;
 
@@ -46,10 +54,16 @@ const REST_OF_LINK = /[!#-;=?-Z_a-z~]{1,2000}/y;
 export function findLinks(text: string, plain: string, limit: number): Found[] {
   const links: Found[] = [];
   LINK_SIGN.lastIndex = 0;
-  for (let sign, tries = 0; links.length < limit && tries < limit * 4 && (sign = LINK_SIGN.exec(plain)); tries++) {
+  for (
+    let sign, tries = 0;
+    links.length < limit && tries < limit * 4 && (sign = LINK_SIGN.exec(plain));
+    tries++
+  ) {
     const hasScheme = plain[sign.index] === ':';
     const before = hasScheme
-      ? plain[sign.index - 1] === 's' ? 'https' : 'http'
+      ? plain[sign.index - 1] === 's'
+        ? 'https'
+        : 'http'
       : matchAt(HOST_BEFORE, plain, sign.index)![1]!;
     if (/[@/=+]|^\W/.test(before)) continue;
     const start = sign.index - before.length;

@@ -11,7 +11,8 @@ const BRITISH_POSTCODE = '[A-Z]{1,2}\\d[A-Z\\d]? \\d[A-Z]{2}\\b';
 const POSTCODE = `(?:[A-Z]{2,3},? {1,2}\\d{4,5}(?:-\\d{4})?\\b|${BRITISH_POSTCODE})`;
 const UNIT = '(?:,? (?:Suite|Ste|Apt|Unit|Floor|#)\\.? ?\\w{1,5})?';
 const TOWN = `${NAME}(?: ${NAME}){0,2}`;
-const NOT_A_NAME = '(?![AP]M |(?:Jan|Febr)uary|March|April|May|June|July|August|(?:Septem|Octo|Novem|Decem)ber)';
+const NOT_A_NAME =
+  '(?![AP]M |(?:Jan|Febr)uary|March|April|May|June|July|August|(?:Septem|Octo|Novem|Decem)ber)';
 const STREET_ADDRESS = new RegExp(
   `\\d(?<![\\w:.,$£].)\\d{0,4}[A-Za-z]?(?:[/-]\\d{1,4})? ${NOT_A_NAME}(?:(?:${NAME}|\\d{1,3}(?:st|nd|rd|th)) ){1,3}(?:${WAYS})\\b(?: [NS][EW]\\b)?${UNIT}` +
     `(?:\\.?(?:(?:, |,?\\n)${TOWN}){0,2}(?:,? |,?\\n)${POSTCODE}|, ${TOWN}(?=[.\\n]|$))?`,
@@ -24,7 +25,8 @@ const BLOCK_NUMBER = new RegExp(
   'g',
 );
 /** Groups: what parts a label from its place, and the place. */
-const LABELLED = /((?: {0,8}[:】\]]|(?<=[^\0-~])(?: |は、?(?=[^\n。]{2,30}です)))\s{0,4})([^\n。]{2,100}?)(?= *(?:\n|$|。|です|\. [a-z]{3}| https?:))/y;
+const LABELLED =
+  /((?: {0,8}[:】\]]|(?<=[^\0-~])(?: |は、?(?=[^\n。]{2,30}です)))\s{0,4})([^\n。]{2,100}?)(?= *(?:\n|$|。|です|\. [a-z]{3}| https?:))/y;
 const NO_PLACE = /@|https?:|^\W*(?:\d+\.\d+\.|tb[acd]\b|未定)|:$/;
 const NO_PLACE_LABEL = /(?:e-?mail|\bip|web|mac|first|second|third|\bin|takes?) $/;
 
@@ -53,7 +55,10 @@ export function findPlaces(passage: Passage, limit: number): Found[] {
   const places: Found[] = [];
   for (const { start, end } of spans.sort((a, b) => a.start - b.start || b.end - a.end)) {
     if (start < (places[places.length - 1]?.end ?? 0)) continue;
-    const value = plain.slice(start, end).replace(/[\s,.]+/g, ' ').trim();
+    const value = plain
+      .slice(start, end)
+      .replace(/[\s,.]+/g, ' ')
+      .trim();
     if (places.push({ start, end, value }) === limit) break;
   }
   return places;
