@@ -1,6 +1,6 @@
 /** Indexed, since each can be what someone looks for, but in a sentence they only frame it. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set(
-  `again ago all already also anyone anything ask asked can came come coming detail details e email
+  `again ago all already also anyone anything ask asked can came come coming current currently detail details e email
   emails ever find get give going got happen happening info information just kind know let like
   look looking mail mails many may mention mentioned message messages might much must need needed
   needs no not now off one out please regarding remind said say says search send sent shall show
@@ -13,6 +13,7 @@ export const FILLER_PHRASES = new RegExp(
   [
     '(?:を|について)?(?:教え|おしえ|探し|さがし|見せ|みせ|調べ|検索し)て(?:ください|下さい|ほしい|欲しい|くれ)?',
     '(?:を|が)?(?:知り|見)たい',
+    '(?:から|に)(?:もらった|届いた|来た|きた|送られて(?:きた|来た))',
     'について|に関して|に関する|における|において',
     '(?:は|が|って)?(?:いつ(?:から|まで|ごろ|頃)?|どこ|どちら|どっち|いくら|いくつ|だれ|どれ(?:くらい|ぐらい)?|どのくらい|どのよう[なに]|どんな|どうして|なぜ)',
     '(?:は|が|って)?(?:何(?:時|日|曜日?)|なんじ|何|誰)',

@@ -28,7 +28,9 @@ const I_WROTE = `\\b(?:did +(?:i|we) +${ADVERB}${TELL}|(?:i|we)(?:['’]ve| +hav
 const MY_MAIL = `\\b(?:my|our) +(?:\\w+ +)?(?:${MAIL}(?= +to\\b)|(?:repl(?:y|ies)|responses?)\\b)`;
 
 const HONORIFIC = '(?:さん|さま|様|くん|君|ちゃん|先生)';
-const NAMAE = `([^\\s、。のはがをにへ]+?)${HONORIFIC}? ?`;
+/** A particle ends a name, unless the name is in kana and begins the text. */
+const KANA_OR_KANJI_NAME = `((?<!\\S)[ぁ-ゖ]{2,4}(?=${HONORIFIC})|[^\\s、。のはがをにへ]+?)`;
+const JAPANESE_NAME = `${KANA_OR_KANJI_NAME}${HONORIFIC}? ?`;
 const MAILED =
   '(?:送っ|おくっ|(?:送信|返信|返事|転送|メール|連絡|お願い|質問|相談|回答)を?し|返し|問い合わせ)';
 const SPOKE = '(?:伝え|言っ|いっ|書い|頼ん|聞い|答え|出し)';
@@ -40,9 +42,9 @@ const WHAT_WORDS = '(?:何|なん)(?:て|と)';
 /** In order of certainty. */
 const PATTERNS: [Role, RegExp][] = (
   [
-    ['to', `${I_WROTE}.*?\\bto +${NAME}`],
     ['to', `${I_WROTE} +${NAME}`],
-    ['to', `(?:\\b(?:${MAIL}|${TOLD}|addressed|cc['’]?e?d|copied) +|^ *)to +${NAME}`],
+    ['to', `${I_WROTE}.*?\\bto +${NAME}`],
+    ['to', `(?:\\b(?:${MAIL}|${TOLD}|addressed|cc['’]?e?d|copied) +|^ *)to +(?!do\\b)${NAME}`],
     ['to', `\\b(?:cc['’]?e?d|copied(?: in)?) +${NAME}`],
     ['from', `\\b(?:from|(?:sent|written|forwarded) by) +${NAME}`],
     ['from', `\\b(?:did|has|does) +${TITLE}(\\S+(?: \\S+){0,2}?) +${ADVERB}(?:${TELL}|${TOLD})\\b`],
@@ -50,11 +52,14 @@ const PATTERNS: [Role, RegExp][] = (
     ['from', `(\\S+?)['’]s +(?:\\w+ +)?${MAIL}\\b`],
     ['any', `\\b(?:${MAIL}|thread|conversation) +with +${NAME}`],
     ['any', `(\\S+?)['’]s\\b`],
-    ['to', `${NAMAE}${TOWARDS}[^。が]{0,12}?(?:${MAILED}|${SPOKE})${PAST}`],
-    ['to', `${NAMAE}(?:宛|あての|への)`],
-    ['from', `${NAMAE}(?:から|より)`],
-    ['from', `${NAMAE}(?:の(?:メール|返信|返事)|[がは][^。]{0,12}?(?:${MAILED}|${SPOKE})[たて])`],
-    ['any', `([^\\s、。のはがをにへ]+?)${HONORIFIC}`],
+    ['to', `${JAPANESE_NAME}${TOWARDS}[^。が]{0,12}?(?:${MAILED}|${SPOKE})${PAST}`],
+    ['to', `${JAPANESE_NAME}(?:宛|あての|への)`],
+    ['from', `${JAPANESE_NAME}(?:から|より)`],
+    [
+      'from',
+      `${JAPANESE_NAME}(?:の(?:メール|返信|返事)|[がは][^。]{0,12}?(?:${MAILED}|${SPOKE})[たて])`,
+    ],
+    ['any', KANA_OR_KANJI_NAME + HONORIFIC],
     ['any', '([\\w.+-]+@[\\w-]+(?:\\.[\\w-]+)+)'],
   ] as const
 ).map(([role, source]) => [role, new RegExp(source, 'gi')]);
@@ -76,11 +81,11 @@ const OWNER_WROTE = new RegExp(
 /** Words that only say who wrote to whom. */
 const OWNER_FRAME = new RegExp(
   `${I_WROTE}|\\b(?:repl(?:y|ies)|responses?|sent(?: items?)?)\\b|(?:私|わたし|僕|俺|自分)(?:が|から|の)|` +
-    `(?:${TOWARDS})?(?:${WHAT_WORDS})?(?:${MAILED}|${SPOKE})${PAST}(?:メール|内容|の|っけ)?|送信済み?|送信メール`,
+    `(?:${TOWARDS})?(?:${WHAT_WORDS})?(?:${MAILED}|${SPOKE})${PAST}(?:メール|内容|件|の|っけ)?|送信済み?|送信メール`,
   'g',
 );
 const FRAME = new RegExp(
-  `${HONORIFIC}(?= ?(?:から|より|[のがにへとは宛]|あて|$))|宛て?(?=[のに]|$)|` +
+  `(?<=[^\\s、。のはがをに])${HONORIFIC}(?= ?(?:から|より|[のがにへとは宛]|あて|$))|宛て?(?=[のに]|$)|` +
     `(?<=['’]s +(?:\\w+ +)?)(?:repl(?:y|ies)|response|answer)\\b|(?<=(?:から|へ|${HONORIFIC})の)(?:返信|返事|連絡)`,
   'g',
 );

@@ -6,10 +6,9 @@ export type TimePick = 'next' | 'latest' | 'first';
 /** A time word before one of these is part of a name for something. */
 const NOT_PICKING = {
   next: 'door|of kin|steps?|to|day|level|gen(?:eration)?|directory',
-  last: 'names?|minute|chance|days?|orders|call|entry|resort|will|four|\\d|digits|for|until|long|in|at|on',
+  last: 'names?|minute|chance|days?|orders|call|entry|resort|will|four|\\d|digits|of|for|until|long|in|at|on',
   first:
     'names?|class|aid|grade|floor|days?|birthday|dose|half|quarter|come|choice|of|and|st(?:reet)?|ave(?:nue)?|bank|national|direct|communion|edition|time buyers?|\\d',
-  current: 'accounts?|affairs',
 };
 const not = (word: keyof typeof NOT_PICKING): string =>
   `\\b${word}\\b(?![-'’]| +(?:${NOT_PICKING[word]})\\b)`;
@@ -26,13 +25,13 @@ const PICKS: [TimePick, RegExp][] = (
     [
       'latest',
       `(?<!\\bat the )\\b(?:most recent(?:ly)?|latest|newest|recent(?:ly)?)\\b(?! +(?:i|we) can\\b)|` +
-        `(?<!\\bhow long\\b.*)${not('last')}(?= +\\S)(?: +time\\b)?|${not('current')}(?= +\\S)|` +
-        `(?:一番|いちばん|最も)(?:新しい|最近の?)|最新版?の?|直近の?|最近の?|前回[のは]?|最後[のに]|この[前間]の?|こないだの?|先日の`,
+        `(?<!\\bhow long\\b.*)${not('last')}(?= +\\S)(?: +time\\b)?|` +
+        `(?:一番|いちばん|最も)(?:新しい|最近の?)|最新版?の?|さいしんの|ぜんかいの|直近の?|最近の?|前回[のは]?|最後[のに]|この[前間]の?|こないだの?|先日の`,
     ],
     [
       'first',
       `(?:\\bvery +)?${not('first')}(?= +\\S)(?: +(?:time|ever)\\b)?|\\b(?:earliest|oldest)\\b(?! +(?:i|we) can\\b)|` +
-        '(?:一番|いちばん|最も)古い|(?:一番|いちばん)?最初[のに]?|初めての?|はじめての?|初回の',
+        '(?:一番|いちばん|最も)古い|(?:一番|いちばん)?最初[のに]?|さいしょの|初めての?|はじめての?|初回の',
     ],
   ] as const
 ).map(([pick, source]) => [pick, new RegExp(source, 'g')]);

@@ -1,7 +1,7 @@
 import { fold } from '../../text/normalize';
 import { HAN, HIRAGANA, KATAKANA, RARE_HAN } from '../../text/scripts';
 import { bigramsOf } from '../../text/tokenize';
-import { isEverydayWord } from '../lexicon/lexicon';
+import { isEverydayWord, lookUp } from '../lexicon/lexicon';
 import { FILLER_PHRASES } from './filler-words';
 import { plainWord, type Word } from './word';
 
@@ -59,9 +59,21 @@ function hanWords(run: string): Word[] {
   ];
 }
 
+/** Nothing marks the words of はいしゃのよやく, so it is parted only where the lexicon knows one. */
+function kanaParts(run: string): string[] {
+  const known = run.length < 6 ? [] : lookUp(run).map((sense) => sense.typed);
+  if (known.includes(run)) return [run];
+  const longestFirst = known.filter((each) => each.length > 2).sort((a, b) => b.length - a.length);
+  if (longestFirst.length === 0) return [run];
+  return run
+    .split(new RegExp(`の?(${longestFirst.join('|')})の?`))
+    .filter((part) => part.length > 1 && !GRAMMAR.test(part));
+}
+
 function hiraganaWords(run: string, before: string, isFirst: boolean): Word[] {
   const isWord = run.length > 1 && !GRAMMAR.test(run) && !(before && ENDING.test(run));
-  if (isWord) return [word(run, isFirst && !before ? 1 : KANA_AFTER_A_WORD)];
+  const weight = isFirst && !before ? 1 : KANA_AFTER_A_WORD;
+  if (isWord) return kanaParts(run).map((part) => word(part, weight));
   return before ? [word(before + run.charAt(0), VERB_HINT, true)] : [];
 }
 

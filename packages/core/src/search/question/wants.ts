@@ -20,7 +20,7 @@ const FACTS: FactCues[] = [
   {
     kind: 'phone',
     naming:
-      /\b(?:(?:tele)?phone|mobile|cell|contact|fax) +(?:numbers?|no\b|#)|\bnumber +(?:to|(?:do|can|should) (?:i|we)) +(?:call|ring|phone|text)\b|(?<=['’]s +)(?:number|phone *\??$)|\btel\b|(?:電話|携帯|でんわ)の?(?:番号|ばんごう)|連絡先/g,
+      /\b(?:(?:tele)?phone|mobile|cell|contact|fax) +(?:numbers?|no\b|#)|\bnumber +(?:to|(?:do|can|should) (?:i|we)) +(?:call|ring|phone|text)\b|(?<=['’]s +)(?:number|phone *\??$)|(?<=^|\b(?:the|a) +)number(?= +for\b)|\btel\b|(?:電話|携帯|でんわ)の?(?:番号|ばんごう)|連絡先/g,
   },
   {
     kind: 'amount',
@@ -31,9 +31,9 @@ const FACTS: FactCues[] = [
   {
     kind: 'day',
     asking:
-      /\b(?:when|(?:what|which) +(?:time|day|date))\b|いつ(?![もか])(?:から|まで|ごろ|頃)?|何(?:時(?![間代])|月何日|日(?!間)|曜日?)(?:から|まで|ごろ|頃)?|なんじ/g,
+      /\b(?:when|(?:what|which) +(?:time|day|date))\b|いつ(?!も|か(?!ら))(?:から|まで|ごろ|頃)?|何(?:時(?![間代])|月何日|日(?!間)|曜日?)(?:から|まで|ごろ|頃)?|なんじ/g,
     naming:
-      /(?<!\b(?:to|of) +)\bdates?\b|(?<!\b(?:full|part|on|in|one|first)[- ])\btimes?\b|日時|日にち|日付|日程/g,
+      /(?<!\b(?:to|of) +)\bdates?\b(?! +night)|(?<!\b(?:full|part|on|in|one|first)[- ])\btimes?\b(?![- ]+(?:off|sheet|zone|share))|日時|日にち|日付|日程/g,
     implying: /\b(?:deadline|due|expir\w+)\b|期限|期日|締め?切/,
   },
   {
@@ -62,7 +62,7 @@ const ASKING = new RegExp(
 );
 
 const OFFER =
-  /\b(?:coupons?|discounts?|promo(?:tions?)?|vouchers?|bargains?|clearance|newsletters?|black friday|cyber monday|deals|(?:any|good|best|special) deal|(?:on|any|\w+er|spring|autumn|fall|flash) sales?|sales? (?:at|on|ends?)|(?<!\bjob )offers|special offer|(?:sale|deal|offer) code)\b|(?:%|percent) off\b|^\W*(?:\w+ +)?sale\W*$|クーポン|セール(?!ス)|割引|値引|キャンペーン|特典|特売|お得|バーゲン|メルマガ|優待|半額|%オフ|%off/;
+  /\b(?:coupons?|discounts?|promos?|promotions|vouchers?|bargains?|clearance|newsletters?|black friday|cyber monday|deals|(?:any|good|best|special) deal|(?:on|any|\w+er|spring|autumn|fall|flash) sales?|sales? (?:at|on|ends?)|(?<!\bjob )offers(?= *\??$| +(?:from|on|at)\b)|special offer|(?:sale|deal|offer) code)\b|(?:%|percent) off\b|^\W*(?:\w+ +)?sale\W*$|クーポン|セール(?!ス)|割引|値引|キャンペーン|特典|特売|お得|バーゲン|メルマガ|優待|半額|%オフ|%off/;
 
 /** Words for a kind of file, and the extensions that they mean. */
 const FILE_KINDS: [RegExp, string][] = [
