@@ -50,6 +50,8 @@ export interface Invitation {
   starts: string[];
   /** The line of the stored text that says when it is. */
   when: Span;
+  /** Where it moves or cancels one occurrence of a series only: that one's original start. */
+  occurrence?: string;
 }
 
 /** What keeps a mail's text from being read. */

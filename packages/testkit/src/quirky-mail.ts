@@ -21,6 +21,16 @@ const OLDER_MAIL = [
 ].join('\n');
 const OLDER_TEXT =
   '---------- Forwarded message ----------\nFrom: Desk <desk@example.com>\nSubject: 会議\n\nRoom 4';
+const PICNIC = [
+  'BEGIN:VCALENDAR',
+  'BEGIN:VEVENT',
+  'SUMMARY:Picnic',
+  'DTSTART:20260509T120000',
+  'END:VEVENT',
+  'END:VCALENDAR',
+].join('\n');
+const PICNIC_TEXT = 'Picnic\nWhen: Sat 9 May 2026, 12:00';
+const STUB = 'Please turn on HTML to see this message.';
 const MANY_LINES = Array.from({ length: 30 }, (_, index) => `Item ${index}`);
 
 /** Invented messages with one quirk each. A file and an import must both read them this way. */
@@ -70,9 +80,29 @@ export const QUIRKY_MAIL: QuirkyMail[] = [
     ['logo.png'],
   ],
   [
-    'an invitation',
+    'a calendar without an event',
     multipart('alternative', html('Rich'), part('text/calendar', 'BEGIN:VCALENDAR')),
     'Rich',
+    [],
+  ],
+  ['an invitation as the only part', part('text/calendar', PICNIC), PICNIC_TEXT, []],
+  [
+    'an invitation as an alternative and a file',
+    multipart(
+      'mixed',
+      multipart('alternative', plain('Hello'), html('Rich'), part('text/calendar', PICNIC)),
+      part('application/ics; name=invite.ics', PICNIC),
+    ),
+    `${PICNIC_TEXT}\n\nHello`,
+    ['invite.ics'],
+  ],
+  ['an attached calendar', withText(part('text/calendar; name=a.ics', PICNIC)), 'Hello', ['a.ics']],
+  ['a stub', multipart('alternative', plain(STUB), html('Rich')), 'Rich', []],
+  ['a stub beside pictures', multipart('alternative', plain(STUB), html('<img>')), STUB, []],
+  [
+    'a stub above a footer',
+    multipart('mixed', multipart('alternative', plain(STUB), html('Rich')), plain('Footer')),
+    'Rich\n\nFooter',
     [],
   ],
   [
@@ -135,7 +165,7 @@ export const QUIRKY_MAIL: QuirkyMail[] = [
     'a message attached as a file',
     withText(part('message/rfc822', OLDER_MAIL, 'Content-Disposition: attachment; filename=a.eml')),
     'Hello',
-    ['a.eml'],
+    ['a.eml', 'map.pdf'],
   ],
   ['a boundary that never occurs', part('multipart/mixed; boundary=x', 'Hello'), 'Hello', []],
   [

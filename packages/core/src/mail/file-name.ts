@@ -1,6 +1,6 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import PostalMime, { decodeWords } from 'postal-mime';
-import { decodeHeaderBytes } from './charset';
+import { decodeHeaderBytes } from './header';
 import type { MimePart } from './mime-part';
 import { parsePartHeader } from './part-header';
 import { toLine } from './stored-text';
@@ -9,7 +9,7 @@ import { toLine } from './stored-text';
 export async function readFileName(
   part: MimePart,
   partHeader: Uint8Array | undefined,
-  bodyCharset: string | null,
+  bodyCharset: string | undefined,
 ): Promise<string> {
   const { parameters, dispositionParameters } = partHeader?.length
     ? parsePartHeader(latin1toString(partHeader))
@@ -24,7 +24,7 @@ export async function readFileName(
 async function readParameter(
   parameters: Record<string, string>,
   name: string,
-  bodyCharset: string | null,
+  bodyCharset: string | undefined,
 ): Promise<string> {
   const decode = (value = ''): string => decodeHeaderBytes(latin1fromString(value), bodyCharset);
   const pieces = Object.keys(parameters)

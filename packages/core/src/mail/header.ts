@@ -1,9 +1,8 @@
-import { addressParser, decodeWords } from 'postal-mime';
+import { addressParser, decodeText, decodeWords } from 'postal-mime';
 import type { MailContent, Person } from '../model';
 import { sliceWhole } from '../text/characters';
 import { memoize } from '../text/memoize';
 import { formatPerson, personOf } from '../text/people';
-import { decodeHeaderBytes } from './charset';
 import { fieldValue, splitFields, valueOf, type HeaderField } from './header-block';
 import { MAX_BULK_HEADER_LENGTH, MAX_REFERENCES } from './limits';
 import { toLine } from './stored-text';
@@ -37,6 +36,7 @@ export interface MailHeader extends Pick<
   date: string;
 }
 
+const NO_HEADER_CHARSET = /^(?:utf|iso-8859-1$|windows-1252$)/;
 const MESSAGE_ID = /<[^<>]+>/g;
 const ADDRESS = /[\w+-]+(?:\.[\w+-]+)*@[\w-]+(?:\.[\w-]+)*/.source;
 const NAME = /[\w.'-]+(?: [\w.'-]+)*/.source;
@@ -60,7 +60,19 @@ export function readPeople(field: string): readonly Person[] {
   return arePlain ? entries.map(personOf) : parsePeople(field);
 }
 
-export function readHeader(bytes: Uint8Array, bodyCharset: string | null): MailHeader {
+/**
+ * Raw bytes in a header have no label. Older mailers write them in the body's charset, unless that
+ * is one that they name by default or that cannot hold a header.
+ */
+export function decodeHeaderBytes(bytes: Uint8Array, bodyCharset?: string): string {
+  return decodeText(
+    bytes,
+    NO_HEADER_CHARSET.test(bodyCharset ?? '') ? undefined : bodyCharset,
+    false,
+  );
+}
+
+export function readHeader(bytes: Uint8Array, bodyCharset?: string): MailHeader {
   const fields = splitFields(decodeHeaderBytes(bytes, bodyCharset));
   const line = (name: string): string => toLine(fieldValue(fields, name));
   const people = (name: string): Person[] =>

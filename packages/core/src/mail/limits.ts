@@ -21,3 +21,16 @@ export const MAX_REFERENCES = 20;
 
 /** Of a header that tells bulk mail. The rest is a tracking token. */
 export const MAX_BULK_HEADER_LENGTH = 100;
+
+/** Starts kept of one invitation: a year of a daily series. */
+export const MAX_STARTS = 366;
+
+/** Work on one calendar's rules. A daily series that began ten years ago takes about half. */
+export const MAX_REPETITION_STEPS = 10_000;
+
+/** Days, months and hours that one rule names. Each multiplies the work of a step. */
+export const MAX_RULE_VALUES = 40;
+
+/** Different events in one calendar, such as the legs of a journey, and their zones. */
+export const MAX_CALENDAR_EVENTS = 20;
+export const MAX_CALENDAR_ZONES = 20;

@@ -35,3 +35,35 @@ export interface SectionRequest {
 export function subsection(section: string, name: string | number): string {
   return section ? `${section}.${name}` : `${name}`;
 }
+
+export function hasValidType({ type }: MimePart): boolean {
+  const slash = type.indexOf('/');
+  return slash > 0 && slash < type.length - 1;
+}
+
+export function isMultipart(part: MimePart): boolean {
+  return part.type.startsWith('multipart/');
+}
+
+export function isForwarded(part: MimePart): boolean {
+  return part.type === 'message/rfc822';
+}
+
+export function isHtml(part: MimePart): boolean {
+  return part.type === 'text/html';
+}
+
+export function isEncoded(part: MimePart): boolean {
+  return part.encoding === 'base64' || part.encoding === 'quoted-printable';
+}
+
+export function isNamed(part: MimePart): boolean {
+  const parameters = Object.entries({ ...part.parameters, ...part.dispositionParameters });
+  return parameters.some(([name, value]) => value !== '' && /^(?:file)?name(?:\*|$)/.test(name));
+}
+
+/** The declared label. Servers say `us-ascii` for a part that declares none. */
+export function charsetOf(part: MimePart): string | undefined {
+  const label = /^[\s"']*([\w.:-]+)/.exec(part.parameters.charset ?? '')?.[1]?.toLowerCase();
+  return label === 'us-ascii' ? undefined : label;
+}

@@ -1,4 +1,3 @@
-import { allot, type SizedSection } from './allot';
 import { FORWARDED_HEADER_SECTION, HEADER_SECTION } from './header';
 import { layOut, preferredParts, type MailLayout } from './layout';
 import {
@@ -7,12 +6,29 @@ import {
   MAX_MESSAGE_BYTES,
   MAX_PART_HEADER_BYTES,
 } from './limits';
-import type { MailOutline, MimePart, SectionRequest } from './mime-part';
-import { hasValidType, isForwarded, isMultipart, isNamed } from './part-kinds';
+import {
+  hasValidType,
+  isForwarded,
+  isMultipart,
+  isNamed,
+  type MailOutline,
+  type MimePart,
+  type SectionRequest,
+} from './mime-part';
 
 export interface DescribedOutline extends MailOutline {
   structure: MimePart;
+  /** Where only the start of the message was described, the part in which it ends. */
+  cutPart?: MimePart;
 }
+
+/** A section, and the most bytes that it can hold. */
+interface SizedSection {
+  section: string;
+  size: number;
+}
+
+const SIZE_STEP = 65_536;
 
 /** What to fetch of a message first: its header fields, then the text that will be kept. */
 export function planSections(outline: MailOutline): SectionRequest[] {
@@ -25,14 +41,19 @@ export function planSections(outline: MailOutline): SectionRequest[] {
 export function isFetchedInParts(outline: MailOutline): outline is DescribedOutline {
   const { structure, size } = outline;
   if (!structure || hidesText(structure)) return false;
-  if (structure.children.length === 0 || size > MAX_MESSAGE_BYTES) return true;
+  if (size > MAX_MESSAGE_BYTES || countParts(structure) <= MAX_FETCHED_PARTS) return true;
   const parts = layOut(structure).blocks.flatMap((block) => [block.preferred, block.fallback]);
   return parts.flat().length <= MAX_FETCHED_PARTS;
 }
 
-export function planFirstRound(outline: DescribedOutline, layout: MailLayout): SectionRequest[] {
+/** The calendar comes before the text, which may use up the limit. */
+export function planFirstRound(
+  outline: DescribedOutline,
+  layout: MailLayout,
+  parts = [...layout.calendars.slice(0, 1), ...preferredParts(layout.blocks)],
+): SectionRequest[] {
   const header = { section: HEADER_SECTION, size: headerSize(outline.size, [outline.structure]) };
-  const texts = sizedTexts(outline, preferredParts(layout.blocks));
+  const texts = sizedTexts(outline, parts);
   const partHeaders = layout.doubtfulFiles
     .slice(0, Math.max(MAX_FETCHED_PARTS - texts.length, 0))
     .map((file) => ({ section: partHeaderSection(file), size: MAX_PART_HEADER_BYTES }));
@@ -66,10 +87,35 @@ function sizedTexts(outline: MailOutline, parts: MimePart[]): SizedSection[] {
   }));
 }
 
+/**
+ * Shares out `budget` in order. Where there is room, sizes are rounded up: messages that ask alike
+ * share one FETCH command, and a server that only estimates sizes loses no text.
+ */
+function allot(sections: SizedSection[], budget: number): SectionRequest[] {
+  const rounded = sections.map(({ section, size }) => ({
+    section,
+    maxBytes: Math.ceil(size / SIZE_STEP) * SIZE_STEP,
+  }));
+  if (rounded.reduce((sum, { maxBytes }) => sum + maxBytes, 0) <= budget) return rounded;
+
+  const exact: SectionRequest[] = [];
+  let left = budget;
+  for (const { section, size } of sections) {
+    if (left <= 0) break;
+    exact.push({ section, maxBytes: Math.min(size, left) });
+    left -= size;
+  }
+  return exact;
+}
+
 /** A header is no longer than what its message holds besides content, if the sizes add up. */
 function headerSize(messageSize: number, body: MimePart[]): number {
   const rest = messageSize - contentSize(body);
   return rest > 0 ? Math.min(rest, MAX_HEADER_BYTES) : MAX_HEADER_BYTES;
+}
+
+function countParts({ children }: MimePart): number {
+  return children.reduce((sum, child) => sum + countParts(child), 1);
 }
 
 function contentSize(parts: MimePart[]): number {

@@ -7,6 +7,7 @@ import { readRawMail } from './read-raw-mail';
 
 const NOW = new Date('2026-04-01T00:00:00Z');
 const read = (text: string) => readRawMail(rawMail(text), NOW);
+const plain = (text: string) => part('text/plain', text);
 
 describe('readRawMail', () => {
   it.each(QUIRKY_MAIL)('reads %s', async (_kind, mail, bodyText, attachmentNames) => {
@@ -49,6 +50,40 @@ describe('readRawMail', () => {
   });
 });
 
+describe('locked text', () => {
+  const winmail = part('application/ms-tnef; name=winmail.dat', 'x');
+  const pgp = [
+    part('application/pgp-encrypted', 'Version: 1'),
+    part('application/octet-stream', 'x'),
+  ];
+
+  it.each([
+    ['winmail.dat', multipart('mixed', plain(''), winmail), 'winmail'],
+    ['winmail.dat beside the text', multipart('mixed', plain('Hello'), winmail), null],
+    ['smime.p7m', part('application/pkcs7-mime; name=smime.p7m', 'x'), 'smime'],
+    ['a signed document', part('application/pkcs7-mime; name=deed.pdf.p7m', 'x'), null],
+    ['PGP/MIME', multipart('encrypted', ...pgp), 'encrypted'],
+    ['inline PGP', plain('-----BEGIN PGP MESSAGE-----\n\nx'), 'encrypted'],
+    ['an inline signature', plain('-----BEGIN PGP SIGNED MESSAGE-----\n\nHello'), null],
+    [
+      'a signature',
+      multipart('signed', plain(''), part('application/pkcs7-signature; name=smime.p7s', 'x')),
+      null,
+    ],
+    [
+      'an attached encrypted message',
+      part(
+        'message/rfc822',
+        multipart('encrypted', ...pgp),
+        'Content-Disposition: attachment; filename=a.eml',
+      ),
+      null,
+    ],
+  ])('of %s', async (_kind, mail, locked) => {
+    expect((await read(mail)).locked).toBe(locked);
+  });
+});
+
 describe('the cut', () => {
   const header = 'Subject: Long\r\n\r\n';
   const room = MAX_MESSAGE_BYTES - header.length;
@@ -73,7 +108,24 @@ describe('the cut', () => {
 
   it('marks a message whose file alone is over the limit', async () => {
     const mail = multipart('mixed', part('text/plain', 'Hello'), file('filename=a.pdf', 300_000));
-    expect(await read(mail)).toMatchObject({ truncated: true, bodyText: 'Hello' });
+    expect(await read(mail)).toMatchObject({ truncated: true, textCut: false, bodyText: 'Hello' });
+  });
+
+  it.each([
+    ['the text', [plain('a'.repeat(3e5))], true],
+    ['a text that is never reached', [plain('a'.repeat(MAX_MESSAGE_BYTES)), plain('b')], true],
+    [
+      'the HTML that is not read',
+      [multipart('alternative', plain('a'), part('text/html', 'a'.repeat(3e5)))],
+      false,
+    ],
+    ['a file after the text', [plain('a'), file('filename=a.pdf', 3e5)], false],
+  ])('says whether text was lost when the limit falls in %s', async (_kind, parts, textCut) => {
+    const bytes = rawMail(multipart('mixed', ...parts));
+    expect(await readRawMail(bytes, NOW)).toMatchObject({ truncated: true, textCut });
+    const onServer = { size: bytes.length, internalDate: null, structure: null };
+    const start = bytes.subarray(0, MAX_MESSAGE_BYTES);
+    expect(await readRawMail(start, NOW, onServer)).toMatchObject({ truncated: true, textCut });
   });
 
   it.each([
@@ -91,7 +143,7 @@ describe('the cut', () => {
 
   it('cuts again when decoding makes the text larger', async () => {
     const mail = await read(part('text/plain; charset=shift_jis', '\xb1'.repeat(200_000)));
-    expect(mail.truncated).toBe(true);
+    expect(mail).toMatchObject({ truncated: true, textCut: true });
     expect(mail.bodyText).toBe('ｱ'.repeat(Math.floor(MAX_MESSAGE_BYTES / 3)));
   });
 

@@ -1,10 +1,11 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { MailContent } from '../model';
 import { layOut } from './layout';
-import type { MailOutline } from './mime-part';
-import { planFirstRound } from './plan';
+import { MAX_MESSAGE_BYTES } from './limits';
+import type { MailOutline, MimePart, SectionRequest } from './mime-part';
+import { planFirstRound, planSecondRound, type DescribedOutline } from './plan';
 import { describeRawMail } from './raw-structure';
-import { readSections, type ReadMail } from './read-sections';
+import { SectionReader } from './section-reader';
 
 /** A byte order mark, then an mbox separator line: both belong to the file, not to the message. */
 const FILE_PREFIX = /^(?:\xef\xbb\xbf)?(?:From (?!\s*:).*\r?\n)?/;
@@ -23,15 +24,30 @@ export async function readRawMail(
   const prefix = FILE_PREFIX.exec(latin1toString(file.subarray(0, MAX_PREFIX_BYTES)));
   const bytes = file.subarray(prefix?.[0].length);
   const { structure, section } = describeRawMail(bytes);
-  const outline = { size: bytes.length, internalDate: null, ...onServer, structure };
+  const size = onServer?.size ?? bytes.length;
+  const isCut = size > file.length && file.length >= MAX_MESSAGE_BYTES;
+  const outline: DescribedOutline = {
+    size,
+    internalDate: onServer?.internalDate ?? null,
+    structure,
+    cutPart: isCut ? lastPart(structure) : undefined,
+  };
+  const layout = layOut(structure);
+  const reader = new SectionReader(outline, layout);
 
-  const sections: Uint8Array[] = [];
-  let read: ReadMail = { more: planFirstRound(outline, layOut(structure)) };
-  while ('more' in read) {
-    for (const request of read.more) {
-      sections.push(section(request.section).subarray(0, request.maxBytes));
-    }
-    read = await readSections(outline, sections, { now, deliveredAfter });
+  function serve(requests: SectionRequest[]): Uint8Array[] {
+    const sections = requests.map((it) => section(it.section).subarray(0, it.maxBytes));
+    reader.take(requests, sections);
+    return sections;
   }
-  return read.content;
+
+  const firstRound = serve(planFirstRound(outline, layout));
+  const fallbacks = await reader.findFallbacks();
+  serve(planSecondRound(outline, fallbacks, firstRound));
+  return reader.readContent(fallbacks, { now, deliveredAfter });
+}
+
+function lastPart(part: MimePart): MimePart {
+  const last = part.children[part.children.length - 1];
+  return last ? lastPart(last) : part;
 }

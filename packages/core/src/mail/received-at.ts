@@ -1,6 +1,10 @@
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-/** A clock that was never set says 1970 or 1980. */
 const FIRST_MOMENT = Date.UTC(1981, 0);
+
+/** A clock that was never set says 1970 or 1980. */
+export function isUnset(date: Date): boolean {
+  return date.getTime() < FIRST_MOMENT;
+}
 
 /** What the importer knows of a message's arrival. */
 export interface Arrival {
@@ -20,9 +24,9 @@ export function chooseReceivedAt(
   { now, deliveredAfter }: Arrival,
 ): string {
   if (internalDate === null) return (sent ?? now).toISOString();
-  if (!sent || sent.getTime() < FIRST_MOMENT) return internalDate;
-  const arrived = new Date(internalDate).getTime();
-  if (arrived < FIRST_MOMENT) return sent.toISOString();
+  if (!sent || isUnset(sent)) return internalDate;
+  const arrived = new Date(internalDate);
+  if (isUnset(arrived)) return sent.toISOString();
   if (deliveredAfter && internalDate >= deliveredAfter) return internalDate;
-  return arrived - sent.getTime() > WEEK_MS ? sent.toISOString() : internalDate;
+  return arrived.getTime() - sent.getTime() > WEEK_MS ? sent.toISOString() : internalDate;
 }

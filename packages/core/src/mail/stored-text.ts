@@ -1,10 +1,11 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { INVISIBLE } from '../text/characters';
 import { MAX_MESSAGE_BYTES } from './limits';
 
 // eslint-disable-next-line no-control-regex -- They are what is being removed.
 const BREAK = /[\0-\x1f\x7f][\0- \x7f]*/g;
 /** A plain part of nothing but spaces and zero-width marks must give way to the HTML one. */
-const VISIBLE = /[^\s\u00ad\u200b\u200c\u2060]/;
+const VISIBLE = new RegExp(`[^\\s${INVISIBLE}]`);
 
 /** A subject or a name: a fold, a tab or a control character becomes one space. */
 export function toLine(text: string): string {
@@ -27,6 +28,11 @@ export function cutToLimit(text: string): string {
   let end = MAX_MESSAGE_BYTES;
   while (isContinuationByte(bytes[end] ?? 0)) end -= 1;
   return utf8toStringLoose(bytes.subarray(0, end));
+}
+
+/** Whether another character might not have fitted. */
+export function fillsLimit(text: string): boolean {
+  return utf8fromStringLoose(text).length > MAX_MESSAGE_BYTES - 4;
 }
 
 function isContinuationByte(byte: number): boolean {

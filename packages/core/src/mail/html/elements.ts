@@ -19,6 +19,15 @@ export const BLOCKS = names(
 
 export const CELLS = names('td th');
 
+/** How an element that is inline by its name is drawn: on lines of its own, or as a box in a line. */
+export type Box = 'block' | 'inline' | null;
+
+/** From a value of CSS's `display`. */
+export function boxOf(display = ''): Box {
+  if (/^(?:block|flex|grid|list-item|table|table-row)$/.test(display)) return 'block';
+  return /^(?:inline-|table-cell)/.test(display) ? 'inline' : null;
+}
+
 export const NOT_INLINE = new Set([...PARAGRAPHS, ...BLOCKS, ...CELLS, ...UNSEEN]);
 
 /** For a start tag, the open elements that it ends although their end tag was left out. */

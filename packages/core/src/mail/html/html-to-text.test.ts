@@ -126,3 +126,26 @@ describe('htmlToText on generated HTML', () => {
     fc.assert(property, propertyRuns(1000));
   });
 });
+
+describe('words that only their boxes keep apart', () => {
+  it.each([
+    [
+      '<span style="display: block">Total</span><span style="DISPLAY:block">Due</span>',
+      'Total\nDue',
+    ],
+    [
+      '<style>.row{display:block}</style><b class="a row">Gate</b><b class=row>Seat</b>',
+      'Gate\nSeat',
+    ],
+    [
+      '<span style="display:inline-block">Men</span><span style="display:inline-block">Kids</span>',
+      'Men Kids',
+    ],
+    ['<a href="/a"><b>Men</b></a><img src=x><a href="/b">Kids</a>', 'Men Kids'],
+    ['<button>Yes</button><button>No</button>', 'Yes No'],
+    ['<a href="/a">exam</a><a href="/a"><b>ple</b></a>', 'example'],
+    ['<span style="display:inline">Re</span><span>new</span><a href="/a">al</a>', 'Renewal'],
+  ])('reads %s', (html, text) => {
+    expect(htmlToText(html)).toBe(text);
+  });
+});

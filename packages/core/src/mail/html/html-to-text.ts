@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities/decode';
-import { BLOCKS, CELLS, PARAGRAPHS, VOID } from './elements';
+import { readAttribute } from './attributes';
+import { BLOCKS, CELLS, PARAGRAPHS, VOID, type Box } from './elements';
 import { findHiding } from './hiding';
 import { LineWriter } from './line-writer';
 import { OpenElements, type OpenElement } from './open-elements';
@@ -9,31 +10,48 @@ import { scanHtml } from './scan-html';
 export function htmlToText(html: string): string {
   const elements = new OpenElements();
   const writer = new LineWriter();
+  /** The attributes of the latest link, and whether nothing was written since it ended. */
+  let link = '';
+  let followsLink = false;
   scanHtml(html, {
-    text: (source) => writeText(source, elements.current, writer),
+    text(source) {
+      followsLink = false;
+      writeText(source, elements.current, writer);
+    },
     style: (css, attributes) => elements.styleSheets.add(css, attributes),
     open(name, attributes) {
-      if (!VOID.has(name) && !attributes.endsWith('/')) elements.open(name, attributes);
+      const hasContent = !VOID.has(name) && !attributes.endsWith('/');
+      if (hasContent) elements.open(name, attributes);
       if (elements.current.hidden) return;
+      if (name === 'a') {
+        // Editors split one link in two where its style changes, even inside a word.
+        const isAnother =
+          followsLink && readAttribute(attributes, 'href') !== readAttribute(link, 'href');
+        if (isAnother) writer.space();
+        link = attributes;
+      }
       if (name === 'br') {
         if (!findHiding(attributes)) writer.breakLine();
       } else if (name === 'tr') writer.startRow();
       else if (CELLS.has(name)) writer.startCell();
-      else writeEdge(name, writer);
+      else writeEdge(name, hasContent ? elements.current.box : null, writer);
     },
     close(name) {
-      if ((elements.close(name) ?? elements.current).hidden) return;
+      const closed = elements.close(name);
+      if ((closed ?? elements.current).hidden) return;
+      if (name === 'a') followsLink = true;
       if (name === 'br') writer.breakLine();
       else if (name === 'tr' || name === 'table') writer.endRow();
-      else writeEdge(name, writer);
+      else writeEdge(name, closed?.box ?? null, writer);
     },
   });
   return writer.finish();
 }
 
-function writeEdge(name: string, writer: LineWriter): void {
-  if (BLOCKS.has(name)) writer.breakBlock(1);
+function writeEdge(name: string, box: Box, writer: LineWriter): void {
+  if (box === 'block' || BLOCKS.has(name)) writer.breakBlock(1);
   else if (PARAGRAPHS.has(name)) writer.breakBlock(2);
+  else if (box || name === 'button') writer.space();
 }
 
 function writeText(source: string, element: OpenElement, writer: LineWriter): void {

@@ -1,7 +1,7 @@
+import { withoutNeedlessInvisible } from '../../text/characters';
+
 /** Anything but a single plain space. The ideographic space is content in Japanese layouts. */
 const SPACES = /[ \t\n\r\f\u00a0\u2007]{2,}|[\t\n\r\f\u00a0\u2007]/g;
-/** Newsletters pad their preview with these. A non-joiner inside a word is spelling, and stays. */
-const INVISIBLE = /\u034f|[\u00ad\u200b\u2060\ufeff]|\u200c(?![\u0600-\u0dff])/g;
 
 /** Builds lines from running text, with at most one empty line between them. */
 export class LineWriter {
@@ -26,6 +26,11 @@ export class LineWriter {
     this.atCellStart = false;
   }
 
+  /** Keeps two words apart. */
+  space(): void {
+    this.line += ' ';
+  }
+
   /** The edge of a block: edges that meet share their line ends. */
   breakBlock(lineEnds: number): void {
     if (!this.atCellStart) this.pendingBreaks = Math.max(this.pendingBreaks, lineEnds);
@@ -43,7 +48,7 @@ export class LineWriter {
 
   /** Cells of one line each share that line, even when each wraps its text in a paragraph. */
   startCell(): void {
-    this.line += ' ';
+    this.space();
     if (this.rowLine !== this.lines.length) return;
     this.pendingBreaks = 0;
     this.atCellStart = true;
@@ -60,7 +65,8 @@ export class LineWriter {
   }
 
   private endLine(): void {
-    const line = this.line.replace(INVISIBLE, '').replace(SPACES, ' ').trim();
+    // Newsletters pad their preview with invisible characters.
+    const line = withoutNeedlessInvisible(this.line).replace(SPACES, ' ').trim();
     if (line) this.lines.push(this.prefix + line);
     if (this.pendingBreaks > 1 && this.lines[this.lines.length - 1]) this.lines.push('');
     this.line = '';

@@ -1,4 +1,4 @@
-import { IMPLIED_ENDS, NOT_INLINE, UNSEEN } from './elements';
+import { IMPLIED_ENDS, NOT_INLINE, UNSEEN, type Box } from './elements';
 import { findHiding } from './hiding';
 import { StyleSheets } from './style-sheets';
 
@@ -7,6 +7,7 @@ export interface OpenElement {
   name: string;
   /** The nearest of it and its ancestors that is not inline. */
   container: string;
+  box: Box;
   hidden: boolean;
   hidesOwnText: boolean;
   preformatted: boolean;
@@ -16,6 +17,7 @@ export interface OpenElement {
 const DOCUMENT: OpenElement = {
   name: '',
   container: '',
+  box: null,
   hidden: false,
   hidesOwnText: false,
   preformatted: false,
@@ -40,9 +42,11 @@ export class OpenElements {
     const hiding = attributes && !parent.hidden ? findHiding(attributes) : null;
     this.ancestors.push(parent);
     this.counts.set(name, (this.counts.get(name) ?? 0) + 1);
+    const isInline = !NOT_INLINE.has(name);
     this.current = {
       name,
-      container: NOT_INLINE.has(name) ? name : parent.container,
+      container: isInline ? parent.container : name,
+      box: isInline && attributes ? this.styleSheets.box(name, attributes) : null,
       hidden:
         parent.hidden ||
         hiding === 'all' ||

@@ -1,4 +1,5 @@
 import { readAttribute, readDeclarations } from './attributes';
+import { boxOf, type Box } from './elements';
 
 const COMMENT = /\/\*[^]*?(?:\*\/|$)|<!--|-->/g;
 const ANY_SCREEN = /^(?:all|screen)?$/i;
@@ -7,12 +8,13 @@ const CLASS = /\.[\w-]+/g;
 const SIMPLE_SELECTOR = /^[a-z\d]*\.[\w-]+$/;
 
 /**
- * Knows the classes that a mail's style sheets hide. There is no cascade, so a class that any rule
+ * Knows the classes that a mail's style sheets hide or draw as boxes. There is no cascade, so a class that any rule
  * displays, even under a media query, keeps its text.
  */
 export class StyleSheets {
   private readonly hiddenSelectors = new Set<string>();
   private readonly displayedClasses = new Set<string>();
+  private readonly boxes = new Map<string, Box>();
 
   add(css: string, attributes: string): void {
     if (!/display/i.test(css)) return;
@@ -29,7 +31,7 @@ export class StyleSheets {
 
   hides(name: string, attributes: string): boolean {
     if (this.hiddenSelectors.size === 0) return false;
-    const classes = (readAttribute(attributes, 'class') ?? '').split(/\s+/).map((it) => `.${it}`);
+    const classes = classesOf(attributes);
     return (
       classes.some((it) => this.hiddenSelectors.has(it) || this.hiddenSelectors.has(name + it)) &&
       !classes.some((it) => this.displayedClasses.has(it)) &&
@@ -37,15 +39,33 @@ export class StyleSheets {
     );
   }
 
+  /** How an inline element is drawn, by its own style or by a class. */
+  box(name: string, attributes: string): Box {
+    const style = /display/i.test(attributes) ? readAttribute(attributes, 'style') : null;
+    const display = style && readDeclarations(style).get('display');
+    if (display) return boxOf(display);
+    if (this.boxes.size === 0) return null;
+    const boxes = classesOf(attributes).map(
+      (it) => this.boxes.get(name + it) ?? this.boxes.get(it),
+    );
+    return boxes.find(Boolean) ?? null;
+  }
+
   private addRule(selectors: string, declarations: string, isConditional: boolean): void {
     const display = /display/i.test(declarations) && readDeclarations(declarations).get('display');
     if (!display) return;
     if (display !== 'none') {
       for (const it of selectors.match(CLASS) ?? []) this.displayedClasses.add(it);
-    } else if (!isConditional) {
-      for (const selector of selectors.split(',').map((it) => it.trim())) {
-        if (SIMPLE_SELECTOR.test(selector)) this.hiddenSelectors.add(selector);
-      }
+    }
+    if (isConditional) return;
+    for (const selector of selectors.split(',').map((it) => it.trim())) {
+      if (!SIMPLE_SELECTOR.test(selector)) continue;
+      if (display === 'none') this.hiddenSelectors.add(selector);
+      else this.boxes.set(selector, boxOf(display));
     }
   }
+}
+
+function classesOf(attributes: string): string[] {
+  return (readAttribute(attributes, 'class') ?? '').split(/\s+/).map((it) => `.${it}`);
 }
