@@ -135,8 +135,8 @@ it.each([
 });
 
 it('puts compounds after the running text, so that neighbours stay neighbours', () => {
-  expect(split(termText('Wi-Fi code 518-5700 here now'))).toEqual(
-    split('wi fi code 518 5700 now wifi 5185700'),
+  expect(split(termText('Wi-Fi code 518-5700 here B-14 now'))).toEqual(
+    split('wi fi code 518 5700 b 14 now wifi 5185700'),
   );
 });
 

@@ -50,7 +50,8 @@ function readChunk(chunk: string): string {
   if (ONE_WORD.test(chunk)) return readWord(chunk);
   if (STARTS_UNSPACED.test(chunk)) return unspacedTerms(chunk);
   const running = chunk.match(WORDS)?.map(termsOfWord).join(' ') ?? '';
-  const compounds = compoundTerms(chunk);
+  // Covid-19 joined is covid and 19 again, which must not count twice.
+  const compounds = compoundTerms(chunk).filter((term) => !` ${running} `.includes(` ${term} `));
   return compounds.length === 0 ? running : running + ASIDE + compounds.join(' ') + ASIDE;
 }
 

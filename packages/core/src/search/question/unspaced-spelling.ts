@@ -1,4 +1,4 @@
-import { matchTerm } from '../../store/match-expression';
+import { matchRun, matchTerm } from '../../store/match-expression';
 import type { Sql } from '../../store/store';
 import { anyMatches, termsBeginning } from '../../store/vocabulary';
 import { fold, toKatakana } from '../../text/normalize';
@@ -42,6 +42,14 @@ function isMadeOfWords(typed: string, isKnown: (pair: string) => boolean): boole
   return isCompound(word) || isCompound(word.replace(AFFIXES, ''));
 }
 
+/** A word ends before a particle or with its run: 運動不 is only the start of 運動不足. */
+function matchWholeWord(word: string): string {
+  const pairs = bigramsOf(word);
+  return ['', ...'のをはがにでとも']
+    .map((particle) => matchRun([...pairs, word.slice(-1) + particle]))
+    .join(' OR ');
+}
+
 /** The words in kanji or katakana that are long enough to have a spelling corrected. */
 export function correctableWords(topic: string): string[] {
   return topic.match(WORDS) ?? [];
@@ -67,7 +75,8 @@ export async function unspacedCorrection(
   const variants = variantsAt(word, index, letters);
   const found = await anyMatches(sql, variants.map(matchTerm));
   const meant = variants.filter((_, at) => found[at]);
-  const best = meant.find(isEverydayWord) ?? meant[0];
+  const ends = await anyMatches(sql, meant.map(matchWholeWord));
+  const best = meant.find(isEverydayWord) ?? meant.find((_, at) => ends[at]);
   if (!best) return null;
   return { kind: 'correction', terms: bigramsOf(best), word: toKatakana(best), typed };
 }
