@@ -1,8 +1,8 @@
 import { dayOf, dayOfSerial, daysIn, startOfDay, weekdayOf, type Serial } from '../dates/days';
 import { findDates } from '../dates/find-dates';
-import { fold } from '../dates/fold';
-import { DAY_FORMS, readDates } from '../dates/read-dates';
-import { sourceOf, type Reading } from '../dates/reading';
+import { plainForm } from '../dates/plain-form';
+import { contextOf, readDates } from '../dates/read-dates';
+import type { DateMatch } from '../dates/date-match';
 import { findTimes, type FoundTime } from '../dates/times';
 import type { Day, Message, Span } from '../model';
 import { findAmounts } from '../insight/facts/amounts';
@@ -25,7 +25,7 @@ interface HeldDate extends Span {
 
 /** A source is only read for the kinds of fact that the answer states. */
 function check<Stated extends Span, Held>(
-  stated: Stated[],
+  stated: readonly Stated[],
   sources: Source[],
   read: (source: Source) => Held,
   evidenceIn: (held: Held, fact: Stated) => Span[],
@@ -39,7 +39,7 @@ function check<Stated extends Span, Held>(
 }
 
 /** Compares only as much as the answer says: "October 9" fits any year, and "Friday" any week. */
-function isSameDay({ kind, written }: Reading, stated: Serial, held: Day): boolean {
+function isSameDay({ kind, written }: DateMatch, stated: Serial, held: Day): boolean {
   if (kind === 'weekday') return startOfDay(held).getDay() === (weekdayOf(stated) + 1) % 7;
   const day = dayOfSerial(stated);
   if (kind === 'dayOfMonth') return held.endsWith(day.slice(-'DD'.length));
@@ -47,9 +47,9 @@ function isSameDay({ kind, written }: Reading, stated: Serial, held: Day): boole
 }
 
 function sameWords(words: string, text: string): Span[] {
-  const start = fold(text).indexOf(fold(words));
+  const start = plainForm(text).indexOf(plainForm(words));
   const end = start + words.length;
-  const isInsideNumber = /\d/.test(fold(text.charAt(start - 1) + text.charAt(end)));
+  const isInsideNumber = /\d/.test(plainForm(text.charAt(start - 1) + text.charAt(end)));
   return start < 0 || isInsideNumber ? [] : [{ start, end }];
 }
 
@@ -61,7 +61,7 @@ function checkDates(answer: string, sources: Source[], now: Date): Fact[] {
       { start: text.length, end: text.length, days: [dayOf(receivedAt)] },
     ],
   });
-  const stated = readDates(DAY_FORMS, sourceOf(answer, now, false));
+  const stated = readDates(contextOf(answer, now));
   return check(stated, sources, read, ({ text, dates }, fact) => {
     const [first = [], last = []] = [fact.from, fact.to].map((end) =>
       dates.filter(({ days }) => days.some((day) => isSameDay(fact, end, day))),
@@ -75,7 +75,7 @@ function checkDates(answer: string, sources: Source[], now: Date): Fact[] {
 /** "7:00" and "7時" do not say which half of the day they mean; "07:00" and "7 am" do. */
 function readings(text: string, { start, end, time }: FoundTime, latestOpenHour: number): string[] {
   const hour = Number(
-    /^([1-9]\d?)(?::\d\d|時.*| o'?clock)?$/.exec(fold(text.slice(start, end)))?.[1],
+    /^([1-9]\d?)(?::\d\d|時.*| o'?clock)?$/.exec(plainForm(text.slice(start, end)))?.[1],
   );
   if (!(hour <= latestOpenHour)) return [time];
   return [hour, hour + 12].map((each) => `${String(each).padStart(2, '0')}${time.slice(2)}`);

@@ -1,4 +1,4 @@
-import { fold } from '../dates/fold';
+import { plainForm } from '../dates/plain-form';
 
 /** The id under which the result at `index` is offered to a model or server. */
 export function shortId(index: number): string {
@@ -85,7 +85,7 @@ type Replace = (match: string, asWritten: string) => string | null;
 function rewrite(text: string, pattern: RegExp, replace: Replace): string {
   let result = '';
   let position = 0;
-  for (const match of fold(text).matchAll(pattern)) {
+  for (const match of plainForm(text).matchAll(pattern)) {
     const end = match.index + match[0].length;
     const replacement = replace(match[0], text.slice(match.index, end));
     if (replacement === null) continue;

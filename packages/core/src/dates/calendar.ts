@@ -1,27 +1,46 @@
-import { ahead, behind, holdsAt } from '../text/sticky';
+import dayjs, { type Dayjs } from 'dayjs';
+import weekdayPlugin from 'dayjs/plugin/weekday';
 import type { Span } from '../model';
-import { partsOf, serialOf, weekdayOf, type Serial } from './days';
+import { dayOfSerial, partsOf, serialOf, weekdayOf, type Serial } from './days';
 import { FIRST_YEAR, LAST_YEAR } from './limits';
-import type { Kind, Meaning, Source, WrittenDate } from './reading';
+import type { DateKind, DateMeaning, DateContext, WrittenDate } from './date-match';
+import { holds, shows } from './signs';
+
+dayjs.extend(weekdayPlugin);
+
+/** Weeks run from Monday to Sunday, whatever the device's language. */
+const MONDAY_FIRST: ILocale = { name: 'monday-first', weekStart: 1, formats: {}, relativeTime: {} };
+const HALF_A_YEAR = 182;
+
+export function dateOfSerial(serial: Serial): Dayjs {
+  return dayjs(dayOfSerial(serial));
+}
+
+export function serialOfDate(date: Dayjs): Serial {
+  return serialOf(date.year(), date.month() + 1, date.date());
+}
 
 function existing(year: number, month: number, day: number): Serial | null {
   const serial = serialOf(year, month, day);
-  return day >= 1 && serial < serialOf(year, month + 1, 1) ? serial : null;
+  return day >= 1 && (day <= 28 || serial < serialOf(year, month + 1, 1)) ? serial : null;
 }
 
 /** Every day within reach of `around` that the written parts could mean, in order. */
 export function candidatesFor({ year, month, day }: WrittenDate, around: Serial): Serial[] {
   if (month !== undefined && (month < 1 || month > 12)) return [];
   if (year !== undefined && (year < FIRST_YEAR || year > LAST_YEAR)) return [];
+  if (year !== undefined && month !== undefined) {
+    const serial = existing(year, month, day);
+    return serial === null ? [] : [serial];
+  }
   const here = partsOf(around);
   const found: Serial[] = [];
   // Two years either way always hold a February 29.
-  const reach = year === undefined ? 2 : 0;
-  for (let step = -reach; step <= reach; step++) {
+  for (let step = -2; step <= 2; step++) {
     const serial =
       month === undefined
         ? existing(here.year, here.month + step, day)
-        : existing((year ?? here.year) + step, month, day);
+        : existing(here.year + step, month, day);
     if (serial !== null) found.push(serial);
   }
   return found;
@@ -37,23 +56,38 @@ export function nearest(days: Serial[], target: Serial): Serial | undefined {
 }
 
 /** A missing year is the one nearest today. Null for a day that does not exist. */
-export function writtenDay(kind: Kind, written: WrittenDate, source: Source): Meaning | null {
-  const day = nearest(candidatesFor(written, source.today), source.today);
+export function writtenDay(
+  kind: DateKind,
+  written: WrittenDate,
+  context: DateContext,
+): DateMeaning | null {
+  const { today } = context;
+  const { year, month = 0 } = written;
+  const thisYears =
+    !year && month >= 1 && month <= 12 && existing(context.year, month, written.day);
+  const day =
+    thisYears && Math.abs(thisYears - today) < HALF_A_YEAR
+      ? thisYears
+      : nearest(candidatesFor(written, today), today);
   return day === undefined ? null : { kind, from: day, to: day, written };
 }
 
 /** "The 20th of next month". */
-export function dayInMonth(monthsAhead: number, day: number, source: Source): Meaning | null {
-  const serial = existing(source.year, source.month + monthsAhead, day);
+export function dayInMonth(
+  monthsAhead: number,
+  day: number,
+  context: DateContext,
+): DateMeaning | null {
+  const serial = existing(context.year, context.month + monthsAhead, day);
   return serial === null ? null : { kind: 'relative', from: serial, to: serial };
 }
 
 /** "The 20th": the next one, or the last one in a sentence about the past. */
-export function dayOfMonth(day: number, source: Source, span: Span): Meaning | null {
-  const days = candidatesFor({ day }, source.today);
-  const serial = speaksOfThePast(source, span)
-    ? days.filter((candidate) => candidate <= source.today).pop()
-    : days.find((candidate) => candidate >= source.today);
+export function dayOfMonth(day: number, context: DateContext, span: Span): DateMeaning | null {
+  const days = candidatesFor({ day }, context.today);
+  const serial = speaksOfThePast(context, span)
+    ? days.filter((candidate) => candidate <= context.today).pop()
+    : days.find((candidate) => candidate >= context.today);
   if (serial === undefined) return null;
   return { kind: 'dayOfMonth', from: serial, to: serial, written: { day } };
 }
@@ -65,7 +99,7 @@ const LOOKING_AHEAD_DAYS = 10;
 export function nearestOnWeekday(
   written: WrittenDate,
   weekday: number,
-  { today }: Source,
+  { today }: DateContext,
 ): Serial | undefined {
   return nearest(
     candidatesFor(written, today).filter((day) => weekdayOf(day) === weekday),
@@ -73,9 +107,23 @@ export function nearestOnWeekday(
   );
 }
 
+/** "Fri 20", where a near month has such a day. */
+export function dayOnWeekday(
+  day: number,
+  weekday: number,
+  context: DateContext,
+  doubtful = false,
+): DateMeaning | null {
+  const written = { day };
+  const serial = nearestOnWeekday(written, weekday, context);
+  // A heading may still give a row its month.
+  const from = serial ?? (doubtful ? candidatesFor(written, context.today)[0] : undefined);
+  return from === undefined ? null : { kind: 'dayOfMonth', from, to: from, written, doubtful };
+}
+
 /** The century that puts a two-digit year at most 20 years ahead. */
-export function fullYear(twoDigits: number, source: Source): number {
-  return twoDigits + (2000 + twoDigits > source.year + 20 ? 1900 : 2000);
+export function fullYear(twoDigits: number, context: DateContext): number {
+  return twoDigits + (2000 + twoDigits > context.year + 20 ? 1900 : 2000);
 }
 
 /** `from` itself, if it is that weekday. */
@@ -84,34 +132,26 @@ export function nextWeekday(weekday: number, from: Serial): Serial {
 }
 
 export function weekdayInWeek(weekday: number, weeksAhead: number, today: Serial): Serial {
-  return today - weekdayOf(today) + weeksAhead * 7 + weekday;
+  const date = dateOfSerial(today).locale(MONDAY_FIRST);
+  return serialOfDate(date.weekday(weeksAhead * 7 + weekday));
 }
 
 /** "On Friday": the next one, or the last one in a sentence about the past. */
-export function looseWeekday(weekday: number, source: Source, span: Span): Serial {
-  return nextWeekday(weekday, source.today - (speaksOfThePast(source, span) ? 6 : 0));
+export function looseWeekday(weekday: number, context: DateContext, span: Span): Serial {
+  return nextWeekday(weekday, context.today - (speaksOfThePast(context, span) ? 6 : 0));
 }
 
-const CLAUSE = '[^.,;!?\\n。、]';
-const PAST_VERB =
-  'was|were|had|did|went|came|saw|met|said|told|spoke|got|took|sent|left|paid|bought|' +
-  '(?:announc|arriv|call|happen|report|discuss|mention|receiv|talk|visit|attend|miss)ed|' +
-  'thanks for|thank you for';
-const PAST_BEFORE = behind(`\\b(?:${PAST_VERB})\\b${CLAUSE}{0,50}`, '\\bsince (?:the )?');
-const PAST_AFTER = ahead(
-  `(?:'s)?(?: \\w{1,12})? (?:was|were|went)\\b`,
-  `${CLAUSE}{0,14}(?:ありがとう|お疲れ|お世話になりまし|届いた|来た|きた|もらった|届きまし)`,
-  '(?<=月)のメール',
-);
-const FUTURE_BEFORE = behind(
-  `(?:\\b(?:will|would|can|could|should|is|are|due|if|going|coming|hoping|wondering|thinking|planning)|'ll|'d)\\b${CLAUSE}{0,50}`,
-  '\\b(?:to|for|until|till|by|before) (?:this |the )?',
-);
+export function speaksOfThePast(context: DateContext, span: Span): boolean {
+  return shows('past', context, span) && !shows('future', context, span);
+}
 
-const FUTURE_AFTER = ahead(' (?:works|suits|is|will|would)\\b');
+export type Tense = 'past' | 'future' | 'open';
 
-export function speaksOfThePast({ text }: Source, { start, end }: Span): boolean {
-  if (holdsAt(PAST_AFTER, text, end)) return true;
-  if (!holdsAt(PAST_BEFORE, text, start)) return false;
-  return !holdsAt(FUTURE_BEFORE, text, start) && !holdsAt(FUTURE_AFTER, text, end);
+/** Which way a whole question looks. */
+export function tenseAsked(context: DateContext): Tense {
+  const { length } = context.text;
+  if (holds('asksFuture', context, 0, length)) return 'future';
+  return holds('asksPast', context, 0, length) || holds('bill', context, 0, length)
+    ? 'past'
+    : 'open';
 }

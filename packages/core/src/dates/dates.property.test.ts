@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 import { quotingOf } from '../text/quoting';
 import { dayOf, daysIn } from './days';
 import { findDates } from './find-dates';
-import { fold } from './fold';
-import { MAX_DAYS_PER_MESSAGE, MAX_SPAN_DAYS } from './limits';
+import { plainForm } from './plain-form';
+import { MAX_DATES_PER_MAIL, MAX_SPAN_DAYS } from './limits';
 import { readRange } from './question-range';
 
 const PIECES = (
@@ -42,7 +42,7 @@ function expectRealDays({ from, to }) {
 
 test('any body gives real days, in order, each inside its line', () => {
   const property = fc.property(soup, moment, (body, receivedAt) => {
-    expect(fold(body)).toHaveLength(body.length);
+    expect(plainForm(body)).toHaveLength(body.length);
     expectInOrder(quotingOf(body).quoted, body);
     const found = findDates(body, receivedAt);
     expectInOrder(found, body);
@@ -102,9 +102,7 @@ test('a day within five months of arrival is read back from every form, at any w
 test('256 KB of one pattern gives a limited number of days', () => {
   const property = fc.property(fc.array(piece, { minLength: 1, maxLength: 4 }), (pieces) => {
     const body = ''.padEnd(262_144, pieces.join(''));
-    expect(findDates(body, new Date(2026, 9, 1)).flatMap(daysIn).length).toBeLessThanOrEqual(
-      MAX_DAYS_PER_MESSAGE,
-    );
+    expect(findDates(body, new Date(2026, 9, 1)).length).toBeLessThanOrEqual(MAX_DATES_PER_MAIL);
   });
   fc.assert(property, propertyRuns(40));
 });

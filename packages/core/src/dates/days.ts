@@ -39,7 +39,8 @@ function serialOfDay(day: Day): Serial {
 }
 
 export function dayOfSerial(serial: Serial): Day {
-  return new Date(serial * DAY_MS).toISOString().slice(0, DAY_FORMAT.length);
+  const { year, month, day } = partsOf(serial);
+  return `${String(year).padStart(4, '0')}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
 }
 
 export function partsOf(serial: Serial): { year: number; month: number; day: number } {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findDates } from './find-dates';
-import { MAX_DAYS_PER_MESSAGE } from './limits';
+import { MAX_DATES_PER_MAIL } from './limits';
 
 // A Thursday.
 const RECEIVED = new Date(2026, 9, 1, 10);
@@ -477,5 +477,5 @@ test('a list of days does not run on from month to month', () => {
 });
 
 test('a message gives a limited number of days', () => {
-  expect(findDates('October 9\n'.repeat(5000), RECEIVED)).toHaveLength(MAX_DAYS_PER_MESSAGE);
+  expect(findDates('October 9\n'.repeat(5000), RECEIVED)).toHaveLength(MAX_DATES_PER_MAIL);
 });

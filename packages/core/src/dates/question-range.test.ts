@@ -220,6 +220,19 @@ const RANGES: [string, string[]][] = [
   ['03-10..03-14', ['the rest of the week', '今日から5日間']],
   ['03-08..03-10', ['since Monday', '一昨日以降']],
   ['03-10..03-12', ['what is due by Friday', '金曜までの予定']],
+  [
+    '03-08..03-14',
+    ["This week's and tomorrow's plans", "tomorrow's and this week's plans", '今週と明日の予定'],
+  ],
+  ['03-08..03-21', ['this week and next week', '今週と来週']],
+  ['03-15..03-21', ['week commencing 15 March', 'w/c 15 March']],
+  ['2026-10-01..2026-10-31', ['what did I buy in October', '10月に買ったもの']],
+  ['2026-07-01..2026-07-31', ['rent in July', '7月に払った税金']],
+  ['07-01..07-31', ['did I book the ferry in July', '7月の予定']],
+  ['11-01..11-30', ['plans in November', '11月の予定']],
+  ['2026-08-03', ['what did I pay on 3 August']],
+  ['2026-01-01..2026-01-31', ['energy January 2026']],
+  ['2026-01-01..2026-12-31', ["last year's ferry"]],
   ['03-01..05-31', ['from March to May', '3月から5月まで']],
 ];
 
@@ -237,19 +250,22 @@ test.each([
   'Sun',
   'sun cream',
   'SAT scores',
-  'the January statement',
   'Black Friday',
   'weekend bag',
   'monthly fee',
   '1/2 cup',
   '24/7',
   'order 2026',
+  'may I pay the bill',
+  'invoice from April',
+  'lunch with June',
+  'march for science',
+  '2025',
+  '$2025 refund',
   '明日香',
   '今日子さんから',
   'あすかのメール',
   'きょうとのホテル',
-  '1月分の電気料金',
-  '2月の請求',
   '3年生',
   '2026年度',
   '毎週金曜',
@@ -270,6 +286,39 @@ test.each([
   expect(
     readRange(question, NOW)?.spans.map(({ start, end }) => question.slice(start, end)),
   ).toEqual(words);
+});
+
+test.each([
+  ['August statement', '2026-08-01..2026-08-31'],
+  ['December credit card statement', '2026-12-01..2026-12-31'],
+  ['May statement', '2026-05-01..2026-05-31'],
+  ["March's bill", '03-01..03-31'],
+  ['water bill apr', '2026-04-01..2026-04-30'],
+  ['August holiday', '08-01..08-31'],
+  ['rent 2025', '2025-01-01..2025-12-31'],
+  ['8月の電気代', '2026-08-01..2026-08-31'],
+  ['4月分', '2026-04-01..2026-04-30'],
+  ['5月の旅行', '05-01..05-31'],
+])('%s names a thing of %s', (question, expected) => {
+  expect([range(question), readRange(question, NOW)?.isName]).toEqual([expected, true]);
+});
+
+test('a month that names a thing gives way to a range', () => {
+  expect(readRange('the January bill that came last week', NOW)).toMatchObject({
+    range: { from: '2027-03-01', to: '2027-03-07' },
+    isName: false,
+  });
+});
+
+test.each([
+  ['en-US', '9/4', '09-04'],
+  ['en-GB', '9/4', '04-09'],
+  ['en-GB', '4/22', '04-22'],
+  ['en-GB', '9/4の予定', '09-04'],
+  ['fr', '9/4', '04-09'],
+  ['zh-Hant-TW', '9/4', '09-04'],
+])('on a device set to %s, %s is %s', (locale, question, day) => {
+  expect(readRange(question, NOW, locale)?.range.from).toBe(`2027-${day}`);
 });
 
 describe('edges of the calendar', () => {

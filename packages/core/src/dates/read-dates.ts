@@ -1,30 +1,87 @@
-import { ENGLISH_RELATIVE } from './forms/english-relative';
-import { recognise, type Family } from './forms/form';
-import { JAPANESE } from './forms/japanese';
-import { MONTH_NAMES } from './forms/month-names';
-import { NUMERIC } from './forms/numeric';
+import type { DateContext, DateMatch, Pass } from './date-match';
+import { serialOf } from './days';
+import { ENGLISH_NAMED_DAYS } from './en/named-days';
+import { ENGLISH_NUMERIC } from './en/numeric';
+import { ENGLISH_PERIODS } from './en/periods';
+import { ENGLISH_RELATIVE_DAYS } from './en/relative-days';
+import { recognise, type Family } from './form';
+import { JAPANESE_DAYS } from './ja/days';
+import { JAPANESE_NUMERIC } from './ja/numeric';
+import { JAPANESE_PERIODS } from './ja/periods';
+import { DIGIT_FORMS, NUMERIC_CUES } from './numeric';
 import { addBareDays } from './passes/bare-days';
-import { isDoubtful } from './passes/doubts';
-import { isHabitOrName } from './passes/habits';
-import { isLookAlike } from './passes/look-alikes';
+import { settleDayOrder } from './passes/day-order';
+import { dropDoubtful, weighDoubts } from './passes/doubts';
+import { dropFiguresOfSpeech } from './passes/figures-of-speech';
+import { applyHeadings } from './passes/headings';
+import { dropLookAlikes } from './passes/look-alikes';
 import { applyNextOrLast } from './passes/next-or-last';
-import { mergeSpans } from './passes/spans';
-import { isSupported } from './passes/support';
-import { mergeWeekdays } from './passes/weekdays';
-import type { Reading, Source } from './reading';
+import { joinSpans } from './passes/spans';
+import { joinWeekdays } from './passes/weekdays';
+import { plainForm } from './plain-form';
 
-/** The forms of a single day, which bodies and questions share. */
-export const DAY_FORMS: Family[] = [NUMERIC, MONTH_NAMES, ENGLISH_RELATIVE, JAPANESE];
+const IN_ENGLISH: Family[] = [
+  { cues: NUMERIC_CUES, forms: [...JAPANESE_NUMERIC, ...DIGIT_FORMS, ...ENGLISH_NUMERIC] },
+  ENGLISH_NAMED_DAYS,
+  ENGLISH_RELATIVE_DAYS,
+];
+const IN_BOTH = [...IN_ENGLISH, ...JAPANESE_DAYS];
+const IN_QUESTIONS = [...IN_BOTH, ENGLISH_PERIODS, JAPANESE_PERIODS];
 
-/** Recognises the forms, merges what belongs together and drops what is no date. In order. */
-export function readDates(families: Family[], source: Source): Reading[] {
-  const found = recognise(families, source).filter((reading) => !isLookAlike(reading, source));
-  if (found.length === 0) return found;
-  for (const reading of found) {
-    applyNextOrLast(reading, source);
-    if (reading.weak || isDoubtful(reading, source)) reading.weak = !isSupported(reading, source);
-  }
-  return mergeSpans(addBareDays(mergeWeekdays(found, source), source), source).filter(
-    (reading) => !reading.weak && !isHabitOrName(reading, source),
+const PASSES: Pass[] = [
+  dropLookAlikes,
+  weighDoubts,
+  settleDayOrder,
+  applyNextOrLast,
+  joinWeekdays,
+  applyHeadings,
+  addBareDays,
+  joinSpans,
+  dropDoubtful,
+  dropFiguresOfSpeech,
+];
+
+const JAPANESE = /[\u3041-\u9fff]/;
+const MINUTE_MS = 60_000;
+
+/** What is known of a text besides its words. */
+export interface TextOrigin extends Partial<
+  Pick<DateContext, 'isQuestion' | 'subjectEnd' | 'sender' | 'locale'>
+> {
+  /** The writer's zone, in minutes east of UTC; the device's by default. */
+  offset?: number | null;
+}
+
+export function contextOf(original: string, writtenAt: Date, origin: TextOrigin = {}): DateContext {
+  const offset = origin.offset ?? -writtenAt.getTimezoneOffset();
+  const clock = new Date(writtenAt.getTime() + offset * MINUTE_MS);
+  const year = clock.getUTCFullYear();
+  const month = clock.getUTCMonth() + 1;
+  return {
+    original,
+    text: plainForm(original),
+    hasJapanese: JAPANESE.test(original),
+    isQuestion: origin.isQuestion ?? false,
+    today: serialOf(year, month, clock.getUTCDate()),
+    year,
+    month,
+    minute: clock.getUTCHours() * 60 + clock.getUTCMinutes(),
+    subjectEnd: origin.subjectEnd ?? 0,
+    sender: origin.sender ?? '',
+    locale: origin.locale ?? 'en-US',
+  };
+}
+
+/** The dates of a text, in order: its forms are recognised, and then go through each pass. */
+export function readDates(context: DateContext): readonly DateMatch[] {
+  const inMail = context.hasJapanese ? IN_BOTH : IN_ENGLISH;
+  let matches: readonly DateMatch[] = recognise(
+    context.isQuestion ? IN_QUESTIONS : inMail,
+    context,
   );
+  for (const pass of PASSES) {
+    if (matches.length === 0) break;
+    matches = pass(matches, context);
+  }
+  return matches;
 }

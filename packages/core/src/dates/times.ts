@@ -1,74 +1,89 @@
 import type { Span } from '../model';
-import { fold } from './fold';
-import { KANJI_NUMERAL, numberOf } from './numbers';
+import type { DateContext } from './date-match';
+import { ENGLISH_CLOCK } from './en/times';
+import { JAPANESE_CLOCK } from './ja/times';
+import { numberOf } from './numbers';
+import { plainForm } from './plain-form';
+import { holds, shows } from './signs';
 
 export interface FoundTime extends Span {
-  /** `HH:MM`, on the 24-hour clock. */
+  /** `HH:mm`, on the 24-hour clock. */
   time: string;
 }
 
-const NUMBER = `\\d{1,2}|${KANJI_NUMERAL}{1,3}`;
-const HALF_OF_DAY = ' ?[ap]\\.?m\\b| in the (?:morning|afternoon|evening)| at night| tonight';
-/** Groups: the part of day before, hour, minute, Japanese minute, the part of day after. */
-const TIME = new RegExp(
-  '(?:(午前|午後|朝|昼|夕方|深夜|夜|晩|\\b[ap]m(?= ?\\d{1,2}[:時]))の? ?)?' +
-    `(?<![\\d:$£€¥]|\\d[.,/]|${KANJI_NUMERAL})(${NUMBER})` +
-    `(?:(?::|\\.(?=\\d\\d(?:${HALF_OF_DAY}| ?- ?[\\d.:]{1,5} ?[ap]m)))(\\d\\d)(?::\\d\\d)?(?!\\d)` +
-    `| ?時(?![間代期点的])(?:(半)|(${NUMBER})分)?| o'?clock` +
-    `|(?=${HALF_OF_DAY}| ?(?:-|to) ?\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m\\b)` +
-    '|(?<=\\bat \\d{1,2})(?=[.,!?]?(?:\\s|$)(?![a-z\\d])| (?:on|in|at|today|tomorrow)\\b))' +
-    `(${HALF_OF_DAY})?|\\b(noon|midday|midnight)\\b|(正午)`,
-  'g',
-);
-/** In "3-5pm" the end says which half of the day the start is in. */
-const END_OF_RANGE = /^ ?(?:-|to) ?(\d{1,2})(?:[:.]\d\d)? ?([ap])m\b/;
-const EVENING_BEFORE = /(?:tonight|evening|afternoon)\W{1,2}(?:at |around |from )?$/;
+export type PartOfDay = 'am' | 'midday' | 'pm' | 'night';
 
-function hourOf(
-  written: string,
-  partOfDay: string | undefined,
-  before: string,
-  after: string,
-): number {
-  const hour = numberOf(written);
-  if (hour > 12) return hour;
-  if (partOfDay) {
-    if (/昼/.test(partOfDay)) return hour < 6 ? hour + 12 : hour;
-    if (/夜|night/.test(partOfDay) && (hour === 12 || hour < 4)) return hour % 12;
-    return (hour % 12) + (/午前|朝|a\.?m|morning/.test(partOfDay) ? 0 : 12);
-  }
-  const [, last, half] = END_OF_RANGE.exec(after) ?? [];
-  if (half) return (hour % 12) + (half === 'p' && hour % 12 <= Number(last) % 12 ? 12 : 0);
-  // Nobody meets at 3:30 in the night without saying so, or writing 03:30.
-  const isAfternoon =
-    (hour >= 1 && hour <= 5 && !written.startsWith('0')) || EVENING_BEFORE.test(before);
-  return isAfternoon ? (hour % 12) + 12 : hour;
+interface WrittenTime {
+  hours: string | undefined;
+  minute: number;
+  part?: PartOfDay;
 }
 
-/** The times of day in text that is already folded. */
-export function timesIn(text: string): FoundTime[] {
+/** One language's ways of writing a time. */
+export interface ClockForm {
+  pattern: RegExp;
+  read: (groups: (string | undefined)[]) => WrittenTime | null;
+}
+
+type TimeContext = Pick<DateContext, 'text' | 'original' | 'hasJapanese' | 'subjectEnd'>;
+
+/** As far as a clock's pattern looks back. */
+const LOOK_BEHIND = 16;
+
+/** Which half of the day a bare "7:30" is in. */
+function isAfterNoon(hour: number, context: TimeContext, span: Span): boolean {
+  if (shows('morning', context, span)) return false;
+  // Nobody meets at 3:30 in the night without saying so, or writing 03:30.
+  if (hour <= 5 || shows('evening', context, span)) return true;
+  return hour <= 8 && holds('evening', context, 0, context.subjectEnd);
+}
+
+function hourOf({ hours = '', part }: WrittenTime, context: TimeContext, span: Span): number {
+  const hour = numberOf(hours);
+  if (hour > 12) return hour;
+  if (part === 'midday') return hour < 6 ? hour + 12 : hour;
+  if (part === 'night' && (hour === 12 || hour < 4)) return hour % 12;
+  if (part) return (hour % 12) + (part === 'am' ? 0 : 12);
+  const isOpen = hour > 0 && hour < 12 && !hours.startsWith('0');
+  return isOpen && isAfterNoon(hour, context, span) ? hour + 12 : hour;
+}
+
+function readClock({ pattern, read }: ClockForm, context: TimeContext, within: Span): FoundTime[] {
+  const offset = Math.max(0, within.start - LOOK_BEHIND);
+  const text = context.text.slice(offset, within.end);
   const found: FoundTime[] = [];
-  TIME.lastIndex = 0;
-  for (let match = TIME.exec(text); match; match = TIME.exec(text)) {
-    const [words, partBefore, hours, minutes, half, japaneseMinutes, partAfter, name] = match;
-    const start = match.index;
-    const end = start + words.length;
-    // 一時 alone means "for a while".
-    if (words === '一時') continue;
-    const before = text.slice(Math.max(0, start - 20), start);
-    const named = name === 'midnight' ? 0 : 12;
-    const hour = hours
-      ? hourOf(hours, partBefore ?? partAfter, before, text.slice(end, end + 14))
-      : named;
-    const minute = half ? 30 : numberOf(minutes ?? japaneseMinutes ?? '0');
+  pattern.lastIndex = within.start - offset;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const written = read(match);
+    if (!written) continue;
+    const start = offset + match.index;
+    const end = start + match[0].length;
+    const hour = hourOf(written, context, { start, end });
+    const { minute } = written;
     if (hour > 24 || minute > 59) continue;
-    const time = `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
-    found.push({ start, end, time });
+    found.push({
+      start,
+      end,
+      time: `${hour < 10 ? '0' : ''}${hour}:${minute < 10 ? '0' : ''}${minute}`,
+    });
   }
   return found;
 }
 
+/** The times of day in a part of the text, in order. */
+export function timesIn(context: TimeContext, within: Span): FoundTime[] {
+  const english = readClock(ENGLISH_CLOCK, context, within);
+  if (!context.hasJapanese) return english;
+  const japanese = readClock(JAPANESE_CLOCK, context, within);
+  if (japanese.length === 0) return english;
+  // 午後3:00 holds a 3:00.
+  return [...japanese, ...english]
+    .sort((a, b) => a.start - b.start)
+    .filter((time, index, all) => time.start >= (all[index - 1]?.end ?? 0));
+}
+
 /** 3pm, 15:00, 午後3時半 and their kin, in order. */
-export function findTimes(text: string): FoundTime[] {
-  return timesIn(fold(text));
+export function findTimes(original: string): FoundTime[] {
+  const context = { original, text: plainForm(original), hasJapanese: true, subjectEnd: 0 };
+  return timesIn(context, { start: 0, end: original.length });
 }

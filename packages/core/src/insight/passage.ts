@@ -1,4 +1,4 @@
-import { fold } from '../dates/fold';
+import { plainForm } from '../dates/plain-form';
 import type { Span } from '../model';
 import { findCues, type Cue } from './cues/find-cues';
 
@@ -10,7 +10,7 @@ export interface Passage {
 }
 
 export function passageOf(text: string): Passage {
-  const plain = fold(text);
+  const plain = plainForm(text);
   return { text, plain, cues: findCues(plain) };
 }
 

@@ -1,8 +1,8 @@
 import type { Span } from '../../model';
 import { ahead, behind, holdsAt, matchAt } from '../../text/sticky';
 import { candidatesFor } from '../calendar';
-import { NUMBER_ENDS } from '../forms/month-names';
-import { namesItsMonth, oneDay, type Reading, type Source } from '../reading';
+import { NUMBER_ENDS } from '../en/named-days';
+import { namesItsMonth, oneDay, type DateMatch, type DateContext, type Pass } from '../date-match';
 
 const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const LINK = '(?: ?[-~&・] ?| (?:to|through|thru|till|until|and|or) (?:the )?|, ?(?:and |or )?|、)';
@@ -19,9 +19,11 @@ const STARTS_WITH_ITS_DAY = ahead('(?:the )?\\d{1,2}[a-z ]');
 const LONGEST_LIST = 120;
 const WORD_BEFORE = behind('[a-z] ');
 
-function dayAfter(date: Reading, { text }: Source): Reading | null {
-  const [words, link = '', , number, year] = matchAt(DAY_AFTER, text, date.end) ?? [];
-  if (!words || (date.written?.year && link.includes(','))) return null;
+function dayAfter(date: DateMatch, { text }: DateContext): DateMatch | null {
+  const found = matchAt(DAY_AFTER, text, date.end);
+  if (!found) return null;
+  const [words, link = '', , number, year] = found;
+  if (date.written?.year && link.includes(',')) return null;
   const written = { day: Number(number), year: year ? Number(year) : undefined };
   const day = candidatesFor({ day: written.day }, date.from).find((serial) => serial > date.from);
   if (day === undefined) return null;
@@ -36,9 +38,11 @@ function dayAfter(date: Reading, { text }: Source): Reading | null {
   };
 }
 
-function dayBefore(date: Reading, { text }: Source): Reading | null {
+function dayBefore(date: DateMatch, { text }: DateContext): DateMatch | null {
   if (!holdsAt(STARTS_WITH_ITS_DAY, text, date.start)) return null;
-  const [, words, number, link = ''] = matchAt(DAY_BEFORE, text, date.start) ?? [];
+  const found = matchAt(DAY_BEFORE, text, date.start);
+  if (!found) return null;
+  const [, words, number, link = ''] = found;
   const day = Number(number);
   const distance = (date.written?.day ?? 0) - day;
   if (!words || day < 1 || distance < 1) return null;
@@ -56,23 +60,29 @@ function dayBefore(date: Reading, { text }: Source): Reading | null {
 }
 
 /** Each day leads to the next, for as long as they stay in `room`. */
-function chain(date: Reading, step: typeof dayAfter, room: Span, source: Source): Reading[] {
-  const day = step(date, source);
+function chain(
+  date: DateMatch,
+  step: typeof dayAfter,
+  room: Span,
+  context: DateContext,
+): DateMatch[] {
+  const day = step(date, context);
   if (!day || day.start < room.start || day.end > room.end) return [];
-  return [day, ...chain(day, step, room, source)];
+  return [day, ...chain(day, step, room, context)];
 }
 
 /** Adds the days that borrow a neighbour's month: "October 9-11", "9 and 10 October", "10/9・10". */
-export function addBareDays(readings: Reading[], source: Source): Reading[] {
-  const all: Reading[] = [];
-  readings.forEach((date, index) => {
-    if (!namesItsMonth(date) || date.weak) return void all.push(date);
+export const addBareDays: Pass = (matches, context) => {
+  const all: DateMatch[] = [];
+  matches.forEach((date, index) => {
+    if (!namesItsMonth(date) || date.doubtful) return void all.push(date);
     const room = {
       start: all[all.length - 1]?.end ?? 0,
-      end: Math.min(readings[index + 1]?.start ?? Infinity, date.end + LONGEST_LIST),
+      end: Math.min(matches[index + 1]?.start ?? Infinity, date.end + LONGEST_LIST),
     };
-    const before = chain(date, dayBefore, room, source).reverse();
-    all.push(...before, date, ...chain(date, dayAfter, room, source));
+    for (const day of chain(date, dayBefore, room, context).reverse()) all.push(day);
+    all.push(date);
+    for (const day of chain(date, dayAfter, room, context)) all.push(day);
   });
   return all;
-}
+};

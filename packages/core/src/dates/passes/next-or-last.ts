@@ -1,15 +1,27 @@
-import { behind, matchAt } from '../../text/sticky';
-import { candidatesFor } from '../calendar';
-import { namesItsMonth, type Reading, type Source } from '../reading';
+import { candidatesFor, tenseAsked } from '../calendar';
+import { movedTo, namesItsMonth, type DateContext, type DateMatch, type Pass } from '../date-match';
+import { shows } from '../signs';
 
-const NEXT_OR_LAST = behind('\\b(next|last) ');
+/** "What did she say about May 3" may well be asked shortly before it. */
+const SOON_DAYS = 92;
+
+function applyTo(match: DateMatch, context: DateContext): DateMatch {
+  const { written, from } = match;
+  const { today, isQuestion } = context;
+  if (!namesItsMonth(match) || !written || written.year !== undefined) return match;
+  const isTurned =
+    from <= today
+      ? shows('next', context, match)
+      : shows('last', context, match) ||
+        (isQuestion && from > today + SOON_DAYS && tenseAsked(context) === 'past');
+  if (!isTurned) return match;
+  const days = candidatesFor(written, today);
+  return movedTo(
+    match,
+    from <= today ? days.find((day) => day > today) : days.filter((day) => day < today).pop(),
+  );
+}
 
 /** "Next July 4" lies ahead and "last July 4" behind, whichever is nearer. */
-export function applyNextOrLast(reading: Reading, { text, today }: Source): void {
-  const way = namesItsMonth(reading) && matchAt(NEXT_OR_LAST, text, reading.start)?.[1];
-  if (!way || !reading.written) return;
-  const days = candidatesFor(reading.written, today);
-  const day =
-    way === 'next' ? days.find((one) => one > today) : days.reverse().find((one) => one < today);
-  reading.from = reading.to = day ?? reading.from;
-}
+export const applyNextOrLast: Pass = (matches, context) =>
+  matches.map((match) => applyTo(match, context));

@@ -1,4 +1,4 @@
-import { fold } from '../../dates/fold';
+import { plainForm } from '../../dates/plain-form';
 import { CARDINAL, KANJI_NUMERAL, numberOf } from '../../dates/numbers';
 import type { Span } from '../../model';
 import { memoize } from '../../text/memoize';
@@ -84,7 +84,7 @@ function amountOf(match: RegExpExecArray): Amount | null {
 
 /** Sums of money, and the figures that are long enough to be one. */
 export function findAmounts(text: string): Amount[] {
-  return [...fold(text).matchAll(AMOUNT)].flatMap((match) => amountOf(match) ?? []);
+  return [...plainForm(text).matchAll(AMOUNT)].flatMap((match) => amountOf(match) ?? []);
 }
 
 /** Where a currency is named. Each choice starts with a rare character, which keeps the scan fast. */

@@ -27,6 +27,9 @@ export const JAPANESE_SHIFT = '(?:再来|先[々先]|[今来先])';
 /** What goes before 年. */
 export const YEAR_SHIFT = '(?:再来|一昨|[今本来去昨])';
 
+/** What may stand between a date and the word that joins it to the next. */
+export const TIME_OF_DAY = '(?: ?の?(?:午[前後])?\\d{1,2}(?::\\d\\d|時(?:半|\\d\\d分)?))?';
+
 export function yearOfEra(era = '', year: number): number {
   return (ERA_BASES.find(([names]) => names.includes(era))?.[1] ?? NaN) + year;
 }

@@ -12,6 +12,6 @@ function plainOf(variant: string): string {
 }
 
 /** Lower case, half width, plain spaces and dashes. Unlike NFKC, it keeps every offset. */
-export function fold(text: string): string {
+export function plainForm(text: string): string {
   return text.replace(VARIANTS, plainOf).toLowerCase();
 }

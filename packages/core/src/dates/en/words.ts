@@ -15,6 +15,22 @@ export const PLANS =
 /** People leave out the apostrophe of "today's". */
 export const WORD_ENDS = '(?=s?(?![a-z\\d]))';
 
+/** What is named after the month that it is for, and so is never a coming one. */
+export const BILL =
+  '(?:bills?|statements?|invoices?|receipts?|pay ?slips?|pay ?stubs?|salary|rent|payments?|charges?|fees?|usage|' +
+  'balance|orders?|purchases?|expenses|spending|tax|energy|electric(?:ity)?|gas|water|newsletters?|reports?|minutes)';
+export const MOVE_VERB =
+  '(?:(?:mov|chang|reschedul|rearrang|postpon)(?:e|ed|ing)|(?:push|switch|shift|rebook|correct)(?:ed)?|' +
+  'extended|delayed|put back|brought forward)';
+/** What may stand between a date and the word that joins it to the next. */
+export const TIME_OF_DAY = '(?:,? ?(?:at |from )?\\d{1,2}(?:[:.]\\d\\d ?(?:[ap]m)?| ?[ap]m))?';
+export const CLAUSE = '[^.,;!?\\n]';
+
+/** Up to `length` characters of one sentence, with none of the `words`. */
+export function upTo(length: number, words: string): string {
+  return `(?:(?!\\b(?:${words})\\b)[^.;!?\\n]){0,${length}}`;
+}
+
 export function monthOf(name = ''): number {
   return MONTHS.indexOf(name.slice(0, 3)) + 1;
 }

@@ -1,10 +1,10 @@
 import type { Span } from '../../model';
-import { looseWeekday, nearestOnWeekday, nextWeekday, weekdayInWeek } from '../calendar';
+import { dayOnWeekday, looseWeekday, nextWeekday, weekdayInWeek } from '../calendar';
 import type { Serial } from '../days';
 import { ENGLISH_COUNT, numberOf } from '../numbers';
-import { oneDay, type Meaning, type Source } from '../reading';
-import { wordCues } from './cues';
+import { oneDay, type DateMeaning, type DateContext } from '../date-match';
 import {
+  MONTH,
   SHIFT,
   shiftOf,
   TOMORROW,
@@ -12,16 +12,16 @@ import {
   weekdayNamed,
   WEEKDAYS,
   WORD_ENDS,
-} from './english-words';
-import { form, type Family, type Form } from './form';
+} from './words';
+import { form, ROW_START, wordCues, type Family, type Form } from '../form';
 
 const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week)s? (from|after|before|(?<=\\ba week )on) |\\b(?:the )?day (after|before) )?`;
 
 /** A day that may be counted from, as in "a week from Friday" or "the day after tomorrow". */
 function countable(before: string, fromCue: string, read: Form['read']): Form {
-  return form(COUNTED_FROM + before, fromCue + WORD_ENDS, (groups, source, span) => {
+  return form(COUNTED_FROM + before, fromCue + WORD_ENDS, (groups, context, span) => {
     const [count = '1', unit, direction, neighbour] = groups;
-    const meaning = read(groups.slice(4), source, span);
+    const meaning = read(groups.slice(4), context, span);
     const way = direction ?? neighbour;
     if (!meaning || !way) return meaning;
     const days = numberOf(count) * (unit === 'week' ? 7 : 1);
@@ -30,48 +30,57 @@ function countable(before: string, fromCue: string, read: Form['read']): Form {
 }
 
 function fixed(before: string, fromCue: string, daysAhead: number): Form {
-  return countable(before, fromCue, (_, source) => oneDay('relative', source.today + daysAhead));
+  return countable(before, fromCue, (_, context) => oneDay('relative', context.today + daysAhead));
 }
 
-function shiftedWeekday(shift: string, weekday: number, source: Source, span: Span): Serial {
-  const { today } = source;
+function shiftedWeekday(shift: string, weekday: number, context: DateContext, span: Span): Serial {
+  const { today } = context;
   if (shift.includes('coming')) return nextWeekday(weekday, today + 1);
   if (shiftOf(shift) > 0) return weekdayInWeek(weekday, 1, today);
   if (shiftOf(shift) < 0) return nextWeekday(weekday, today - 7);
   // Asked on a Wednesday, "this Monday" is the one just gone; on a Saturday, the one to come.
   const inThisWeek = weekdayInWeek(weekday, 0, today);
   const isJustGone = inThisWeek < today && today - inThisWeek <= 3;
-  return source.isQuestion && isJustGone ? inThisWeek : looseWeekday(weekday, source, span);
+  return context.isQuestion && isJustGone ? inThisWeek : looseWeekday(weekday, context, span);
 }
 
-function readWeekday(groups: (string | undefined)[], source: Source, span: Span): Meaning {
+function readWeekday(
+  groups: (string | undefined)[],
+  context: DateContext,
+  span: Span,
+): DateMeaning {
   const [weekBefore, shift, name = '', weekAfter] = groups;
   const weekday = weekdayNamed(name);
   const week = weekBefore ?? weekAfter;
-  if (week) return oneDay('relative', weekdayInWeek(weekday, shiftOf(week), source.today));
-  if (shift) return oneDay('relative', shiftedWeekday(shift, weekday, source, span));
-  const meaning = oneDay('weekday', looseWeekday(weekday, source, span));
-  meaning.weak = source.isQuestion
+  if (week) return oneDay('relative', weekdayInWeek(weekday, shiftOf(week), context.today));
+  if (shift) return oneDay('relative', shiftedWeekday(shift, weekday, context, span));
+  const doubtful = context.isQuestion
     ? /^(?:sun|sat|wed|mon)/.test(name) && name.length < 5
     : name.length < 6;
-  return meaning;
+  const day = looseWeekday(weekday, context, span);
+  return { kind: 'weekday', from: day, to: day, doubtful };
 }
 
-export const ENGLISH_RELATIVE: Family = {
+export const ENGLISH_RELATIVE_DAYS: Family = {
   cues: wordCues(
     [...WEEKDAYS, 'tod', 'tom', 'ton', 'tmr', 'yes', 'days', 'this ', 'last n'],
-    `${WEEKDAY}s?\\b|today|${TOMORROW}|toni|yesterday|days|this (?:mor|aft|eve)|last ni`,
+    `(?<![a-z])(?:${WEEKDAY}(?:(?<=day)s)?\\b|today|${TOMORROW}|toni|yesterday|days (?:ago|from)|(?<=in .{1,12})days|this (?:mor|aft|eve)|last ni)`,
   ),
   forms: [
     // Fri 9, where the number is no hour and such a day is near
     form(
       '',
       `(${WEEKDAY}) (\\d{1,2})(?= (?:-|to|and|&) ${WEEKDAY}| at \\d|[.,]? ?(?:\\r?\\n|$))`,
-      ([name, day], source) => {
-        const written = { day: numberOf(day) };
-        const serial = nearestOnWeekday(written, weekdayNamed(name), source);
-        return serial === undefined ? null : { ...oneDay('dayOfMonth', serial), written };
-      },
+      ([name, day], context) => dayOnWeekday(numberOf(day), weekdayNamed(name), context),
+    ),
+    // A calendar's rows: "Sat 17 Sports day", "17 Sat Sports day"
+    form(
+      ROW_START,
+      `(${WEEKDAY})\\.? (\\d{1,2})(?=[ :|]{1,4}(?!${MONTH}|[ap]\\.?m\\b|to\\b|o'?c|noon)[a-z]| - [a-z])`,
+      ([name, day], context) => dayOnWeekday(numberOf(day), weekdayNamed(name), context, true),
+    ),
+    form(`${ROW_START}(\\d{1,2}) {1,3}`, `(${WEEKDAY})(?![a-z])`, ([day, name], context) =>
+      dayOnWeekday(numberOf(day), weekdayNamed(name), context, true),
     ),
     countable(
       `(?:\\b(${SHIFT}) week(?:'s|,)? (?:on )?|\\b(${SHIFT}) )?`,
@@ -81,14 +90,14 @@ export const ENGLISH_RELATIVE: Family = {
     fixed('', '(?:today|toni(?:ght|te)|this (?:morning|afternoon|evening))', 0),
     fixed('', TOMORROW, 1),
     fixed('', '(?:yesterday|last night)', -1),
-    form(`\\b(${ENGLISH_COUNT}) `, 'days (ago|from now)\\b', ([count, way], source) =>
-      oneDay('relative', source.today + numberOf(count) * (way === 'ago' ? -1 : 1)),
+    form(`\\b(${ENGLISH_COUNT}) `, 'days (ago|from now)\\b', ([count, way], context) =>
+      oneDay('relative', context.today + numberOf(count) * (way === 'ago' ? -1 : 1)),
     ),
     // Without such a verb it is a duration: "four flights in five days".
     form(
       `(?<=\\b(?:(?:expire|end|start|begin|renew|close|open|arrive)s?|due|is|back|you) )in (${ENGLISH_COUNT}) `,
       'days\\b',
-      ([count], source) => oneDay('relative', source.today + numberOf(count)),
+      ([count], context) => oneDay('relative', context.today + numberOf(count)),
     ),
   ],
 };

@@ -1,0 +1,95 @@
+import type { Signs } from '../sign-names';
+import { MOVE_VERB, upTo } from './words';
+
+const CANCELLED = '(?:cancell?ed|called off|postponed|scrapped)';
+const HAS_BEEN =
+  "(?:\\b(?:is|are|was|were|has|have|had to be)|'s)(?: (?:now|been|being|also|\\w{3,12}ly)){0,3}";
+/** The rest of the date's own clause. */
+const ITS_CLAUSE = upTo(60, 'if|unless|but|and|as|so|because|since|when|after');
+const OLD = '(?:old|original|previous|former|cancell?ed)';
+
+export const ENGLISH_ROLE_SIGNS: Signs = {
+  change: {
+    within: [
+      '[cmprios](?:ancel|alled off|all off|ostpon|crapp|ov(?:e|ing)|hang|eschedul|earrang|ebook|ush|witch|hift|ut back|nstead|ather|riginal|revious|orrect)',
+      "\\b(?:off|old|was|not?|former|extended|delayed|forward|unable)\\b|n't|cannot|→|⇒|[-=]>",
+    ],
+  },
+  condition: {
+    before: ['\\b(?:if|unless|should you|in case|in the event|otherwise)\\b[^.!?\\n]{0,100}'],
+    after: ['[^.!?\\n]{0,80}\\b(?:if|unless|in case|in the event)\\b(?! (?:that|you|this))'],
+  },
+  former: {
+    before: [
+      '\\b(?:instead of|rather than|in place of|no longer(?: \\w{1,12}){0,2}) (?:on |the )?',
+      '\\b(?:originally|previously)(?: \\w{1,12})?(?: on| for)?:? ',
+      '\\b(?:was|were|had been) (?:scheduled|booked|planned|set|due|going to be|supposed to be) (?:on|for) (?=[^.\\n]{0,80}\\b(?:but|now)\\b)',
+      `\\b${OLD}(?: [a-z-]{1,12}){0,3}(?:: {0,9}|:?\\s{1,4}(?<=\\n)(?:[a-z -]{1,15}: {0,9})?| was (?:on |for )?)`,
+      '\\bwas: {0,9}|\\(was (?:on )?',
+      '(?:[,(] ?|\\band )not (?:on )?',
+    ],
+  },
+  cancelled: {
+    before: [
+      `(?:(?:\\b(?:have|has|had|we|i)|'ve)(?: \\w{1,12})? ${CANCELLED}|\\b(?:(?:had|have|has|having|need|going|decided) to|must) (?:cancel|postpone|call off)|\\b(?:cancell?ing|postponing|cancell?ation of))\\b` +
+        upTo(60, 'until|till|to|refund|but|and|so|as|by|before|new|next|effective|because'),
+      `${HAS_BEEN} ${CANCELLED} (?:on |for )?`,
+    ],
+    after: [
+      `${ITS_CLAUSE}${HAS_BEEN} (?:${CANCELLED}|off(?= ?[.,!;-]| ?$| (?:because|due|as)\\b)|no longer (?:going|happening|on\\b))`,
+      `${ITS_CLAUSE}\\b(?:will not|won't|will no longer) (?:go ahead|take place|be (?:going ahead|taking place|held))`,
+      `${upTo(40, 'if|unless|be|not|until')}[:(-] ?${CANCELLED}\\b`,
+      `(?:'s)?(?: [a-z]{1,12}){0,2} ${CANCELLED}(?<!(?:be|if|unless|not) \\w{1,9})\\W{0,2}(?:\\n|$)`,
+    ],
+  },
+  movedAway: {
+    before: [
+      `\\b(?:moved?|reschedul(?:ed?)|rearranged?|put back|brought forward)\\b${upTo(60, 'to')}\\bfrom (?:the )?`,
+    ],
+    after: [
+      `${ITS_CLAUSE}${HAS_BEEN} (?:moved|rescheduled|rearranged|put back|pushed back|brought forward)\\b(?! (?:\\w{1,9} )?(?:to|from|in|into|by)\\b|\\s{1,2}(?:in|out|on)\\w)`,
+    ],
+  },
+  moveJoint: {
+    within: ['^[^.!?\\n]{0,70}(?:\\b(?:to|until)|(?:rescheduled|rebooked) for|→|⇒|[-=]>)\\s{0,3}$'],
+  },
+  moveVerb: { before: [`\\b${MOVE_VERB}\\b[^.!?]{0,120}`] },
+  announcesChange: { within: [`\\b(?:${MOVE_VERB}|new date|correction)\\b`] },
+  declined: {
+    before: [
+      "\\b(?:can'?t|cannot|can no longer|won'?t be able to|unable to) (?:make|do|come|attend|manage)(?: it)?(?: on)? ",
+    ],
+    after: [" (?:(?:doesn'?t|does not|won'?t|no longer) (?:work|suit)|(?:is no|isn'?t) good)"],
+  },
+  done: {
+    before: [
+      '\\b(?:order|purchase|transaction|payment|invoice|statement|bill|billing|issue|receipt|report|posting) date:?\\s{1,9}',
+      '\\b(?:as of|as at|dated|(?:receipt|summary|statement|report|digest) (?:for|from)):? ',
+      '\\b(?:[a-z]{2,12}ed(?<!scheduled|expected|estimated|planned|booked|confirmed|reserved|invited|closed|moved|eed|required|delayed|arranged|excited)|made|sent|paid|taken)\\b' +
+        upTo(40, 'and|for|to|by|until|will|is|are|arriv\\w{1,3}') +
+        "(?<!(?:\\b(?:will|be|being|is|are|get|gets)|'ll)\\b[^.!?\\n]{0,50})",
+    ],
+    after: [",? (?:i|we|you)(?:'ve| have)? [a-z]{2,12}ed(?<!eed)\\b"],
+  },
+  accountedPeriod: {
+    before: ['\\b(?:period|cycle)(?: covered)?:? {1,9}(?:from )?'],
+  },
+  cancelsAll: {
+    within: [
+      '^(?!\\s*re:).{0,200}(?:(?<!\\b(?:be|not|if) )cancell?ed|cancell?ation (?:confirm|of\\b|notice)|(?:of|your) cancell?ation)',
+    ],
+  },
+  bookingField: {
+    before: [
+      '(?:^|\\n)\\W{0,4}(?:[a-z]{1,12} )?(?:dates?|when|day|time|check[ -]?(?:in|out)|arriv[a-z]{1,3}|depart[a-z]{0,3}|leave|return|outward|outbound|pick-?up)(?: (?:and|&) time)?:?\\s{1,9}',
+    ],
+  },
+  stands: {
+    before: [
+      '\\b(?:until|till|through|by|before|refund\\w{0,2}|new|next|instead|rebook\\w{0,2}|resum\\w{1,3}|still|now|see you|make-?up|ends?)\\b[^.!?\\n]{0,40}',
+    ],
+    after: [
+      '[^.!?\\n]{0,40}\\b(?:instead|still|as planned|as usual|unchanged|go(?:es|ing)? ahead)\\b',
+    ],
+  },
+};
