@@ -81,8 +81,8 @@ export const ENGLISH_PERIODS: Family = {
     ),
     // rent 2025, but not order 2025
     form(
-      `(?<![$£€¥#/.,:-]|\\b(?:${NUMBERED})[.:]? )`,
-      '(20\\d\\d)(?![\\w/:\\u3040-\\u9fff-]|[.,]\\d)',
+      `(?<![$£€¥#/.,:-]|\\d{3} |\\b(?:${NUMBERED})[.:]? )`,
+      '(20\\d\\d)(?![\\w/:\\u3040-\\u9fff-]|[., ]\\d)',
       ([digits], context) => {
         const yearsAgo = context.year - Number(digits);
         const isAlone = context.text.trim() === digits;
