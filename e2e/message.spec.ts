@@ -16,7 +16,7 @@ test('acceptance check 8: truncation', async ({ page, dovecot }) => {
   await expectAccessible(page);
   const [{ bytes }] = await runSql(
     page,
-    'SELECT length(CAST(body_text AS BLOB)) AS bytes FROM message_body',
+    'SELECT length(CAST(body_text AS BLOB)) AS bytes FROM mail_body',
   );
   expect(bytes).toBeGreaterThan(200_000);
   expect(bytes).toBeLessThanOrEqual(262_144);

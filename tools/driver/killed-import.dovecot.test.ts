@@ -47,7 +47,7 @@ it('resumes whole after being killed mid-import again and again', async () => {
   }
 
   for (const bytes of KILL_AFTER_BYTES) await expect(runImport(bytes)).rejects.toThrow('ended');
-  const [{ kept }] = await query('SELECT count(*) AS kept FROM message');
+  const [{ kept }] = await query('SELECT count(*) AS kept FROM place JOIN mail USING (serial)');
   expect(kept).toBeGreaterThan(0);
   expect(kept).toBeLessThan(MESSAGES);
 
@@ -60,7 +60,7 @@ it('resumes whole after being killed mid-import again and again', async () => {
   await driver.end();
   expect(
     await query(`SELECT
-      (SELECT count(DISTINCT subject) FROM message WHERE subject = 'mail ' || uid) AS stored,
+      (SELECT count(DISTINCT subject) FROM place JOIN mail USING (serial) WHERE subject = 'mail ' || uid) AS stored,
       (SELECT count(*) FROM term_index ('subject: mail')) AS searchable,
       (SELECT count(*) FROM pending_uid) AS pending,
       (SELECT * FROM pragma_integrity_check) AS integrity`),

@@ -8,6 +8,9 @@ const POOL = 'mail-search';
 const ATTEMPTS = 10;
 const RETRY_MS = 150;
 
+const FILE = '/mail.db';
+
+let pool;
 let database;
 
 const pause = () => new Promise((resolve) => setTimeout(resolve, RETRY_MS));
@@ -44,6 +47,12 @@ async function waitUntil(isReady) {
   throw Object.assign(new Error('Another tab has the database'), { name: 'DatabaseInUseError' });
 }
 
+function connect() {
+  database = new pool.OpfsSAHPoolDb(FILE);
+  // Without shared memory, the write-ahead log needs this.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+}
+
 const methods = {
   async open() {
     const root = await navigator.storage.getDirectory();
@@ -53,10 +62,13 @@ const methods = {
     // Otherwise it warns about its other storage back end, which is not used.
     self.sqlite3ApiConfig = { warn: () => {} };
     const sqlite = await loadSqlite();
-    const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
-    database = new pool.OpfsSAHPoolDb('/mail.db');
-    // Without shared memory, the write-ahead log needs this.
-    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
+    connect();
+  },
+  erase() {
+    database.close();
+    for (const name of pool.getFileNames()) pool.unlink(name);
+    connect();
   },
   query: ({ sql, params }) => database.selectObjects(sql, params),
   exec: ({ sql }) => void database.exec(sql),

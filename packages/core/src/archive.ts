@@ -10,14 +10,13 @@ import { createSampleMail, type SampleMail } from './sample/sample-mail';
 import { createMailSearch, type MailSearch } from './search/mail-search';
 import { createAiSetting, type AiSetting } from './settings/ai-setting';
 import { createServerIntegration, type ServerIntegration } from './settings/server-integration';
-import { refreshDerivedData } from './store/derived-data';
-import { eraseTraces } from './store/erase';
-import { createKeychain, releaseAllKeys } from './store/keychain-keys';
-import { deleteAllMailboxes, ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from './store/mailboxes';
-import { insertMessages, lastUid, prepareMessage } from './store/messages';
+import { createKeychain } from './store/keychain-keys';
+import { ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from './store/mailboxes';
+import { messageId } from './store/message-id';
+import { insertFromFile, toPrepared } from './store/messages';
 import { openStore } from './store/open-store';
-import { resetSettings } from './store/settings';
-import type { Store } from './store/store';
+import { lastUid } from './store/places';
+import type { Store, Upkeep } from './store/store';
 import { createImporter } from './sync/create-importer';
 import type { Importer } from './sync/importer';
 
@@ -29,6 +28,7 @@ export interface Archive {
   answers: Answers;
   settings: { ai: AiSetting; server: ServerIntegration };
   sample: SampleMail;
+  upkeep: Omit<Upkeep, 'eraseTraces'>;
   /** Stores a whole `.eml` file as a new message, in a mailbox that is never synced. */
   addMail(bytes: Uint8Array): Promise<Message>;
   /** Stops imports, then removes all mail, mailboxes, settings and keychain items. */
@@ -42,23 +42,23 @@ function storeLocalMail(store: Store, content: MailContent): Promise<string> {
   return store.transaction(async (sql) => {
     await ensureUnsyncedMailbox(sql, LOCAL_MAILBOX_ID);
     const uid = (await lastUid(sql, place.mailboxId, place.folder)) + 1;
-    const message = await prepareMessage({ ...place, uid }, content);
-    await insertMessages(sql, [message]);
-    return message.id;
+    await insertFromFile(sql, toPrepared({ ...place, uid }, content, store.locale));
+    return messageId({ ...place, uid });
   });
 }
 
 /** Rejects with `NewerSchemaError`, or with the database's own error. */
 export async function openArchive(ports: Ports): Promise<Archive> {
   const { database, secrets, openSocket, answerer, now } = ports;
-  const store = await openStore(database);
-  await refreshDerivedData(store);
+  const store = await openStore(database, ports.locale);
   const keychain = createKeychain(store, secrets);
   await keychain.sweep();
 
   const search = createMailSearch(store);
   const importer = createImporter({ store, keychain, openSocket, now });
   const mailboxes = createMailboxes({ store, keychain, openSocket, importer });
+  // An import may have replaced a folder's mail, and a save may have changed whose mail is own.
+  importer.subscribe((event) => event.type === 'finished' && void store.upkeep.finish());
   const client = createServerClient(ports.fetch);
   const settings = {
     ai: createAiSetting(store, answerer),
@@ -70,6 +70,7 @@ export async function openArchive(ports: Ports): Promise<Archive> {
     mailboxes,
     importer,
     settings,
+    upkeep: store.upkeep,
     answers: createAnswers({ search, answerer, client, ...settings }),
     sample: createSampleMail(store, mailboxes, now),
 
@@ -82,13 +83,8 @@ export async function openArchive(ports: Ports): Promise<Archive> {
 
     deleteAllData: () =>
       importer.pause(async () => {
-        await store.transaction(async (sql) => {
-          await deleteAllMailboxes(sql);
-          await resetSettings(sql);
-          await releaseAllKeys(sql);
-        });
+        await store.erase();
         await keychain.sweep();
-        await eraseTraces(store);
       }),
 
     close: () => importer.pause(() => store.close()),

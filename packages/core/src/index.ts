@@ -12,6 +12,7 @@ export * from './search/search-result';
 export type { AiStatus } from './settings/ai-setting';
 export * from './settings/server-form';
 export { NewerSchemaError } from './store/open-store';
+export { StorageError, type UpkeepProgress } from './store/store';
 export type * from './sync/importer';
 export { PLAIN_PORT, providerOf, TLS_PORT, unusableReason, type Provider } from './imap/providers';
 export * from './mailboxes/all-mail';

@@ -6,6 +6,8 @@ export interface Database {
   query<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
   /** Runs statements that take no parameters. */
   exec(script: string): Promise<void>;
+  /** Removes the database's files, even damaged ones, and goes on with an empty database. */
+  erase(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -54,6 +56,8 @@ export interface Secrets {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
+  /** Removes all of the app's items, without knowing their keys. */
+  clear(): Promise<void>;
 }
 
 export type UnavailableReason = 'notSupported' | 'turnedOff' | 'downloading';

@@ -59,7 +59,7 @@ export async function openImportRig({
     database,
     secrets,
     events,
-    subjects: () => column('SELECT subject FROM message ORDER BY serial'),
+    subjects: () => column('SELECT subject FROM mail WHERE serial NOT IN leaving ORDER BY serial'),
     count: async (table) => Number(await column(`SELECT count(*) FROM ${table}`)),
     async leaveRoom(pages) {
       const used = Number(await column('PRAGMA page_count'));

@@ -3,7 +3,7 @@ import { BLANK_MAIL } from '@mailsearch/core/mail/blank-mail';
 import type { MailContent } from '@mailsearch/core/model';
 import { createMailSearch, type MailSearch } from '@mailsearch/core/search/mail-search';
 import { ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from '@mailsearch/core/store/mailboxes';
-import { insertMessages, prepareMessage } from '@mailsearch/core/store/messages';
+import { insertMessages, prepareMessages } from '@mailsearch/core/store/messages';
 import { openStore } from '@mailsearch/core/store/open-store';
 import type { Store } from '@mailsearch/core/store/store';
 import { openNodeDatabase } from './node-database';
@@ -11,24 +11,24 @@ import { openNodeDatabase } from './node-database';
 export interface MailIndex {
   store: Store;
   search: MailSearch;
-  add(messages: readonly MailContent[]): Promise<void>;
+  add(messages: readonly MailContent[], folder?: string): Promise<void>;
 }
 
 /** The product's store and search, for mail that is already text. */
-export async function openMailIndex(): Promise<MailIndex> {
-  const store = await openStore(openNodeDatabase());
+export async function openMailIndex(locale?: string): Promise<MailIndex> {
+  const store = await openStore(openNodeDatabase(), locale);
   await ensureUnsyncedMailbox(store, LOCAL_MAILBOX_ID);
   let uid = 0;
   return {
     store,
     search: createMailSearch(store),
-    async add(messages) {
-      const prepared = await Promise.all(
-        messages.map((content) =>
-          prepareMessage({ mailboxId: LOCAL_MAILBOX_ID, folder: 'INBOX', uid: ++uid }, content),
-        ),
-      );
-      return store.transaction((sql) => insertMessages(sql, prepared));
+    async add(messages, folder = 'INBOX') {
+      const arrivals = messages.map((content) => ({
+        place: { mailboxId: LOCAL_MAILBOX_ID, folder, uid: ++uid },
+        content,
+      }));
+      const prepared = await prepareMessages(store, arrivals);
+      await store.transaction((sql) => insertMessages(sql, prepared));
     },
   };
 }

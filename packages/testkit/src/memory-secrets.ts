@@ -17,6 +17,7 @@ export function createMemorySecrets(): MemorySecrets {
     get: async (key) => items().get(key) ?? null,
     set: async (key, value) => void items().set(key, value),
     remove: async (key) => void items().delete(key),
+    clear: async () => items().clear(),
   };
   return secrets;
 }

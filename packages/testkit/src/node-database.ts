@@ -1,8 +1,9 @@
+import { rmSync } from 'node:fs';
 import type { Database, SqlValue } from '@mailsearch/core/ports';
 import Sqlite from 'better-sqlite3';
 
 export function openNodeDatabase(file = ':memory:'): Database {
-  const connection = new Sqlite(file);
+  let connection = new Sqlite(file);
   return {
     async query<Row>(sql: string, params: readonly SqlValue[] = []): Promise<Row[]> {
       const statement = connection.prepare<SqlValue[], Row>(sql);
@@ -12,6 +13,13 @@ export function openNodeDatabase(file = ':memory:'): Database {
     },
     async exec(script) {
       connection.exec(script);
+    },
+    async erase() {
+      connection.close();
+      if (!connection.memory) {
+        for (const suffix of ['', '-wal', '-shm']) rmSync(file + suffix, { force: true });
+      }
+      connection = new Sqlite(file);
     },
     async close() {
       connection.close();

@@ -1,5 +1,5 @@
 // Replaces only the native side of each library. All of their JavaScript is the real thing.
-import { NativeModules, Platform } from 'react-native';
+import { NativeModules } from 'react-native';
 import { ExpoFetchModule } from './fetch';
 import { OnDeviceModel, model } from './on-device-model';
 import { PrivateStorage, backup } from './private-storage';
@@ -13,7 +13,7 @@ Object.assign(globalThis.expo.modules, {
   ExpoSecureStore,
   ExpoSQLite,
   OnDeviceModel,
-  ...(Platform.OS === 'ios' && { PrivateStorage }),
+  PrivateStorage,
 });
 
 afterEach(() => {

@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { keychain } from './secure-store';
 
 export const backup = {
@@ -8,7 +8,6 @@ export const backup = {
 };
 
 export const PrivateStorage = {
-  fileExists: async (path) => existsSync(path),
   clearKeychain: async () => keychain.items.clear(),
   async excludeFromBackup(folder) {
     if (backup.failing) throw new Error('The flag could not be set');

@@ -111,6 +111,7 @@ class NativeDatabase {
 export const ExpoSQLite = {
   defaultDatabaseDirectory: FOLDER,
   ensureDatabasePathExistsAsync: async (path) => void mkdirSync(dirname(path), { recursive: true }),
+  deleteDatabaseAsync: async (path) => rmSync(path),
   NativeDatabase,
   NativeStatement,
 };

@@ -1,7 +1,7 @@
 import type { Database, SqlValue } from '@mailsearch/core';
 
 type Request =
-  | { method: 'open' | 'close' }
+  | { method: 'open' | 'erase' | 'close' }
   | { method: 'exec'; sql: string }
   | { method: 'query'; sql: string; params: readonly SqlValue[] };
 
@@ -40,6 +40,9 @@ export async function openDatabase(): Promise<Database> {
     query: (sql, params = []) => call({ method: 'query', sql, params }),
     async exec(sql) {
       await call({ method: 'exec', sql });
+    },
+    async erase() {
+      await call({ method: 'erase' });
     },
     async close() {
       await call({ method: 'close' });

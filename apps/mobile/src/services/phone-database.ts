@@ -1,30 +1,19 @@
 import type { Database } from '@mailsearch/core';
-import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { requirePrivateStorage } from '../../modules/private-storage';
 import { createStatementCache } from './statement-cache';
 
 const FILE_NAME = 'mail.db';
 
-/** Android needs neither step: its manifest bars backups, and an uninstall empties its keystore. */
-async function prepareIosStorage(): Promise<void> {
-  const storage = requirePrivateStorage();
-  // Keychain items outlive an uninstall, but the database that lists their keys does not.
-  if (!(await storage.fileExists(`${defaultDatabaseDirectory}/${FILE_NAME}`))) {
-    await storage.clearKeychain();
-  }
-  await storage.excludeFromBackup(defaultDatabaseDirectory);
-}
-
-export async function openPhoneDatabase(): Promise<Database> {
-  if (Platform.OS === 'ios') await prepareIosStorage();
+async function connect(): Promise<Omit<Database, 'erase'>> {
   const connection = await openDatabaseAsync(FILE_NAME, {
     // The default also finalizes FTS5's own statements, which SQLite then frees a second time.
     finalizeUnusedStatementsBeforeClosing: false,
     // A shared connection could be mid-transaction after a reload, and is offered to dev tools.
     useNewConnection: true,
   });
-  // This build would keep VACUUM's copy of all mail in memory, and Android has no temp folder.
+  // This build would keep large sorts in memory, and Android has no temp folder.
   await connection.execAsync(
     `PRAGMA temp_store = FILE; PRAGMA temp_store_directory = '${defaultDatabaseDirectory}'`,
   );
@@ -35,6 +24,27 @@ export async function openPhoneDatabase(): Promise<Database> {
     async close() {
       await statements.clear();
       await connection.closeAsync();
+    },
+  };
+}
+
+export async function openPhoneDatabase(): Promise<Database> {
+  // On Android the manifest bars backups.
+  if (Platform.OS === 'ios')
+    await requirePrivateStorage().excludeFromBackup(defaultDatabaseDirectory);
+  let open = await connect();
+  return {
+    query: (sql, params) => open.query(sql, params),
+    exec: (script) => open.exec(script),
+    close: () => open.close(),
+    async erase() {
+      await open.close();
+      try {
+        // SQLite itself removes a log that it finds beside an empty database.
+        await deleteDatabaseAsync(FILE_NAME);
+      } finally {
+        open = await connect();
+      }
     },
   };
 }

@@ -1,7 +1,6 @@
 import { loginNames } from '../imap/providers';
-import { eraseTraces } from '../store/erase';
 import { deleteMailbox, listMailboxes } from '../store/mailboxes';
-import { countMessages } from '../store/messages';
+import { countMessages } from '../store/places';
 import type { ImportControl } from '../sync/create-importer';
 import type { ImportDeps } from '../sync/mailbox-job';
 import { causeOf } from '../sync/problems';
@@ -121,14 +120,14 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
         : store.transaction((sql) => writeEdit(sql, draft));
     return saveAndImport(id, login, async () => {
       const removedMail = await importer.pause(write, id);
-      if (removedMail) await eraseTraces(store);
+      if (removedMail) await store.upkeep.eraseTraces();
     });
   }
 
   async function remove(id: string): Promise<void> {
     await importer.pause(() => store.transaction((sql) => deleteMailbox(sql, id)), id);
     await keychain.sweep();
-    await eraseTraces(store);
+    await store.upkeep.eraseTraces();
   }
 
   async function findAllMailOf(

@@ -28,7 +28,7 @@ it('stops a running import, and lets no pull restart it', async () => {
   const { rig, id, imported } = await setUp(numberedMail('inbox', 500));
   await rig.whenSaved(1, () => Promise.all([rig.mailboxes.remove(id), rig.importer.refresh()]));
   expect(await imported).toMatchObject({ stopped: true, problems: [] });
-  for (const table of ['mailbox', 'folder', 'pending_uid', 'message', 'term_index', 'mention']) {
+  for (const table of ['mailbox', 'folder', 'pending_uid', 'mail', 'place', 'term_index', 'fact']) {
     expect(await rig.count(table), table).toBe(0);
   }
 });

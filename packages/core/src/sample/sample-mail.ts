@@ -1,7 +1,8 @@
 import type { Mailboxes } from '../mailboxes/mailbox-types';
 import type { Language } from '../model';
 import { ensureUnsyncedMailbox, SAMPLE_MAILBOX_ID } from '../store/mailboxes';
-import { deleteMessages, insertMessages, prepareMessage } from '../store/messages';
+import { insertMessages, prepareMessages } from '../store/messages';
+import { deleteMessages } from '../store/places';
 import type { Store } from '../store/store';
 import { sampleMessages } from './sample-messages';
 
@@ -15,16 +16,17 @@ export function createSampleMail(store: Store, mailboxes: Mailboxes, now: () => 
   const mailboxId = SAMPLE_MAILBOX_ID;
   return {
     async load(language) {
-      const messages = await Promise.all(
-        sampleMessages(language, now()).map((content, index) =>
-          prepareMessage({ mailboxId, folder: 'INBOX', uid: index + 1 }, content),
-        ),
-      );
+      const arrivals = sampleMessages(language, now()).map((content, index) => ({
+        place: { mailboxId, folder: 'INBOX', uid: index + 1 },
+        content,
+      }));
+      const messages = await prepareMessages(store, arrivals);
       await store.transaction(async (sql) => {
         await ensureUnsyncedMailbox(sql, mailboxId);
         await deleteMessages(sql, { mailboxId });
         await insertMessages(sql, messages);
       });
+      void store.upkeep.finish();
     },
     remove: () => mailboxes.remove(mailboxId),
   };

@@ -17,7 +17,7 @@ export function correctionsUsed(
     const term = readings.find((reading) => reading.kind === 'correction')?.terms[0]?.term;
     if (!term) return [];
     for (const { candidate } of ranked) {
-      const text = [candidate.subject, candidate.sender, candidate.bodyText, candidate.names].join(
+      const text = [candidate.subject, candidate.sender, candidate.bodyText, candidate.files].join(
         '\n',
       );
       const [hit] = termHits(text, { terms: [{ term, weight: 1 }], range: null, asksFor: null });

@@ -59,14 +59,9 @@ export function rank(candidates: readonly Candidate[], query: Query): Ranked[] {
     arrival !== null && time >= arrival[0] && time <= arrival[1];
   // With words, arriving in a past range only lifts mail that has them.
   const listsArrivals = query.rangeMeans === 'arrival' || query.words.length === 0;
-  const seen = new Set<string>();
   const ranked: Ranked[] = [];
 
   for (const candidate of candidates) {
-    const identity = `${candidate.fingerprint} ${candidate.messageIdHeader}`;
-    if (seen.has(identity)) continue;
-    seen.add(identity);
-
     let score = 0;
     if (query.words.length > 0 || phrases.length > 0) {
       const mail = scoredText(candidate);

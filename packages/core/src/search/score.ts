@@ -42,7 +42,7 @@ export function scoredText({
   subject,
   sender,
   bodyText,
-  names,
+  files: names,
   quotedSpans,
 }: Candidate): ScoredText {
   const body = searchableBody({ bodyText, attachmentNames: JSON.parse(names) as string[] });

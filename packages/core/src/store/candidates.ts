@@ -21,6 +21,7 @@ export interface Pool {
 }
 
 export interface Candidate extends SummaryRow {
+  sender: string;
   bodyText: string;
   quotedSpans: string;
   namesRange: number;
@@ -40,32 +41,32 @@ function hitsQuery({ match, mentions, arrived, best }: Pool, params: SqlValue[])
     params.push(match);
   }
   if (mentions) {
-    conditions.push(`${serial} IN (SELECT serial FROM mention WHERE ${MENTION_IN_RANGE})`);
+    conditions.push(`${serial} IN (SELECT serial FROM fact WHERE ${MENTION_IN_RANGE})`);
     params.push(...mentionRangeParams(mentions));
   }
   if (arrived) {
     const inRange = 'received_at BETWEEN ? AND ?';
-    conditions.push(match ? `${serial} IN (SELECT serial FROM message WHERE ${inRange})` : inRange);
+    conditions.push(match ? `${serial} IN (SELECT serial FROM mail WHERE ${inRange})` : inRange);
     params.push(...arrivalBounds(arrived));
   }
   const where = `WHERE ${conditions.join(' AND ')}`;
   if (match && best) {
-    return `SELECT rowid AS serial, -bm25(term_index, 3, 2, 1) AS score FROM term_index ${where}
+    return `SELECT rowid AS serial, -bm25(term_index, 3, 2, 1, 1, 0.5, 1, 1) AS score FROM term_index ${where}
       ORDER BY score DESC`;
   }
-  const source = match ? 'term_index CROSS JOIN message ON serial = term_index.rowid' : 'message';
+  const source = match ? 'term_index CROSS JOIN mail ON serial = term_index.rowid' : 'mail';
   return `SELECT serial, 0 AS score FROM ${source} ${where} ORDER BY received_at DESC`;
 }
 
 function poolQuery(pool: Pool, params: SqlValue[]): string {
   return `SELECT * FROM (
-    WITH mail AS MATERIALIZED (
-      SELECT min(serial) AS serial, score, received_at
-      FROM (${hitsQuery(pool, params)} LIMIT ${HITS_PER_POOL}) CROSS JOIN message USING (serial)
-      GROUP BY fingerprint, message_id_header)
-    SELECT * FROM (SELECT serial FROM mail ORDER BY score DESC, received_at DESC LIMIT ${pool.best ?? 0})
+    WITH hit AS MATERIALIZED (
+      SELECT serial, score, received_at
+      FROM (${hitsQuery(pool, params)} LIMIT ${HITS_PER_POOL}) CROSS JOIN mail USING (serial)
+      WHERE serial NOT IN leaving)
+    SELECT * FROM (SELECT serial FROM hit ORDER BY score DESC, received_at DESC LIMIT ${pool.best ?? 0})
     UNION ALL
-    SELECT * FROM (SELECT serial FROM mail WHERE score >= 0.8 * (SELECT max(score) FROM mail)
+    SELECT * FROM (SELECT serial FROM hit WHERE score >= 0.8 * (SELECT max(score) FROM hit)
       ORDER BY received_at DESC LIMIT ${pool.newest}))`;
 }
 
@@ -77,12 +78,14 @@ export async function readCandidates(
 ): Promise<Candidate[]> {
   if (pools.length === 0) return [];
   const params: SqlValue[] = mentions ? mentionRangeParams(mentions) : [];
-  const anyMention = 'SELECT 1 FROM mention WHERE mention.serial = message.serial';
+  const anyMention = 'SELECT 1 FROM fact WHERE fact.serial = mail.serial AND first_day NOT NULL';
   const namesRange = mentions ? `EXISTS (${anyMention} AND ${MENTION_IN_RANGE})` : '0';
   return sql.query(
-    `SELECT ${SUMMARY_COLUMNS}, body_text AS bodyText, quoted_spans AS quotedSpans,
+    `SELECT ${SUMMARY_COLUMNS}, body_text AS bodyText, sender_name || ' ' || sender_address AS sender,
+       (SELECT json_group_array(atom) FROM mail_detail, json_tree(quoted)
+        WHERE mail_detail.serial = mail.serial AND atom NOT NULL) AS quotedSpans,
        ${namesRange} AS namesRange, EXISTS (${anyMention}) AS hasDate
-     FROM message JOIN message_body USING (serial)
+     FROM mail JOIN mail_body USING (serial)
      WHERE serial IN (${pools.map((pool) => poolQuery(pool, params)).join(' UNION ALL ')})
      ORDER BY serial`,
     params,

@@ -1,85 +1,193 @@
-import { findDates } from '../dates/find-dates';
-import type { MailContent, Span } from '../model';
-import type { SqlValue } from '../ports';
+import { readInsight, type Insight } from '../insight/read-insight';
+import { FACT_KINDS, type DayFact, type MailContent, type Span } from '../model';
 import type { Pace } from '../pacing';
-import { formatPerson } from '../text/people';
-import { quotingOf } from '../text/quoting';
-import { termText } from '../text/tokenize';
+import type { SqlValue } from '../ports';
+import { sliceWhole } from '../text/characters';
+import { fileTermText, peopleTermText, termText } from '../text/tokenize';
 import { insertRows } from './insert-rows';
+import { LISTED } from './places';
 import type { Sql } from './store';
+import { linkMails } from './stories';
 
-/** Raise it whenever terms, dates or quoted spans would come out differently for stored mail. */
-export const DERIVED_VERSION = 1;
+/** Raise one whenever that kind would come out differently for stored mail. 0 is schema 3's. */
+export const DERIVED_VERSIONS = { terms: 1, facts: 1, stories: 1 };
 
 /** A mail can be one line of 256 KB, which must not be stored again for each of its dates. */
 const MAX_LINE_LENGTH = 1000;
 
-export type IndexedText = Pick<MailContent, 'from' | 'subject' | 'bodyText' | 'attachmentNames'>;
+export interface DerivedMail {
+  content: MailContent;
+  insight: Insight;
+  /** The index's columns; null where those that it holds are current. */
+  terms: string[] | null;
+}
 
-/** What is worked out from a message's stored text, as column values. */
-export interface Derived {
-  terms: string[];
-  mentions: SqlValue[][];
-  quotedSpans: string;
+export interface NumberedMail extends DerivedMail {
+  serial: number;
 }
 
 /** Attachment names count as body. */
-export function searchableBody(mail: Pick<IndexedText, 'bodyText' | 'attachmentNames'>): string {
+export function searchableBody(mail: Pick<MailContent, 'bodyText' | 'attachmentNames'>): string {
   return [mail.bodyText, ...mail.attachmentNames].join('\n');
 }
 
-export function termColumns(mail: IndexedText): string[] {
-  return [
-    termText(mail.subject),
-    termText(formatPerson(mail.from)),
-    termText(searchableBody(mail)),
-  ];
+function textOf(body: string, spans: readonly Span[]): string {
+  return spans.map(({ start, end }) => body.slice(start, end)).join('\n');
 }
 
-function lineText(body: string, line: Span, date: Span): string {
-  if (line.end - line.start <= MAX_LINE_LENGTH) return body.slice(line.start, line.end);
-  const reach = MAX_LINE_LENGTH / 8;
-  return body
-    .slice(Math.max(line.start, date.start - reach), Math.min(line.end, date.end + reach))
-    .replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '');
+function textOutside(body: string, spans: Span[]): string {
+  let start = 0;
+  const gaps = spans
+    .sort((a, b) => a.start - b.start)
+    .map((span) => {
+      const gap = { start, end: span.start };
+      start = span.end;
+      return gap;
+    });
+  return textOf(body, [...gaps, { start, end: body.length }]);
+}
+
+function termColumns(mail: MailContent, { quoted, footers }: Insight): string[] {
+  const body = mail.bodyText;
+  return [
+    termText(mail.subject),
+    peopleTermText([mail.from]),
+    peopleTermText([...mail.to, ...mail.cc]),
+    termText(textOutside(body, [...quoted, ...footers])),
+    termText(textOf(body, quoted)),
+    termText(textOf(body, footers)),
+    fileTermText(mail.attachmentNames),
+  ];
 }
 
 /** Each step can take 20 ms on the longest mail, so `pace` may let the screen in between them. */
 export async function derive(
-  mail: IndexedText & Pick<MailContent, 'receivedAt'>,
+  content: MailContent,
+  locale: string,
   pace?: Pace,
-): Promise<Derived> {
-  const body = mail.bodyText;
-  const terms = termColumns(mail);
+  needsTerms = true,
+): Promise<DerivedMail> {
+  const insight = readInsight(content, locale);
   await pace?.();
-  const quoting = quotingOf(body);
+  const terms = needsTerms ? termColumns(content, insight) : null;
   await pace?.();
-  return {
-    terms,
-    mentions: findDates(body, new Date(mail.receivedAt), quoting).map((date) => [
-      date.start,
-      date.from,
-      date.to,
-      date.time,
-      Number(date.quoted),
-      lineText(body, date.line, date),
-    ]),
-    quotedSpans: JSON.stringify(quoting.quoted.flatMap(({ start, end }) => [start, end])),
-  };
+  return { content, insight, terms };
 }
 
-export async function insertDerived(
+export const DERIVED_COLUMNS =
+  'text_length, fact_kinds, plans_until, terms_version, facts_version, stories_version';
+
+/** The values of `DERIVED_COLUMNS`. */
+export function derivedValues({ content, insight }: DerivedMail): SqlValue[] {
+  let kinds = 0;
+  let plansUntil = '';
+  for (const fact of insight.facts) {
+    kinds |= 1 << FACT_KINDS.indexOf(fact.kind);
+    if (fact.kind === 'day' && fact.role === 'plan' && fact.to > plansUntil) plansUntil = fact.to;
+  }
+  const footers = insight.footers.reduce((sum, { start, end }) => sum + end - start, 0);
+  const { terms, facts, stories } = DERIVED_VERSIONS;
+  return [content.bodyText.length - footers, kinds, plansUntil || null, terms, facts, stories];
+}
+
+function lineText(mail: MailContent, { field, line, start, end }: DayFact): string {
+  const text = field === 'body' ? mail.bodyText : mail.subject;
+  if (line.end - line.start <= MAX_LINE_LENGTH) return text.slice(line.start, line.end);
+  const reach = MAX_LINE_LENGTH / 8;
+  return sliceWhole(text, Math.max(line.start, start - reach), Math.min(line.end, end + reach));
+}
+
+async function insertFacts(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
+  const days: SqlValue[][] = [];
+  const others: SqlValue[][] = [];
+  for (const { serial, content, insight } of mails) {
+    insight.facts.forEach((fact, position) => {
+      const row: SqlValue[] = [serial, position, fact.kind, fact.field, fact.start, fact.end];
+      row.push(Number(fact.quoted));
+      if (fact.kind === 'day') {
+        const { from, to, role, time, timeSpan, line } = fact;
+        row.push(from, to, role, time, timeSpan?.start ?? null, timeSpan?.end ?? null);
+        row.push(line.start, line.end, lineText(content, fact));
+        days.push(row);
+      } else {
+        row.push(fact.value);
+        others.push(row);
+      }
+    });
+  }
+  const shared = 'serial, position, kind, field, start, end, quoted';
+  await insertRows(sql, `fact (${shared}, value)`, others);
+  await insertRows(
+    sql,
+    `fact (${shared}, first_day, last_day, role, time, time_start, time_end, line_start, line_end,
+       line_text)`,
+    days,
+  );
+}
+
+function detailRow({ serial, content, insight }: NumberedMail): SqlValue[] {
+  const { cc, inReplyTo, references, bulkHeaders, sentOffset, textCut, locked, invitation } =
+    content;
+  const headers = {
+    cc,
+    inReplyTo,
+    references,
+    bulkHeaders,
+    sentOffset,
+    textCut,
+    locked,
+    invitation,
+  };
+  return [serial, ...[headers, insight.quoted, insight.footers].map((it) => JSON.stringify(it))];
+}
+
+/** For mail whose row, body and places are written. */
+export async function insertDerived(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
+  if (mails.length === 0) return;
+  await insertRows(sql, 'mail_detail (serial, headers, quoted, footers)', mails.map(detailRow));
+  await insertFacts(sql, mails);
+  await linkMails(sql, mails);
+  // Last and in order: FTS5 writes a segment at each later statement, and at each lower rowid.
+  await insertRows(
+    sql,
+    'term_index (rowid, subject, sender, recipients, body, quoted, footer, files)',
+    mails
+      .filter(({ terms }) => terms)
+      .sort((a, b) => a.serial - b.serial)
+      .map(({ serial, terms }) => [serial, ...(terms ?? [])]),
+  );
+}
+
+export async function deleteRows(
   sql: Sql,
-  messages: { serial: number; derived: Derived }[],
+  tables: readonly string[],
+  serials: readonly number[],
 ): Promise<void> {
-  await insertRows(
-    sql,
-    'mention (serial, start, first_day, last_day, time, quoted, line_text)',
-    messages.flatMap(({ serial, derived }) => derived.mentions.map((row) => [serial, ...row])),
+  for (const table of tables) {
+    const key = table === 'term_index' ? 'rowid' : 'serial';
+    await sql.query(`DELETE FROM ${table} WHERE ${key} IN ${LISTED}`, [JSON.stringify(serials)]);
+  }
+}
+
+/** Sets `columns` of `mail`. Each row is a serial, then their values. */
+export async function updateMails(sql: Sql, columns: string, rows: SqlValue[][]): Promise<void> {
+  const values = columns.split(',').map((_name, index) => `row.value ->> ${index + 1}`);
+  await sql.query(
+    `UPDATE mail SET (${columns}) = (${values.join()})
+     FROM json_each(?) AS row WHERE serial = row.value ->> 0`,
+    [JSON.stringify(rows)],
   );
-  await insertRows(
+}
+
+export async function replaceDerived(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
+  if (mails.length === 0) return;
+  const serialsOf = (some: readonly NumberedMail[]): number[] => some.map(({ serial }) => serial);
+  await updateMails(
     sql,
-    'term_index (rowid, subject, sender, body)',
-    messages.map(({ serial, derived }) => [serial, ...derived.terms]),
+    DERIVED_COLUMNS,
+    mails.map((mail) => [mail.serial, ...derivedValues(mail)]),
   );
+  await deleteRows(sql, ['mail_detail', 'fact'], serialsOf(mails));
+  await deleteRows(sql, ['term_index'], serialsOf(mails.filter(({ terms }) => terms)));
+  await insertDerived(sql, mails);
 }

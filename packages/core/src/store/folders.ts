@@ -1,4 +1,4 @@
-import { deleteMessages } from './messages';
+import { deleteMessages } from './places';
 import type { Sql } from './store';
 
 export interface Folder {

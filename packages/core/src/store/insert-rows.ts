@@ -5,13 +5,21 @@ import type { Sql } from './store';
 const MAX_PARAMETERS = 30_000;
 
 /** Many rows a statement, because each statement is a native crossing on a phone. */
-export async function insertRows(sql: Sql, target: string, rows: SqlValue[][]): Promise<void> {
+export async function insertRows(
+  sql: Sql,
+  target: string,
+  rows: SqlValue[][],
+  onConflict = '',
+): Promise<void> {
   const width = rows[0]?.length ?? 1;
   const placeholders = `(${Array(width).fill('?').join()})`;
   const step = Math.floor(MAX_PARAMETERS / width);
   for (let start = 0; start < rows.length; start += step) {
     const part = rows.slice(start, start + step);
     const values = Array(part.length).fill(placeholders).join();
-    await sql.query(`INSERT INTO ${target} VALUES ${values}`, ([] as SqlValue[]).concat(...part));
+    await sql.query(
+      `INSERT INTO ${target} VALUES ${values} ${onConflict}`,
+      ([] as SqlValue[]).concat(...part),
+    );
   }
 }

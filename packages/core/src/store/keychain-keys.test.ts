@@ -2,7 +2,7 @@ import { createMemorySecrets } from '@mailsearch/testkit/memory-secrets';
 import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { expect, it } from 'vitest';
 import { KeychainError } from '../keychain';
-import { createKeychain, releaseKey, unusedKeys } from './keychain-keys';
+import { createKeychain, releaseKey } from './keychain-keys';
 import { openStore } from './open-store';
 
 async function open() {
@@ -23,7 +23,7 @@ it('takes the item back when the transaction fails', async () => {
   const { keychain, secrets, store } = await open();
   await expect(keychain.save('one', () => Promise.reject(new Error('no')))).rejects.toThrow('no');
   expect(secrets.items.size).toBe(0);
-  expect(await unusedKeys(store)).toEqual([]);
+  expect(await store.query('SELECT key FROM keychain_key WHERE NOT in_use')).toEqual([]);
 });
 
 it("does not pass on the platform's error, which may quote the secret", async () => {
@@ -33,10 +33,16 @@ it("does not pass on the platform's error, which may quote the secret", async ()
 });
 
 it('leaves alone an item that is being saved', async () => {
+  const { keychain } = await open();
+  const [key] = await Promise.all([keychain.save('one', keepKey), keychain.sweep()]);
+  expect(await keychain.read(key)).toBe('one');
+});
+
+it('removes items that no database lists, once no key is in use', async () => {
   const { keychain, secrets } = await open();
-  const set = secrets.set;
-  secrets.set = (key, value) => set(key, value).then(keychain.sweep);
-  expect(await keychain.read(await keychain.save('one', keepKey))).toBe('one');
+  secrets.items.set('secret.lost', 'one');
+  await keychain.sweep();
+  expect(secrets.items.size).toBe(0);
 });
 
 it('finds the item of a save that was killed halfway', async () => {

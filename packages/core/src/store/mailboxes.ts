@@ -2,10 +2,11 @@ import type { Mailbox } from '../model';
 import { statusAfter, type ImportProblem } from '../problem-codes';
 import { listFolders, type Folder } from './folders';
 import { releaseKey } from './keychain-keys';
-import { deleteMessages } from './messages';
+import { SAMPLE_MAILBOX_ID } from './messages';
+import { deleteMessages, reviewAddresses } from './places';
 import type { Sql } from './store';
 
-export const SAMPLE_MAILBOX_ID = 'sample';
+export { SAMPLE_MAILBOX_ID };
 /** Holds mail that was added from files. */
 export const LOCAL_MAILBOX_ID = 'local';
 
@@ -72,13 +73,17 @@ export async function ensureUnsyncedMailbox(
 /** Inserts or updates. The problems of the old settings no longer apply. */
 export async function saveAccount(sql: Sql, account: MailboxAccount): Promise<void> {
   const { id, email, userName, loginName, host, port, tls, credentialRef } = account;
-  await sql.query('INSERT OR IGNORE INTO mailbox (id, is_sample) VALUES (?, 0)', [id]);
+  const [before] = await sql.query<{ email: string }>(
+    'INSERT INTO mailbox (id, is_sample) VALUES (?, 0) ON CONFLICT DO UPDATE SET id = id RETURNING email',
+    [id],
+  );
   await sql.query(
     `UPDATE mailbox SET email = ?, user_name = ?, login_name = ?, host = ?, port = ?, tls = ?,
        credential_ref = ?, problems = '[]'
      WHERE id = ?`,
     [email, userName, loginName, host, port, Number(tls), credentialRef, id],
   );
+  if (before?.email !== email) await reviewAddresses(sql, [before?.email ?? '', email]);
 }
 
 /** A null `syncedAt` keeps the time of the last import that came to its end. */
@@ -113,15 +118,11 @@ export async function emptyMailbox(sql: Sql, id: string): Promise<void> {
 /** With its mail, folders and pending UIDs. Its keychain key is released. */
 export async function deleteMailbox(sql: Sql, id: string): Promise<void> {
   await deleteMessages(sql, { mailboxId: id });
-  const [row] = await sql.query<{ key: string }>(
-    'DELETE FROM mailbox WHERE id = ? RETURNING credential_ref AS key',
+  const [row] = await sql.query<{ key: string; email: string }>(
+    'DELETE FROM mailbox WHERE id = ? RETURNING credential_ref AS key, email',
     [id],
   );
-  if (row) await releaseKey(sql, row.key);
-}
-
-/** With all mail, folders and pending UIDs. Follow it with `releaseAllKeys`. */
-export async function deleteAllMailboxes(sql: Sql): Promise<void> {
-  await deleteMessages(sql, 'all');
-  await sql.query('DELETE FROM mailbox');
+  if (!row) return;
+  await releaseKey(sql, row.key);
+  await reviewAddresses(sql, [row.email]);
 }

@@ -24,12 +24,13 @@ export interface MentionRow extends MessagePlace {
 /** Each line that names a day of the range, once for all copies of its mail, by day and time. */
 export function mentionsIn(sql: Sql, range: DayRange): Promise<MentionRow[]> {
   return sql.query(
-    `SELECT min(max(first_day, ?) || coalesce(time, '24:00') || printf(' %12d', serial)) AS position,
+    `SELECT min(max(first_day, ?) || coalesce(time, '24:00') || printf(' %12d', place.position)) AS earliest,
        max(first_day, ?) AS date, time, line_text AS lineText, start AS "offset", quoted,
-       mailbox_id AS mailboxId, folder, uid, message_id_header AS messageIdHeader, sender,
-       (SELECT is_sample FROM mailbox WHERE id = mailbox_id) AS isSample
-     FROM mention JOIN message USING (serial) WHERE ${MENTION_IN_RANGE}
-     GROUP BY fingerprint, message_id_header, line_text, quoted
+       mailbox_id AS mailboxId, folder, uid, message_id_header AS messageIdHeader,
+       sender_name || ' <' || sender_address || '>' AS sender, is_sample AS isSample
+     FROM fact JOIN mail USING (serial) JOIN place USING (serial)
+     WHERE field = 'body' AND ${MENTION_IN_RANGE}
+     GROUP BY serial, line_text, quoted
      ORDER BY date, time NULLS LAST, received_at, serial, start`,
     [range.from, range.from, ...mentionRangeParams(range)],
   );

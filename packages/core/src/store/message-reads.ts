@@ -1,103 +1,218 @@
 import { daysIn } from '../dates/days';
 import { BLANK_MAIL } from '../mail/blank-mail';
-import type { Day, Message, MessagePlace, MessageSummary } from '../model';
+import type {
+  DateMention,
+  DayFact,
+  Fact,
+  FactKind,
+  MailContent,
+  Message,
+  MessagePlace,
+  MessageSummary,
+  Person,
+  Span,
+} from '../model';
+import { lineAround } from '../text/lines';
 import { personOf } from '../text/people';
-import { messageId, placeOf } from './message-id';
-import { LAST_SERIAL } from './messages';
+import { quotingOf } from '../text/quoting';
+import { messageId, placeOf, shownIdOf } from './message-id';
 import type { Sql } from './store';
 
-export const SUMMARY_COLUMNS = `serial, mailbox_id AS mailboxId, folder, uid,
-  message_id_header AS messageIdHeader, sender, subject, received_at AS time,
-  attachment_names AS names, fingerprint,
-  (SELECT is_sample FROM mailbox WHERE id = mailbox_id) AS isSample`;
+export const LAST_SERIAL = `coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'mail'), 0)`;
+export const MESSAGE_COUNT = '(SELECT mail_total FROM upkeep)';
 
-export interface SummaryRow extends MessagePlace {
+const HEAD_COLUMNS = `mail.serial, mail.message_id_header AS messageIdHeader, mail.subject,
+  mail.sender_name AS name, coalesce(mail.sender_spelling, mail.sender_address) AS address,
+  mail.received_at AS time, mail.attachment_names AS files, mail.is_own AS isOwn`;
+
+interface HeadRow extends Person {
   serial: number;
   messageIdHeader: string | null;
-  sender: string;
   subject: string;
   time: number;
-  names: string;
-  fingerprint: number;
+  files: string;
+  isOwn: number;
+}
+
+function toHead(
+  row: HeadRow,
+): Pick<MailContent, 'messageIdHeader' | 'from' | 'subject' | 'receivedAt'> {
+  return {
+    messageIdHeader: row.messageIdHeader,
+    from: { name: row.name, address: row.address },
+    subject: row.subject,
+    receivedAt: new Date(row.time).toISOString(),
+  };
+}
+
+function toPeople(recipients: string): Person[] {
+  return (JSON.parse(recipients) as string[]).map(personOf);
+}
+
+/** For a query on `mail`. */
+export const SUMMARY_COLUMNS = `${HEAD_COLUMNS}, ${shownIdOf('mail.serial')} AS id,
+  mail.is_sample AS isSample, mail.promotion, coalesce(mail.story, mail.serial) AS story,
+  (SELECT recipients FROM mail_body AS own WHERE mail.is_own AND own.serial = mail.serial) AS sentTo,
+  ${shownIdOf('mail.changed_by')} AS changerId,
+  (SELECT message_id_header FROM mail AS later WHERE later.serial = mail.changed_by) AS changerHeader`;
+
+export interface SummaryRow extends HeadRow {
+  id: string;
   isSample: number;
+  promotion: number;
+  story: number;
+  sentTo: string | null;
+  changerId: string | null;
+  changerHeader: string | null;
 }
 
 export function toSummary(row: SummaryRow): MessageSummary {
+  const { id, serial, story, sentTo, changerId } = row;
   return {
-    id: messageId(row),
-    serial: row.serial,
-    messageIdHeader: row.messageIdHeader,
-    from: personOf(row.sender),
-    subject: row.subject,
-    receivedAt: new Date(row.time).toISOString(),
-    hasAttachments: row.names !== '[]',
+    id,
+    serial,
+    ...toHead(row),
+    hasAttachments: row.files !== '[]',
     isSample: row.isSample === 1,
-    sentTo: null,
-    promotion: false,
-    story: row.serial,
-    changedBy: null,
+    sentTo: sentTo === null ? null : toPeople(sentTo),
+    promotion: row.promotion === 1,
+    story,
+    changedBy: changerId === null ? null : { id: changerId, messageIdHeader: row.changerHeader },
   };
 }
 
-interface MessageRow extends SummaryRow {
-  truncated: number;
-  recipients: string;
-  bodyText: string;
-  mentions: string;
-}
-
-function toMessage(row: MessageRow): Message {
-  const mentions = JSON.parse(row.mentions) as [number, Day, Day, string][];
-  return {
-    ...BLANK_MAIL,
-    isOwn: false,
-    facts: [],
-    quoted: [],
-    footers: [],
-    id: messageId(row),
-    mailboxId: row.mailboxId,
-    folder: row.folder,
-    uid: row.uid,
-    messageIdHeader: row.messageIdHeader,
-    from: personOf(row.sender),
-    to: (JSON.parse(row.recipients) as string[]).map(personOf),
-    subject: row.subject,
-    receivedAt: new Date(row.time).toISOString(),
-    bodyText: row.bodyText,
-    truncated: row.truncated === 1,
-    attachmentNames: JSON.parse(row.names) as string[],
-    extractedDates: mentions.flatMap(([offset, from, to, lineText]) =>
-      daysIn({ from, to }).map((date) => ({ date, lineText, offset })),
-    ),
-  };
-}
-
-export async function readMessages(sql: Sql, ids: readonly string[]): Promise<Message[]> {
-  const rows = await sql.query<MessageRow>(
-    `SELECT ${SUMMARY_COLUMNS}, truncated, recipients, body_text AS bodyText,
-       (SELECT json_group_array(json_array(start, first_day, last_day, line_text))
-        FROM mention WHERE mention.serial = message.serial) AS mentions
-     FROM json_each(?) AS place
-     CROSS JOIN message ON (mailbox_id, folder, uid) =
-       (place.value ->> 'mailboxId', place.value ->> 'folder', place.value ->> 'uid')
-     JOIN message_body USING (serial)
-     ORDER BY place.key`,
-    [JSON.stringify(ids.map(placeOf))],
-  );
-  return rows.map(toMessage);
-}
-
-export async function readNewest(sql: Sql, limit: number): Promise<MessageSummary[]> {
+/** In the order asked. Deleted mail is left out. */
+export async function readSummaries(
+  sql: Sql,
+  serials: readonly number[],
+): Promise<MessageSummary[]> {
   const rows = await sql.query<SummaryRow>(
-    `SELECT min(serial), ${SUMMARY_COLUMNS}
-     FROM (SELECT * FROM message ORDER BY received_at DESC LIMIT ? * 4)
-     GROUP BY fingerprint, message_id_header ORDER BY received_at DESC, serial DESC LIMIT ?`,
-    [limit, limit],
+    `SELECT ${SUMMARY_COLUMNS} FROM json_each(?) AS wanted CROSS JOIN mail ON serial = wanted.value
+     WHERE serial NOT IN leaving ORDER BY wanted.key`,
+    [JSON.stringify(serials)],
   );
   return rows.map(toSummary);
 }
 
-export const MESSAGE_COUNT = '(SELECT coalesce(sum(total), 0) FROM message_count)';
+export async function readNewest(sql: Sql, limit: number): Promise<MessageSummary[]> {
+  const rows = await sql.query<SummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM mail WHERE serial NOT IN leaving
+     ORDER BY received_at DESC, serial DESC LIMIT ?`,
+    [limit],
+  );
+  return rows.map(toSummary);
+}
+
+const CONTENT_COLUMNS = `${HEAD_COLUMNS}, truncated, recipients, body_text AS bodyText, headers`;
+/** Mail from schema 3 has no detail until it is derived again. */
+const WITH_CONTENT = 'CROSS JOIN mail_body USING (serial) LEFT JOIN mail_detail USING (serial)';
+
+interface ContentRow extends HeadRow {
+  truncated: number;
+  recipients: string;
+  bodyText: string;
+  headers: string | null;
+}
+
+function toContent(row: ContentRow): MailContent {
+  const truncated = row.truncated === 1;
+  return {
+    ...BLANK_MAIL,
+    // Schema 3 did not say whether a cut reached the text.
+    textCut: truncated,
+    ...(JSON.parse(row.headers ?? '{}') as Partial<MailContent>),
+    ...toHead(row),
+    to: toPeople(row.recipients),
+    bodyText: row.bodyText,
+    truncated,
+    attachmentNames: JSON.parse(row.files) as string[],
+  };
+}
+
+/** By serial. */
+export async function readContents(
+  sql: Sql,
+  serials: readonly number[],
+): Promise<Map<number, MailContent>> {
+  if (serials.length === 0) return new Map();
+  const rows = await sql.query<ContentRow>(
+    `SELECT ${CONTENT_COLUMNS} FROM mail ${WITH_CONTENT}
+     WHERE serial IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(serials)],
+  );
+  return new Map(rows.map((row) => [row.serial, toContent(row)]));
+}
+
+const FACTS = `(SELECT json_group_array(json_object('kind', kind, 'field', field, 'start', start,
+    'end', end, 'quoted', fact.quoted, 'value', value, 'from', first_day, 'to', last_day,
+    'role', role, 'time', time, 'timeStart', time_start, 'timeEnd', time_end,
+    'lineStart', line_start, 'lineEnd', line_end, 'lineText', line_text))
+  FROM fact WHERE fact.serial = mail.serial)`;
+
+interface FactRow extends Omit<DayFact, 'kind' | 'quoted' | 'timeSpan' | 'line'> {
+  kind: FactKind;
+  quoted: number;
+  value: string;
+  timeStart: number | null;
+  timeEnd: number;
+  /** Null in a mention from schema 3. */
+  lineStart: number | null;
+  lineEnd: number;
+  lineText: string;
+}
+
+function toFact(row: FactRow, body: string): Fact {
+  const { kind, field, start, end, from, to, role, time, timeStart, lineStart } = row;
+  const quoted = row.quoted === 1;
+  if (kind !== 'day') return { kind, field, start, end, quoted, value: row.value };
+  const timeSpan = timeStart === null ? null : { start: timeStart, end: row.timeEnd };
+  const line =
+    lineStart === null ? lineAround(body, start) : { start: lineStart, end: row.lineEnd };
+  return { kind, field, start, end, quoted, from, to, role, time, timeSpan, line };
+}
+
+function toMentions(row: FactRow): DateMention[] {
+  if (row.kind !== 'day' || row.field !== 'body') return [];
+  return daysIn(row).map((date) => ({ date, lineText: row.lineText, offset: row.start }));
+}
+
+interface MessageRow extends ContentRow, MessagePlace {
+  facts: string;
+  quoted: string | null;
+  footers: string | null;
+}
+
+function toMessage(row: MessageRow): Message {
+  const { mailboxId, folder, uid, bodyText } = row;
+  const facts = JSON.parse(row.facts) as FactRow[];
+  return {
+    ...toContent(row),
+    id: messageId(row),
+    mailboxId,
+    folder,
+    uid,
+    isOwn: row.isOwn === 1,
+    facts: facts.map((fact) => toFact(fact, bodyText)),
+    quoted: row.quoted === null ? quotingOf(bodyText).quoted : (JSON.parse(row.quoted) as Span[]),
+    footers: JSON.parse(row.footers ?? '[]') as Span[],
+    extractedDates: facts.flatMap(toMentions),
+  };
+}
+
+/** In the order asked, each at the place that its id names. Deleted mail is left out. */
+export async function readMessages(sql: Sql, ids: readonly string[]): Promise<Message[]> {
+  const rows = await sql.query<MessageRow>(
+    `SELECT ${CONTENT_COLUMNS}, mailbox_id AS mailboxId, folder, uid, quoted, footers,
+       ${FACTS} AS facts
+     FROM json_each(?) AS wanted
+     CROSS JOIN place ON (mailbox_id, folder, uid) =
+       (wanted.value ->> 'mailboxId', wanted.value ->> 'folder', wanted.value ->> 'uid')
+     CROSS JOIN mail USING (serial) ${WITH_CONTENT}
+     ORDER BY wanted.key`,
+    [JSON.stringify(ids.map(placeOf))],
+  );
+  return rows.map(toMessage);
+}
 
 export async function readTotals(sql: Sql): Promise<{ messageCount: number; lastSerial: number }> {
   const [row] = await sql.query<{ messageCount: number; lastSerial: number }>(

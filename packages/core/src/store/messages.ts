@@ -1,139 +1,233 @@
 import type { MailContent, MessagePlace } from '../model';
-import { createPacer, type Pace } from '../pacing';
+import type { Pace } from '../pacing';
+import type { SqlValue } from '../ports';
 import { formatPerson } from '../text/people';
-import { derive, insertDerived, termColumns, type Derived } from './derive';
-import { fingerprintOf } from './fingerprint';
+import {
+  derive,
+  DERIVED_COLUMNS,
+  derivedValues,
+  insertDerived,
+  replaceDerived,
+  updateMails,
+  type DerivedMail,
+  type NumberedMail,
+} from './derive';
+import { findReadAnew, findSame, fingerprintOf, type HeldMail, type Identified } from './identity';
 import { insertRows } from './insert-rows';
-import { messageId } from './message-id';
-import type { Sql } from './store';
-import { pageOfStoredText } from './stored-text';
+import { LAST_SERIAL, readContents } from './message-reads';
+import { addPlaces, LISTED, type NewPlace } from './places';
+import type { Sql, Store } from './store';
 
-export interface PreparedMessage {
-  id: string;
+export const SAMPLE_MAILBOX_ID = 'sample';
+
+const YEAR_MS = 365 * 86_400_000;
+
+export interface Arrival {
   place: MessagePlace;
   content: MailContent;
-  fingerprint: number;
-  derived: Derived;
 }
 
-/** The slow part of storing a message, done outside the transaction. */
-export async function prepareMessage(
+export interface PreparedMessage extends Arrival, Identified {
+  /** Works once, however often it is called. */
+  derived(): Promise<DerivedMail>;
+}
+
+export interface StoredMessage {
+  serial: number;
+  /** False where the phone already held the mail, which only gained a place. */
+  isNew: boolean;
+}
+
+interface NewMail extends NumberedMail {
+  fingerprint: number;
+  isSample: boolean;
+}
+
+export function toPrepared(
   place: MessagePlace,
   content: MailContent,
+  locale: string,
   pace?: Pace,
-): Promise<PreparedMessage> {
+): PreparedMessage {
+  let derived: Promise<DerivedMail> | undefined;
   return {
-    id: messageId(place),
     place,
     content,
     fingerprint: fingerprintOf(content),
-    derived: await derive(content, pace),
+    derived: () => (derived ??= derive(content, locale, pace)),
   };
 }
 
-export const LAST_SERIAL = `coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'message'), 0)`;
+/** The slow part of storing, done outside the transaction, and skipped for mail that is held. */
+export async function prepareMessages(
+  store: Store,
+  arrivals: readonly Arrival[],
+  pace?: Pace,
+): Promise<PreparedMessage[]> {
+  if (arrivals.length === 0) return [];
+  const messages: PreparedMessage[] = [];
+  for (const { place, content } of arrivals) {
+    messages.push(toPrepared(place, content, store.locale, pace));
+    await pace?.();
+  }
+  const same = await findSame(store, messages);
+  for (const [index, message] of messages.entries()) {
+    const held = same[index]?.[0];
+    if (!held || held.readBySchema3) await message.derived();
+  }
+  return messages;
+}
 
+const CONTENT_COLUMNS = `fingerprint, sender_name, sender_address, sender_spelling, subject,
+  received_at, attachment_names`;
+
+function contentValues(content: MailContent, fingerprint: number): SqlValue[] {
+  const { name, address } = content.from;
+  const lowerCase = address.toLowerCase();
+  return [
+    fingerprint,
+    name,
+    lowerCase,
+    address === lowerCase ? null : address,
+    content.subject,
+    new Date(content.receivedAt).getTime(),
+    JSON.stringify(content.attachmentNames),
+  ];
+}
+
+function writeBodies(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
+  return insertRows(
+    sql,
+    'mail_body (serial, truncated, recipients, body_text)',
+    mails.map(({ serial, content: { truncated, to, bodyText } }) => {
+      return [serial, Number(truncated), JSON.stringify(to.map(formatPerson)), bodyText];
+    }),
+    'ON CONFLICT DO UPDATE SET (truncated, recipients, body_text) = ' +
+      '(excluded.truncated, excluded.recipients, excluded.body_text)',
+  );
+}
+
+/** Gives mail from schema 3 a fuller reading, or a whole new one. It keeps its serial and places. */
+export async function rewriteMails(
+  sql: Sql,
+  given: readonly NumberedMail[],
+  isWhole = false,
+): Promise<void> {
+  if (given.length === 0) return;
+  // Once each, and not one that was deleted while it was being read.
+  const present = await sql.query<{ serial: number }>(
+    `SELECT serial FROM mail WHERE serial IN ${LISTED} AND serial NOT IN leaving`,
+    [JSON.stringify(given.map(({ serial }) => serial))],
+  );
+  const mails = present.flatMap(({ serial }) => given.find((it) => it.serial === serial) ?? []);
+  await updateMails(
+    sql,
+    `read_by_schema_3, ${CONTENT_COLUMNS}`,
+    mails.map(({ serial, content }) => {
+      return [serial, Number(!isWhole), ...contentValues(content, fingerprintOf(content))];
+    }),
+  );
+  await writeBodies(sql, mails);
+  await sql.query(`UPDATE place SET to_complete = 0 WHERE serial IN ${LISTED}`, [
+    JSON.stringify(mails.map(({ serial }) => serial)),
+  ]);
+  await replaceDerived(sql, mails);
+}
+
+/** For each message, the stored mail that it is a copy of. */
+async function findHeld(
+  sql: Sql,
+  messages: readonly Identified[],
+): Promise<(HeldMail | undefined)[]> {
+  const same = (await findSame(sql, messages)).map(([first]) => first);
+  const taken = new Set(same.map((held) => held?.serial));
+  const others = messages.filter((_message, index) => !same[index]);
+  const readAnew = await findReadAnew(sql, others, taken);
+  return same.map((held) => held ?? readAnew.shift());
+}
+
+async function insertMails(sql: Sql, mails: readonly NewMail[]): Promise<void> {
+  if (mails.length === 0) return;
+  await insertRows(
+    sql,
+    `mail (serial, message_id_header, is_sample, ${CONTENT_COLUMNS}, ${DERIVED_COLUMNS})`,
+    mails.map((mail) => [
+      mail.serial,
+      mail.content.messageIdHeader,
+      Number(mail.isSample),
+      ...contentValues(mail.content, mail.fingerprint),
+      ...derivedValues(mail),
+    ]),
+  );
+  await writeBodies(sql, mails);
+  await sql.query('UPDATE upkeep SET mail_total = mail_total + ?', [mails.length]);
+}
+
+async function placeMessages(
+  sql: Sql,
+  messages: readonly PreparedMessage[],
+  held: readonly (HeldMail | undefined)[],
+): Promise<StoredMessage[]> {
+  const [last] = await sql.query<{ serial: number }>(`SELECT ${LAST_SERIAL} AS serial`);
+  const added: NewMail[] = [];
+  const reread: NumberedMail[] = [];
+  const places: NewPlace[] = [];
+  // A batch can itself hold several copies of a mail.
+  const serials = new Map<string, number>();
+  const positions = new Map<number, number>();
+
+  for (const [index, message] of messages.entries()) {
+    const { place, content, fingerprint } = message;
+    const key = `${fingerprint} ${content.messageIdHeader ?? content.receivedAt}`;
+    const stored = held[index];
+    const known = stored?.serial ?? serials.get(key);
+    const serial = known ?? (last?.serial ?? 0) + added.length + 1;
+    if (known === undefined) {
+      const isSample = place.mailboxId === SAMPLE_MAILBOX_ID;
+      added.push({ ...(await message.derived()), serial, fingerprint, isSample });
+    } else if (stored?.readBySchema3 && !positions.has(serial)) {
+      const derived = await message.derived();
+      // It stays filed where it was, unless that was 1970.
+      const receivedAt =
+        stored.time > YEAR_MS ? new Date(stored.time).toISOString() : content.receivedAt;
+      reread.push({ ...derived, content: { ...content, receivedAt }, serial });
+    }
+    const position = (positions.get(serial) ?? stored?.lastPosition ?? -1) + 1;
+    serials.set(key, serial);
+    positions.set(serial, position);
+    places.push({ place, serial, position });
+  }
+
+  await insertMails(sql, added);
+  await addPlaces(sql, places);
+  await rewriteMails(sql, reread, true);
+  await insertDerived(sql, added);
+  return places.map(({ serial, position }) => ({ serial, isNew: position === 0 }));
+}
+
+/** For a transaction. A mail that the phone holds only gains a place. */
 export async function insertMessages(
   sql: Sql,
   messages: readonly PreparedMessage[],
-): Promise<void> {
-  if (messages.length === 0) return;
-  const [last] = await sql.query<{ serial: number }>(`SELECT ${LAST_SERIAL} AS serial`);
-  const firstSerial = (last?.serial ?? 0) + 1;
-  await insertRows(
-    sql,
-    `message (serial, mailbox_id, folder, uid, message_id_header, sender, subject, received_at,
-       attachment_names, fingerprint, quoted_spans)`,
-    messages.map(({ place, content, fingerprint, derived }, index) => [
-      firstSerial + index,
-      place.mailboxId,
-      place.folder,
-      place.uid,
-      content.messageIdHeader,
-      formatPerson(content.from),
-      content.subject,
-      new Date(content.receivedAt).getTime(),
-      JSON.stringify(content.attachmentNames),
-      fingerprint,
-      derived.quotedSpans,
-    ]),
-  );
-  await insertRows(
-    sql,
-    'message_body (serial, truncated, recipients, body_text)',
-    messages.map(({ content }, index) => [
-      firstSerial + index,
-      Number(content.truncated),
-      JSON.stringify(content.to.map(formatPerson)),
-      content.bodyText,
-    ]),
-  );
-  await insertDerived(
-    sql,
-    messages.map(({ derived }, index) => ({ serial: firstSerial + index, derived })),
-  );
+): Promise<StoredMessage[]> {
+  if (messages.length === 0) return [];
+  // Looked up again, as another import or a deletion may have come since they were prepared.
+  return placeMessages(sql, messages, await findHeld(sql, messages));
 }
-
-export const CLEAR_INDEX = `INSERT INTO term_index (term_index) VALUES ('delete-all')`;
 
 /**
- * Hands FTS5 each message's terms again, to add or to delete them. Unlike `contentless_delete`, that
- * also lowers the totals behind bm25, so that what is left ranks as if it had been imported alone.
+ * For a transaction. A file must open as it was given, so it joins a stored mail only where that
+ * has its date and recipients too.
  */
-async function replayTerms(
-  sql: Sql,
-  command: 'delete' | null,
-  condition: string,
-  params: string[],
-): Promise<void> {
-  const pace = createPacer();
-  for (let serial = 0; ;) {
-    await pace();
-    const page = await pageOfStoredText(sql, serial, condition, params);
-    if (page.length === 0) return;
-    await insertRows(
-      sql,
-      'term_index (term_index, rowid, subject, sender, body)',
-      page.map((text) => [command, text.serial, ...termColumns(text)]),
-    );
-    serial = page[page.length - 1]!.serial;
-  }
-}
-
-export async function deleteMessages(
-  sql: Sql,
-  scope: { mailboxId: string; folder?: string } | 'all',
-): Promise<void> {
-  const params =
-    scope === 'all' ? [] : [scope.mailboxId, ...(scope.folder === undefined ? [] : [scope.folder])];
-  const condition = ['true', 'mailbox_id = ?', 'folder = ?']
-    .slice(0, params.length + 1)
-    .join(' AND ');
-  const [counts] = await sql.query<{ leaving: number; stored: number }>(
-    `SELECT (SELECT count(*) FROM message WHERE ${condition}) AS leaving,
-       (SELECT total(total) FROM message_count) AS stored`,
-    params,
+export async function insertFromFile(sql: Sql, message: PreparedMessage): Promise<void> {
+  const [same = []] = await findSame(sql, [message], true);
+  const alike = same.length > 0 ? same : await findReadAnew(sql, [message], new Set());
+  const contents = await readContents(
+    sql,
+    alike.flatMap((held) => held?.serial ?? []),
   );
-  if (!counts?.leaving) return;
-  // Tokenizing is the slow part, so it is done for the smaller side.
-  const mostLeave = counts.leaving > counts.stored / 2;
-  await (mostLeave ? sql.exec(CLEAR_INDEX) : replayTerms(sql, 'delete', condition, params));
-  await sql.query(`DELETE FROM message WHERE ${condition}`, params);
-  if (mostLeave) await replayTerms(sql, null, 'true', []);
-  await sql.exec('UPDATE upkeep SET traces_left = 1');
-}
-
-export async function countMessages(sql: Sql): Promise<Map<string, number>> {
-  const rows = await sql.query<{ mailbox_id: string; total: number }>(
-    'SELECT * FROM message_count',
-  );
-  return new Map(rows.map((row) => [row.mailbox_id, row.total]));
-}
-
-export async function lastUid(sql: Sql, mailboxId: string, folder: string): Promise<number> {
-  const [row] = await sql.query<{ uid: number | null }>(
-    'SELECT max(uid) AS uid FROM message WHERE mailbox_id = ? AND folder = ?',
-    [mailboxId, folder],
-  );
-  return row?.uid ?? 0;
+  const mark = (mail?: MailContent): string =>
+    JSON.stringify([mail?.receivedAt, mail?.to.map(formatPerson), mail?.truncated]);
+  const held = alike.find((it) => it && mark(contents.get(it.serial)) === mark(message.content));
+  await placeMessages(sql, [message], [held]);
 }

@@ -1,11 +1,17 @@
 import type { Database } from '../ports';
+import { LAST_SERIAL } from './message-reads';
 import { MAILBOXES } from './migrations/001-mailboxes';
 import { MESSAGES } from './migrations/002-messages';
 import { SETTINGS } from './migrations/003-settings';
-import { createStore, type Store } from './store';
+import { MAIL } from './migrations/004-mail';
+import { STORIES } from './migrations/005-stories';
+import { reviewAllPlaces } from './places';
+import { listStaleMail } from './rebuild';
+import { queueDatabase, transact, type Sql, type Store } from './store';
+import { createUpkeep } from './upkeep';
 
 /** Position + 1 is the schema version. A released migration never changes: add the next one. */
-const MIGRATIONS = [MAILBOXES, MESSAGES, SETTINGS];
+const MIGRATIONS = [MAILBOXES, MESSAGES, SETTINGS, MAIL, STORIES];
 
 export class NewerSchemaError extends Error {
   constructor() {
@@ -14,25 +20,59 @@ export class NewerSchemaError extends Error {
   }
 }
 
-export async function openStore(database: Database): Promise<Store> {
-  const store = createStore(database);
-  const [row] = await store.query<{ user_version: number }>('PRAGMA user_version');
+/** All migrations share one transaction, so a kill or a full disk leaves the database as it was. */
+async function migrate(sql: Sql): Promise<void> {
+  const [row] = await sql.query<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerSchemaError();
 
-  await store.exec(`
-    PRAGMA page_size = 16384;
+  if (version === 0) await sql.exec('PRAGMA page_size = 16384; PRAGMA auto_vacuum = INCREMENTAL');
+  await sql.exec(`
     PRAGMA journal_mode = WAL;
     PRAGMA wal_autocheckpoint = 256; -- 4 MB: a larger checkpoint holds up searches
+    PRAGMA journal_size_limit = 8388608;
     PRAGMA synchronous = NORMAL;
+    PRAGMA secure_delete = FAST; -- clears what is deleted from a page that stays in use
     PRAGMA foreign_keys = ON;
   `);
-  if (version < MIGRATIONS.length) {
-    await store.transaction((sql) =>
-      sql.exec(
-        `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length}`,
-      ),
-    );
+  if (version === MIGRATIONS.length) return;
+  await transact(sql, async () => {
+    await sql.exec(MIGRATIONS.slice(version).join('\n'));
+    if (version === 0) await listStaleMail(sql);
+    if (version === 3) await reviewAllPlaces(sql);
+    await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}
+
+/** Opens at once. What is left to erase or to derive is then done in the background. */
+export async function openStore(database: Database, locale = 'en-US'): Promise<Store> {
+  const queued = queueDatabase(database);
+  await migrate(queued);
+  const upkeep = createUpkeep(queued, locale);
+  void upkeep.finish();
+
+  async function erase(): Promise<void> {
+    const [last] = await queued
+      .query<{ serial: number }>(`SELECT ${LAST_SERIAL} AS serial`)
+      .catch(() => []);
+    await queued.erase(async (sql) => {
+      await migrate(sql);
+      // Whatever remembers a serial must not take a later mail for it.
+      await sql.query(`INSERT INTO sqlite_sequence VALUES ('mail', CAST(? AS INTEGER))`, [
+        last?.serial ?? 0,
+      ]);
+    });
   }
-  return store;
+
+  return {
+    ...queued,
+    locale,
+    upkeep,
+    query(text, params) {
+      upkeep.giveWay();
+      return queued.query(text, params);
+    },
+    erase: () => upkeep.halt(erase),
+    close: () => upkeep.halt(queued.close),
+  };
 }

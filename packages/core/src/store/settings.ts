@@ -37,7 +37,3 @@ export async function writeServer(sql: Sql, server: StoredServer): Promise<void>
     server.serverSecretRef,
   ]);
 }
-
-export async function resetSettings(sql: Sql): Promise<void> {
-  await sql.exec('REPLACE INTO settings (id) VALUES (1)');
-}

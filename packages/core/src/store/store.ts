@@ -21,17 +21,63 @@ export function isStorageFull(error: unknown): boolean {
 }
 
 /** The one connection behind a queue, so that no statement slips into another's transaction. */
-export interface Store extends Sql {
+export interface QueuedDatabase extends Sql {
   /** Inside `work`, use only the `sql` that it is given. */
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** Removes the files, and has `prepare` set up the empty database before anything reads it. */
+  erase(prepare: (sql: Sql) => Promise<void>): Promise<void>;
   close(): Promise<void>;
+}
+
+export interface UpkeepProgress {
+  work: 'rebuilding' | 'erasing';
+  /** From 0 to 1; null where it is not known. */
+  share: number | null;
+  /** What made it pause. It tries again at the next launch, import or deletion. */
+  failure: StorageFailure | 'unexpected' | null;
+}
+
+/** The work behind a working search: erasing deleted mail, and deriving stale mail again. */
+export interface Upkeep {
+  /** Starts whatever waits, and resolves when it is done or has paused. Never rejects. */
+  finish(): Promise<void>;
+  /** Call it after a deletion. As `finish`, but a long erasure goes on after it has resolved. */
+  eraseTraces(): Promise<void>;
+  /** Null while there is nothing to do. The same object until it changes. */
+  progress(): UpkeepProgress | null;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}
+
+export interface Store extends Omit<QueuedDatabase, 'erase'> {
+  /** The device's, for reading dates. */
+  locale: string;
+  upkeep: Upkeep;
+  /** Leaves an empty database, with no trace of the old one. It needs no free room. */
+  erase(): Promise<void>;
 }
 
 function refused(error: unknown): never {
   throw new StorageError(error);
 }
 
-export function createStore(database: Database): Store {
+export async function transact<Result>(
+  sql: Sql,
+  work: (sql: Sql) => Promise<Result>,
+): Promise<Result> {
+  await sql.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work(sql);
+    await sql.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has already rolled back, and refuses to do it again.
+    await sql.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+export function queueDatabase(database: Database): QueuedDatabase {
   const enqueue = createQueue();
   const sql: Sql = {
     query: <Row>(text: string, params?: Parameters<Sql['query']>[1]) =>
@@ -43,18 +89,11 @@ export function createStore(database: Database): Store {
     query: (text, params) => enqueue(() => sql.query(text, params)),
     exec: (script) => enqueue(() => sql.exec(script)),
     close: () => enqueue(() => database.close()),
-    transaction: (work) =>
+    transaction: (work) => enqueue(() => transact(sql, work)),
+    erase: (prepare) =>
       enqueue(async () => {
-        await sql.exec('BEGIN IMMEDIATE');
-        try {
-          const result = await work(sql);
-          await sql.exec('COMMIT');
-          return result;
-        } catch (error) {
-          // After a full disk SQLite has already rolled back, and refuses to do it again.
-          await sql.exec('ROLLBACK').catch(() => undefined);
-          throw error;
-        }
+        await database.erase().catch(refused);
+        await prepare(sql);
       }),
   };
 }

@@ -1,6 +1,5 @@
 import { isLoneCharacter, matchTerm } from './match-expression';
-import { MESSAGE_COUNT } from './message-reads';
-import { LAST_SERIAL } from './messages';
+import { LAST_SERIAL, MESSAGE_COUNT } from './message-reads';
 import type { Sql } from './store';
 
 export interface TermCount {

@@ -152,19 +152,23 @@ function subjectOf({ raw }) {
 async function expectIndexToAgree(disk) {
   await disk.exec(`INSERT INTO term_index (term_index) VALUES ('integrity-check')`);
   expect(await disk.query('PRAGMA foreign_key_check')).toEqual([]);
-  const serials = await disk.query('SELECT serial FROM message ORDER BY 1');
+  const serials = await disk.query(
+    'SELECT serial FROM mail WHERE serial NOT IN leaving ORDER BY 1',
+  );
   for (const derived of [
     'SELECT rowid AS serial FROM term_index',
     `SELECT rowid AS serial FROM term_index ('subject: mail')`,
-    'SELECT serial FROM message_body',
-    'SELECT serial FROM mention',
+    'SELECT serial FROM mail_body',
+    'SELECT serial FROM fact',
   ]) {
     expect(await disk.query(`${derived} ORDER BY 1`), derived).toEqual(serials);
   }
 }
 
 async function expectEachMessageOnce({ server, disk, vanished }) {
-  const stored = await disk.query('SELECT folder, uid, subject FROM message ORDER BY folder, uid');
+  const stored = await disk.query(
+    'SELECT folder, uid, subject FROM place JOIN mail USING (serial) ORDER BY folder, uid',
+  );
   const onServer = FOLDERS.flatMap((folder) =>
     [...server.folder(folder).messages].map(([uid, mail]) => ({
       folder,
@@ -196,7 +200,7 @@ it(
         await expectIndexToAgree(world.disk);
         expect(await app.count('pending_uid')).toBe(0);
         expect(await app.mailboxes.list()).toMatchObject([
-          { status: 'idle', messageCount: await app.count('message') },
+          { status: 'idle', messageCount: await app.count('place') },
         ]);
         expect(app.secrets.items.size).toBe(1);
         await app.close();

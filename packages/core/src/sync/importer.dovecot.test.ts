@@ -56,7 +56,7 @@ it('keeps mail deleted on the server until its UIDVALIDITY changes', async () =>
   await add();
   dovecot.expunge('2');
   await rig.importer.refresh();
-  expect(await rig.count('message')).toBe(5);
+  expect(await rig.count('place')).toBe(5);
   dovecot.setUidValidity(7);
   expect((await rig.importer.refresh()).saved).toBe(2);
   expect(await rig.subjects()).toEqual(['work 2', 'work 1', 'inbox 3', 'inbox 1']);

@@ -72,9 +72,7 @@ describe('a long import', () => {
 
   it('stops when asked, waits for a pull, and carries on with only what is left', async () => {
     const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 500) });
-    const countAtStop = rig.whenSaved(1, () =>
-      rig.importer.stop().then(() => rig.count('message')),
-    );
+    const countAtStop = rig.whenSaved(1, () => rig.importer.stop().then(() => rig.count('place')));
     const first = await rig.importer.refresh();
     expect(first).toMatchObject({ saved: await countAtStop, stopped: true, problems: [] });
     expect(await rig.mailboxes.list()).toMatchObject([{ status: 'idle' }]);
@@ -160,7 +158,7 @@ describe('a refresh', () => {
     expect((await rig.importer.refresh()).saved).toBe(2);
     const sets = server.commands.flatMap((command) => /^UID FETCH (\S+)/.exec(command)?.[1] ?? []);
     expect(new Set(sets.flatMap((set) => set.split(/[:,]/)))).toEqual(new Set(['6', '7']));
-    expect(await rig.count('message')).toBe(7);
+    expect(await rig.count('place')).toBe(7);
   });
 
   it('clears and re-imports only the folder whose UIDVALIDITY changed', async () => {

@@ -139,7 +139,7 @@ describe('a full disk', () => {
     const { saved, problems } = await rig.importer.refresh();
     expect(problems).toMatchObject([{ code: 'storageFull' }]);
     expect(saved).toBeGreaterThan(0);
-    expect(await rig.count('message')).toBe(saved);
+    expect(await rig.count('place')).toBe(saved);
     expect((await rig.search.find('inbox', new Date())).results).not.toEqual([]);
     await rig.leaveRoom(10_000);
     expect((await rig.importer.refresh()).saved).toBe(2000 - saved);
@@ -191,7 +191,7 @@ describe('a message that the server will not give', () => {
       expect((await rig.importer.refresh()).problems).toMatchObject([{ code: 'dropped' }]);
     }
     expect(await rig.importer.refresh()).toMatchObject({ skipped: 1, problems: [] });
-    expect(await rig.count('message')).toBe(299);
+    expect(await rig.count('place')).toBe(299);
     server.faults = {};
     expect(await rig.importer.refresh()).toMatchObject({ saved: 1, skipped: 0 });
   });

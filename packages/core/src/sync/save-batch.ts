@@ -1,6 +1,6 @@
 import { readMail } from '../mail/read-mail';
 import type { Folder } from '../store/folders';
-import { insertMessages, prepareMessage, type PreparedMessage } from '../store/messages';
+import { insertMessages, prepareMessages, type Arrival } from '../store/messages';
 import { removePending } from '../store/pending';
 import { takeWithinBytes, type PlannedFetch } from './batch-bytes';
 import { MAX_COMMIT, MAX_COMMIT_CHARACTERS } from './batch-sizes';
@@ -32,14 +32,15 @@ export async function saveBatch(
   onCommit: (count: number) => void,
 ): Promise<SavedBatch> {
   const saved: SavedBatch = { newest: '', missing: [] };
-  const ready = new Map<number, PreparedMessage>();
+  const ready = new Map<number, Arrival>();
   let characters = 0;
 
   async function commit(): Promise<void> {
     if (ready.size === 0) return;
+    const messages = await prepareMessages(store, [...ready.values()], pace);
     await pace(COMMIT_MS);
     await store.transaction(async (sql) => {
-      await insertMessages(sql, [...ready.values()]);
+      await insertMessages(sql, messages);
       await removePending(sql, folder.id, [...ready.keys()]);
     });
     onCommit(ready.size);
@@ -60,7 +61,7 @@ export async function saveBatch(
       const { content } = result;
       await pace(content.bodyText.length / TEXT_PER_MS);
       const place = { mailboxId: folder.mailboxId, folder: folder.name, uid };
-      ready.set(uid, await prepareMessage(place, content, pace));
+      ready.set(uid, { place, content });
       if (content.receivedAt > saved.newest) saved.newest = content.receivedAt;
       characters += content.bodyText.length;
       if (ready.size >= MAX_COMMIT || characters >= MAX_COMMIT_CHARACTERS) await commit();

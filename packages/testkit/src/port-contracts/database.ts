@@ -1,6 +1,6 @@
 import type { Database } from '@mailsearch/core/ports';
 import { openStore } from '@mailsearch/core/store/open-store';
-import { createStore, isStorageFull } from '@mailsearch/core/store/store';
+import { queueDatabase, isStorageFull } from '@mailsearch/core/store/store';
 import assert from 'node:assert/strict';
 import { assertSame, type Contract } from './contract';
 
@@ -64,7 +64,7 @@ export const DATABASE_CONTRACT: Contract<() => Promise<Database>> = [
   [
     'reports a full disk, and keeps what was committed before',
     async (open) => {
-      const store = createStore(await open());
+      const store = queueDatabase(await open());
       await store.exec(
         "CREATE TABLE t (x); INSERT INTO t VALUES ('kept'); PRAGMA max_page_count = 8",
       );

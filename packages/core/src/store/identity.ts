@@ -1,0 +1,145 @@
+import { isStub } from '../mail/stub-text';
+import type { MailContent } from '../model';
+import { withoutInvisible } from '../text/characters';
+import { formatPerson } from '../text/people';
+import { readContents } from './message-reads';
+import type { Sql } from './store';
+
+const encoder = new TextEncoder();
+
+/**
+ * Equal for copies of one mail. Without a Message-ID, only the time tells repeated mails apart.
+ * Stored mail has it, so it never changes.
+ */
+export function fingerprintOf(mail: MailContent): number {
+  const identity = mail.messageIdHeader ?? mail.receivedAt;
+  const parts = [
+    identity,
+    formatPerson(mail.from),
+    mail.subject,
+    ...mail.attachmentNames,
+    mail.bodyText,
+  ];
+  // Read four bytes a step; the padding lets the last step take in the last bytes.
+  const bytes = encoder.encode(`${parts.join('\n')}   `);
+  const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+  const { imul } = Math;
+  let hash = bytes.length;
+  for (let index = 0, count = words.length; index < count; index++) {
+    hash = imul(hash ^ (hash >>> 15) ^ words[index]!, 0x2c1b3c6d);
+  }
+  return hash;
+}
+
+export interface Identified {
+  content: MailContent;
+  fingerprint: number;
+}
+
+export interface HeldMail {
+  serial: number;
+  /** When it arrived. */
+  time: number;
+  lastPosition: number;
+  readBySchema3: boolean;
+}
+
+interface HeldRow extends Omit<HeldMail, 'readBySchema3'> {
+  index: number;
+  readBySchema3: number;
+}
+
+/** A sender that gives all its mail one Message-ID must not make each new one slow to store. */
+const MAX_LOOKALIKES = 8;
+const DAY_MS = 86_400_000;
+
+/** Each mail's stored copies, by the mail's index. `condition` sees `mail` and `wanted`. */
+async function lookUp(
+  sql: Sql,
+  mails: readonly Identified[],
+  condition: string,
+): Promise<HeldRow[]> {
+  const wanted = mails.map(({ content, fingerprint }) => [
+    content.messageIdHeader,
+    fingerprint,
+    new Date(content.receivedAt).getTime(),
+  ]);
+  return sql.query<HeldRow>(
+    `WITH wanted AS MATERIALIZED (SELECT key, value ->> 0 AS header, value ->> 1 AS print,
+       value ->> 2 AS arrival FROM json_each(?))
+     SELECT key AS "index", serial, received_at AS time, read_by_schema_3 AS readBySchema3,
+       (SELECT max(position) FROM place WHERE place.serial = mail.serial) AS lastPosition
+     FROM wanted CROSS JOIN mail ON ${condition} WHERE serial NOT IN leaving`,
+    [JSON.stringify(wanted)],
+  );
+}
+
+const LOOKALIKE = `serial IN (SELECT serial FROM (
+  SELECT serial, read_by_schema_3 FROM mail WHERE message_id_header = header
+  UNION ALL
+  SELECT serial, read_by_schema_3 FROM mail
+  WHERE header IS NULL AND received_at = arrival AND +message_id_header IS NULL
+  LIMIT ${MAX_LOOKALIKES}) WHERE read_by_schema_3)`;
+
+function toHeld(row: HeldRow): HeldMail {
+  return { ...row, readBySchema3: row.readBySchema3 === 1 };
+}
+
+/** The stored mail with each one's Message-ID, sender, subject, text and file names. */
+export async function findSame(
+  sql: Sql,
+  mails: readonly Identified[],
+  atSameTime = false,
+): Promise<HeldMail[][]> {
+  const same = `message_id_header IS header AND fingerprint = print
+    AND (+received_at = arrival OR (header NOT NULL AND ${!atSameTime}))`;
+  const found = mails.map((): HeldMail[] => []);
+  for (const row of await lookUp(sql, mails, same)) found[row.index]?.push(toHeld(row));
+  return found;
+}
+
+const squeeze = (text: string): string => withoutInvisible(text).replace(/\s+/g, '');
+
+/** Whether `copy` is what today's reader makes of the message that schema 3's read as `held`. */
+function isReadAnew(held: MailContent, copy: MailContent): boolean {
+  const isAlike =
+    held.from.address === copy.from.address &&
+    squeeze(held.subject) === squeeze(copy.subject) &&
+    held.attachmentNames.every((name) => copy.attachmentNames.includes(name));
+  if (!isAlike) return false;
+  const [before, after] = [squeeze(held.bodyText), squeeze(copy.bodyText)];
+  if (before === after) return true;
+  // From here the text proves less, so the two must also have come together.
+  const gap = new Date(held.receivedAt).getTime() - new Date(copy.receivedAt).getTime();
+  if (Math.abs(gap) >= DAY_MS / 2) return false;
+  const gainedInvitation = copy.invitation !== null && held.invitation === null;
+  const isCutElsewhere = held.truncated && (after.startsWith(before) || before.startsWith(after));
+  return (
+    isCutElsewhere ||
+    (gainedInvitation && after.includes(before)) ||
+    before === '' ||
+    isStub(held.bodyText)
+  );
+}
+
+/** For each mail, the one from schema 3 that it is a copy of, though it now reads differently. */
+export async function findReadAnew(
+  sql: Sql,
+  mails: readonly Identified[],
+  taken: ReadonlySet<number | undefined>,
+): Promise<(HeldMail | undefined)[]> {
+  if (mails.length === 0) return [];
+  const rows = (await lookUp(sql, mails, LOOKALIKE)).filter(({ serial }) => !taken.has(serial));
+  const unclaimed = await readContents(
+    sql,
+    rows.map(({ serial }) => serial),
+  );
+  const found = mails.map((): HeldMail | undefined => undefined);
+  for (const row of rows) {
+    const held = unclaimed.get(row.serial);
+    if (found[row.index] || !held || !isReadAnew(held, mails[row.index]!.content)) continue;
+    found[row.index] = toHeld(row);
+    unclaimed.delete(row.serial);
+  }
+  return found;
+}
