@@ -64,7 +64,7 @@ export function createTermCounter(sql: Sql): TermCounter {
 }
 
 /** During a rebuild, the mail that it has not reached is only in the index before. */
-const GENERATIONS = [''];
+const GENERATIONS = ['', 'old_'];
 
 function inBoth(select: (prefix: string) => string): string {
   return `SELECT term, sum(doc) AS messages FROM (${GENERATIONS.map(select).join(' UNION ALL ')})
@@ -103,7 +103,8 @@ function forOldIndex(expression: string): string {
 export async function anyMatches(sql: Sql, expressions: readonly string[]): Promise<boolean[]> {
   if (expressions.length === 0) return [];
   const rows = await sql.query<{ found: number }>(
-    `SELECT EXISTS (SELECT 1 FROM term_index WHERE term_index MATCH value ->> 1) AS found
+    `SELECT EXISTS (SELECT 1 FROM term_index WHERE term_index MATCH value ->> 0)
+       OR EXISTS (SELECT 1 FROM old_term_index WHERE old_term_index MATCH value ->> 1) AS found
      FROM json_each(?)`,
     [JSON.stringify(expressions.map((each) => [each, forOldIndex(each)]))],
   );

@@ -59,6 +59,8 @@ interface RangeSetting {
   today: Day;
   /** The range follows "about" or "for", so it is the mail's subject even beside "sent". */
   isSubject: boolean;
+  /** It names a thing, as in "August statement". */
+  isName: boolean;
   ownerWrote: boolean;
   /** Something beside the text narrows the list. */
   isNarrowed: boolean;
@@ -66,7 +68,7 @@ interface RangeSetting {
 
 /** What a question with a range is after, judged by the rest of its words. */
 export function readIntent(rest: string, setting: RangeSetting): Intent {
-  const { range, today, isSubject, ownerWrote, isNarrowed } = setting;
+  const { range, today, isName, isSubject, ownerWrote, isNarrowed } = setting;
   const mayBeArrival = range.from <= today && !isSubject;
   const arrival = (topic: string): Intent => ({
     ...plainLookup(topic, range),
@@ -74,6 +76,8 @@ export function readIntent(rest: string, setting: RangeSetting): Intent {
   });
 
   const withoutArrival = rest.replace(ARRIVAL_WORDS, ' ');
+  if (isName && meansSomething(withoutPlans(withoutArrival)))
+    return plainLookup(withoutArrival, range);
   if (mayBeArrival && (ownerWrote || withoutArrival !== rest)) return arrival(withoutArrival);
   const isGeneral = !meansSomething(withoutPlans(rest));
   const withoutSchedule = rest.replace(SCHEDULE_WORDS, ' ');

@@ -315,3 +315,13 @@ it('reads any text, and gives each filter a span of it', () => {
     propertyRuns(500),
   );
 });
+
+it('takes a month that names a thing for neither its day of arrival nor a schedule', () => {
+  expect(read('the August statement that came')).toMatchObject({
+    kind: 'lookup',
+    rangeMeans: 'mention',
+    rangeIsName: true,
+    period: ['august', '8月'],
+  });
+  expect(read('what came in August')).toMatchObject({ rangeMeans: 'arrival', rangeIsName: false });
+});

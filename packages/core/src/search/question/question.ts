@@ -34,6 +34,8 @@ export interface Question extends Intent {
   people: NamedPerson[];
   /** The owner's own mail is meant. */
   wroteIt: boolean;
+  /** The month or year only says which thing is meant ("August statement"), and bounds nothing. */
+  rangeIsName: boolean;
   /** The terms that name the range, if it is a whole month or year. */
   period: string[];
   pick: TimePick | null;
@@ -103,6 +105,7 @@ export function readQuestion(asked: SearchRequest | string, now: Date, locale = 
     ? readIntent(subject, {
         range: when.range,
         today,
+        isName: when.isName,
         isSubject: ABOUT.test(unquoted.slice(0, when.spans[0]?.start)),
         ownerWrote: wroteIt,
         isNarrowed,
@@ -130,6 +133,7 @@ export function readQuestion(asked: SearchRequest | string, now: Date, locale = 
     filters,
     people: peopleIn(rest),
     wroteIt,
+    rangeIsName: range !== null && (when?.isName ?? false),
     period,
     pick,
     asksFor: factAskedFor(lowered),

@@ -5,7 +5,7 @@ import { fold } from '../../text/normalize';
 import { hasUnspaced } from '../../text/scripts';
 import { stemOf } from '../../text/stem';
 import { STOP_WORDS } from '../../text/stop-words';
-import { bigramsOf } from '../../text/tokenize';
+import { bigramsOf, tokenize } from '../../text/tokenize';
 import { completionsOf } from './completions';
 import { termsOfName, type NamedPerson } from './people';
 import type { Question } from './question';
@@ -22,6 +22,7 @@ function startsOf({ name, role }: NamedPerson): NamedPerson[] {
   const parts = name.split(/ +/);
   const starts = parts
     .map((_, dropped) => parts.slice(0, parts.length - dropped).join(' '))
+    .filter((start) => start === name || start !== 'an')
     .map((start) => ({ name: start, role, terms: termsOfName(start) }));
   // Trailing filler adds no term, and is no part of the name.
   return starts.filter(
@@ -43,6 +44,11 @@ function otherSpellings(typed: string, dictionary: Dictionary): string[][] {
     ...halves.filter((parts) => parts.every((part) => !STOP_WORDS.has(part) && isPart(part))),
     ...dictionary.otherCountrySpellings(typed).map((other) => [other]),
   ].map((parts) => parts.map(stemOf));
+}
+
+/** The last release indexed an address as its parts. Only its senders still have the last of them. */
+function matchOldSender(address: string): string {
+  return matchPeople('from', [tokenize(address).join(' ')]);
 }
 
 /** A confirmed name is a full word, even if it is Will or An. */
@@ -70,12 +76,14 @@ export async function resolveQuestion(sql: Sql, question: Question): Promise<Que
       .map(({ typed }) => [typed, dictionary ? otherSpellings(typed, dictionary) : []]),
   );
   const unspaced = exact ? [] : correctableWords(question.topic);
+  const addresses = spaced.map(({ typed }) => typed).filter((typed) => typed.includes('@'));
   const named = question.people.map(startsOf);
 
   const matchPerson = ({ role, terms }: NamedPerson): string => matchPeople(role, terms);
   const asked = [
     ...new Set([
       ...named.flat().map(matchPerson),
+      ...addresses.map(matchOldSender),
       ...spaced.flatMap((word) => [word.terms, ...word.variants]).map(matchRun),
       ...[...spellings.values()].flat().map(matchRun),
       ...unspaced.flatMap((run) => bigramsOf(fold(run))).map((pair) => matchRun([pair])),
@@ -107,6 +115,8 @@ export async function resolveQuestion(sql: Sql, question: Question): Promise<Que
   for (const word of question.words) {
     if (dictionary && spaced.includes(word)) {
       const variants = [...word.variants, ...(spellings.get(word.typed) ?? [])].filter(isFound);
+      if (addresses.includes(word.typed) && found.has(matchOldSender(word.typed)))
+        variants.push(tokenize(word.typed));
       words.push({
         ...word,
         variants,

@@ -80,7 +80,9 @@ async function bestOf(
   ]
     .map((candidate) => {
       const isEveryday = isEverydayWord(candidate.word);
-      const messages = known.get(candidate.term) ?? (isEveryday ? MESSAGES_OF_SYNONYM : 0);
+      // With no mail to vouch for it, the slip must be a likely one: Greg is not grey.
+      const isPlain = isEveryday && typed.length > 4 && candidate.likelihood > LIKELIHOOD.other;
+      const messages = known.get(candidate.term) ?? (isPlain ? MESSAGES_OF_SYNONYM : 0);
       const score = candidate.likelihood * Math.log1p(messages) * (isEveryday ? EVERYDAY : 1);
       return { ...candidate, score };
     })
