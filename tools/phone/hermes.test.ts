@@ -29,11 +29,42 @@ const legacyMail = ([charset, , base64]) =>
     atob(base64),
   ].join('\r\n');
 
+const INVITATION = `Date: Wed, 1 Oct 2025 09:00:00 +0000
+Content-Type: text/calendar
+
+BEGIN:VCALENDAR
+BEGIN:VTIMEZONE
+TZID:GMT Standard Time
+BEGIN:STANDARD
+DTSTART:16010101T020000
+TZOFFSETTO:+0000
+RRULE:FREQ=YEARLY;BYDAY=-1SU;BYMONTH=10
+END:STANDARD
+BEGIN:DAYLIGHT
+DTSTART:16010101T010000
+TZOFFSETTO:+0100
+RRULE:FREQ=YEARLY;BYDAY=-1SU;BYMONTH=3
+END:DAYLIGHT
+END:VTIMEZONE
+BEGIN:VEVENT
+SUMMARY:Choir
+DTSTART;TZID=GMT Standard Time:20251013T190000
+DURATION:PT1H
+RRULE:FREQ=WEEKLY;COUNT=3
+EXDATE:20251020T180000Z
+END:VEVENT
+BEGIN:VEVENT
+DTSTART;VALUE=DATE:20251101
+RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30
+END:VEVENT
+END:VCALENDAR`;
+
 const binary = (bytes) => Buffer.from(bytes).toString('latin1');
 
 const samples = {
   mails: [
     ...LEGACY_TEXTS.map(legacyMail),
+    INVITATION,
     ...[
       composeMail({
         from: '𠮷田 <yoshida@example.com>',
@@ -41,6 +72,7 @@ const samples = {
         html: '<p>Renewal &amp; fee: <b>１０／９</b> 3 pm &hellip; or 9 Oct 2025 &#x1F697;</p>',
         attachments: [{ name: '契約書.pdf' }],
       }),
+      composeMail({ text: 'HTML形式のメールです。', html: '<p>Behind a stub</p>' }),
       composeMail({ subject: 'Too long', text: 'あいうえお かきくけこ\n'.repeat(9000) }),
       ...hamMessages(100),
     ].map(binary),
@@ -69,6 +101,13 @@ describe.runIf(HAS_HERMES_VM)('on the Hermes VM', () => {
       expect(onHermes.messages[index]).toMatchObject({ subject: text, bodyText: text });
     },
   );
+
+  test('an invitation repeats in its own zone', () => {
+    expect(onHermes.messages[LEGACY_TEXTS.length].invitation.starts).toEqual([
+      '2025-10-13T18:00:00.000Z',
+      '2025-10-27T19:00:00.000Z',
+    ]);
+  });
 
   test('a Japanese date and its time are found', () => {
     expect(onHermes.messages[0].dates).toMatchObject([{ from: '2025-10-09', time: '14:00' }]);

@@ -12,9 +12,10 @@ it("has the phone's Blob and TextDecoder", () => {
   expect(() => new TextDecoder('shift_jis')).toThrow(RangeError);
 });
 
-require('../../../packages/core/src/mail/charset.test');
+require('../../../packages/core/src/mail/complete-mail.test');
 require('../../../packages/core/src/mail/header.test');
 require('../../../packages/core/src/mail/html/html-to-text.test');
+require('../../../packages/core/src/mail/part-text.test');
 require('../../../packages/core/src/mail/read-mail.test');
 require('../../../packages/core/src/mail/read-raw-mail.test');
 require('../../../packages/core/src/mail/received-at.test');

@@ -3,11 +3,11 @@ import { ImapError, type ImapAccount, type ImapSource } from './imap-source';
 import { listUids } from './list-uids';
 import { fetchOutlines } from './outlines';
 import { fetchSections } from './sections';
-import { Session } from './session';
+import { ImapSession } from './session';
 import { createTurns } from './turns';
 
 export function createImapSource(account: ImapAccount, openSocket: OpenSocket): ImapSource {
-  const session = new Session(account, openSocket);
+  const session = new ImapSession(account, openSocket);
   const turns = createTurns();
 
   async function testLogin(): Promise<void> {

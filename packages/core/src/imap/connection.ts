@@ -7,7 +7,7 @@ import { createPipeline, type Collector } from './pipeline';
 import { parseResponse, type Response, type Status } from './response';
 import { createWatchdog } from './watchdog';
 
-export interface Connection {
+export interface ImapConnection {
   /** The server's first line. No command may run before it. */
   greeting: Promise<Status>;
   /** Resolves to the tagged status, or to the server's BYE. Rejects if the connection fails. */
@@ -24,7 +24,7 @@ export function openConnection(
   { host, port, tls }: ServerAddress,
   openSocket: OpenSocket,
   onUnsolicited: (response: Response) => void,
-): Connection {
+): ImapConnection {
   const framer = createFramer(onFrame);
   const pipeline = createPipeline((bytes) => guard(() => socket?.write(bytes)));
   const watchdog = createWatchdog(framer.unfinishedBytes, timeOut);

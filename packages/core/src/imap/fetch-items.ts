@@ -1,6 +1,6 @@
 import { fetchCommands, type FetchBatch, type FetchItem } from './commands';
 import { itemKey } from './response';
-import type { Session } from './session';
+import type { ImapSession } from './session';
 import type { Value } from './values';
 
 /** A message's values in the order of the items asked; undefined where none came. */
@@ -13,7 +13,7 @@ function isWhole(values: ItemValues | undefined): boolean {
 
 /** Fetches the same items of many messages. A message that always fails holds up no other. */
 export async function fetchItems(
-  session: Session,
+  session: ImapSession,
   uids: readonly number[],
   items: readonly FetchItem[],
 ): Promise<Map<number, ItemValues>> {

@@ -2,7 +2,7 @@ import { searchCommand, type UidRange } from './commands';
 import type { FolderState } from './imap-source';
 import { expectWithin, IMAP_LIMITS } from './limits';
 import { LAST_POSSIBLE_UID } from './response';
-import type { Session } from './session';
+import type { ImapSession } from './session';
 
 /** Sized by the number of messages, not of UIDs: a folder of ten may span billions. */
 function firstRanges(sinceUid: number, { uidNext, messageCount }: FolderState): UidRange[] {
@@ -34,7 +34,7 @@ function sortedOnce(uids: number[]): number[] {
 
 /** The open folder's UIDs above `sinceUid`, ascending. */
 export async function listUids(
-  session: Session,
+  session: ImapSession,
   state: FolderState,
   sinceUid: number,
 ): Promise<number[]> {

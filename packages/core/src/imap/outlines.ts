@@ -3,13 +3,13 @@ import type { MailOutline } from '../mail/mime-part';
 import { readBodyStructure } from './body-structure';
 import type { FetchItem } from './commands';
 import { fetchItems } from './fetch-items';
-import type { Session } from './session';
+import type { ImapSession } from './session';
 import { asNumber, asText } from './values';
 
 const BASICS: FetchItem[] = ['RFC822.SIZE', 'INTERNALDATE'];
 
 export async function fetchOutlines(
-  session: Session,
+  session: ImapSession,
   uids: readonly number[],
 ): Promise<Map<number, MailOutline>> {
   const outlines = new Map<number, MailOutline>();

@@ -1,7 +1,7 @@
 import type { SectionRequest } from '../mail/mime-part';
 import { fetchItems, type ItemValues } from './fetch-items';
 import type { FetchRequest } from './imap-source';
-import type { Session } from './session';
+import type { ImapSession } from './session';
 import { asBytes } from './values';
 
 interface Group {
@@ -28,7 +28,7 @@ function wasGiven(values: ItemValues): boolean {
 }
 
 export async function fetchSections(
-  session: Session,
+  session: ImapSession,
   requests: readonly FetchRequest[],
 ): Promise<Map<number, Uint8Array[]>> {
   const contents = new Map<number, Uint8Array[]>();

@@ -1,21 +1,19 @@
 import type { OpenSocket } from '../ports';
-import { loginCommand, logoutCommand, type Command } from './commands';
-import { openConnection, type Connection } from './connection';
-import { examineFolder } from './folder-state';
+import { examineCommand, loginCommand, logoutCommand, type Command } from './commands';
+import { openConnection, type ImapConnection } from './connection';
 import { ImapError, type FolderState, type ImapAccount } from './imap-source';
 import { IMAP_LIMITS } from './limits';
-import { logIn } from './login';
 import type { Collector } from './pipeline';
 import { createRefusals, isGoodbyeOverMessage, type Refusals } from './refusal';
 import { numberInCode, type Status } from './response';
 
 /** A logged-in connection and the folder that it has open. */
-export class Session {
+export class ImapSession {
   readonly refusals: Refusals;
   folder: { name: string; state: FolderState } | null = null;
   wasGreeted = false;
-  private connection: Connection | null = null;
-  private ready: Promise<Connection> | null = null;
+  private connection: ImapConnection | null = null;
+  private ready: Promise<ImapConnection> | null = null;
   private isLoggedIn = false;
   private connections = 0;
 
@@ -27,7 +25,7 @@ export class Session {
   }
 
   /** Connects and logs in on first use, and again after a server hung up over one message. */
-  connected(): Promise<Connection> {
+  connected(): Promise<ImapConnection> {
     if (!this.ready || this.mayReconnect()) this.ready = this.connect();
     return this.ready;
   }
@@ -72,7 +70,7 @@ export class Session {
     return isGoodbyeOverMessage(outcome);
   }
 
-  private async connect(): Promise<Connection> {
+  private async connect(): Promise<ImapConnection> {
     this.isLoggedIn = false;
     if (this.connections++ > IMAP_LIMITS.reconnections) throw new ImapError('dropped');
     const login = loginCommand(this.account.userName, this.account.password);
@@ -83,7 +81,7 @@ export class Session {
     try {
       await connection.greeting;
       this.wasGreeted = true;
-      await logIn(connection, login, this.refusals);
+      await sendLogin(connection, login, this.refusals);
       if (this.folder) {
         const { uidValidity } = await examineFolder(connection, this.folder.name, this.refusals);
         this.expectSameUids(uidValidity);
@@ -102,4 +100,44 @@ export class Session {
       throw new ImapError('dropped');
     }
   }
+}
+
+/** Waits for the greeting, and sends `login` only to a server that wants a password. */
+async function sendLogin(
+  connection: ImapConnection,
+  login: Command,
+  refusals: Refusals,
+): Promise<void> {
+  const greeting = await connection.greeting;
+  if (greeting.result === 'PREAUTH') return;
+  refusals.checkGreeting(greeting);
+
+  // Some servers give the reason for a refusal on a line of its own, before it.
+  let alert = '';
+  const status = await connection.run(login, (response) => {
+    if (response.kind === 'status' && response.code === 'ALERT') alert = response.text;
+    return false;
+  });
+  refusals.check('login', { ...status, text: `${status.text} ${alert}` });
+}
+
+/** Opens a folder read-only. */
+async function examineFolder(
+  connection: ImapConnection,
+  name: string,
+  refusals: Refusals,
+): Promise<FolderState> {
+  let uidValidity: number | null = null;
+  let uidNext: number | null = null;
+  let messageCount: number | null = null;
+  const status = await connection.run(examineCommand(name), (response) => {
+    if (response.kind === 'exists') messageCount = response.count;
+    uidValidity = numberInCode(response, 'UIDVALIDITY') ?? uidValidity;
+    uidNext = numberInCode(response, 'UIDNEXT') || uidNext;
+    // Only the end of the command counts as progress, or these lines could go on for ever.
+    return false;
+  });
+  refusals.check('examine', status);
+  if (uidValidity === null || messageCount === null) throw new ImapError('badResponse');
+  return { uidValidity, uidNext, messageCount };
 }

@@ -5,7 +5,7 @@ export interface HeaderField {
   source: string;
 }
 
-/** The fields of a header, in order. */
+/** The fields of a header, in order, up to the empty line that ends it. */
 export function splitFields(header: string): HeaderField[] {
   const fields: HeaderField[] = [];
   let start = 0;
@@ -14,6 +14,7 @@ export function splitFields(header: string): HeaderField[] {
     end = header.indexOf('\n', end) + 1 || header.length;
     if (header[end] === ' ' || header[end] === '\t') continue;
     const source = header.slice(start, end);
+    if (source === '\r\n' || source === '\n') break;
     const colon = source.indexOf(':');
     if (colon > 0) fields.push({ name: source.slice(0, colon).trim().toLowerCase(), source });
     start = end;

@@ -71,6 +71,10 @@ describe('header', () => {
     expect(read('X-Note: one\ntwo\nSubject: Lease').subject).toBe('Lease');
   });
 
+  it('stops at the body', () => {
+    expect(read('Subject: Lease\n\nMessage-ID: <1@example.com>').messageIdHeader).toBeNull();
+  });
+
   it('gives empty values for missing fields', () => {
     expect(read('')).toEqual({
       messageIdHeader: null,

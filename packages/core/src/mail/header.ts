@@ -3,7 +3,7 @@ import type { MailContent, Person } from '../model';
 import { sliceWhole } from '../text/characters';
 import { memoize } from '../text/memoize';
 import { formatPerson, personOf } from '../text/people';
-import { fieldValue, splitFields, valueOf, type HeaderField } from './header-block';
+import { splitFields, valueOf } from './header-block';
 import { MAX_BULK_HEADER_LENGTH, MAX_REFERENCES } from './limits';
 import { toLine } from './stored-text';
 
@@ -73,34 +73,33 @@ export function decodeHeaderBytes(bytes: Uint8Array, bodyCharset?: string): stri
 }
 
 export function readHeader(bytes: Uint8Array, bodyCharset?: string): MailHeader {
-  const fields = splitFields(decodeHeaderBytes(bytes, bodyCharset));
-  const line = (name: string): string => toLine(fieldValue(fields, name));
-  const people = (name: string): Person[] =>
-    fields.flatMap((field) => (field.name === name ? readPeople(valueOf(field)) : []));
-  const messageId = line('message-id');
-  const references = line('references').match(MESSAGE_ID) ?? [];
+  const people: Record<'from' | 'to' | 'cc', Person[]> = { from: [], to: [], cc: [] };
+  const bulkHeaders: Record<string, string> = {};
+  const lines = new Map<string, string>();
+  for (const field of splitFields(decodeHeaderBytes(bytes, bodyCharset))) {
+    const { name } = field;
+    if (name === 'from' || name === 'to' || name === 'cc') {
+      for (const person of readPeople(valueOf(field))) people[name].push(person);
+    } else if (BULK_FIELDS.includes(name)) {
+      bulkHeaders[name] ??= sliceWhole(toLine(valueOf(field)), 0, MAX_BULK_HEADER_LENGTH);
+    } else if (!lines.has(name)) lines.set(name, toLine(valueOf(field)));
+  }
+  const messageId = lines.get('message-id') ?? '';
+  const subject = lines.get('subject') ?? '';
+  const references = lines.get('references')?.match(MESSAGE_ID) ?? [];
   // The first names the thread, and the last the nearest parents (RFC 5537, 3.4.4).
   references.splice(1, references.length - MAX_REFERENCES);
   return {
     messageIdHeader: messageId.match(MESSAGE_ID)?.[0] ?? (messageId || null),
-    from: people('from')[0] ?? { name: '', address: '' },
-    to: people('to'),
-    cc: people('cc'),
-    inReplyTo: line('in-reply-to').match(MESSAGE_ID)?.[0] ?? null,
+    from: people.from[0] ?? { name: '', address: '' },
+    to: people.to,
+    cc: people.cc,
+    inReplyTo: lines.get('in-reply-to')?.match(MESSAGE_ID)?.[0] ?? null,
     references,
-    bulkHeaders: readBulkHeaders(fields),
-    subject: toLine(decodeWords(line('subject'))),
-    date: line('date'),
+    bulkHeaders,
+    subject: subject.includes('=?') ? toLine(decodeWords(subject)) : subject,
+    date: lines.get('date') ?? '',
   };
-}
-
-function readBulkHeaders(fields: HeaderField[]): Record<string, string> {
-  const found: Record<string, string> = {};
-  for (const field of fields) {
-    if (!BULK_FIELDS.includes(field.name)) continue;
-    found[field.name] ??= sliceWhole(toLine(valueOf(field)), 0, MAX_BULK_HEADER_LENGTH);
-  }
-  return found;
 }
 
 /** The lines that a mail program puts above a forwarded message. */

@@ -25,7 +25,7 @@ export const MAX_BULK_HEADER_LENGTH = 100;
 /** Starts kept of one invitation: a year of a daily series. */
 export const MAX_STARTS = 366;
 
-/** Work on one calendar's rules. A daily series that began ten years ago takes about half. */
+/** Work on the rules of one calendar's events, and again of its zones. A daily series that began ten years ago takes about half. */
 export const MAX_REPETITION_STEPS = 10_000;
 
 /** Days, months and hours that one rule names. Each multiplies the work of a step. */

@@ -54,11 +54,8 @@ export class SectionReader {
   /** `fallbacks` is what `findFallbacks` gave. */
   async readContent(fallbacks: MimePart[], arrival: Arrival): Promise<MailContent> {
     const { outline, layout } = this;
-    const { date, ...header } = readHeader(
-      this.fetched.get(HEADER_SECTION)?.bytes ?? NOTHING,
-      this.charset,
-    );
-    const sent = parseDateHeader(date);
+    const header = readHeader(this.fetched.get(HEADER_SECTION)?.bytes ?? NOTHING, this.charset);
+    const sent = parseDateHeader(header.date);
     const receivedAt = chooseReceivedAt(outline.internalDate, sent?.moment, arrival);
 
     const texts: string[] = [];
@@ -75,8 +72,16 @@ export class SectionReader {
     });
     const bodyText = cutToLimit(whole.bodyText);
     const textCut = bodyText.length < whole.bodyText.length || this.lacking.size > 0;
+    // Without a JIT, spreading the header costs a tenth of a plain message.
     return {
-      ...header,
+      messageIdHeader: header.messageIdHeader,
+      from: header.from,
+      to: header.to,
+      cc: header.cc,
+      inReplyTo: header.inReplyTo,
+      references: header.references,
+      bulkHeaders: header.bulkHeaders,
+      subject: header.subject,
       receivedAt,
       sentOffset: sent?.offset ?? null,
       bodyText,

@@ -16,7 +16,7 @@ import {
 } from './mailbox-types';
 import { randomId } from '../random-id';
 import { checkEdit, refuseRepeat, writeEdit, writeMailbox } from './save-mailbox';
-import { checkFolders, findAllMail, logIn, type Login, type LoginRequest } from './server-checks';
+import { checkFolders, findAllMail, logIn, type Login, type LoginAttempt } from './server-checks';
 
 export interface MailboxDeps extends Omit<ImportDeps, 'now'> {
   importer: ImportControl;
@@ -53,7 +53,7 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
     settings: MailboxSettings,
     signal?: AbortSignal,
     edited?: StoredMailbox,
-  ): Promise<LoginRequest> {
+  ): Promise<LoginAttempt> {
     const { host, port, tls } = settings;
     const password =
       edited && settings.password === ''

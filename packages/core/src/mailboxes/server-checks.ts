@@ -4,7 +4,7 @@ import { ALL_MAIL_NAMES } from '../imap/providers';
 import type { OpenSocket } from '../ports';
 import { MailboxError } from './mailbox-types';
 
-export interface LoginRequest extends Omit<ImapAccount, 'userName'> {
+export interface LoginAttempt extends Omit<ImapAccount, 'userName'> {
   /** In the order to try. */
   names: readonly string[];
   signal?: AbortSignal;
@@ -19,7 +19,7 @@ export interface Login<Found = void> {
 
 /** Logs in and runs `check`. The next name is tried only if the server refuses the login. */
 export async function logIn<Found>(
-  request: LoginRequest,
+  request: LoginAttempt,
   openSocket: OpenSocket,
   check: (source: ImapSource) => Promise<Found>,
 ): Promise<Login<Found>> {

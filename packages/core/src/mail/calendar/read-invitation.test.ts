@@ -144,6 +144,13 @@ describe('zones', () => {
     },
   );
 
+  it('keeps its zone when a rule never comes true', async () => {
+    const never = 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30';
+    expect(await startsOf(EASTERN, event('DTSTART;TZID=Our zone:20261201T090000', never))).toEqual([
+      '2026-12-01T14:00Z',
+    ]);
+  });
+
   it('takes a quoted name with a colon', async () => {
     const zone = EASTERN.replace('Our zone', '(UTC-05:00) Eastern');
     expect(
@@ -154,7 +161,8 @@ describe('zones', () => {
   it('knows a zone that gave up daylight saving', async () => {
     const zone = EASTERN.replace('16010101', '20001105')
       .replace('16010101', '20000312')
-      .replace(/BYMONTH=\d+/g, '$&;UNTIL=20191201T000000Z');
+      .replace('BYMONTH=11', '$&;UNTIL=20191103T060000Z')
+      .replace('BYMONTH=3', '$&;UNTIL=20190310T070000Z');
     expect(await startsOf(zone, event('DTSTART;TZID=Our zone:20260701T090000'))).toEqual([
       '2026-07-01T14:00Z',
     ]);

@@ -43,7 +43,7 @@ export async function readInvitation(
   const calendar = parseCalendar(ical, calendarText);
   if (!calendar) return { bodyText: mail.bodyText, invitation: null };
   const repeat = createRepeat(ical);
-  const momentOf = readZones(calendar, repeat, (name) => findIana(name, '001'));
+  const momentOf = readZones(calendar, createRepeat(ical), (name) => findIana(name, '001'));
   const method = textOf(calendar, 'method').toUpperCase();
   const isFromGuest = GUEST_METHODS.includes(method);
 

@@ -33,15 +33,16 @@ export function ruleOf(component: Component): Rule | null {
   return { frequency, interval: Number(parts.interval) || 1, until: readTime(until), parts };
 }
 
-/** All the rules of one calendar share a number of steps: ical.js seeks 30 February for ever. */
+/** All the rules that it is given share a number of steps: ical.js seeks 30 February for ever. */
 export function createRepeat(ical: Ical): Repeat {
   let stepsLeft = MAX_REPETITION_STEPS;
+  let weekdays = 1;
   function spend(steps: number): void {
     stepsLeft -= steps;
     if (stepsLeft < 0) throw new RangeError('The repetition is too long');
   }
 
-  // Each costs about as many steps as the days that it looks at.
+  // A step is about the work of one day of a daily rule.
   class BoundedIterator extends ical.RecurIterator {
     override check_contracting_rules(): boolean {
       spend(1);
@@ -52,16 +53,17 @@ export function createRepeat(ical: Ical): Repeat {
       super.increment_monthday(days);
     }
     override increment_month(): void {
-      spend(10);
+      spend(10 * weekdays);
       super.increment_month();
     }
     override increment_year(years: number): void {
-      spend(30);
+      spend(30 * weekdays);
       super.increment_year(years);
     }
   }
 
   return (rule, first, visit) => {
+    weekdays = [rule.parts.byday].flat().length;
     try {
       const iterator = new BoundedIterator({
         rule: ical.Recur.fromData(rule.parts),

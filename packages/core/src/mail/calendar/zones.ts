@@ -68,14 +68,17 @@ function definedZone([, , components]: Component, repeat: Repeat): Offsets | nul
     const changes: Change[] = [];
     for (const { start, clocks, offset, rule } of observances) {
       for (const clock of clocks) if (clock < to) changes.push({ clock, offset });
-      const end = Math.min(to, (rule?.until?.clock ?? to) + DAY_MS);
-      if (!rule || start >= end) continue;
-      // A rule that has ended still says what its last change was.
-      const firstYear = new Date(Math.min(from, end - 366 * DAY_MS)).getUTCFullYear();
-      repeat(rule, Math.max(start, new Date(start).setUTCFullYear(firstYear)), (clock) => {
-        if (clock < end) changes.push({ clock, offset });
-        return clock < end;
-      });
+      if (!rule || start >= to) continue;
+      // UNTIL is the rule's last change (RFC 5545, 3.6.5).
+      const last = rule.until?.clock ?? to;
+      if (last < from) changes.push({ clock: last, offset });
+      else {
+        const end = Math.min(to, last + DAY_MS);
+        repeat(rule, Math.max(start, new Date(start).setUTCFullYear(year - 1)), (clock) => {
+          if (clock < end) changes.push({ clock, offset });
+          return clock < end;
+        });
+      }
     }
     changes.sort((a, b) => b.clock - a.clock);
     return changes.slice(
@@ -116,11 +119,12 @@ function deviceZone(timeZone: string): Offsets | null {
   }
   function offsetAt(moment: number): number {
     const minuteStart = Math.floor(moment / 60_000) * 60_000;
-    const [month = 1, day, year = 0, hour = 0, minute] = (
-      format.format(minuteStart).match(/\d+/g) ?? []
-    ).map(Number);
-    // Midnight may be written 24:00.
-    return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStart;
+    const text = format.format(minuteStart);
+    const [month = 1, day, year = 0, hour = 0, minute] = (text.match(/\d+/g) ?? []).map(Number);
+    // Midnight may be written 24:00, and a phone's own setting may force a 12-hour clock.
+    const hours = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour % 24;
+    return Date.UTC(year, month - 1, day, hours, minute) - minuteStart;
   }
+  if (Number.isNaN(offsetAt(0))) return null;
   return (clock) => offsetAt(clock - offsetAt(clock));
 }

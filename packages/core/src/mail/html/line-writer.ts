@@ -1,7 +1,9 @@
-import { withoutNeedlessInvisible } from '../../text/characters';
+import { INVISIBLE, withoutNeedlessInvisible } from '../../text/characters';
 
 /** Anything but a single plain space. The ideographic space is content in Japanese layouts. */
 const SPACES = /[ \t\n\r\f\u00a0\u2007]{2,}|[\t\n\r\f\u00a0\u2007]/g;
+/** Newsletters pad their preview with these. Few lines have any, and looking is cheap. */
+const PADDING = new RegExp(`[${INVISIBLE}]`);
 
 /** Builds lines from running text, with at most one empty line between them. */
 export class LineWriter {
@@ -65,8 +67,8 @@ export class LineWriter {
   }
 
   private endLine(): void {
-    // Newsletters pad their preview with invisible characters.
-    const line = withoutNeedlessInvisible(this.line).replace(SPACES, ' ').trim();
+    const shown = PADDING.test(this.line) ? withoutNeedlessInvisible(this.line) : this.line;
+    const line = shown.replace(SPACES, ' ').trim();
     if (line) this.lines.push(this.prefix + line);
     if (this.pendingBreaks > 1 && this.lines[this.lines.length - 1]) this.lines.push('');
     this.line = '';
