@@ -64,6 +64,7 @@ describe('locked text', () => {
     ['a signed document', part('application/pkcs7-mime; name=deed.pdf.p7m', 'x'), null],
     ['PGP/MIME', multipart('encrypted', ...pgp), 'encrypted'],
     ['inline PGP', plain('-----BEGIN PGP MESSAGE-----\n\nx'), 'encrypted'],
+    ['a pasted PGP block', plain('Like this:\n-----BEGIN PGP MESSAGE-----'), null],
     ['an inline signature', plain('-----BEGIN PGP SIGNED MESSAGE-----\n\nHello'), null],
     [
       'a signature',

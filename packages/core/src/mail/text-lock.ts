@@ -1,11 +1,9 @@
 import type { TextLock } from '../model';
 import type { MimePart } from './mime-part';
 
-const PGP_MESSAGE = /^-----BEGIN PGP MESSAGE-----$/m;
-
 /** What holds the text of a mail, given its text and its other parts. A signature locks nothing. */
 export function findLock(bodyText: string, unread: MimePart[]): TextLock | null {
-  if (bodyText.includes('BEGIN PGP') && PGP_MESSAGE.test(bodyText)) return 'encrypted';
+  if (bodyText.startsWith('-----BEGIN PGP MESSAGE-----')) return 'encrypted';
   for (const { type, parameters, dispositionParameters } of unread) {
     const name = (dispositionParameters.filename ?? parameters.name ?? '').toLowerCase();
     // Beside these, any text only says that the mail is protected.
