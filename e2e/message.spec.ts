@@ -10,8 +10,13 @@ test('acceptance check 8: truncation', async ({ page, dovecot }) => {
   dovecot.deliver([mail({ subject: 'Minutes', text: filler(22_000) })]);
   await page.goto('/');
   await addMailbox(page, dovecot.account);
+  await ask(page, 'committee');
+  await expect(page.getByTestId('result-count')).toBeVisible();
   await row(page, 'Minutes').click();
 
+  await expect(page.getByTestId('match-position')).toHaveText('1 of 500');
+  await expect(page.getByText('Stopped counting')).toBeVisible();
+  await scrollList(page, 20_000, 'message-body');
   await expect(page.getByText('This message is truncated')).toBeInViewport();
   await expectAccessible(page);
   const [{ bytes }] = await runSql(
@@ -82,13 +87,73 @@ for (const [shape, gap] of [
   });
 }
 
+test('the head names Cc, marks a file name, and says what became of the text', async ({
+  page,
+  fakeImap,
+}) => {
+  const scan = { name: 'Grade3_SupplyList.pdf', content: 'x'.repeat(300_000) };
+  const { raw, internalDate } = mail({ subject: 'School', text: 'Attached.', attachments: [scan] });
+  const packed = { name: 'winmail.dat', type: 'application/ms-tnef' };
+  fakeImap.deliver([
+    { raw: Buffer.concat([Buffer.from('Cc: Ines <ines@example.com>\r\n'), raw]), internalDate },
+    mail({ subject: 'Agenda', text: '', attachments: [packed] }),
+  ]);
+  await page.goto('/');
+  await addMailbox(page, fakeImap.account);
+  await row(page, 'Agenda').click();
+  await expect(page.getByText('Outlook packed it into winmail.dat')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await ask(page, 'supply');
+  await row(page, scan.name).click();
+  await expect(page.getByTestId('attachments').getByTestId('term-mark')).toHaveText('Supply');
+  await expect(page.getByText('Ines <ines@example.com>')).toBeVisible();
+  await expect(page.getByText('This message is truncated')).toBeVisible();
+  await expect(page.getByText('All of its text is here')).toBeVisible();
+});
+
+test('a fact opens a sheet, and only that sheet copies or opens it', async ({
+  page,
+  context,
+  fakeImap,
+}) => {
+  const address = 'https://shop.example.com/orders/77';
+  const text = `Your door code is 4417.\nCall us on (312) 555-0142, or see ${address}.`;
+  fakeImap.deliver([mail({ subject: 'Collection', text })]);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/');
+  await addMailbox(page, fakeImap.account);
+  await row(page, 'Collection').click();
+  const opened: string[] = [];
+  await page.exposeFunction('open', (url: string) => void opened.push(url));
+  const tap = async (fact: string) => {
+    await page.getByRole('link', { name: fact }).click();
+    await expect(page.getByTestId('fact-value')).toHaveText(fact);
+  };
+
+  await tap('4417');
+  await expectAccessible(page);
+  await button(page, 'Copy').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('4417');
+  await tap('(312) 555-0142');
+  await expect(button(page, 'Call')).toBeVisible();
+  await button(page, 'Close').click();
+  await tap(address);
+  await expect(page.getByText('This opens shop.example.com')).toBeVisible();
+  expect(opened).toEqual([]);
+  await button(page, 'Open').click();
+  await expect.poll(() => opened).toEqual([address]);
+});
+
 test('Back keeps the question and the scroll position', async ({ page, fakeImap }) => {
   fakeImap.deliver(notes(40));
   await page.goto('/');
   await addMailbox(page, fakeImap.account);
   await expect(page.getByTestId('holdings')).toContainText('40 messages');
   await ask(page, 'garden');
+  await page.getByRole('checkbox', { name: 'Newest first' }).click();
   await expect(page.getByText('40 results')).toBeVisible();
+  await expect(row(page, 'entry 39.')).toBeVisible();
   await scrollList(page, 2500);
   const opened = row(page, 'entry 20.');
   await opened.scrollIntoViewIfNeeded();

@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures';
 import { addMailbox, button } from './support/mailbox-form';
 import {
   ask,
+  expectInOrder,
   mail,
   openWithSampleMail,
   query,
@@ -17,7 +18,7 @@ import {
 test.use({ now: WEDNESDAY });
 
 test('acceptance check 2: sample load', async ({ page }) => {
-  await page.setViewportSize({ width: 390, height: 2400 });
+  await page.setViewportSize({ width: 390, height: 2800 });
   await page.goto('/');
   await expect(button(page, 'Try sample mail')).toBeVisible();
   await expectAccessible(page);
@@ -37,7 +38,7 @@ test('acceptance check 4: relative date', async ({ page }) => {
   await ask(page, "tomorrow's plans");
 
   await expect(page.getByTestId('range-chip')).toHaveText('Thu, Oct 9');
-  await expect(row(page, 'dentist appointment').getByTestId('date-mark')).toContainText('10/9');
+  await expect(row(page, 'appointment has moved').getByTestId('date-mark')).toContainText('10/9');
 });
 
 test.describe('with a model', () => {
@@ -101,6 +102,25 @@ test('results follow typing, and clearing returns to the newest mail', async ({ 
   await button(page, 'Tomorrow’s plans').click();
   await expect(query(page)).toHaveValue('Tomorrow’s plans');
   await expect(page.getByTestId('schedule-line')).toContainText(['10/9']);
+});
+
+test('what holds now leads with its fact in bold, and the mail that it changed leads to it', async ({
+  page,
+}) => {
+  await openWithSampleMail(page);
+  await button(page, 'When is the dentist?').click();
+  await expectInOrder(page, /^(result-row|fold)$/, ['has moved', '1 earlier', 'whitening']);
+  await expect(row(page, 'has moved').getByTestId('fact')).toHaveText(['10/9', '10:30 AM']);
+
+  await button(page, '1 earlier').click();
+  await expectAccessible(page);
+  await row(page, 'Changed later').click();
+  await expect(page.getByTestId('story-row')).toContainText('has moved');
+  await expectAccessible(page);
+  await page.getByTestId('changed-banner').getByRole('button').dblclick();
+  await expect(page.getByRole('heading', { name: 'has moved' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Your check-up is booked' })).toBeVisible();
 });
 
 test('loading the sample runs the question that was already typed', async ({ page }) => {

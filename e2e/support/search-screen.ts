@@ -25,6 +25,13 @@ export function textsInOrder(page: Page, testId: string | RegExp) {
     );
 }
 
+/** Each of those elements holds its text, and there are no others. */
+export function expectInOrder(page: Page, testId: string | RegExp, texts: string[]) {
+  return expect
+    .poll(() => textsInOrder(page, testId))
+    .toEqual(texts.map((text) => expect.stringContaining(text)));
+}
+
 export async function ask(page: Page, question: string) {
   await query(page).fill(question);
   await query(page).press('Enter');

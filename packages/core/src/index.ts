@@ -21,6 +21,7 @@ export * from './mailboxes/edit-effects';
 export * from './mailboxes/form-schema';
 export * from './mailboxes/mailbox-types';
 export { dayOf } from './dates/days';
+export type { Story } from './store/browse';
 export { foldResults, type Fold } from './search/present/folds';
 export { markMessage } from './search/present/marks';
 export { RESULT_LIMIT } from './search/pools';

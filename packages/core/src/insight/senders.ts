@@ -53,6 +53,11 @@ export function isReply(mail: MailContent): boolean {
   return mail.inReplyTo !== null || SUBJECT_PREFIX.exec(mail.subject)?.[1] !== undefined;
 }
 
+export function isForward({ subject }: MailContent): boolean {
+  const prefix = SUBJECT_PREFIX.exec(subject);
+  return prefix !== null && prefix[1] === undefined;
+}
+
 export function isReplyOrForward(mail: MailContent): boolean {
   return mail.inReplyTo !== null || SUBJECT_PREFIX.test(mail.subject);
 }

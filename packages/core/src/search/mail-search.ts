@@ -1,5 +1,5 @@
 import type { Person, Message, MessageSummary } from '../model';
-import { readSenders } from '../store/browse';
+import { readSenders, readStory, type Story } from '../store/browse';
 import { readMessages, readNewest, readTotals } from '../store/message-reads';
 import type { Sql } from '../store/store';
 import { createTermCounter } from '../store/vocabulary';
@@ -24,6 +24,7 @@ export interface MailSearch {
   /** In the order asked. Removed messages are left out. */
   messages(ids: readonly string[]): Promise<Message[]>;
   overview(): Promise<Overview>;
+  story(id: string): Promise<Story>;
   /** Senders whose name or address holds the text, those who write most first. */
   senders(text: string, limit: number): Promise<Person[]>;
 }
@@ -36,6 +37,7 @@ export function createMailSearch(sql: Sql): MailSearch {
     previews: async (ids, focus) =>
       (await readMessages(sql, ids)).map((message) => previewOf(message, focus)),
     messages: (ids) => readMessages(sql, ids),
+    story: (id) => readStory(sql, id),
     senders: (text, limit) => readSenders(sql, text, limit),
     overview: async () => ({
       ...(await readTotals(sql)),

@@ -10,6 +10,11 @@ export interface MarkedText {
   highlights: Highlight[];
 }
 
+export interface Snippet extends MarkedText {
+  /** The facts that it was chosen for, in order and apart. */
+  facts: Span[];
+}
+
 /** What a search looked for, as much as highlighting needs. Plain data. */
 export interface Focus {
   /** Index terms, each with its worth. */
@@ -49,7 +54,7 @@ export interface SearchRequest {
 export interface RowPreview {
   id: string;
   subject: MarkedText;
-  snippet: MarkedText;
+  snippet: Snippet;
 }
 
 export interface ScheduleLine {
@@ -96,8 +101,12 @@ export interface SearchResult {
 export interface MessageMarks {
   subject: Highlight[];
   body: Highlight[];
-  /** The index in `body` of the match to open at; null without matches. */
-  best: number | null;
+  /** For each of its attachment names. */
+  files: Highlight[][];
+  /** A word has more matches in the body than are marked. */
+  capped: boolean;
+  /** The words of the body that lead its row's snippet; null to open at the top. */
+  opening: Span | null;
 }
 
 export const MAX_QUESTION_LENGTH = 500;

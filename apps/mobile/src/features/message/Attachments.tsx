@@ -1,14 +1,22 @@
+import type { Highlight } from '@mailsearch/core';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
+import { MarkedText } from '@/components/MarkedText';
 import { Text } from '@/components/Text';
 import { spacing } from '@/shared/theme';
 
+interface AttachmentsProps {
+  names: readonly string[];
+  /** For each name. */
+  marks: readonly Highlight[][];
+}
+
 /** Names only, wrapped in full. There is no file behind them to open. */
-export function Attachments({ names }: { names: readonly string[] }): ReactElement {
+export function Attachments({ names, marks }: AttachmentsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card testID="attachments" style={styles.spaced}>
@@ -19,8 +27,8 @@ export function Attachments({ names }: { names: readonly string[] }): ReactEleme
       >
         {names.map((name, index) => (
           <View key={index} role="listitem">
-            <IconLine selectable bold icon={Paperclip} color="text">
-              {name}
+            <IconLine selectable icon={Paperclip} color="text">
+              <MarkedText bold variant="small" text={name} highlights={marks[index] ?? []} />
             </IconLine>
           </View>
         ))}

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Footer } from '@/components/Footer';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -14,21 +14,36 @@ import { spacing } from '@/shared/theme';
 interface MatchStepperProps {
   current: number | null;
   total: number;
+  /** The body has more matches than `total`. */
+  capped: boolean;
   onStep(direction: 1 | -1): void;
   /** A message opens at its match, which can be far below the subject and the attachment names. */
   onTop(): void;
 }
 
-export function MatchStepper({ current, total, onStep, onTop }: MatchStepperProps): ReactElement {
+export function MatchStepper({
+  current,
+  total,
+  capped,
+  onStep,
+  onTop,
+}: MatchStepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Footer style={styles.stepper}>
       <Icon icon={Highlighter} color="accentText" />
-      <Text bold aria-live="polite" testID="match-position" style={styles.position}>
-        {current === null
-          ? t('message.matches', { count: total })
-          : t('message.position', { position: current + 1, total })}
-      </Text>
+      <View style={styles.words}>
+        <Text bold aria-live="polite" testID="match-position" style={styles.position}>
+          {current === null
+            ? t('message.matches', { count: total })
+            : t('message.position', { position: current + 1, total })}
+        </Text>
+        {capped && (
+          <Text variant="caption" color="secondary">
+            {t('message.stoppedCounting')}
+          </Text>
+        )}
+      </View>
       <IconButton
         small
         icon={ArrowUpToLine}
@@ -44,5 +59,6 @@ export function MatchStepper({ current, total, onStep, onTop }: MatchStepperProp
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  position: { flex: 1, fontVariant: ['tabular-nums'] },
+  words: { flex: 1 },
+  position: { fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,5 @@
-import { formatPerson, type Highlight, type Message } from '@mailsearch/core';
+import { formatPerson, type Message, type MessageMarks, type Person } from '@mailsearch/core';
+import Lock from 'lucide-react-native/icons/lock';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,20 +16,26 @@ import { size, spacing, useLayout } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { Attachments } from './Attachments';
+import { tappableFacts, type TappableFact } from './fact-action';
 
 const FIRST_RECIPIENTS = 3;
 
 interface MessageHeadProps {
   message: Message;
-  subjectMarks: Highlight[];
+  marks: MessageMarks;
   starred: boolean;
+  onFactPress(fact: TappableFact): void;
 }
 
-export function MessageHead({ message, subjectMarks, starred }: MessageHeadProps): ReactElement {
+export function MessageHead({
+  message,
+  marks,
+  starred,
+  onFactPress,
+}: MessageHeadProps): ReactElement {
   const { t } = useTranslation();
   const labels = useDateLabels();
-  const [recipients, setRecipients] = useState(FIRST_RECIPIENTS);
-  const { subject, from, to, attachmentNames } = message;
+  const { subject, from, attachmentNames, locked } = message;
   const isSample = useMailboxes().data?.find(({ id }) => id === message.mailboxId)?.isSample;
   return (
     <Column style={styles.head}>
@@ -37,7 +44,9 @@ export function MessageHead({ message, subjectMarks, starred }: MessageHeadProps
         role="heading"
         variant="heading"
         text={subject || t('search.noSubject')}
-        highlights={subjectMarks}
+        highlights={marks.subject}
+        facts={tappableFacts(message, 'subject')}
+        onFactPress={onFactPress}
       />
       {(starred || isSample) && (
         <View style={styles.line}>
@@ -52,32 +61,45 @@ export function MessageHead({ message, subjectMarks, starred }: MessageHeadProps
       )}
       <View style={styles.fields}>
         <Field label={t('message.from')} value={formatPerson(from) || t('search.noSender')} />
-        {to.length > 0 && (
-          <Field
-            label={t('message.to')}
-            value={to.slice(0, recipients).map(formatPerson).join(', ')}
-          />
-        )}
-        {to.length > recipients && (
-          <ChipRow>
-            <Chip
-              label={t('message.moreRecipients', { total: to.length })}
-              onPress={() => setRecipients(to.length)}
-            />
-          </ChipRow>
-        )}
+        <Recipients label={t('message.to')} people={message.to} />
+        <Recipients label={t('message.cc')} people={message.cc} />
         <Field label={t('message.date')} value={labels.full(message.receivedAt)} />
       </View>
-      {attachmentNames.length > 0 && <Attachments names={attachmentNames} />}
-      {message.truncated && (
+      {attachmentNames.length > 0 && <Attachments names={attachmentNames} marks={marks.files} />}
+      {message.truncated && !message.textCut && (
         <Banner
-          tone="warning"
           icon={Scissors}
           title={t('message.truncated.title')}
-          message={t('message.truncated.body')}
+          message={t('message.truncated.textIsWhole')}
+        />
+      )}
+      {locked && (
+        <Banner
+          icon={Lock}
+          title={t('message.locked.title')}
+          message={t(`message.locked.${locked}`)}
         />
       )}
     </Column>
+  );
+}
+
+function Recipients({ label, people }: { label: string; people: Person[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(FIRST_RECIPIENTS);
+  if (people.length === 0) return null;
+  return (
+    <>
+      <Field label={label} value={people.slice(0, shown).map(formatPerson).join(', ')} />
+      {people.length > shown && (
+        <ChipRow>
+          <Chip
+            label={t('message.moreRecipients', { total: people.length })}
+            onPress={() => setShown(people.length)}
+          />
+        </ChipRow>
+      )}
+    </>
   );
 }
 

@@ -1,5 +1,8 @@
 import { nameOf, type Span } from '@mailsearch/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useNavigation } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import History from 'lucide-react-native/icons/history';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +11,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
 import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
 import { IconLine } from '@/components/IconLine';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
+import { correspondentOf } from '@/shared/correspondent';
 import { size, spacing } from '@/shared/theme';
+import { useDateLabels } from '@/shared/use-date-labels';
 import { bodyBlocks } from './body-blocks';
 import { BodyBlock } from './BodyBlock';
-import { CopyButton } from './CopyButton';
+import { copyText } from './copy-text';
+import { tappableFacts, type TappableFact } from './fact-action';
+import { FactSheet } from './FactSheet';
 import { MatchStepper } from './MatchStepper';
 import { MessageHead } from './MessageHead';
 import { openingPlace, stepFrom, type Place } from './opening-place';
+import { PinnedNotice } from './PinnedNotice';
 import { reveal } from './reveal';
+import { StoryList } from './StoryList';
 import type { OpenedMessage } from './use-opened-message';
 
 interface MessageReaderProps extends OpenedMessage {
@@ -28,30 +38,68 @@ interface MessageReaderProps extends OpenedMessage {
 
 export function MessageReader({
   message,
+  story: { others, changedBy },
   marks,
   starred,
   passage,
   line,
 }: MessageReaderProps): ReactElement {
   const { t } = useTranslation();
+  const labels = useDateLabels();
+  const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<Span>>(null);
   const body = message.bodyText;
   const blocks = useMemo(() => bodyBlocks(body), [body]);
-  const [place, setPlace] = useState(() => openingPlace(marks, line ?? passage));
+  const facts = useMemo(() => tappableFacts(message, 'body'), [message]);
+  const [place, setPlace] = useState(() =>
+    openingPlace(marks.body, line ?? passage ?? marks.opening),
+  );
+  const [tapped, setTapped] = useState<TappableFact | null>(null);
   const hasMatches = marks.body.length > 0;
 
   const show = (next: Place): void => {
     setPlace(next);
     if (list.current && next.offset !== null) reveal(list.current, body, blocks, next.offset);
   };
+  // Pushed, so that Back returns here. The second tap of a double tap finds this screen covered.
+  const openOther = (id: string): void => {
+    if (navigation.isFocused()) router.push({ pathname: '/message', params: { id } });
+  };
   return (
     <Page>
       {/* The sender stays in view when the message opens far down. */}
       <Header
-        title={nameOf(message.from) || t('message.title')}
-        trailing={body ? <CopyButton text={body} /> : null}
+        title={correspondentOf(t, { ...message, sentTo: message.isOwn ? message.to : null })}
+        trailing={
+          // On a phone a selection ends with its block, so this is the way to take the whole text.
+          body ? (
+            <IconButton
+              small
+              icon={Copy}
+              color="secondary"
+              label={t('message.copy')}
+              onPress={() => void copyText(t, body)}
+            />
+          ) : null
+        }
       />
+      {changedBy && (
+        <PinnedNotice
+          icon={History}
+          title={t('message.changed', { date: labels.brief(changedBy.receivedAt) })}
+          detail={changedBy.subject || nameOf(changedBy.from)}
+          onPress={() => openOther(changedBy.id)}
+          testID="changed-banner"
+        />
+      )}
+      {message.textCut && (
+        <PinnedNotice
+          icon={Scissors}
+          title={t('message.truncated.title')}
+          detail={t('message.truncated.textIsCut')}
+        />
+      )}
       <FlashList
         ref={list}
         data={blocks}
@@ -63,26 +111,29 @@ export function MessageReader({
             block={item}
             highlights={marks.body}
             current={marks.body[place.match ?? -1]}
+            facts={facts}
+            onFactPress={setTapped}
             first={index === 0}
             last={index === blocks.length - 1}
           />
         )}
         ListHeaderComponent={
-          <MessageHead message={message} subjectMarks={marks.subject} starred={starred} />
+          <MessageHead message={message} marks={marks} starred={starred} onFactPress={setTapped} />
         }
         ListEmptyComponent={
-          <Column>
-            <Card>
-              <Text color="secondary">{t('message.noText')}</Text>
-            </Card>
-          </Column>
+          message.locked ? null : (
+            <Column>
+              <Card>
+                <Text color="secondary">{t('message.noText')}</Text>
+              </Card>
+            </Column>
+          )
         }
         ListFooterComponent={
-          message.truncated ? (
-            <Column style={styles.cut}>
-              <IconLine icon={Scissors}>{t('message.truncated.end')}</IconLine>
-            </Column>
-          ) : null
+          <Column style={styles.foot}>
+            {message.textCut && <IconLine icon={Scissors}>{t('message.truncated.end')}</IconLine>}
+            {others.length > 0 && <StoryList others={others} onOpen={openOther} />}
+          </Column>
         }
         onLoad={() => show(place)}
         contentContainerStyle={{ paddingBottom: spacing.lg + (hasMatches ? spacing.none : bottom) }}
@@ -93,12 +144,23 @@ export function MessageReader({
         <MatchStepper
           current={place.match}
           total={marks.body.length}
+          capped={marks.capped}
           onStep={(direction) => show(stepFrom(marks.body, place, direction))}
           onTop={() => list.current?.scrollToTop({ animated: false })}
+        />
+      )}
+      {tapped && (
+        <FactSheet
+          kind={tapped.kind}
+          written={(tapped.field === 'body' ? body : message.subject).slice(
+            tapped.start,
+            tapped.end,
+          )}
+          onClose={() => setTapped(null)}
         />
       )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ cut: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({ foot: { gap: spacing.md, paddingTop: spacing.md } });

@@ -2,19 +2,11 @@ import { expect, test } from 'vitest';
 import { openingPlace, stepFrom } from './opening-place';
 
 const body = [10, 50, 90].map((start) => ({ start, end: start + 5, kind: 'term' }));
-const marks = { subject: [], body, best: 2 };
 
-test('a message opens at its best match, or at the top without one', () => {
-  expect(openingPlace(marks, null)).toEqual({ offset: 90, match: 2 });
-  expect(openingPlace({ subject: [], body: [], best: null }, null)).toEqual({
-    offset: null,
-    match: null,
-  });
-});
-
-test("an answer's passage comes before the best match, even with no match in it", () => {
-  expect(openingPlace(marks, { start: 40, end: 70 })).toEqual({ offset: 40, match: 1 });
-  expect(openingPlace(marks, { start: 20, end: 50 })).toEqual({ offset: 20, match: null });
+test('a message opens at its passage, on the first match there if it has one', () => {
+  expect(openingPlace(body, { start: 40, end: 100 })).toEqual({ offset: 40, match: 1 });
+  expect(openingPlace(body, { start: 20, end: 50 })).toEqual({ offset: 20, match: null });
+  expect(openingPlace(body, null)).toEqual({ offset: null, match: null });
 });
 
 test('stepping goes round, and leaves a passage for the matches on either side', () => {

@@ -1,4 +1,4 @@
-import type { MessageMarks, Span } from '@mailsearch/core';
+import type { Span } from '@mailsearch/core';
 import { firstSpanAfter } from '@/shared/text-runs';
 
 export interface Place {
@@ -8,11 +8,11 @@ export interface Place {
   match: number | null;
 }
 
-/** A message opens at the passage that it was opened for, or else at its best match. */
-export function openingPlace({ body, best }: MessageMarks, passage: Span | null): Place {
-  if (!passage) return { offset: body[best ?? -1]?.start ?? null, match: best };
-  const match = firstSpanAfter(body, passage.start);
-  const inside = (body[match]?.start ?? Infinity) < passage.end;
+/** A message opens at a passage, and stands on the first match in it. Without one, at its top. */
+export function openingPlace(matches: readonly Span[], passage: Span | null): Place {
+  if (!passage) return { offset: null, match: null };
+  const match = firstSpanAfter(matches, passage.start);
+  const inside = (matches[match]?.start ?? Infinity) < passage.end;
   return { offset: passage.start, match: inside ? match : null };
 }
 

@@ -5,6 +5,7 @@ import {
   type Message,
   type MessageMarks,
   type Span,
+  type Story,
 } from '@mailsearch/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { searchQuery } from '@/features/search/list-queries';
@@ -15,23 +16,28 @@ import { useQueryRun } from '@/store/query-run';
 /** A message as the current question sees it. */
 export interface OpenedMessage {
   message: Message;
+  story: Story;
   marks: MessageMarks;
   starred: boolean;
   /** The passage that supports the answer. */
   passage: Span | null;
 }
 
-const NO_MARKS: MessageMarks = { subject: [], body: [], best: null };
+const NO_MARKS: MessageMarks = { subject: [], body: [], files: [], capped: false, opening: null };
 
 async function open(archive: Archive, id: string): Promise<OpenedMessage | null> {
-  const [message] = await archive.search.messages([id]);
+  const [[message], story] = await Promise.all([
+    archive.search.messages([id]),
+    archive.search.story(id),
+  ]);
   if (!message) return null;
   // A question that failed has nothing to mark, and the message can still be read.
   const search = await queryClient.ensureQueryData(searchQuery(archive)).catch(() => null);
   const answer = useQueryRun.getState().answering?.answer ?? null;
   return {
     message,
-    marks: search ? markMessage(message, search.focus) : NO_MARKS,
+    story,
+    marks: search?.text ? markMessage(message, search.focus) : NO_MARKS,
     starred: search !== null && toQueryRun(search, answer).sourceIds.includes(id),
     passage: answer?.sources.find(({ messageId }) => messageId === id)?.passage ?? null,
   };

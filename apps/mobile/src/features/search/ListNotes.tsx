@@ -53,6 +53,17 @@ export function NoMatch({ search }: NoteProps): ReactElement {
   );
 }
 
+export function UnreadableDate({ typed }: { typed: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={CalendarOff}
+      title={t('search.unreadableDate.title', { typed })}
+      message={t('search.unreadableDate.body')}
+    />
+  );
+}
+
 export function OutOfRange({ search }: NoteProps): ReactElement {
   const { t } = useTranslation();
   const range = useRangeLabel(search);
@@ -74,7 +85,7 @@ export function RangeOnlyTitle({ search }: NoteProps): ReactElement {
   const { t } = useTranslation();
   const range = useRangeLabel(search);
   return (
-    <View style={styles.title}>
+    <View style={styles.title} testID="range-only">
       <SectionTitle>{t('search.rangeOnly', { range })}</SectionTitle>
     </View>
   );

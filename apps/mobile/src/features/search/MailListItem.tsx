@@ -8,7 +8,7 @@ import { AnswerSlot } from './AnswerSlot';
 import { Examples } from './Examples';
 import { FoldBar } from './FoldBar';
 import type { ListItem } from './list-items';
-import { NoMatch, OutOfRange, RangeOnlyTitle, ShowMore } from './ListNotes';
+import { NoMatch, OutOfRange, RangeOnlyTitle, ShowMore, UnreadableDate } from './ListNotes';
 import { ListPlaceholder } from './ListPlaceholder';
 import { ListStatus } from './ListStatus';
 import { ResultRow } from './ResultRow';
@@ -34,6 +34,8 @@ export function MailListItem({
       return <ListStatus listing={listing} />;
     case 'placeholder':
       return <ListPlaceholder kind={item.kind} />;
+    case 'unreadableDate':
+      return <UnreadableDate typed={item.typed} />;
     case 'noMatch':
       return <NoMatch search={item.search} />;
     case 'examples':

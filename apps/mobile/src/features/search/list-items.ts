@@ -20,6 +20,7 @@ export interface RowPlace {
 export type ListItem = { key: string } & (
   | { type: 'status' | 'examples' }
   | { type: 'placeholder'; kind: Placeholder }
+  | { type: 'unreadableDate'; typed: string }
   | { type: 'title'; text: 'search.newest' | 'search.matchingMail' }
   | { type: 'answer' | 'noMatch' | 'outOfRange' | 'rangeOnly' | 'more'; search: Found }
   | { type: 'scheduleTitle'; empty: boolean }
@@ -65,6 +66,8 @@ export function listItems(listing: Listing, shown: Shown): ListItem[] {
 
 function contentOf(listing: Listing, shown: Shown): ListItem[] {
   if (listing.kind === 'found') return foundItems(listing.search, listKey(listing), shown);
+  if (listing.kind === 'unreadableDate')
+    return [{ key: listing.kind, type: listing.kind, typed: listing.typed }];
   if (listing.kind !== 'idle')
     return [{ key: listing.kind, type: 'placeholder', kind: listing.kind }];
   return [

@@ -1,4 +1,4 @@
-import { QuestionTooLongError, type Overview } from '@mailsearch/core';
+import { QuestionTooLongError, UnreadableDateError, type Overview } from '@mailsearch/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -17,7 +17,10 @@ export type Placeholder = 'blank' | 'loading' | 'welcome' | 'emptyMailbox' | 'to
 
 /** What the Search screen lists. */
 export type Listing =
-  { kind: Placeholder } | { kind: 'idle'; overview: Overview } | { kind: 'found'; search: Found };
+  | { kind: Placeholder }
+  | { kind: 'unreadableDate'; typed: string }
+  | { kind: 'idle'; overview: Overview }
+  | { kind: 'found'; search: Found };
 
 export function useListing(): Listing {
   const archive = useArchive();
@@ -50,10 +53,12 @@ export function useListing(): Listing {
 
   // An import keeps changing the overview, which is no reason to draw results again.
   const shown = search.data ?? overview.data;
+  const typed = search.error instanceof UnreadableDateError ? search.error.typed : null;
   return useMemo(() => {
+    if (typed) return { kind: 'unreadableDate', typed };
     if (placeholder || !shown) return { kind: placeholder ?? 'blank' };
     return 'results' in shown
       ? { kind: 'found', search: shown }
       : { kind: 'idle', overview: shown };
-  }, [placeholder, shown]);
+  }, [placeholder, shown, typed]);
 }

@@ -34,13 +34,13 @@ it('opens at the passage with most of the words', async () => {
     { bodyText: `Parking.\n${FILLER}Parked under contract.` },
     'parking contract',
   );
-  const { body, best } = markMessage(message, focus);
-  expect(marked(message.bodyText, [body[best]])).toEqual(['term Parked']);
+  const { opening } = markMessage(message, focus);
+  expect(message.bodyText.slice(opening.start, opening.end)).toBe('Parked under contract.');
 });
 
-it('makes a snippet of the best passage, without quote marks', async () => {
+it('marks the words in the subject and the snippet', async () => {
   const { preview } = await opened(
-    { subject: 'Gates', bodyText: `${FILLER}${'-'.repeat(60)}\n> > The gate\n> > code is 4` },
+    { subject: 'Gates', bodyText: `${FILLER}${'-'.repeat(60)}\nThe   gate code is 4` },
     'gate code',
   );
   expect(preview.snippet.text).toBe('The gate code is 4');
@@ -52,11 +52,12 @@ it('makes a snippet of the best passage, without quote marks', async () => {
 });
 
 it('shows the file name when only that matched', async () => {
-  const { preview } = await opened(
+  const { preview, message, focus } = await opened(
     { bodyText: 'Attached.', attachmentNames: ['a.png', 'lease.pdf'] },
     'lease',
   );
-  expect(preview.snippet.text).toBe('lease.pdf');
+  expect(preview.snippet.text).toBe('lease.pdf … Attached.');
+  expect(markMessage(message, focus).files).toEqual([[], [{ start: 0, end: 5, kind: 'term' }]]);
 });
 
 it('keeps distant matches and dates of the range in a short excerpt', async () => {

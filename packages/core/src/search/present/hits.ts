@@ -1,13 +1,11 @@
-import { findDates } from '../../dates/find-dates';
-import type { DayRange, Message, Span } from '../../model';
-import { lineAfter, lineAround } from '../../text/lines';
-import { locate } from '../../text/locate';
+import type { DayFact, DayRange, Fact, Message, Span } from '../../model';
+import { locate, locateInFileName } from '../../text/locate';
 import { foldWithOffsets } from '../../text/offsets';
-import type { Hit } from './closeness';
 import type { Focus, Highlight } from '../search-result';
+import type { Hit } from './closeness';
 
 /** Nobody steps through more, and each costs the screen a text node. */
-const MAX_HITS_PER_TERM = 500;
+export const MAX_HITS_PER_TERM = 500;
 const DATE_KEY = 0;
 const DATE_WORTH = 5;
 
@@ -15,41 +13,48 @@ export function inOrder(hits: Hit[]): Hit[] {
   return hits.sort((a, b) => a.start - b.start || b.end - a.end);
 }
 
-/** Where the focus's terms stand in a text, in order. */
-export function termHits(text: string, focus: Focus, limit = MAX_HITS_PER_TERM): Hit[] {
-  if (focus.terms.length === 0) return [];
-  const { folded, unfold } = foldWithOffsets(text);
+function hitsOf({ terms }: Focus, spansOf: (term: string) => Span[]): Hit[] {
   return inOrder(
-    focus.terms.flatMap(({ term, weight }, index) =>
-      locate(folded, term, limit).map((span) => {
-        const { start, end } = unfold(span);
-        return { start, end, key: index + 1, worth: weight };
-      }),
+    terms.flatMap(({ term, weight }, index) =>
+      spansOf(term).map(({ start, end }) => ({ start, end, key: index + 1, worth: weight })),
     ),
   );
 }
 
-/** The dates of a body: those in the range, or all of them without one. */
-export function dateHits(
-  { bodyText, receivedAt, extractedDates }: Message,
-  range: DayRange | null,
+/** Where the focus's terms stand in a text, in order. */
+export function termHits(text: string, focus: Focus, limit = MAX_HITS_PER_TERM): Hit[] {
+  if (focus.terms.length === 0) return [];
+  const { folded, unfold } = foldWithOffsets(text);
+  return hitsOf(focus, (term) => locate(folded, term, limit).map(unfold));
+}
+
+export function fileNameHits(name: string, focus: Focus): Hit[] {
+  return hitsOf(focus, (term) => locateInFileName(name, term));
+}
+
+export function fallsIn({ from, to }: DayFact, range: DayRange): boolean {
+  return from <= range.to && to >= range.from;
+}
+
+/** The days of a field: those in the range, or all of them without one. */
+export function dateHits({ facts }: Message, field: Fact['field'], range: DayRange | null): Hit[] {
+  return facts
+    .filter(
+      (fact) => fact.kind === 'day' && fact.field === field && (!range || fallsIn(fact, range)),
+    )
+    .map(({ start, end }) => ({ start, end, key: DATE_KEY, worth: range ? DATE_WORTH : 0 }));
+}
+
+/** The terms of the subject or the body, and its days in the question's range. */
+export function focusHits(
+  message: Message,
+  field: Fact['field'],
+  focus: Focus,
+  limit?: number,
 ): Hit[] {
-  const offsets = extractedDates
-    .filter(({ date }) => !range || (date >= range.from && date <= range.to))
-    .map(({ offset }) => offset);
-  if (offsets.length === 0) return [];
-  // Only where a date starts is stored, so its lines are read again to learn where it ends.
-  const shift = lineAround(bodyText, Math.min(...offsets)).start;
-  const lastLine = lineAround(bodyText, Math.max(...offsets));
-  const lines = bodyText.slice(shift, (lineAfter(bodyText, lastLine) ?? lastLine).end);
-  return findDates(lines, new Date(receivedAt))
-    .filter(({ start }) => offsets.includes(shift + start))
-    .map(({ start, end }) => ({
-      start: shift + start,
-      end: shift + end,
-      key: DATE_KEY,
-      worth: range ? DATE_WORTH : 0,
-    }));
+  const text = field === 'body' ? message.bodyText : message.subject;
+  const dates = focus.range ? dateHits(message, field, focus.range) : [];
+  return inOrder([...termHits(text, focus, limit), ...dates]);
 }
 
 /** Joins hits that touch, as the pairs of a Japanese word do. */

@@ -1,21 +1,30 @@
 import type { Message } from '../../model';
-import { densestStretch } from './closeness';
-import { dateHits, highlightsOf, inOrder, termHits } from './hits';
 import type { Focus, MessageMarks } from '../search-result';
+import type { Hit } from './closeness';
+import {
+  dateHits,
+  fileNameHits,
+  focusHits,
+  highlightsOf,
+  inOrder,
+  MAX_HITS_PER_TERM,
+  termHits,
+} from './hits';
+import { snippetOf } from './snippet';
 
-const PASSAGE_LENGTH = 160;
+function reachesLimit(hits: readonly Hit[]): boolean {
+  const counts: number[] = [];
+  return hits.some(({ key }) => (counts[key] = (counts[key] ?? 0) + 1) >= MAX_HITS_PER_TERM);
+}
 
 /** Marks the terms, and the dates in the range; a question without a range marks every date. */
 export function markMessage(message: Message, focus: Focus): MessageMarks {
-  const hits = inOrder([...termHits(message.bodyText, focus), ...dateHits(message, focus.range)]);
-  const body = highlightsOf(hits);
-  const stretch = densestStretch(
-    hits.filter((hit) => hit.worth > 0),
-    PASSAGE_LENGTH,
-  );
+  const terms = termHits(message.bodyText, focus);
   return {
-    subject: highlightsOf(termHits(message.subject, focus)),
-    body,
-    best: stretch ? body.findIndex(({ end }) => end > stretch.start) : body.length > 0 ? 0 : null,
+    subject: highlightsOf(focusHits(message, 'subject', focus)),
+    body: highlightsOf(inOrder([...terms, ...dateHits(message, 'body', focus.range)])),
+    files: message.attachmentNames.map((name) => highlightsOf(fileNameHits(name, focus))),
+    capped: reachesLimit(terms),
+    opening: snippetOf(message, focus).lead,
   };
 }

@@ -1,32 +1,28 @@
 import type { Message, Span } from '../../model';
-import { densestStretch, type Hit } from './closeness';
-import { dateHits, inOrder, termHits } from './hits';
+import { characterStart } from '../../text/characters';
+import { densestStretch } from './closeness';
+import { focusHits, termHits } from './hits';
 import type { Focus } from '../search-result';
 
 const GAP = '\n…\n';
 const MAX_PIECES = 3;
 
-/** Moves an offset off the middle of a surrogate pair. */
-function whole(text: string, offset: number): number {
-  return /[\udc00-\udfff]/.test(text.charAt(offset)) ? offset - 1 : offset;
-}
-
 /** `length` characters around a stretch, from the start of its line, sentence or word if near. */
-export function widen(text: string, stretch: Span, length: number, maxLead: number): Span {
+function widen(text: string, stretch: Span, length: number, maxLead: number): Span {
   const lead = Math.max(0, Math.min(maxLead, length - (stretch.end - stretch.start)));
   const earliest = Math.max(0, stretch.start - lead);
   const before = text.slice(earliest, stretch.start);
   const cut =
     earliest === 0 ? null : (/\n/.exec(before) ?? /[.!?] |。/.exec(before) ?? /[ 、]/.exec(before));
-  const start = whole(text, cut ? earliest + cut.index + cut[0].length : earliest);
-  return { start, end: whole(text, Math.min(text.length, start + length)) };
+  const start = characterStart(text, cut ? earliest + cut.index + cut[0].length : earliest);
+  return { start, end: characterStart(text, Math.min(text.length, start + length)) };
 }
 
 function endOfLastWord(text: string, start: number, length: number): number {
   if (start + length >= text.length) return text.length;
   // Half of an amount or a date would be a wrong one.
   const unfinished = /[\w,./:-]{1,24}$/.exec(text.slice(start + (length >> 1), start + length));
-  return whole(text, start + length - (unfinished?.[0].length ?? 0));
+  return characterStart(text, start + length - (unfinished?.[0].length ?? 0));
 }
 
 /** From the first to the last match of the stretch where they are densest. */
@@ -35,16 +31,11 @@ export function bestPassage(body: string, focus: Focus, maxLength: number): Span
   return stretch && { start: stretch.start, end: stretch.end };
 }
 
-export function focusHits(message: Message, focus: Focus, limit?: number): Hit[] {
-  const dates = focus.range ? dateHits(message, focus.range) : [];
-  return inOrder([...termHits(message.bodyText, focus, limit), ...dates]);
-}
-
 /** At most `maxLength` characters of a body: the passages around its best matches, in order. */
 export function excerpt(message: Message, focus: Focus, maxLength: number): string {
   const body = message.bodyText;
   if (body.length <= maxLength) return body;
-  let hits = focusHits(message, focus);
+  let hits = focusHits(message, 'body', focus);
   const stretches: Span[] = [];
   const reach = Math.floor(maxLength / MAX_PIECES / 2);
   while (stretches.length < MAX_PIECES) {

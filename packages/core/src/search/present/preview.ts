@@ -1,65 +1,36 @@
 import type { Message } from '../../model';
-import { densestStretch } from './closeness';
-import { highlightsOf, termHits, within } from './hits';
-import { focusHits, widen } from './passage';
-import type { Focus, MarkedText, RowPreview } from '../search-result';
-import { hasUnspaced } from '../../text/scripts';
+import type { Focus, RowPreview, Snippet } from '../search-result';
+import { fileNameHits, focusHits, highlightsOf } from './hits';
+import { GAP, snippetOf } from './snippet';
 
-const SNIPPET_LENGTH = 160;
-/** About what two lines of a row show, so that the matches are not in the part that is cut off. */
-const VISIBLE = { spaced: 72, unspaced: 36 };
-const HITS_PER_TERM = 40;
 const NO_FOCUS: Focus = { terms: [], range: null, asksFor: null };
 
-function oneLine(text: string): string {
-  return text.replace(/\s*\n[\s>]*|\s+/g, ' ');
+/** Puts a file's name first when only that shows why the mail was found, or there is no text. */
+function withFileName(snippet: Snippet, { attachmentNames }: Message, focus: Focus): Snippet {
+  const names = attachmentNames.map((text) => ({
+    text,
+    highlights: highlightsOf(fileNameHits(text, focus)),
+    facts: [],
+  }));
+  const matched = names.find(({ highlights }) => highlights.length > 0);
+  if (!snippet.text) return matched ?? names[0] ?? snippet;
+  if (!matched) return snippet;
+  const shift = matched.text.length + GAP.length;
+  return {
+    ...matched,
+    text: matched.text + GAP + snippet.text,
+    facts: snippet.facts.map(({ start, end }) => ({ start: start + shift, end: end + shift })),
+  };
 }
 
-function bodySnippet(message: Message, focus: Focus): MarkedText | null {
-  const body = message.bodyText;
-  const hits = focusHits(message, focus, HITS_PER_TERM);
-  const visible = hasUnspaced(body.slice(0, SNIPPET_LENGTH)) ? VISIBLE.unspaced : VISIBLE.spaced;
-  const stretch = densestStretch(hits, visible);
-  if (!stretch) return null;
-  const lead = Math.min(visible / 2, Math.max(8, visible - (stretch.end - stretch.start)));
-  const span = widen(body, stretch, SNIPPET_LENGTH, lead);
-
-  let text = span.start > 0 && body[span.start - 1] !== '\n' ? '…' : '';
-  let reached = span.start;
-  const highlights = highlightsOf(within(hits, span)).map(({ start, end, kind }) => {
-    const between = oneLine(body.slice(reached, start));
-    text += text === '' ? between.replace(/^[\s>]+/, '') : between;
-    const marked = oneLine(body.slice(start, end));
-    text += marked;
-    reached = end;
-    return { start: text.length - marked.length, end: text.length, kind };
-  });
-  return { text: text + oneLine(body.slice(reached, span.end)).trimEnd(), highlights };
-}
-
-function marked(text: string, focus: Focus): MarkedText {
-  return { text, highlights: highlightsOf(termHits(text, focus)) };
-}
-
-/** The best passage of the body; or else the file name that matched; or else the body's start. */
-function snippetOf(message: Message, focus: Focus): MarkedText {
-  const { bodyText, attachmentNames } = message;
-  const opening = widen(bodyText, { start: 0, end: 0 }, SNIPPET_LENGTH, 0);
-  return (
-    bodySnippet(message, focus) ??
-    attachmentNames
-      .map((name) => marked(name, focus))
-      .find((name) => name.highlights.length > 0) ?? {
-      text: oneLine(bodyText.slice(0, opening.end)).trim(),
-      highlights: [],
-    }
-  );
-}
-
-export function previewOf(message: Message, focus: Focus | null): RowPreview {
+export function previewOf(message: Message, asked: Focus | null): RowPreview {
+  const focus = asked ?? NO_FOCUS;
+  const highlights = highlightsOf(focusHits(message, 'subject', focus));
+  const { snippet } = snippetOf(message, focus);
+  const showsWhy = snippet.text !== '' && highlights.length + snippet.highlights.length > 0;
   return {
     id: message.id,
-    subject: marked(message.subject, focus ?? NO_FOCUS),
-    snippet: snippetOf(message, focus ?? NO_FOCUS),
+    subject: { text: message.subject, highlights },
+    snippet: showsWhy ? snippet : withFileName(snippet, message, focus),
   };
 }

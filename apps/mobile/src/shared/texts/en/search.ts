@@ -15,7 +15,12 @@ export const search = {
   },
   tryAsking: 'Try asking',
   examples: ['Tomorrow’s plans', 'This week’s plans', 'What came yesterday?'],
-  sampleExamples: ['When do I sign the parking contract?', 'Tomorrow’s plans', 'This week’s plans'],
+  sampleExamples: [
+    'When do I sign the parking contract?',
+    'When is the dentist?',
+    'Tomorrow’s plans',
+    'This week’s plans',
+  ],
   newest: 'Newest mail',
   updated: '{{messages}} · updated {{ago}}',
   results_one: '{{count}} result',
@@ -85,6 +90,10 @@ export const search = {
     title: 'No mail found',
     body: 'Try fewer or other words, or pull down to import new mail.',
     inRange: 'Nothing for {{range}}. Try other days, or pull down to import new mail.',
+  },
+  unreadableDate: {
+    title: '"{{typed}}" names no date',
+    body: 'Write it as in before:2025-04-01, or use the Date chip.',
   },
   tooLong: {
     title: 'That question is too long',

@@ -17,7 +17,7 @@ export const search: typeof english = {
   },
   tryAsking: 'こんなふうに聞けます',
   examples: ['明日の予定', '今週の予定', '昨日届いたメール'],
-  sampleExamples: ['駐車場の契約はいつ？', '明日の予定', '今週の予定'],
+  sampleExamples: ['駐車場の契約はいつ？', '歯医者はいつ？', '明日の予定', '今週の予定'],
   newest: '最近のメール',
   updated: '{{messages}} · 更新 {{ago}}',
   results_one: '{{count}}件',
@@ -88,6 +88,10 @@ export const search: typeof english = {
     body: '言葉を変えるか、下に引いて新しいメールを取り込んでみてください。',
     inRange:
       '{{range}}に該当するものはありません。日付を変えるか、下に引いて新しいメールを取り込んでみてください。',
+  },
+  unreadableDate: {
+    title: '「{{typed}}」の日付が読めません',
+    body: 'before:2025-04-01 のように入力するか、「期間」から選んでください。',
   },
   tooLong: {
     title: '質問が長すぎます',

@@ -1,0 +1,41 @@
+import { isWithin, sentenceAround } from '../../insight/passage';
+import type { Span } from '../../model';
+import { within } from './hits';
+
+// A piece is what can be read alone: a sentence, or a value with its label.
+
+/** Past quote marks, bullets and rules. A minus sign stays with its number. */
+const NEXT_WORD = /[^\s>＞*=_~#|·•・※─-◿★☆＝＊－―-]|[-#](?=[\w$£€¥])/g;
+const ANNOUNCES = /[:：】］]$/;
+const NO_LABEL = /[\d０-９,、.!?。！？]|様$/;
+const LONGEST_LABEL = 36;
+
+export const LABELLED = /^[^:：]{1,24}(?::\s|：)/;
+
+/** Cuts a part of a body into pieces, none of which ends inside a fact. Facts are in order. */
+export function piecesOf(body: string, part: Span, facts: readonly Span[]): Span[] {
+  const textOf = ({ start, end }: Span): string => body.slice(start, end);
+  function isLabelOf(label: Span, value: Span): boolean {
+    if (label.end - label.start > LONGEST_LABEL) return false;
+    if (ANNOUNCES.test(textOf(label))) return !LABELLED.test(textOf(value));
+    const own = within(facts, value);
+    const covered = own.reduce((sum, { start, end }) => sum + end - start, 0);
+    const isBare = own[0]?.start === value.start && 2 * covered > value.end - value.start;
+    return isBare && !NO_LABEL.test(textOf(label));
+  }
+
+  const text = textOf(part);
+  const pieces: Span[] = [];
+  NEXT_WORD.lastIndex = 0;
+  for (let word = NEXT_WORD.exec(text); word; word = NEXT_WORD.exec(text)) {
+    const { index } = word;
+    const written = text.slice(index, Math.max(index + 1, sentenceAround(text, index).end));
+    NEXT_WORD.lastIndex = index + written.length;
+    const start = part.start + index;
+    const piece = { start, end: start + written.trimEnd().length };
+    const last = pieces[pieces.length - 1];
+    if (last && (isWithin(facts, last.end) || isLabelOf(last, piece))) last.end = piece.end;
+    else pieces.push(piece);
+  }
+  return pieces;
+}

@@ -1,0 +1,234 @@
+import { isWithin } from '../../insight/passage';
+import { isForward } from '../../insight/senders';
+import type { Fact, Message, Span } from '../../model';
+import { quotingOf } from '../../text/quoting';
+import type { Focus } from '../search-result';
+import { densestStretch, type Hit } from './closeness';
+import { greetingLength, isCourtesy } from './courtesies';
+import { factWeigher, OLD_VALUE_WORTH } from './fact-worth';
+import { termHits, within } from './hits';
+import { LABELLED, piecesOf } from './pieces';
+
+/** A mail gives its news early. Further down, only what stands around a match is read. */
+const OPENING_LENGTH = 1500;
+const REACH = 300;
+
+const WORTH = {
+  /** Of holding every word of the question that the mail has. */
+  words: 4,
+  /** The share left to a word of the subject or sender, which says which mail, not which line. */
+  knownWord: 0.2,
+  /** The share of a piece's words that each next piece keeps, as details follow their heading. */
+  carried: 0.4,
+  /** A number that is no known fact: a seat, a dose, a rate. */
+  number: 0.3,
+  clock: 0.3,
+  askedClock: 1.2,
+  labelled: 0.15,
+  first: 0.5,
+  /** The share left to a kind of fact, or a word, that the row shows already. */
+  repeat: 0.35,
+  /** Of the kind asked for, the row may not have the one that is meant. */
+  askedRepeat: 0.6,
+  /** Holding the time of a day that the row shows. */
+  timeOfDay: 1,
+};
+/** A preview line or a title may stand above the greeting. */
+const GREETED_PIECES = 3;
+/** Longer than this many times the text above it, what follows a footer is the mail itself. */
+const SMALL_PRINT_RATIO = 2;
+const NUMBER = /[\d０-９]/;
+const CLOCK = /[\d０-９](?:[:：][\d０-９]{2}|\s?[ap]\.?m\b|時(?!間))/i;
+
+export interface Piece extends Span {
+  hits: Hit[];
+  /** Its most telling fact. */
+  fact: Fact | null;
+  factWorth: number;
+  wordWorth: number;
+  /** What it is worth for its shape and its place. */
+  baseWorth: number;
+  /** It has a fact that holds, a word of the question, a number or a label. */
+  tells: boolean;
+}
+
+/** What is left of a span without some others, which are in order. */
+function without(span: Span, holes: readonly Span[]): Span[] {
+  const parts: Span[] = [];
+  let { start } = span;
+  for (const hole of holes) {
+    if (hole.start > start) parts.push({ start, end: Math.min(hole.start, span.end) });
+    start = Math.max(start, hole.end);
+    if (start >= span.end) return parts;
+  }
+  return [...parts, { start, end: span.end }];
+}
+
+function inside<Inner extends Span>(spans: readonly Inner[], parts: readonly Span[]): Inner[] {
+  return spans.filter(({ start }) => isWithin(parts, start));
+}
+
+/** Of the parts of a text: their opening, and what is around the best match and the fact asked for. */
+function worthReading(parts: readonly Span[], hits: readonly Hit[], asked?: Span): Span[] {
+  const from = parts[0]?.start ?? 0;
+  const windows = [{ start: from, end: from + OPENING_LENGTH }];
+  const anchors = [densestStretch(hits, REACH), asked].flatMap((anchor) => anchor ?? []);
+  for (const { start, end } of anchors.sort((a, b) => a.start - b.start)) {
+    const last = windows[windows.length - 1]!;
+    if (start - REACH > last.end) windows.push({ start: start - REACH, end: end + REACH });
+    else last.end = Math.max(last.end, end + REACH);
+  }
+  return windows.flatMap((window) =>
+    parts
+      .filter(({ start, end }) => end > window.start && start < window.end)
+      .map(({ start, end }) => ({
+        start: Math.max(start, window.start),
+        end: Math.min(end, window.end),
+      })),
+  );
+}
+
+/** Each of the question's words that the mail has, with its share of them all. */
+function wordShares(message: Message, focus: Focus, hits: readonly Hit[]): Map<number, number> {
+  const known = termHits(`${message.subject}\n${message.from.name}`, focus);
+  const worths = new Map([...known, ...hits].map(({ key, worth }) => [key, worth]));
+  const total = [...worths.values()].reduce((sum, worth) => sum + worth, 0) || 1;
+  const isKnown = (key: number): boolean => known.some((hit) => hit.key === key);
+  return new Map(
+    [...worths].map(([key, worth]) => [
+      key,
+      (worth / total) * (isKnown(key) ? WORTH.knownWord : 1),
+    ]),
+  );
+}
+
+/** Without its greeting; null if it is only there to be polite, or says the subject again. */
+function substanceOf(
+  message: Message,
+  piece: Span,
+  facts: readonly Fact[],
+  index: number,
+): Span | null {
+  const written = message.bodyText.slice(piece.start, piece.end);
+  const greeting = index < GREETED_PIECES ? greetingLength(written) : 0;
+  const start = Math.min(piece.start + greeting, facts[0]?.start ?? Infinity);
+  const text = written.slice(start - piece.start);
+  const isEmpty =
+    message.subject.includes(text) ||
+    (facts.length === 0 && !NUMBER.test(text) && isCourtesy(text, message.from.name));
+  return isEmpty ? null : { start, end: piece.end };
+}
+
+function shapeWorth(text: string, hasFact: boolean, { asksFor }: Focus): number {
+  const clock = asksFor === 'day' ? WORTH.askedClock : WORTH.clock;
+  return (
+    (!hasFact && NUMBER.test(text) ? WORTH.number : 0) +
+    (CLOCK.test(text) ? clock : 0) +
+    (LABELLED.test(text) ? WORTH.labelled : 0)
+  );
+}
+
+function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit[]): Piece[] {
+  const body = message.bodyText;
+  const hits = inside(allHits, parts);
+  const facts = inside(
+    message.facts.filter(({ field }) => field === 'body'),
+    parts,
+  );
+  const shares = wordShares(message, focus, hits);
+  const weigh = factWeigher(message, focus);
+  const pieces: Piece[] = [];
+  let opening: Span | undefined;
+  let carried = 0;
+
+  function weighed(span: Span, own: Fact[], ownHits: Hit[]): Piece {
+    const keys = [...new Set(ownHits.map(({ key }) => key))];
+    const wordWorth = WORTH.words * keys.reduce((sum, key) => sum + (shares.get(key) ?? 0), 0);
+    const worths = own.map((fact, index) => weigh(fact, span.start, own[index + 1]));
+    const factWorth = Math.max(0, ...worths);
+    const fact = own[worths.indexOf(factWorth)] ?? null;
+    const isOld = factWorth === OLD_VALUE_WORTH;
+    const shape = isOld ? 0 : shapeWorth(body.slice(span.start, span.end), fact !== null, focus);
+    const tells = !isOld && shape + factWorth + wordWorth > 0;
+    const baseWorth = shape + WORTH.first / (1 + pieces.length / 2) + (tells ? carried : 0);
+    // A piece with a fact of its own heads nothing.
+    carried = WORTH.carried * (fact ? Math.min(carried, wordWorth) : Math.max(carried, wordWorth));
+    return { ...span, hits: ownHits, fact, factWorth, wordWorth, baseWorth, tells };
+  }
+
+  for (const part of worthReading(
+    parts,
+    hits,
+    facts.find(({ kind }) => kind === focus.asksFor),
+  )) {
+    const partFacts = within(facts, part);
+    const partHits = within(hits, part);
+    // A scrap after a footer is more of it, once the mail has had its say.
+    const said = pieces.reduce((sum, { start, end }) => sum + end - start, 0);
+    const isSmallPrint =
+      part.end - part.start < SMALL_PRINT_RATIO * said &&
+      message.footers.some(({ end }) => end === part.start);
+    piecesOf(body, part, partFacts).forEach((whole, index) => {
+      opening ??= whole;
+      const own = within(partFacts, whole);
+      const span = substanceOf(message, whole, own, index);
+      const ownHits = span ? within(partHits, span) : [];
+      if (span && (!isSmallPrint || ownHits.length > 0)) pieces.push(weighed(span, own, ownHits));
+    });
+  }
+  // A mail that only says thanks shows that.
+  return pieces.length === 0 && opening ? [weighed(opening, [], within(hits, opening))] : pieces;
+}
+
+/**
+ * The pieces of what the sender wrote, in order. Those of quoted text come too when the sender only
+ * passes it on, or when nothing else shows why the mail was found.
+ */
+export function readPieces(
+  message: Message,
+  focus: Focus,
+  hits: Hit[],
+): { own: Piece[]; quoted: Piece[] } {
+  const { bodyText, quoted, footers } = message;
+  const whole = { start: 0, end: bodyText.length };
+  const others = [...quoted, ...footers].sort((a, b) => a.start - b.start);
+  const own = weighPieces(message, focus, without(whole, others), hits);
+  if (quoted.length === 0) {
+    return { own: own.length > 0 ? own : weighPieces(message, focus, footers, hits), quoted: [] };
+  }
+  const isEnough = isForward(message)
+    ? own.some(({ fact }) => fact && fact.kind === (focus.asksFor ?? fact.kind))
+    : own.some((piece) => piece.fact ?? piece.hits.length > 0) ||
+      (own.length > 0 && inside(hits, quoted).length === 0);
+  if (isEnough) return { own, quoted: [] };
+  const { headers } = quotingOf(bodyText);
+  const passedOn = quoted.flatMap((span) => without(span, headers));
+  return { own, quoted: weighPieces(message, focus, passedOn, hits) };
+}
+
+/** A day is shown with its time. */
+export function factSpans({ fact }: Piece): Span[] {
+  if (!fact) return [];
+  const time = fact.kind === 'day' ? fact.timeSpan : null;
+  return time ? [fact, time].sort((a, b) => a.start - b.start) : [fact];
+}
+
+/** What a piece would add to those that a row has. */
+export function gainOf(piece: Piece, chosen: readonly Piece[], { asksFor }: Focus): number {
+  const { fact, hits } = piece;
+  const isShown = (other: Fact | null): boolean =>
+    fact?.kind !== 'day' && other?.kind !== 'day' && fact !== null && fact.value === other?.value;
+  if (chosen.some((other) => isShown(other.fact))) return 0;
+  const hasKind = chosen.some((other) => other.fact?.kind === fact?.kind);
+  const hasWords = hits.every(({ key }) =>
+    chosen.some((other) => other.hits.some((hit) => hit.key === key)),
+  );
+  const repeat = fact?.kind === asksFor ? WORTH.askedRepeat : WORTH.repeat;
+  const givesTime = chosen.some((other) => within(factSpans(other), piece).length > 0);
+  return (
+    piece.baseWorth +
+    (givesTime ? WORTH.timeOfDay : 0) +
+    piece.factWorth * (hasKind ? repeat : 1) +
+    piece.wordWorth * (hasWords ? WORTH.repeat : 1)
+  );
+}
