@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { createTranslator } from '../apps/mobile/src/shared/translator';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { addMailbox, button } from './support/mailbox-form';
@@ -48,12 +47,26 @@ function household(owner: string) {
 
 const expectRows = (page: Page, texts: string[]) => expectInOrder(page, 'result-row', texts);
 
+const WORDS = {
+  newestFirst: { en: 'Newest first', ja: '新しい順' },
+  hasFiles: { en: 'With files', ja: '添付あり' },
+  sent: { en: 'Sent', ja: '送信済み' },
+  toGreg: { en: 'To Greg Olsen', ja: '宛先: Greg Olsen' },
+  week: { en: 'Past week', ja: '1週間以内' },
+  thisYear: { en: 'This year', ja: '今年' },
+  any: { en: 'Any time', ja: '指定なし' },
+  noMatch: { en: 'No mail found', ja: 'メールが見つかりません' },
+  clear: { en: 'Clear the filters', ja: '絞り込みを解除' },
+  three: { en: '3 results', ja: '3件' },
+  field: { en: 'Name or address', ja: '名前またはアドレス' },
+};
+
 for (const language of ['en', 'ja'] as const) {
   test(`the chips narrow and order the list at 320 wide, in ${language}`, async ({
     page,
     fakeImap,
   }) => {
-    const { t } = createTranslator(language);
+    const t = (name: keyof typeof WORDS) => WORDS[name][language];
     fakeImap.deliver(household(fakeImap.account.userName));
     await page.goto('/');
     await addMailbox(page, fakeImap.account);
@@ -64,34 +77,34 @@ for (const language of ['en', 'ja'] as const) {
     );
     await page.reload();
     const toggle = (name: 'newestFirst' | 'hasFiles' | 'sent') =>
-      page.getByRole('checkbox', { name: t(`search.filters.${name}`) }).click();
+      page.getByRole('checkbox', { name: t(name) }).click();
     const pick = async (chip: string, name: string) => {
       await page.getByTestId(`filter-${chip}`).click();
       await page.getByRole('radio', { name }).click();
     };
 
     await toggle('sent');
-    await expectRows(page, [t('search.sentTo', { names: 'Greg Olsen' })]);
+    await expectRows(page, [t('toGreg')]);
     await toggle('sent');
     await toggle('hasFiles');
     await expectRows(page, ['Garden plan']);
-    await pick('arrival', t('search.arrivals.week'));
-    await expect(page.getByRole('heading', { name: t('search.noMatch.title') })).toBeVisible();
-    await button(page, t('search.filters.clear')).click();
+    await pick('arrival', t('week'));
+    await expect(page.getByRole('heading', { name: t('noMatch') })).toBeVisible();
+    await button(page, t('clear')).click();
 
     await ask(page, 'garden');
-    await expect(page.getByTestId('result-count')).toHaveText(t('search.results', { count: 3 }));
+    await expect(page.getByTestId('result-count')).toHaveText(t('three'));
     expect((await textsInOrder(page, 'result-row'))[0]).toContain('Garden plan');
     await toggle('newestFirst');
     await expectRows(page, ['Barbecue', 'Spare key', 'Garden plan']);
-    await pick('arrival', t('search.arrivals.thisYear'));
+    await pick('arrival', t('thisYear'));
     await expectRows(page, ['Barbecue', 'Spare key']);
     await pick('from', 'Tomo Arai');
     await expectRows(page, ['Barbecue']);
-    await pick('arrival', t('search.arrivals.any'));
+    await pick('arrival', t('any'));
 
     await page.getByTestId('filter-from').click();
-    await page.getByLabel(t('search.senders.field')).fill('INES');
+    await page.getByLabel(t('field')).fill('INES');
     await expect(page.getByRole('radio', { name: 'Tomo Arai' })).toBeHidden();
     await expectAccessible(page);
     await page.getByRole('radio', { name: 'Ines Duarte' }).click();
