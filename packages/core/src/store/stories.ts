@@ -1,6 +1,14 @@
+import { DOUBTFUL_POINTS, PROMOTION_POINTS } from '../insight/promotion';
 import type { Insight } from '../insight/read-insight';
+import { kindOfKey, storyKeysOf, type StoryKey } from '../insight/story-keys';
 import type { MailContent } from '../model';
+import type { SqlValue } from '../ports';
+import { insertRows } from './insert-rows';
+import { LISTED } from './places';
 import type { Sql } from './store';
+import { updateChanges, type KeyMoment } from './stories/changes';
+import { findStoryMates, joinStories, regroupStories } from './stories/grouping';
+import { updatePromotions, type Counted } from './stories/promotions';
 
 export interface MailToLink {
   serial: number;
@@ -8,18 +16,111 @@ export interface MailToLink {
   insight: Insight;
 }
 
-/** Call it once the mails' rows and facts are written. A mail that was linked is linked anew. */
-export async function linkMails(sql: Sql, mails: readonly MailToLink[]): Promise<void> {
-  await unlinkMails(
-    sql,
-    mails.map(({ serial }) => serial),
-  );
+interface Link extends Counted {
+  time: number;
+  keys: number[];
 }
 
-/** Call it before the mails' rows are deleted. */
-export async function unlinkMails(sql: Sql, serials: readonly number[]): Promise<void> {
+interface NewLink extends Link {
+  storyKeys: StoryKey[];
+}
+
+/** Mail to a crowd says little of whom the owner knows. */
+const MOST_CORRESPONDENTS = 10;
+
+interface StoredRow {
+  serial: number;
+  isOwn: number;
+  sender: string;
+  time: number;
+  /** Completing a mail may correct its time. */
+  linkedTime: number;
+  /** Null if it is not linked. */
+  points: number | null;
+  writtenTo: string | null;
+  keys: string | null;
+}
+
+function newLink({ content, insight }: MailToLink, { serial, isOwn, sender, time }: StoredRow): NewLink {
+  const points = insight.promotionPoints;
+  const storyKeys = isOwn || points < PROMOTION_POINTS ? storyKeysOf(insight, isOwn === 1) : [];
+  const writtenTo = isOwn ? content.to.slice(0, MOST_CORRESPONDENTS).map(({ address }) => address.toLowerCase()) : null;
+  return { serial, sender, time, points, writtenTo, storyKeys, keys: storyKeys.map(({ key }) => key) };
+}
+
+function oldLink({ serial, sender, linkedTime: time, points, writtenTo, keys }: StoredRow): Link[] {
+  if (points === null) return [];
+  return [{ serial, sender, time, points, writtenTo: JSON.parse(writtenTo ?? 'null') as string[] | null, keys: JSON.parse(keys ?? '[]') as number[] }];
+}
+
+function linkRow({ serial, time, sender, points, writtenTo, keys, storyKeys }: NewLink): SqlValue[] {
+  const isDoubted = !writtenTo && points >= DOUBTFUL_POINTS.from && points <= DOUBTFUL_POINTS.to;
+  const looksAt = storyKeys.filter(({ looksBack }) => looksBack).map(({ key }) => key);
+  return [
+    time,
+    serial,
+    points,
+    isDoubted ? sender : null,
+    writtenTo && JSON.stringify(writtenTo),
+    keys.length > 0 ? JSON.stringify(keys) : null,
+    looksAt.length > 0 ? JSON.stringify(looksAt) : null,
+  ];
+}
+
+async function deleteLinks(sql: Sql, links: Link[]): Promise<void> {
+  if (links.length === 0) return;
   await sql.query(
-    'UPDATE mail SET story = NULL, changed_by = NULL WHERE serial IN (SELECT value FROM json_each(?))',
+    `DELETE FROM story_key WHERE (key, received_at, serial) IN
+       (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
+    [JSON.stringify(links.flatMap(({ serial, time, keys }) => keys.map((key) => [key, time, serial])))],
+  );
+  await sql.query(`DELETE FROM link WHERE serial IN ${LISTED}`, [JSON.stringify(links.map(({ serial }) => serial))]);
+}
+
+/** Takes out what `serials` added before, puts in `mails`, and mends all that either touches. */
+async function replaceLinks(sql: Sql, serials: readonly number[], mails: readonly MailToLink[]): Promise<void> {
+  if (serials.length === 0) return;
+  const rows = await sql.query<StoredRow>(
+    `SELECT serial, is_own AS isOwn, sender_address AS sender, mail.received_at AS time,
+       link.received_at AS linkedTime, points, written_to AS writtenTo, keys
+     FROM mail LEFT JOIN link USING (serial) WHERE serial IN ${LISTED}`,
     [JSON.stringify(serials)],
   );
+  const stored = new Map(rows.map((row) => [row.serial, row]));
+  const removed = rows.flatMap(oldLink);
+  const added = mails.map((mail) => newLink(mail, stored.get(mail.serial)!));
+
+  await deleteLinks(sql, removed);
+  const mates = await findStoryMates(sql, added);
+  await insertRows(sql, 'link (received_at, serial, points, doubted_sender, written_to, keys, looks_at)', added.map(linkRow));
+  await insertRows(
+    sql,
+    'story_key',
+    added.flatMap(({ serial, time, storyKeys }) => storyKeys.map(({ key, openUntil, looksBack }) => [key, time, serial, openUntil, Number(looksBack)])),
+  );
+  await updatePromotions(sql, added, removed);
+
+  const { made, lost } = await updateChanges(
+    sql,
+    [...added, ...removed].flatMap(({ time, keys }) => keys.map((key): KeyMoment => [key, time])),
+    new Map(mails.map(({ serial, insight }) => [serial, insight])),
+    removed.map(({ serial }) => serial),
+  );
+  await joinStories(sql, [...mates, ...made]);
+  const keysNow = new Map(added.map(({ serial, keys }) => [serial, keys]));
+  const loosened = removed.filter(({ serial, keys }) => keys.some((key) => kindOfKey(key).joins && !keysNow.get(serial)?.includes(key)));
+  await regroupStories(sql, [...loosened.map(({ serial }) => serial), ...lost.flat()]);
+}
+
+/**
+ * Fills in promotions, stories and changes, with the same result in whatever order mail comes.
+ * Call it once the mails' rows and facts are written. A mail that was linked is linked anew.
+ */
+export function linkMails(sql: Sql, mails: readonly MailToLink[]): Promise<void> {
+  return replaceLinks(sql, mails.map(({ serial }) => serial), mails);
+}
+
+/** Leaves the other mail as if these had never come. Call it before their rows are deleted. */
+export function unlinkMails(sql: Sql, serials: readonly number[]): Promise<void> {
+  return replaceLinks(sql, serials, []);
 }
