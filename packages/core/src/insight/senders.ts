@@ -64,11 +64,13 @@ export function isReplyOrForward(mail: MailContent): boolean {
 
 export function withoutPrefixes(subject: string): string {
   let rest = subject;
-  for (let count = 0; count < 8 && SUBJECT_PREFIX.test(rest); count++) rest = rest.replace(SUBJECT_PREFIX, '');
+  for (let count = 0; count < 8 && SUBJECT_PREFIX.test(rest); count++)
+    rest = rest.replace(SUBJECT_PREFIX, '');
   return rest;
 }
 
-const PERIODIC = /\b(?:bill|statement|invoice|payslip|direct debit|code|passcode)\b|請求|明細|料金|引き?落|コード/;
+const PERIODIC =
+  /\b(?:bill|statement|invoice|payslip|direct debit|code|passcode)\b|請求|明細|料金|引き?落|コード/;
 
 /** A bill or a code, of which another will come. */
 export function isPeriodic({ subject }: { subject: { plain: string } }): boolean {

@@ -46,7 +46,9 @@ function keyOf(name: KeyName, text: string): number {
   }
   return ((high >>> 16) * 2 ** 32 + (low >>> 0)) * KEY_KINDS.length + KIND_NUMBERS[name];
 }
-const KIND_NUMBERS = Object.fromEntries(KEY_KINDS.map(({ name }, index) => [name, index])) as Record<KeyName, number>;
+const KIND_NUMBERS = Object.fromEntries(
+  KEY_KINDS.map(({ name }, index) => [name, index]),
+) as Record<KeyName, number>;
 
 const DAY_MS = 86_400_000;
 const OPEN_DAYS = { booking: 550, thread: 120, subject: 60, value: 750 };
@@ -93,37 +95,68 @@ export function storyKeysOf(insight: Insight, isOwn: boolean): StoryKey[] {
   const parties = isOwn ? recipients.map(partyOf) : [partyOf(sender)];
 
   const { invitation } = mail;
-  if (invitation) add('invitation', invitation.uid, after(OPEN_DAYS.value), invitation.cancelled || invitation.sequence > 0);
+  if (invitation)
+    add(
+      'invitation',
+      invitation.uid,
+      after(OPEN_DAYS.value),
+      invitation.cancelled || invitation.sequence > 0 || !!invitation.occurrence,
+    );
 
   const references = codes.filter(({ use }) => use === 'booking' || use === 'invoice');
   let isBooking = false;
-  if (references.length > 0 && new Set(references.map(({ value }) => value)).size <= MOST_REFERENCES) {
+  if (
+    references.length > 0 &&
+    new Set(references.map(({ value }) => value)).size <= MOST_REFERENCES
+  ) {
     const periodic = isPeriodic(insight);
     for (const { use, value } of references) {
       const name = use === 'booking' && !periodic ? 'booking' : 'bill';
       const isUnique = value.length >= (/\D/.test(value) ? 6 : 9);
-      add(name, isUnique ? value : `${value} ${parties[0]}`, after(OPEN_DAYS.booking), announces || lastPlan !== '');
+      add(
+        name,
+        isUnique ? value : `${value} ${parties[0]}`,
+        after(OPEN_DAYS.booking),
+        announces || lastPlan !== '',
+      );
       isBooking ||= name === 'booking';
     }
   }
 
   for (const id of [mail.references[0], mail.inReplyTo, mail.messageIdHeader]) {
-    if (id) add('message', id, hasFact ? after(OPEN_DAYS.thread) : 0, announces && id !== mail.messageIdHeader);
+    if (id)
+      add(
+        'message',
+        id,
+        hasFact ? after(OPEN_DAYS.thread) : 0,
+        announces && id !== mail.messageIdHeader,
+      );
   }
   // Two bookings are two stories, however alike their subjects.
-  const pattern = (isBooking && !isFromPerson) || invitation ? '' : patternOf(insight, isFromPerson);
+  const pattern =
+    (isBooking && !isFromPerson) || invitation ? '' : patternOf(insight, isFromPerson);
   for (const recipient of pattern ? (recipients.length > 0 ? recipients : ['']) : []) {
     const pair = sender < recipient ? `${sender} ${recipient}` : `${recipient} ${sender}`;
-    add('subject', `${pair} ${pattern}`, hasFact ? after(OPEN_DAYS.subject) : 0, announces && isReply(mail));
+    add(
+      'subject',
+      `${pair} ${pattern}`,
+      hasFact ? after(OPEN_DAYS.subject) : 0,
+      announces && isReply(mail),
+    );
   }
 
   const plansUntil = lastPlan ? Date.parse(lastPlan) + 2 * DAY_MS : 0;
   const mayMove = dropsDay || announcements.some(({ kind }) => kind !== 'hint' || lastPlan !== '');
   const announced = new Set(announcedValues(insight).map(({ kind }) => kind));
-  const held = new Set(standingValues(insight, facts).filter(({ quoted }) => !quoted).map(({ kind }) => kind));
+  const held = new Set(
+    standingValues(insight, facts)
+      .filter(({ quoted }) => !quoted)
+      .map(({ kind }) => kind),
+  );
   for (const party of parties) {
     if (plansUntil > time || mayMove) add('plans', party, plansUntil, mayMove);
-    for (const kind of held) add('values', `${kind} ${party}`, after(OPEN_DAYS.value), announced.has(kind));
+    for (const kind of held)
+      add('values', `${kind} ${party}`, after(OPEN_DAYS.value), announced.has(kind));
   }
   // A teacher may call off what the school's office announced.
   if (mayMove && isFromPerson && !isOwn) add('plans', organisationOf(sender), 0, true);

@@ -41,19 +41,49 @@ interface StoredRow {
   keys: string | null;
 }
 
-function newLink({ content, insight }: MailToLink, { serial, isOwn, sender, time }: StoredRow): NewLink {
+function newLink(
+  { content, insight }: MailToLink,
+  { serial, isOwn, sender, time }: StoredRow,
+): NewLink {
   const points = insight.promotionPoints;
   const storyKeys = isOwn || points < PROMOTION_POINTS ? storyKeysOf(insight, isOwn === 1) : [];
-  const writtenTo = isOwn ? content.to.slice(0, MOST_CORRESPONDENTS).map(({ address }) => address.toLowerCase()) : null;
-  return { serial, sender, time, points, writtenTo, storyKeys, keys: storyKeys.map(({ key }) => key) };
+  const writtenTo = isOwn
+    ? content.to.slice(0, MOST_CORRESPONDENTS).map(({ address }) => address.toLowerCase())
+    : null;
+  return {
+    serial,
+    sender,
+    time,
+    points,
+    writtenTo,
+    storyKeys,
+    keys: storyKeys.map(({ key }) => key),
+  };
 }
 
 function oldLink({ serial, sender, linkedTime: time, points, writtenTo, keys }: StoredRow): Link[] {
   if (points === null) return [];
-  return [{ serial, sender, time, points, writtenTo: JSON.parse(writtenTo ?? 'null') as string[] | null, keys: JSON.parse(keys ?? '[]') as number[] }];
+  return [
+    {
+      serial,
+      sender,
+      time,
+      points,
+      writtenTo: JSON.parse(writtenTo ?? 'null') as string[] | null,
+      keys: JSON.parse(keys ?? '[]') as number[],
+    },
+  ];
 }
 
-function linkRow({ serial, time, sender, points, writtenTo, keys, storyKeys }: NewLink): SqlValue[] {
+function linkRow({
+  serial,
+  time,
+  sender,
+  points,
+  writtenTo,
+  keys,
+  storyKeys,
+}: NewLink): SqlValue[] {
   const isDoubted = !writtenTo && points >= DOUBTFUL_POINTS.from && points <= DOUBTFUL_POINTS.to;
   const looksAt = storyKeys.filter(({ looksBack }) => looksBack).map(({ key }) => key);
   return [
@@ -72,13 +102,23 @@ async function deleteLinks(sql: Sql, links: Link[]): Promise<void> {
   await sql.query(
     `DELETE FROM story_key WHERE (key, received_at, serial) IN
        (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
-    [JSON.stringify(links.flatMap(({ serial, time, keys }) => keys.map((key) => [key, time, serial])))],
+    [
+      JSON.stringify(
+        links.flatMap(({ serial, time, keys }) => keys.map((key) => [key, time, serial])),
+      ),
+    ],
   );
-  await sql.query(`DELETE FROM link WHERE serial IN ${LISTED}`, [JSON.stringify(links.map(({ serial }) => serial))]);
+  await sql.query(`DELETE FROM link WHERE serial IN ${LISTED}`, [
+    JSON.stringify(links.map(({ serial }) => serial)),
+  ]);
 }
 
 /** Takes out what `serials` added before, puts in `mails`, and mends all that either touches. */
-async function replaceLinks(sql: Sql, serials: readonly number[], mails: readonly MailToLink[]): Promise<void> {
+async function replaceLinks(
+  sql: Sql,
+  serials: readonly number[],
+  mails: readonly MailToLink[],
+): Promise<void> {
   if (serials.length === 0) return;
   const rows = await sql.query<StoredRow>(
     `SELECT serial, is_own AS isOwn, sender_address AS sender, mail.received_at AS time,
@@ -92,11 +132,23 @@ async function replaceLinks(sql: Sql, serials: readonly number[], mails: readonl
 
   await deleteLinks(sql, removed);
   const mates = await findStoryMates(sql, added);
-  await insertRows(sql, 'link (received_at, serial, points, doubted_sender, written_to, keys, looks_at)', added.map(linkRow));
+  await insertRows(
+    sql,
+    'link (received_at, serial, points, doubted_sender, written_to, keys, looks_at)',
+    added.map(linkRow),
+  );
   await insertRows(
     sql,
     'story_key',
-    added.flatMap(({ serial, time, storyKeys }) => storyKeys.map(({ key, openUntil, looksBack }) => [key, time, serial, openUntil, Number(looksBack)])),
+    added.flatMap(({ serial, time, storyKeys }) =>
+      storyKeys.map(({ key, openUntil, looksBack }) => [
+        key,
+        time,
+        serial,
+        openUntil,
+        Number(looksBack),
+      ]),
+    ),
   );
   await updatePromotions(sql, added, removed);
 
@@ -108,7 +160,9 @@ async function replaceLinks(sql: Sql, serials: readonly number[], mails: readonl
   );
   await joinStories(sql, [...mates, ...made]);
   const keysNow = new Map(added.map(({ serial, keys }) => [serial, keys]));
-  const loosened = removed.filter(({ serial, keys }) => keys.some((key) => kindOfKey(key).joins && !keysNow.get(serial)?.includes(key)));
+  const loosened = removed.filter(({ serial, keys }) =>
+    keys.some((key) => kindOfKey(key).joins && !keysNow.get(serial)?.includes(key)),
+  );
   await regroupStories(sql, [...loosened.map(({ serial }) => serial), ...lost.flat()]);
 }
 
@@ -117,7 +171,11 @@ async function replaceLinks(sql: Sql, serials: readonly number[], mails: readonl
  * Call it once the mails' rows and facts are written. A mail that was linked is linked anew.
  */
 export function linkMails(sql: Sql, mails: readonly MailToLink[]): Promise<void> {
-  return replaceLinks(sql, mails.map(({ serial }) => serial), mails);
+  return replaceLinks(
+    sql,
+    mails.map(({ serial }) => serial),
+    mails,
+  );
 }
 
 /** Leaves the other mail as if these had never come. Call it before their rows are deleted. */

@@ -5,7 +5,8 @@ import type { Announcement } from './announcement';
 import type { Earlier, Statement } from './statement';
 import { sharedCount, topicOf } from './topic';
 
-const FORMER_BEFORE = /(?:\b(?:from|was|not|instead of|rather than|previously)|(?:old|previous|current)(?: \w+){1,2}|変更前|改定前|現行|旧|誤)\W{0,3}$/;
+const FORMER_BEFORE =
+  /(?:\b(?:from|was|not|instead of|rather than|previously)|(?:old|previous|current)(?: \w+){1,2}|変更前|改定前|現行|旧|誤)\W{0,3}$/;
 const FORMER_AFTER = /^ ?(?:→|->|⇒|から|ではなく|じゃなく)/;
 /** The value often comes in the sentence after the one that announces it. */
 const REACH = 120;
@@ -39,7 +40,10 @@ export function announcedValues(insight: Insight): TextFact[] {
 /** The words that name a value: those of its sentence, and for a code those of the one before. */
 function nameOf(statement: Statement, fact: TextFact): ReadonlySet<string> {
   if (fact.kind !== 'code') return statement.labelOf(fact);
-  const before = statement.insight[fact.field].plain.slice(Math.max(0, fact.start - 60), fact.start);
+  const before = statement.insight[fact.field].plain.slice(
+    Math.max(0, fact.start - 60),
+    fact.start,
+  );
   return topicOf(before.replace(/code|number|番号|コード/g, ' '));
 }
 
@@ -53,7 +57,9 @@ export function changedValues(later: Statement, earlier: Earlier[]): Statement[]
   const former = announced.filter(isFormer).map(({ value }) => value);
   const fresh = announced.filter((fact) => !isFormer(fact));
   if (fresh.length === 0) return [];
-  const kept = standingValues(insight, later.facts).map(({ value }) => value).filter((value) => !former.includes(value));
+  const kept = standingValues(insight, later.facts)
+    .map(({ value }) => value)
+    .filter((value) => !former.includes(value));
   const corrects = insight.announcements.some(({ kind }) => kind === 'correct');
 
   const changes = ({ statement, tie }: Earlier, index: number): boolean => {
@@ -63,7 +69,13 @@ export function changedValues(later: Statement, earlier: Earlier[]): Statement[]
       const rivals = values.filter(({ kind }) => kind === fact.kind);
       if (rivals.some(({ value }) => value === fact.value)) return false;
       // A bill stays true when the price changes.
-      if (fact.kind === 'amount' && tie === 'party' && !isJustBefore && isPeriodic(statement.insight)) return false;
+      if (
+        fact.kind === 'amount' &&
+        tie === 'party' &&
+        !isJustBefore &&
+        isPeriodic(statement.insight)
+      )
+        return false;
       const name = nameOf(later, fact);
       return rivals.slice(0, 2 * MOST_VALUES).some((rival) => {
         if (kept.includes(rival.value)) return false;
@@ -73,7 +85,10 @@ export function changedValues(later: Statement, earlier: Earlier[]): Statement[]
         if (tie !== 'party') return shared > 0 || (isJustBefore && rivals.length === 1);
         if (fact.kind === 'code') return shared > 0;
         const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
-        return isSameMatter && (isJustBefore ? shared > 0 : shared >= 2 && 2 * shared > Math.min(name.size, other.size));
+        return (
+          isSameMatter &&
+          (isJustBefore ? shared > 0 : shared >= 2 && 2 * shared > Math.min(name.size, other.size))
+        );
       });
     });
   };

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+import { dayOf } from '../../dates/days';
 import type { DayFact, Fact } from '../../model';
 import { changedPlans } from './changed-days';
 import { changedValues } from './changed-values';
@@ -15,35 +17,44 @@ export interface Change {
 /** A reference that more mails share names the customer, not one booking. */
 const MOST_MAILS_OF_A_BOOKING = 8;
 
-const valueOf = (fact: Fact): string => (fact.kind === 'day' ? `${fact.from} ${fact.time}` : fact.value);
-const cancels = ({ insight }: Statement): boolean => insight.announcements.some(({ kind }) => kind === 'cancel');
+const valueOf = (fact: Fact): string =>
+  fact.kind === 'day' ? `${fact.from} ${fact.time}` : fact.value;
+const cancels = ({ insight }: Statement): boolean =>
+  insight.announcements.some(({ kind }) => kind === 'cancel');
 
 /** Calendar programs count their versions, so no wording is needed. */
 function invitationChange(later: Statement, statement: Statement): Change | null {
   const now = later.insight.mail.invitation;
   const before = statement.insight.mail.invitation;
-  if (!now || !before || before.cancelled || now.sequence < before.sequence + (now.cancelled ? 0 : 1)) return null;
+  if (!now || !before || before.cancelled || now.sequence < before.sequence) return null;
+  if (now.sequence === before.sequence && !now.cancelled && !now.occurrence) return null;
   const { serial, plans } = statement;
-  const isOneOfMany = now.starts.length === 1 && before.starts.length > 1;
-  if (now.cancelled) {
-    const days = isOneOfMany ? plans.filter((plan) => later.days.some(({ from }) => from === plan.from)) : plans;
-    return { serial, days, marksMail: true };
-  }
   const kept = later.plans.map(valueOf);
-  let days = plans.filter((plan) => plan.to >= later.day && !kept.includes(valueOf(plan)));
-  const [moved] = later.plans;
-  if (isOneOfMany && moved) {
-    const distance = ({ from }: DayFact): number => Math.abs(Date.parse(from) - Date.parse(moved.from));
-    const [nearest] = [...plans].sort((a, b) => distance(a) - distance(b));
-    days = days.filter((day) => day === nearest);
+  const gone = plans.filter((plan) => plan.to >= later.day && !kept.includes(valueOf(plan)));
+  if (now.occurrence) {
+    // One lesson of a series: the invitation still holds for the rest.
+    const day = dayOf(dayjs(now.occurrence).toDate());
+    const isSame = before.occurrence === now.occurrence;
+    const days = gone.filter(({ from }) => isSame || (!before.occurrence && from === day));
+    return days.length > 0 ? { serial, days, marksMail: true } : null;
   }
-  const placesOf = ({ facts }: Statement): string => facts.filter(({ kind }) => kind === 'place').map(valueOf).join();
-  return days.length > 0 || placesOf(later) !== placesOf(statement) ? { serial, days, marksMail: true } : null;
+  if (now.cancelled) return { serial, days: gone, marksMail: true };
+  if (before.occurrence) return null;
+  const placesOf = ({ facts }: Statement): string =>
+    facts
+      .filter(({ kind }) => kind === 'place')
+      .map(valueOf)
+      .join();
+  return gone.length > 0 || placesOf(later) !== placesOf(statement)
+    ? { serial, days: gone, marksMail: true }
+    : null;
 }
 
 /** "Your order was cancelled" and "Your amended booking" need no fact to compare. */
 function replacedWhole(later: Statement, earlier: Earlier[]): Statement[] {
-  const isAmended = later.insight.announcements.some(({ field, kind }) => kind === 'correct' || (kind === 'move' && field === 'subject'));
+  const isAmended = later.insight.announcements.some(
+    ({ field, kind }) => kind === 'correct' || (kind === 'move' && field === 'subject'),
+  );
   if (!isAmended && !cancels(later)) return [];
   const stated = later.facts.filter(({ kind }) => kind !== 'link' && kind !== 'phone').map(valueOf);
   return earlier
@@ -51,7 +62,10 @@ function replacedWhole(later: Statement, earlier: Earlier[]): Statement[] {
       if (tie !== 'reference' || cancels(statement)) return false;
       if (cancels(later)) return true;
       const known = statement.facts.map(valueOf);
-      return stated.some((value) => !known.includes(value)) && !statement.insight.announcements.some(({ field }) => field === 'subject');
+      return (
+        stated.some((value) => !known.includes(value)) &&
+        !statement.insight.announcements.some(({ field }) => field === 'subject')
+      );
     })
     .map(({ statement }) => statement);
 }
@@ -61,26 +75,43 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
   const invited = candidates.filter(({ tie }) => tie === 'invitation');
   const byInvitation = invited.flatMap(({ statement }) => invitationChange(later, statement) ?? []);
 
-  const isAccount = candidates.filter(({ tie }) => tie === 'reference').length > MOST_MAILS_OF_A_BOOKING;
+  const isAccount =
+    candidates.filter(({ tie }) => tie === 'reference').length > MOST_MAILS_OF_A_BOOKING;
   const isOtherBooking = ({ bookings, insight }: Statement): boolean =>
-    (bookings.length > 0 && later.bookings.length > 0 && !bookings.some((code) => later.bookings.includes(code))) ||
+    (bookings.length > 0 &&
+      later.bookings.length > 0 &&
+      !bookings.some((code) => later.bookings.includes(code))) ||
     (insight.mail.invitation !== null && later.insight.mail.invitation !== null);
   const earlier = candidates
-    .filter(({ statement, tie }) => tie !== 'invitation' && !(tie === 'party' && isOtherBooking(statement)))
-    .map((each): Earlier => (isAccount && each.tie === 'reference' ? { ...each, tie: 'party' } : each));
+    .filter(
+      ({ statement, tie }) =>
+        tie !== 'invitation' && !(tie === 'party' && isOtherBooking(statement)),
+    )
+    .map((each): Earlier =>
+      isAccount && each.tie === 'reference' ? { ...each, tie: 'party' } : each,
+    );
 
   const { struck, altered } = changedPlans(later, earlier);
   const marked = new Set([...struck, ...altered].map(({ statement }) => statement));
   for (const statement of changedValues(later, earlier)) marked.add(statement);
-  if (marked.size === 0 || cancels(later)) for (const statement of replacedWhole(later, earlier)) marked.add(statement);
+  if (marked.size === 0 || cancels(later))
+    for (const statement of replacedWhole(later, earlier)) marked.add(statement);
 
   const gone = new Set(struck.map(({ day }) => day.from));
   const changes = earlier.map(({ statement, tie }): Change => {
     const own = struck.filter((plan) => plan.statement === statement).map(({ day }) => day);
     const quoted = statement.insight.facts.filter(
-      (fact): fact is DayFact => fact.kind === 'day' && fact.quoted && tie !== 'party' && gone.has(fact.from),
+      (fact): fact is DayFact =>
+        fact.kind === 'day' && fact.quoted && tie !== 'party' && gone.has(fact.from),
     );
-    return { serial: statement.serial, days: [...new Set([...own, ...quoted])], marksMail: marked.has(statement) };
+    return {
+      serial: statement.serial,
+      days: [...new Set([...own, ...quoted])],
+      marksMail: marked.has(statement),
+    };
   });
-  return [...byInvitation, ...changes.filter(({ days, marksMail }) => marksMail || days.length > 0)];
+  return [
+    ...byInvitation,
+    ...changes.filter(({ days, marksMail }) => marksMail || days.length > 0),
+  ];
 }

@@ -1,5 +1,5 @@
 import { dayOf } from '../../dates/days';
-import { fold } from '../../dates/fold';
+import { plainForm } from '../../dates/plain-form';
 import type { Day, DayFact, Fact } from '../../model';
 import { lineBefore } from '../../text/lines';
 import { isWithin, sentenceAround } from '../passage';
@@ -34,11 +34,13 @@ export class Statement {
     const isForward = isReplyOrForward(mail) && !isReply(mail);
     this.day = dayOf(new Date(mail.receivedAt));
     this.facts = facts.filter(
-      (fact) => (isForward || !fact.quoted) && (fact.field === 'subject' || !isWithin(footers, fact.start)),
+      (fact) =>
+        (isForward || !fact.quoted) && (fact.field === 'subject' || !isWithin(footers, fact.start)),
     );
     this.days = this.facts.filter((fact) => fact.kind === 'day');
     this.plans = this.days.filter(({ role }) => role === 'plan');
-    this.isList = !mail.invitation && new Set(this.plans.map(({ from }) => from)).size > MOST_DAYS_OF_ONE_THING;
+    this.isList =
+      !mail.invitation && new Set(this.plans.map(({ from }) => from)).size > MOST_DAYS_OF_ONE_THING;
     this.bookings = codes.filter(({ use }) => use === 'booking').map(({ value }) => value);
   }
 
@@ -46,7 +48,7 @@ export class Statement {
     let topic = this.topics.get(key);
     if (!topic) {
       // A sender's name is in all of its mail.
-      const name = topicOf(fold(this.insight.mail.from.name));
+      const name = topicOf(plainForm(this.insight.mail.from.name));
       topic = new Set([...topicOf(read())].filter((term) => !name.has(term)));
       this.topics.set(key, topic);
     }
@@ -74,7 +76,10 @@ export class Statement {
   get opening(): Topic {
     const { subject, body, quoted, footers } = this.insight;
     const ends = [...quoted, ...footers].map(({ start }) => start).filter((start) => start > 40);
-    return this.topic('opening', () => `${subject.plain}\n${body.plain.slice(0, Math.min(OPENING_LENGTH, ...ends))}`);
+    return this.topic(
+      'opening',
+      () => `${subject.plain}\n${body.plain.slice(0, Math.min(OPENING_LENGTH, ...ends))}`,
+    );
   }
 
   /** What the announced change is about. */
@@ -82,7 +87,11 @@ export class Statement {
     const { subject, announcements } = this.insight;
     const dropped = this.days.filter(({ role }) => role === 'dropped').slice(0, 4);
     return this.topic('focus', () =>
-      [subject.plain, ...announcements.map(({ words }) => words), ...dropped.map((day) => this.wordsAround(day))].join('\n'),
+      [
+        subject.plain,
+        ...announcements.map(({ words }) => words),
+        ...dropped.map((day) => this.wordsAround(day)),
+      ].join('\n'),
     );
   }
 }

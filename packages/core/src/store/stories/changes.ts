@@ -27,8 +27,17 @@ interface Looker {
 }
 
 /** The mails that may change others, and whose view of those is no longer what it was. */
-async function findLookers(sql: Sql, moments: KeyMoment[], fresh: ReadonlySet<number>): Promise<Looker[]> {
-  const rows = await sql.query<{ serial: number; compared: string | null; key: number; open: string | null }>(
+async function findLookers(
+  sql: Sql,
+  moments: KeyMoment[],
+  fresh: ReadonlySet<number>,
+): Promise<Looker[]> {
+  const rows = await sql.query<{
+    serial: number;
+    compared: string | null;
+    key: number;
+    open: string | null;
+  }>(
     `SELECT link.serial, compared, looked.value AS key,
        (SELECT group_concat(serial) FROM (
           SELECT serial FROM (
@@ -54,7 +63,11 @@ async function findLookers(sql: Sql, moments: KeyMoment[], fresh: ReadonlySet<nu
   );
   const lookers = new Map<number, Looker>();
   for (const { serial, compared, key, open } of rows) {
-    const looker = lookers.get(serial) ?? { serial, candidates: new Map<number, Tie>(), compared: compared ?? '' };
+    const looker = lookers.get(serial) ?? {
+      serial,
+      candidates: new Map<number, Tie>(),
+      compared: compared ?? '',
+    };
     lookers.set(serial, looker);
     const { tie } = kindOfKey(key);
     for (const candidate of open?.split(',').map(Number) ?? []) {
@@ -63,16 +76,27 @@ async function findLookers(sql: Sql, moments: KeyMoment[], fresh: ReadonlySet<nu
     }
   }
   return [...lookers.values()].flatMap((looker) => {
-    const compared = [...looker.candidates].sort(([a], [b]) => a - b).map(([serial, tie]) => serial + tie[0]!).join('');
-    const isStale = compared !== looker.compared || [...looker.candidates.keys()].some((serial) => fresh.has(serial));
+    const compared = [...looker.candidates]
+      .sort(([a], [b]) => a - b)
+      .map(([serial, tie]) => serial + tie[0]!)
+      .join('');
+    const isStale =
+      compared !== looker.compared ||
+      [...looker.candidates.keys()].some((serial) => fresh.has(serial));
     return isStale ? [{ ...looker, compared }] : [];
   });
 }
 
-async function readStatements(sql: Sql, lookers: Looker[], known: ReadonlyMap<number, Insight>): Promise<Map<number, Statement>> {
+async function readStatements(
+  sql: Sql,
+  lookers: Looker[],
+  known: ReadonlyMap<number, Insight>,
+): Promise<Map<number, Statement>> {
   const statements = new Map<number, Statement>();
   const missing: number[] = [];
-  for (const serial of new Set(lookers.flatMap(({ serial, candidates }) => [serial, ...candidates.keys()]))) {
+  for (const serial of new Set(
+    lookers.flatMap(({ serial, candidates }) => [serial, ...candidates.keys()]),
+  )) {
     const insight = known.get(serial);
     if (insight) statements.set(serial, new Statement(serial, insight));
     else missing.push(serial);
@@ -82,7 +106,9 @@ async function readStatements(sql: Sql, lookers: Looker[], known: ReadonlyMap<nu
     `SELECT value AS serial, ${shownIdOf('wanted.value')} AS id FROM json_each(?) AS wanted`,
     [JSON.stringify(missing)],
   );
-  const serials = new Map(ids.flatMap(({ serial, id }) => (id === null ? [] : [[id, serial] as const])));
+  const serials = new Map(
+    ids.flatMap(({ serial, id }) => (id === null ? [] : [[id, serial] as const])),
+  );
   for (const message of await readMessages(sql, [...serials.keys()])) {
     const serial = serials.get(message.id)!;
     statements.set(serial, new Statement(serial, rereadInsight(message)));
@@ -90,9 +116,13 @@ async function readStatements(sql: Sql, lookers: Looker[], known: ReadonlyMap<nu
   return statements;
 }
 
-function changeRows({ serial, candidates }: Looker, statements: Map<number, Statement>): SqlValue[][] {
+function changeRows(
+  { serial, candidates }: Looker,
+  statements: Map<number, Statement>,
+): SqlValue[][] {
   const later = statements.get(serial);
-  const orderOf = ({ statement }: Earlier): string => `${statement.insight.mail.receivedAt} ${statement.insight.mail.messageIdHeader}`;
+  const orderOf = ({ statement }: Earlier): string =>
+    `${statement.insight.mail.receivedAt} ${statement.insight.mail.messageIdHeader}`;
   const earlier = [...candidates]
     .flatMap(([candidate, tie]) => {
       const statement = statements.get(candidate);
@@ -115,7 +145,10 @@ const firstChanger = (serial: string, condition: string): string => `(
 
 async function markChanged(sql: Sql, serials: number[]): Promise<void> {
   const params = [JSON.stringify(serials)];
-  await sql.query(`UPDATE mail SET changed_by = ${firstChanger('mail.serial', 'marks_mail')} WHERE serial IN ${LISTED}`, params);
+  await sql.query(
+    `UPDATE mail SET changed_by = ${firstChanger('mail.serial', 'marks_mail')} WHERE serial IN ${LISTED}`,
+    params,
+  );
   const namesFact = `instr(days, '"' || fact.field || ' ' || fact.start || ' ' || fact.first_day || '"')`;
   await sql.query(
     `UPDATE fact SET changed_by = ${firstChanger('fact.serial', namesFact)} WHERE serial IN ${LISTED} AND kind = 'day'`,
@@ -141,17 +174,25 @@ export async function updateChanges(
   const former = await sql.query<{ serial: number; changer: number }>(
     `DELETE FROM change WHERE changed_by IN ${LISTED} OR serial IN ${LISTED}
      RETURNING serial, changed_by AS changer`,
-    [JSON.stringify([...lookers.map(({ serial }) => serial), ...unlinked]), JSON.stringify(unlinked)],
+    [
+      JSON.stringify([...lookers.map(({ serial }) => serial), ...unlinked]),
+      JSON.stringify(unlinked),
+    ],
   );
   await insertRows(sql, 'change', rows);
   if (lookers.length > 0) {
-    await sql.query('UPDATE link SET compared = value ->> 1 FROM json_each(?) WHERE serial = value ->> 0', [
-      JSON.stringify(lookers.map(({ serial, compared }) => [serial, compared])),
-    ]);
+    await sql.query(
+      'UPDATE link SET compared = value ->> 1 FROM json_each(?) WHERE serial = value ->> 0',
+      [JSON.stringify(lookers.map(({ serial, compared }) => [serial, compared]))],
+    );
   }
   const made = rows.map((row) => row.slice(0, 2) as Pair);
   const before = former.map(({ serial, changer }): Pair => [serial, changer]);
-  if (made.length + before.length > 0) await markChanged(sql, [...made, ...before].map(([serial]) => serial));
+  if (made.length + before.length > 0)
+    await markChanged(
+      sql,
+      [...made, ...before].map(([serial]) => serial),
+    );
   const kept = new Set(made.map(String));
   return { made, lost: before.filter((pair) => !kept.has(String(pair))) };
 }

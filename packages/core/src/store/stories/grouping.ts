@@ -11,7 +11,7 @@ function lowestJoined(pairs: Iterable<Pair>): Map<number, number> {
   const rootOf = (serial: number): number => {
     let root = serial;
     while ((parents.get(root) ?? root) !== root) root = parents.get(root)!;
-    for (let each = serial; each !== root; ) {
+    for (let each = serial; each !== root;) {
       const next = parents.get(each)!;
       parents.set(each, root);
       each = next;
@@ -28,7 +28,10 @@ function lowestJoined(pairs: Iterable<Pair>): Map<number, number> {
 }
 
 /** Joins each mail to the first that has one of its keys. `firsts` may hold stored mails already. */
-function pairsByKey(mails: readonly { serial: number; keys: number[] }[], firsts = new Map<number, number>()): Pair[] {
+function pairsByKey(
+  mails: readonly { serial: number; keys: number[] }[],
+  firsts = new Map<number, number>(),
+): Pair[] {
   const pairs: Pair[] = [];
   for (const { serial, keys } of mails) {
     for (const key of keys) {
@@ -42,7 +45,10 @@ function pairsByKey(mails: readonly { serial: number; keys: number[] }[], firsts
 }
 
 /** Call it before the mails' own keys are stored. One stored mail a key is enough: the rest share its story. */
-export async function findStoryMates(sql: Sql, mails: readonly { serial: number; keys: number[] }[]): Promise<Pair[]> {
+export async function findStoryMates(
+  sql: Sql,
+  mails: readonly { serial: number; keys: number[] }[],
+): Promise<Pair[]> {
   const keys = new Set(mails.flatMap(({ keys }) => keys).filter((key) => kindOfKey(key).joins));
   if (keys.size === 0) return [];
   const rows = await sql.query<{ key: number; mate: number }>(
@@ -82,7 +88,12 @@ export async function joinStories(sql: Sql, pairs: Pair[]): Promise<void> {
 /** Works out anew the stories of mails that lost a tie, since those may fall apart. */
 export async function regroupStories(sql: Sql, serials: number[]): Promise<void> {
   if (serials.length === 0) return;
-  const rows = await sql.query<{ serial: number; story: number; keys: string | null; changers: string }>(
+  const rows = await sql.query<{
+    serial: number;
+    story: number;
+    keys: string | null;
+    changers: string;
+  }>(
     `SELECT serial, story, iif(serial IN leaving, NULL, keys) AS keys,
        (SELECT json_group_array(changed_by) FROM change
         WHERE change.serial = mail.serial AND changed_by NOT IN leaving) AS changers
@@ -93,8 +104,12 @@ export async function regroupStories(sql: Sql, serials: number[]): Promise<void>
   if (rows.length === 0) return;
   const linked = rows.filter(({ keys }) => keys !== null);
   const joined = lowestJoined([
-    ...pairsByKey(linked.map(({ serial, keys }) => ({ serial, keys: JSON.parse(keys!) as number[] }))),
-    ...linked.flatMap(({ serial, changers }) => (JSON.parse(changers) as number[]).map((changer): Pair => [serial, changer])),
+    ...pairsByKey(
+      linked.map(({ serial, keys }) => ({ serial, keys: JSON.parse(keys!) as number[] })),
+    ),
+    ...linked.flatMap(({ serial, changers }) =>
+      (JSON.parse(changers) as number[]).map((changer): Pair => [serial, changer]),
+    ),
   ]);
   const moved = rows.filter(({ serial, story }) => joined.get(serial) !== story);
   await sql.query(

@@ -1,4 +1,9 @@
-import { historyEntry, historyPoints, PROMOTION_POINTS, type SenderHistory } from '../../insight/promotion';
+import {
+  historyEntry,
+  historyPoints,
+  PROMOTION_POINTS,
+  type SenderHistory,
+} from '../../insight/promotion';
 import { LISTED } from '../places';
 import type { Sql } from '../store';
 
@@ -13,9 +18,13 @@ export interface Counted {
 
 const NONE: SenderHistory = { adverts: 0, notices: 0, letters: 0 };
 
-function differences(added: readonly Counted[], removed: readonly Counted[]): Map<string, SenderHistory> {
+function differences(
+  added: readonly Counted[],
+  removed: readonly Counted[],
+): Map<string, SenderHistory> {
   const byAddress = new Map<string, SenderHistory>();
-  const of = (address: string): SenderHistory => byAddress.get(address) ?? byAddress.set(address, { ...NONE }).get(address)!;
+  const of = (address: string): SenderHistory =>
+    byAddress.get(address) ?? byAddress.set(address, { ...NONE }).get(address)!;
   const count = ({ sender, points, writtenTo }: Counted, step: number): void => {
     if (writtenTo) return writtenTo.forEach((address) => (of(address).letters += step));
     const entry = historyEntry(points);
@@ -28,7 +37,11 @@ function differences(added: readonly Counted[], removed: readonly Counted[]): Ma
 }
 
 /** Judges the added mail, and judges a sender's doubtful mail again when its history tips over. */
-export async function updatePromotions(sql: Sql, added: readonly Counted[], removed: readonly Counted[]): Promise<void> {
+export async function updatePromotions(
+  sql: Sql,
+  added: readonly Counted[],
+  removed: readonly Counted[],
+): Promise<void> {
   const steps = differences(added, removed);
   const histories = await sql.query<SenderHistory & { address: string }>(
     `INSERT INTO sender_history
@@ -36,7 +49,11 @@ export async function updatePromotions(sql: Sql, added: readonly Counted[], remo
      ON CONFLICT DO UPDATE SET adverts = adverts + excluded.adverts,
        notices = notices + excluded.notices, letters = letters + excluded.letters
      RETURNING *`,
-    [JSON.stringify([...steps].map(([address, step]) => [address, step.adverts, step.notices, step.letters]))],
+    [
+      JSON.stringify(
+        [...steps].map(([address, step]) => [address, step.adverts, step.notices, step.letters]),
+      ),
+    ],
   );
 
   const bonus = new Map<string, number>();
@@ -46,15 +63,25 @@ export async function updatePromotions(sql: Sql, added: readonly Counted[], remo
     const { address, adverts, notices, letters } = history;
     const step = steps.get(address) ?? NONE;
     const points = historyPoints(history);
-    const before = { adverts: adverts - step.adverts, notices: notices - step.notices, letters: letters - step.letters };
+    const before = {
+      adverts: adverts - step.adverts,
+      notices: notices - step.notices,
+      letters: letters - step.letters,
+    };
     bonus.set(address, points);
     if (points !== historyPoints(before)) tipped.push([address, points]);
     if (adverts + notices + letters === 0) empty.push(address);
   }
   // No address may outlast its mail.
-  if (empty.length > 0) await sql.query(`DELETE FROM sender_history WHERE address IN ${LISTED}`, [JSON.stringify(empty)]);
+  if (empty.length > 0)
+    await sql.query(`DELETE FROM sender_history WHERE address IN ${LISTED}`, [
+      JSON.stringify(empty),
+    ]);
 
-  const promotions = added.filter(({ sender, points, writtenTo }) => !writtenTo && points + (bonus.get(sender) ?? 0) >= PROMOTION_POINTS);
+  const promotions = added.filter(
+    ({ sender, points, writtenTo }) =>
+      !writtenTo && points + (bonus.get(sender) ?? 0) >= PROMOTION_POINTS,
+  );
   await sql.query(
     `UPDATE mail SET promotion = verdict.holds
      FROM (
@@ -63,6 +90,8 @@ export async function updatePromotions(sql: Sql, added: readonly Counted[], remo
        SELECT serial, points + (value ->> 1) >= ${PROMOTION_POINTS}
        FROM json_each(?) CROSS JOIN link ON doubted_sender = value ->> 0) AS verdict
      WHERE mail.serial = verdict.serial AND promotion != verdict.holds`,
-    [promotions.map(({ serial }) => serial), added.map(({ serial }) => serial), tipped].map((list) => JSON.stringify(list)),
+    [promotions.map(({ serial }) => serial), added.map(({ serial }) => serial), tipped].map(
+      (list) => JSON.stringify(list),
+    ),
   );
 }
