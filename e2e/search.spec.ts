@@ -56,8 +56,8 @@ test.describe('with a model', () => {
     await ask(page, "this week's plans");
 
     await expect
-      .poll(() => textsInOrder(page, /^schedule-(day|line)$/))
-      .toEqual(['Mon, Oct 6', `${monday}School`, 'Fri, Oct 10', `${friday}Plumbers`]);
+      .poll(() => textsInOrder(page, /^schedule-(day|quote)$/))
+      .toEqual(['Mon, Oct 6', monday, 'Fri, Oct 10', friday]);
     await expect(starredRows(page)).toHaveCount(2);
     await expect(page.getByTestId(/^answer-/)).toHaveCount(0);
     await expectAccessible(page);

@@ -16,7 +16,7 @@ export interface AskReply extends QueryRun {
     snippet: string;
     changedBy: string | null;
   })[];
-  schedule: Pick<ScheduleLine, 'date' | 'lineText' | 'messageIdHeader'>[];
+  schedule: Pick<ScheduleLine, 'date' | 'time' | 'state' | 'lineText' | 'messageIdHeader'>[];
   prompt?: string;
 }
 
@@ -47,8 +47,10 @@ export async function ask(
       changedBy: changedBy?.messageIdHeader ?? null,
       promotion,
     })),
-    schedule: found.schedule.map(({ date, lineText, messageIdHeader }) => ({
+    schedule: found.schedule.map(({ date, time, state, lineText, messageIdHeader }) => ({
       date,
+      time,
+      state,
       lineText,
       messageIdHeader,
     })),

@@ -111,7 +111,13 @@ it('lists a schedule without calling the model', async () => {
     prompt: '',
   });
   expect(run.schedule).toEqual([
-    { date: '2025-10-09', lineText: LINE, messageIdHeader: '<parking@example.com>' },
+    {
+      date: '2025-10-09',
+      time: '14:00',
+      state: 'plan',
+      lineText: LINE,
+      messageIdHeader: '<parking@example.com>',
+    },
   ]);
 });
 

@@ -78,7 +78,7 @@ function judgeLookup(inbox: HouseholdInbox, asked: InboxQuestion, reply: AskRepl
 }
 
 function judgeSchedule({ want, outdated = [] }: InboxSchedule, reply: AskReply): Verdict[] {
-  const plans = reply.schedule.filter((line) => !('state' in line) || line.state === 'plan');
+  const plans = reply.schedule.filter((line) => line.state === 'plan');
   const gives = (line: (typeof plans)[number], date: string, ids: string[]): boolean =>
     line.date === date && ids.includes(bareId(line.messageIdHeader));
   return [

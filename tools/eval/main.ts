@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { readEnronSet, readJsonSet } from './data-sets';
 import { evaluateDates } from './dates';
 import { evaluateInboxes } from './inboxes';
+import { evaluateInvitations } from './invitations';
 import { evaluateRanking } from './ranking';
 import { evaluateSchedules } from './schedules';
 
@@ -19,6 +20,7 @@ const PARTS: Record<string, () => Promise<string[]> | string[]> = {
   enron: async () => evaluateRanking(await readEnronSet(dataDir)),
   jsquad: () => evaluateRanking(readJsonSet(dataDir, 'jsquad')),
   schedules: () => evaluateSchedules(dataDir),
+  invitations: () => evaluateInvitations(dataDir),
   dates: () => evaluateDates(dataDir),
 };
 

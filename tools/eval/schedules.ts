@@ -19,9 +19,10 @@ export async function evaluateSchedules(dataDir: string): Promise<string[]> {
   )) {
     const { schedule } = await index.search.find(question, HOUSEHOLD_NOW);
     wanted += lines.length;
-    listed += schedule.length;
+    const plans = schedule.filter(({ state }) => state === 'plan');
+    listed += plans.length;
     right += lines.filter(({ messageId, text }) =>
-      schedule.some(
+      plans.some(
         (line) => line.messageIdHeader === `<${messageId}>` && line.lineText.trim() === text,
       ),
     ).length;

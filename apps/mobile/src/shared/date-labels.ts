@@ -12,6 +12,8 @@ export interface DateLabels {
   brief(time: string): string;
   full(time: string): string;
   day(day: Day): string;
+  /** For `HH:mm`. */
+  clock(time: string): string;
   range(range: DayRange): string;
 }
 
@@ -31,6 +33,8 @@ export function dateLabels({ t, language }: i18n, today: Day): DateLabels {
     },
     full: (time) => write(time, 'full'),
     day,
+    // On a day that has no change of clocks anywhere.
+    clock: (time) => write(`2001-01-01T${time}`, 'time'),
     range: ({ from, to }) =>
       from === to ? day(from) : t('dates.range', { from: day(from), to: day(to) }),
   };

@@ -1,4 +1,4 @@
-import type { Answer, SearchResult } from '@mailsearch/core';
+import type { Answer, Day, SearchResult } from '@mailsearch/core';
 import { create } from 'zustand';
 import { NO_CHOICES, type Asked, type Choices, type Overrides } from './choices';
 
@@ -11,8 +11,8 @@ export interface Answering {
 }
 
 interface QueryRunState extends Asked {
-  /** The serials of the rows whose folded mail is shown. */
-  unfolded: number[];
+  /** The serials of the rows, and the schedule's days, whose folds are open. */
+  unfolded: (number | Day)[];
   /** Counts the times that the app, not the keyboard, set the question. */
   rewrites: number;
   answering: Answering | null;
@@ -68,11 +68,11 @@ export function showUpTo(limit: number): void {
   useQueryRun.setState(({ overrides }) => ({ overrides: { ...overrides, limit } }));
 }
 
-export function toggleFold(serial: number): void {
+export function toggleFold(fold: number | Day): void {
   useQueryRun.setState(({ unfolded }) => ({
-    unfolded: unfolded.includes(serial)
-      ? unfolded.filter((other) => other !== serial)
-      : [...unfolded, serial],
+    unfolded: unfolded.includes(fold)
+      ? unfolded.filter((other) => other !== fold)
+      : [...unfolded, fold],
   }));
 }
 

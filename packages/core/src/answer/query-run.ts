@@ -2,9 +2,12 @@ import type { QueryRun } from '../model';
 import type { SearchResult } from '../search/search-result';
 import type { Answer } from './answers';
 
-/** `sourceIds` are the stars: the messages that a schedule quotes, or the answer's sources. */
+/** `sourceIds` are the stars: the mails of a schedule's plans, or the answer's sources. */
 export function toQueryRun(search: SearchResult, answer: Answer | null): QueryRun {
-  const sources = search.kind === 'schedule' ? search.schedule : (answer?.sources ?? []);
+  const sources =
+    search.kind === 'schedule'
+      ? search.schedule.filter(({ state }) => state === 'plan')
+      : (answer?.sources ?? []);
   return {
     text: search.text,
     terms: search.terms,

@@ -8,7 +8,7 @@ import { focusOf } from './focus';
 import { poolsFor } from './pools';
 import { buildQuery } from './query';
 import { rank } from './rank';
-import { scheduleFor } from './schedule';
+import { scheduleFor } from '../schedule/schedule';
 import type { SearchResult } from './search-result';
 
 /** The index chooses some dozens of candidates, and their text is then scored here. */

@@ -57,16 +57,23 @@ export interface RowPreview {
   snippet: Snippet;
 }
 
+/** A plan that stands, one that was moved or cancelled, or any other mention of the day. */
+export type LineState = 'plan' | 'changed' | 'other';
+
 export interface ScheduleLine {
-  /** The first day of the range that the line names. */
+  /** The day that the line is listed under: for a span, its first in the range. */
   date: Day;
-  /** `HH:MM`, when the line gives a time. */
+  /** `HH:mm`, when the mail gives a time for the day. */
   time: string | null;
   lineText: string;
-  /** Where the date's words start in the body. */
-  offset: number;
+  /** Where the date's words start in the body; null when the line is the subject. */
+  offset: number | null;
+  state: LineState;
+  /** The id of the later mail that changed it; null when the line itself tells of the change. */
+  changedBy: string | null;
   messageId: string;
   messageIdHeader: string | null;
+  subject: string;
   from: Person;
   isSample: boolean;
 }

@@ -12,7 +12,7 @@ import { NoMatch, OutOfRange, RangeOnlyTitle, ShowMore, UnreadableDate } from '.
 import { ListPlaceholder } from './ListPlaceholder';
 import { ListStatus } from './ListStatus';
 import { ResultRow } from './ResultRow';
-import { ScheduleDay, ScheduleEntry, ScheduleTitle } from './Schedule';
+import { ScheduleDay, ScheduleEntry, ScheduleFold, ScheduleTitle } from './Schedule';
 import type { Listing } from './use-listing';
 
 interface MailListItemProps {
@@ -49,7 +49,9 @@ export function MailListItem({
     case 'answer':
       return <AnswerSlot search={item.search} answering={answering} />;
     case 'scheduleTitle':
-      return <ScheduleTitle empty={item.empty} />;
+      return <ScheduleTitle hasPlans={item.hasPlans} last={item.last} />;
+    case 'dayFold':
+      return <ScheduleFold fold={item} />;
     case 'day':
       return <ScheduleDay day={item.day} />;
     case 'line':

@@ -1,30 +1,42 @@
 import { nameOf, type Day, type ScheduleLine } from '@mailsearch/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import History from 'lucide-react-native/icons/history';
 import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { CardSlice } from '@/components/CardSlice';
+import { Icon } from '@/components/Icon';
 import { IconLine } from '@/components/IconLine';
 import { SourceStar } from '@/components/SourceStar';
 import { Text } from '@/components/Text';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
 import { radius, size, spacing, stroke, themedStyles } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
+import { toggleFold } from '@/store/query-run';
 import { openMessage } from './open-message';
+import type { DayFold } from './schedule-items';
 
 // The schedule is one card in slices, so that a week of thousands of lines is still virtualised.
 
-export function ScheduleTitle({ empty }: { empty: boolean }): ReactElement {
+export function ScheduleTitle({
+  hasPlans,
+  last,
+}: {
+  hasPlans: boolean;
+  last: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <CardSlice tinted first last={empty} style={styles.title} testID="schedule">
+    <CardSlice tinted first last={last} style={styles.title} testID="schedule">
       <IconLine bold role="heading" icon={Quote} color="accentText">
         {t('answer.schedule.title')}
       </IconLine>
-      <Text variant={empty ? 'body' : 'caption'} color="secondary">
-        {t(empty ? 'answer.schedule.none' : 'answer.schedule.note')}
+      <Text variant={hasPlans ? 'caption' : 'body'} color="secondary">
+        {t(hasPlans ? 'answer.schedule.note' : 'answer.schedule.none')}
       </Text>
     </CardSlice>
   );
@@ -41,26 +53,80 @@ export function ScheduleDay({ day }: { day: Day }): ReactElement {
   );
 }
 
-export function ScheduleEntry({ line, last }: { line: ScheduleLine; last: boolean }): ReactElement {
+export function ScheduleFold({ fold }: { fold: DayFold }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { day, changed, others, open, last } = fold;
+  const counts = [
+    changed > 0 && t('answer.schedule.changed', { count: changed }),
+    others > 0 && t('answer.schedule.others', { count: others }),
+  ];
   return (
     <CardSlice tinted last={last}>
       <Pressable
         role="button"
-        onPress={() => openMessage(line.messageId, line.offset)}
+        aria-expanded={open}
+        onPress={() => toggleFold(day)}
+        testID="schedule-fold"
+        style={({ pressed }) => [styles.fold, pressed && styles.pressed]}
+      >
+        <Text variant="small" color="accentText" style={styles.foldLabel}>
+          {counts.filter(Boolean).join(' · ')}
+        </Text>
+        <Icon icon={open ? ChevronUp : ChevronDown} color="accentText" />
+      </Pressable>
+    </CardSlice>
+  );
+}
+
+export function ScheduleEntry({ line, last }: { line: ScheduleLine; last: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const labels = useDateLabels();
+  const { state, changedBy, offset, time } = line;
+  const isPlan = state === 'plan';
+  const struck = state === 'changed' && styles.struck;
+  const heading = [time && labels.clock(time), offset !== null && line.subject].filter(Boolean);
+  return (
+    <CardSlice tinted last={last}>
+      <Pressable
+        role="button"
+        onPress={() =>
+          changedBy ? openMessage(changedBy) : openMessage(line.messageId, offset ?? undefined)
+        }
         testID="schedule-line"
         style={({ pressed }) => [styles.entry, pressed && styles.pressed]}
         {...useRefreshAction()}
       >
-        <Text variant="small">{line.lineText}</Text>
+        {heading.length > 0 && (
+          <Text bold variant="small" color={isPlan ? 'text' : 'secondary'} numberOfLines={2}>
+            {heading.join(' · ')}
+          </Text>
+        )}
+        <Text
+          variant="small"
+          color={isPlan ? 'text' : 'secondary'}
+          style={struck}
+          testID="schedule-quote"
+        >
+          {line.lineText}
+        </Text>
         <View style={styles.sender}>
-          <SourceStar small />
+          {isPlan && <SourceStar small />}
           <Text variant="caption" color="secondary" numberOfLines={1} style={styles.name}>
             {nameOf(line.from) || t('search.noSender')}
           </Text>
           {line.isSample && <Badge label={t('common.sample')} />}
         </View>
+        {state === 'changed' && (
+          <View style={styles.sender}>
+            <Badge
+              tone="warning"
+              icon={History}
+              label={t(changedBy ? 'answer.schedule.seeChange' : 'answer.schedule.dropped')}
+            />
+          </View>
+        )}
       </Pressable>
     </CardSlice>
   );
@@ -71,7 +137,7 @@ const useStyles = themedStyles((colors) => ({
   day: { paddingTop: spacing.md },
   entry: {
     minHeight: size.touch,
-    gap: spacing.xs,
+    gap: spacing.xxs,
     marginTop: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.control,
@@ -79,6 +145,15 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.accentBorder,
     backgroundColor: colors.card,
   },
+  fold: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+  },
+  foldLabel: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
   pressed: { backgroundColor: colors.pressed },
   sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },

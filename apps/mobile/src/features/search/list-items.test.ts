@@ -14,7 +14,7 @@ const typesOf = (search, shown?) =>
     .join(' ');
 const mail = (serial, story = serial) => ({ id: `m${serial}`, serial, story });
 const results = [mail(1)];
-const line = (date, offset) => ({ date, offset, messageId: 'm' });
+const line = (date, offset) => ({ date, offset, messageId: 'm', state: 'plan' });
 
 test('a lookup has the answer above its rows, unless it found nothing', () => {
   expect(typesOf({ kind: 'lookup', results })).toBe('status answer row');

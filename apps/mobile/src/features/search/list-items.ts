@@ -3,10 +3,10 @@ import {
   type Day,
   type Fold,
   type MessageSummary,
-  type ScheduleLine,
   type SearchRequest,
 } from '@mailsearch/core';
 import type { Found } from './list-queries';
+import { scheduleItems, type ScheduleItem } from './schedule-items';
 import type { Listing, Placeholder } from './use-listing';
 
 /** A row's part of its card, which it shares with the mail that is folded under it. */
@@ -23,9 +23,7 @@ export type ListItem = { key: string } & (
   | { type: 'unreadableDate'; typed: string }
   | { type: 'title'; text: 'search.newest' | 'search.matchingMail' }
   | { type: 'answer' | 'noMatch' | 'outOfRange' | 'rangeOnly' | 'more'; search: Found }
-  | { type: 'scheduleTitle'; empty: boolean }
-  | { type: 'day'; day: Day }
-  | { type: 'line'; line: ScheduleLine; last: boolean }
+  | ScheduleItem
   | ({ type: 'row'; message: MessageSummary } & RowPlace)
   | { type: 'fold'; fold: Fold; open: boolean }
 );
@@ -33,8 +31,8 @@ export type ListItem = { key: string } & (
 interface Shown {
   /** The ids of a card's sources, which are never folded away. */
   starred: ReadonlySet<string>;
-  /** The serials of the rows whose folds are open. */
-  unfolded: readonly number[];
+  /** The serials of the rows, and the schedule's days, whose folds are open. */
+  unfolded: readonly (number | Day)[];
 }
 
 /** Tells one list from another. A list that only grew, or was read again, is the same. */
@@ -101,21 +99,10 @@ function foundItems(search: Found, list: string, { starred, unfolded }: Shown): 
   }
   const title: ListItem = { key: 'matching', type: 'title', text: 'search.matchingMail' };
   return [
-    { key: 'schedule', type: 'scheduleTitle', empty: schedule.length === 0 },
-    ...scheduleItems(schedule, list),
+    ...scheduleItems(schedule, list, unfolded),
     ...(matching.length > 0 ? [title] : []),
     ...rows,
   ];
-}
-
-function scheduleItems(schedule: readonly ScheduleLine[], question: string): ListItem[] {
-  return schedule.flatMap((line, index): ListItem[] => {
-    const { date, messageId, offset } = line;
-    const key = `line/${date}/${messageId}/${offset}/${question}`;
-    const item: ListItem = { key, type: 'line', line, last: index === schedule.length - 1 };
-    if (date === schedule[index - 1]?.date) return [item];
-    return [{ key: `day/${date}/${question}`, type: 'day', day: date }, item];
-  });
 }
 
 function cardItems(fold: Fold, list: string, open: boolean, best: boolean): ListItem[] {

@@ -20,5 +20,10 @@ export const answer = {
     title: 'Plans in your mail',
     note: 'Quoted exactly as written',
     none: 'No mail names a plan for these days.',
+    changed: '{{count}} changed',
+    others_one: '{{count}} other mention',
+    others_other: '{{count}} other mentions',
+    seeChange: 'See what changed',
+    dropped: 'Moved or cancelled',
   },
 };

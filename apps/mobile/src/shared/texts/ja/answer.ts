@@ -22,5 +22,10 @@ export const answer: typeof english = {
     title: 'メールにある予定',
     note: '原文のまま引用しています',
     none: 'この期間の予定が書かれたメールはありません。',
+    changed: '変更・中止 {{count}}件',
+    others_one: 'そのほか {{count}}件',
+    others_other: 'そのほか {{count}}件',
+    seeChange: '変更のメールを見る',
+    dropped: '変更・中止',
   },
 };
