@@ -1,7 +1,15 @@
-import type { Archive, ImportReport, MailboxStatus, Secrets } from '@mailsearch/core';
-import { cleanFolders } from '@mailsearch/core/mailboxes/clean-input';
-import { MailboxError } from '@mailsearch/core/mailboxes/mailbox-types';
-import { statusAfter } from '@mailsearch/core';
+import {
+  cleanAddress,
+  cleanFolders,
+  editEffects,
+  MailboxError,
+  statusAfter,
+  type Archive,
+  type ImportReport,
+  type MailboxOverview,
+  type MailboxStatus,
+  type Secrets,
+} from '@mailsearch/core';
 import type { ImportRequest } from './requests';
 
 interface ImportReply {
@@ -17,20 +25,33 @@ interface Outcome extends Pick<ImportReport, 'saved'> {
 
 /** A folder that does not exist is reported by the import, and holds up no other. */
 const OPTIONS = { allowMissingFolders: true };
+const ADDRESS = /^[^@\s]+@[^@\s]+$/;
+
+/** The user, if that is an address which no other mailbox has; else one made up of the login. */
+function addressOf({ host, port, user }: ImportRequest, others: MailboxOverview[]): string {
+  const address = cleanAddress(user);
+  const isFree = ADDRESS.test(user) && others.every(({ email }) => email !== address);
+  return isFree ? address : `${user}@${host}:${port}`;
+}
 
 async function run(archive: Archive, secrets: Secrets, request: ImportRequest): Promise<Outcome> {
   const { host, port, user, password } = request;
-  const email = `${user}@${host}:${port}`;
-  const folders = cleanFolders(request.folders);
+  const all = await archive.mailboxes.list();
+  const known = all.find((it) => it.host === host && it.port === port && it.loginName === user);
+  const email = addressOf(
+    request,
+    all.filter((mailbox) => mailbox !== known),
+  );
+  // A refresh removes no mail, so the folders imported before stay.
+  const kept = Object.keys(known?.uidValidityByFolder ?? {});
+  const folders = [...new Set([...kept, ...cleanFolders(request.folders)])];
   const settings = { email, userName: user, password, host, port, tls: true, folders };
-  const known = (await archive.mailboxes.list()).find((mailbox) => mailbox.email === email);
   if (!known) return (await archive.mailboxes.add(settings, OPTIONS)).imported;
 
-  // A refresh removes no mail, so the folders imported before stay.
-  const wanted = [...new Set([...Object.keys(known.uidValidityByFolder), ...folders])];
-  if (wanted.length !== known.folders.length || wanted.some((it) => !known.folders.includes(it))) {
-    return (await archive.mailboxes.edit(known.id, { ...settings, folders: wanted }, OPTIONS))
-      .imported;
+  const { replacesAccount, addedFolders, removedFolders } = editEffects(known, settings);
+  if (replacesAccount) settings.email = known.email;
+  if (settings.email !== known.email || addedFolders.length + removedFolders.length > 0) {
+    return (await archive.mailboxes.edit(known.id, settings, OPTIONS)).imported;
   }
   // This keychain lives in memory, so each request brings the password.
   await secrets.set(known.credentialRef, password);
@@ -46,6 +67,7 @@ export async function importMailbox(
     if (error instanceof MailboxError) return { saved: 0, problems: [error] };
     throw error;
   });
+  await archive.upkeep.finish();
   const causes = problems.map(({ code, folder, serverText }) =>
     [code, folder, serverText].filter(Boolean).join(': '),
   );

@@ -22,7 +22,7 @@ async function launchWithMail() {
   const server = await startMailServer([PARKING, SURVEY]);
   launch();
   await addMailbox(server.account);
-  await screen.findByText('2 new messages');
+  await screen.findByText('2 messages imported');
   return server;
 }
 

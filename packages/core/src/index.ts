@@ -6,7 +6,7 @@ export { openArchive, type Archive } from './archive';
 export * from './model';
 export { formatPerson, nameOf, personOf } from './text/people';
 export * from './ports';
-export { statusAfter } from './problem-codes';
+export { isUnreachable, needsPassword, statusAfter } from './problem-codes';
 export type { Overview } from './search/mail-search';
 export * from './search/search-result';
 export type { AiStatus } from './settings/ai-setting';

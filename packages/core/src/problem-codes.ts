@@ -16,7 +16,12 @@ export type ImapFailure =
 export type StorageFailure = 'storageFull' | 'storageFailed';
 
 export type ImportFailure =
-  ImapFailure | StorageFailure | 'passwordMissing' | 'keychainUnavailable' | 'unexpected';
+  | ImapFailure
+  | StorageFailure
+  | 'passwordMissing'
+  | 'keychainUnavailable'
+  | 'exportRefused'
+  | 'unexpected';
 
 export interface ImportProblem {
   mailboxId: string;
@@ -33,9 +38,25 @@ const FIXED_BY_A_PASSWORD: readonly ImportFailure[] = [
   'passwordMissing',
 ];
 
+const UNREACHABLE: readonly ImportFailure[] = [
+  'hostNotFound',
+  'offline',
+  'refused',
+  'timeout',
+  'dropped',
+];
+
+export function needsPassword({ code }: { code: string }): boolean {
+  return FIXED_BY_A_PASSWORD.some((it) => it === code);
+}
+
+/** Whether the mailbox's own server was not reached, or did not stay. */
+export function isUnreachable({ code, folder }: ImportProblem): boolean {
+  return folder === null && UNREACHABLE.includes(code);
+}
+
 /** The status of a mailbox that is not being imported, from the codes of its last import. */
 export function statusAfter(problems: readonly { code: string }[]): MailboxStatus {
   if (problems.length === 0) return 'idle';
-  const needsPassword = problems.some(({ code }) => FIXED_BY_A_PASSWORD.some((it) => it === code));
-  return needsPassword ? 'authFailed' : 'error';
+  return problems.some(needsPassword) ? 'authFailed' : 'error';
 }

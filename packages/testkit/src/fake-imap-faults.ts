@@ -28,5 +28,13 @@ export interface FakeFaults {
   vanishedUids?: readonly number[];
   /** SEARCH gives only this many UIDs, the highest. */
   searchCap?: number;
+  /** So many of the next searches answer OK with nothing. It counts down. */
+  blankSearches?: number;
   omitUidNext?: boolean;
+  /** The UIDNEXT to announce, whatever the folder holds. */
+  uidNext?: number;
+  /** The EXISTS to announce, whatever the folder holds. */
+  shownCount?: number;
+  /** A folder shows only this many messages, the newest, as at Yahoo. */
+  folderLimit?: number;
 }

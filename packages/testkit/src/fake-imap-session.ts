@@ -34,8 +34,11 @@ function quotedStrings(text: string): string[] {
   );
 }
 
-function uidsIn(set: string, { messages }: FakeFolder): number[] {
-  const uids = [...messages.keys()];
+function shownUids({ messages }: FakeFolder, { folderLimit = Infinity }: FakeFaults): number[] {
+  return [...messages.keys()].slice(-folderLimit);
+}
+
+function uidsIn(set: string, uids: number[]): number[] {
   // As in RFC 3501, `6:*` holds 5 when 5 is the last UID.
   const ranges = set
     .replaceAll('*', String(uids.at(-1)))
@@ -81,28 +84,32 @@ export function createFakeSession(server: FakeState): (command: string) => Answe
   }
 
   function examine([name = '']: string[]): Answer {
+    const { faults } = server;
     const wanted = name.replace(/^inbox$/i, 'INBOX');
     const folder = [...server.folders].find(([known]) => encodeFolderName(known) === wanted)?.[1];
     open = folder && { folder, uidValidity: folder.uidValidity };
     if (!folder) return { reply: 'NO [NONEXISTENT] Unknown mailbox' };
     const untagged = [
-      `* ${folder.messages.size} EXISTS\r\n`,
+      `* ${faults.shownCount ?? shownUids(folder, faults).length} EXISTS\r\n`,
       `* OK [UIDVALIDITY ${folder.uidValidity}] UIDs valid\r\n`,
-      server.faults.omitUidNext ? '' : `* OK [UIDNEXT ${folder.uidNext}] Next UID\r\n`,
+      faults.omitUidNext ? '' : `* OK [UIDNEXT ${faults.uidNext ?? folder.uidNext}] Next UID\r\n`,
     ].join('');
     return { untagged, reply: 'OK [READ-ONLY] Done' };
   }
 
   function search(folder: FakeFolder, set: string): Answer {
-    const uids = uidsIn(set, folder).slice(-(server.faults.searchCap ?? Infinity));
+    const { faults } = server;
+    const isBlank = faults.blankSearches !== undefined && faults.blankSearches-- > 0;
+    const shown = isBlank ? [] : shownUids(folder, faults);
+    const uids = uidsIn(set, shown).slice(-(faults.searchCap ?? Infinity));
     return { untagged: `${['* SEARCH', ...uids].join(' ')}\r\n`, reply: DONE };
   }
 
   function fetch(folder: FakeFolder, set: string, items: string): Answer {
     const { faults } = server;
-    const uids = [...folder.messages.keys()];
+    const uids = shownUids(folder, faults);
     let untagged = '';
-    for (const uid of uidsIn(set, folder)) {
+    for (const uid of uidsIn(set, uids)) {
       if (faults.failingUids?.includes(uid)) {
         return { untagged, reply: 'NO [UNAVAILABLE] UID FETCH Server error' };
       }

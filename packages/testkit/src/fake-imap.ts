@@ -29,6 +29,8 @@ export interface FakeImap extends FakeState {
   expunge(uid: number, folder?: string): void;
   /** Numbers the folder's mail from 1 again, under a new UIDVALIDITY. */
   changeUidValidity(folder?: string): void;
+  /** As from a backup: the mail from `uidNext` on is gone, and its UIDs are given out again. */
+  restore(uidNext: number, folder?: string): void;
 }
 
 export interface ListeningOptions extends FakeImapOptions {
@@ -91,6 +93,10 @@ export function createFakeImap({
       });
     },
     expunge: (uid, name) => void server.folder(name).messages.delete(uid),
+    restore(uidNext, name) {
+      const folder = Object.assign(server.folder(name), { uidNext });
+      for (const uid of folder.messages.keys()) if (uid >= uidNext) folder.messages.delete(uid);
+    },
     changeUidValidity(name) {
       const folder = server.folder(name);
       const mails = folder.messages.values();

@@ -68,7 +68,7 @@ export async function openImportRig({
     whenSaved: (saved, action) =>
       new Promise((resolve) => {
         const unsubscribe = archive.importer.subscribe((event) => {
-          if (event.type !== 'progress' || event.progress.saved < saved) return;
+          if (event.type !== 'progress' || event.progress.done < saved) return;
           unsubscribe();
           resolve(Promise.resolve(action()));
         });

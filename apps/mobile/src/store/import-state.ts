@@ -1,16 +1,15 @@
 import type { ImportProgress, ImportReport } from '@mailsearch/core';
 import { create } from 'zustand';
 
+/** Only what passes with the app. What outlives it is read from the importer's standing. */
 interface ImportState {
   /** Null while no import runs. */
   progress: ImportProgress | null;
   /** Of the last import, until the next one starts. */
   report: ImportReport | null;
-  /** Messages with a higher serial are marked as new. */
-  newAfterSerial: number;
   /** Deleting a mailbox stops an import too, but only the Stop button gets a toast. */
   stoppedByOwner: boolean;
-  /** Mailboxes whose problem banner was closed since the last import. */
+  /** The keys of the problem banners that were closed since the last pull. */
   dismissed: string[];
   sampleOffer: 'notDue' | 'due' | 'answered';
 }
@@ -18,7 +17,6 @@ interface ImportState {
 export const useImportState = create<ImportState>(() => ({
   progress: null,
   report: null,
-  newAfterSerial: Infinity,
   stoppedByOwner: false,
   dismissed: [],
   sampleOffer: 'notDue',

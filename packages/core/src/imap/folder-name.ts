@@ -11,3 +11,5 @@ function encodeRun(run: string): string {
 export function encodeFolderName(name: string): string {
   return name.replace(/&|[^ -~]+/g, encodeRun);
 }
+
+export const INBOX = 'INBOX';

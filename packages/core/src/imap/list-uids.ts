@@ -41,11 +41,14 @@ export async function listUids(
   const results: number[][] = [];
   let received = 0;
   let total = 0;
+  const askedAgain = new Set<UidRange>();
 
   async function search(range: UidRange): Promise<UidRange[]> {
     const found: number[] = [];
+    let isBlank = true;
     const status = await session.run(searchCommand(range), (response) => {
       if (response.kind !== 'search') return false;
+      isBlank &&= response.uids.length === 0;
       const before = found.length;
       // `6:*` returns 5 when 5 is the last UID, and a result does not say which search it answers.
       for (const uid of response.uids) if (uid >= range.first && uid <= range.last) found.push(uid);
@@ -56,12 +59,22 @@ export async function listUids(
     const uids = sortedOnce(found);
     results.push(uids);
     total += uids.length;
-    return rangesAround(uids, range);
+    if (!isBlank || askedAgain.has(range)) return rangesAround(uids, range);
+    // A server in trouble may answer OK with nothing.
+    askedAgain.add(range);
+    return [range];
   }
 
   const ranges = firstRanges(sinceUid, state);
+  // A whole folder that falls short of its count may have mail above a UIDNEXT that is too low.
+  const beyond =
+    sinceUid === 0 && state.uidNext !== null && state.uidNext <= LAST_POSSIBLE_UID
+      ? [{ first: state.uidNext, last: Infinity }]
+      : [];
   // Without UIDNEXT the total may include mail that came after EXAMINE, and so proves nothing.
-  while (ranges.length > 0 && (state.uidNext === null || total < state.messageCount)) {
+  while (state.uidNext === null || total < state.messageCount) {
+    if (ranges.length === 0) ranges.push(...beyond.splice(0));
+    if (ranges.length === 0) break;
     expectWithin('searchesPerFolder', results.length + ranges.length);
     const next = ranges.splice(0, IMAP_LIMITS.searchesInFlight);
     ranges.push(...(await Promise.all(next.map(search))).flat());

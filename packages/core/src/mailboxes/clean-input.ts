@@ -1,4 +1,6 @@
-export const INBOX = 'INBOX';
+import { INBOX } from '../imap/folder-name';
+
+export { INBOX };
 
 /** Spaces of any width, and the invisible marks that come along when text is pasted. */
 const BLANKS = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g;

@@ -5,13 +5,14 @@ import { MESSAGES } from './migrations/002-messages';
 import { SETTINGS } from './migrations/003-settings';
 import { MAIL } from './migrations/004-mail';
 import { STORIES } from './migrations/005-stories';
+import { REFRESH } from './migrations/006-refresh';
 import { reviewAllPlaces } from './places';
 import { listStaleMail } from './rebuild';
 import { queueDatabase, transact, type Sql, type Store } from './store';
 import { createUpkeep } from './upkeep';
 
 /** Position + 1 is the schema version. A released migration never changes: add the next one. */
-const MIGRATIONS = [MAILBOXES, MESSAGES, SETTINGS, MAIL, STORIES];
+const MIGRATIONS = [MAILBOXES, MESSAGES, SETTINGS, MAIL, STORIES, REFRESH];
 
 export class NewerSchemaError extends Error {
   constructor() {

@@ -1,18 +1,22 @@
 import type { ImapSource } from '../imap/imap-source';
-import type { StoredMailbox } from '../mailboxes/mailbox-types';
-import { createQueue } from '../queue';
-import { listRealMailboxes, saveStopped } from '../store/mailboxes';
-import { hasUntriedMail } from '../store/pending';
-import { ImportRun } from './import-run';
-import type { Importer, ImportEvent, ImportReport } from './importer';
-import { MailboxJob, type ImportDeps } from './mailbox-job';
 import { createPacer } from '../pacing';
-import { statusAfter } from '../problem-codes';
+import { isUnreachable, needsPassword, statusAfter } from '../problem-codes';
+import { createQueue } from '../queue';
+import { answerOlderMail, listOlderMailOffers } from '../store/folders';
+import { listRealMailboxes, saveStopped, type StoredMailbox } from '../store/mailboxes';
+import { placeOf } from '../store/message-id';
+import { clearNewMark, listNewMarks } from '../store/new-marks';
+import { countWaiting, listUnstopped } from '../store/pending';
+import type { Sql } from '../store/store';
+import { folderCapOf } from './folder-caps';
+import { ImportRun } from './import-run';
+import type { Importer, ImportEvent, ImportReport, ImportStanding } from './importer';
+import { MailboxJob, type ImportDeps } from './mailbox-job';
 import { causeOf } from './problems';
 
 /** The importer, as the rest of the core sees it. */
 export interface ImportControl extends Importer {
-  /** Refreshes one mailbox over a session that is already logged in, and takes that session over. */
+  /** Refreshes one mailbox over a source that is already logged in, and takes that source over. */
   start(mailboxId: string, source: ImapSource | null): Promise<ImportReport>;
   /** Stops the import of all mailboxes, or of one, and starts none until `work` is done. */
   pause<Result>(work: () => Promise<Result>, mailboxId?: string): Promise<Result>;
@@ -20,7 +24,31 @@ export interface ImportControl extends Importer {
   withStatus(mailbox: StoredMailbox): StoredMailbox;
 }
 
+async function readStanding(sql: Sql): Promise<ImportStanding> {
+  const mailboxes = await listRealMailboxes(sql);
+  const offers = await listOlderMailOffers(sql);
+  return {
+    waiting: await countWaiting(sql),
+    updatedAt: mailboxes.map(({ lastSyncAt }) => lastSyncAt ?? '').sort()[0] || null,
+    newMarks: await listNewMarks(sql),
+    olderMail: mailboxes.flatMap(({ id, email, host }) => {
+      const cap = folderCapOf(host);
+      const folders = offers.filter(({ mailboxId }) => mailboxId === id);
+      if (!cap || folders.length === 0) return [];
+      return {
+        mailboxId: id,
+        email,
+        folders: folders.map(({ name }) => name),
+        limit: cap.limit,
+        exportHost: cap.exportServer.host,
+        isDeclined: folders.every(({ olderMail }) => olderMail === 'declined'),
+      };
+    }),
+  };
+}
+
 export function createImporter(deps: ImportDeps): ImportControl {
+  const { store } = deps;
   const pace = createPacer();
   const listeners = new Set<(event: ImportEvent) => void>();
   /** Each mailbox's latest job. */
@@ -44,32 +72,62 @@ export function createImporter(deps: ImportDeps): ImportControl {
     }));
   }
 
+  function withStatus(mailbox: StoredMailbox): StoredMailbox {
+    const job = jobs.get(mailbox.id);
+    if (!job) return mailbox;
+    const problems = job.standing;
+    return { ...mailbox, problems, status: job.isRunning ? 'syncing' : statusAfter(problems) };
+  }
+
+  /** Returns whether a new job took `source` over. */
+  function enlist(joined: ImportRun, mailbox: StoredMailbox, source: ImapSource | null): boolean {
+    const running = jobs.get(mailbox.id);
+    if (running?.isRunning) {
+      running.pull();
+      return false;
+    }
+    const jobDeps = { ...deps, pace, onProgress, newMarks: joined.newMarks };
+    const job = new MailboxJob(jobDeps, withStatus(mailbox), source);
+    jobs.set(mailbox.id, job);
+    joined.add(job);
+    return true;
+  }
+
   function start(mailboxId: string | undefined, source: ImapSource | null): Promise<ImportReport> {
     const joined = currentRun();
+    joined.isAsked = true;
     let spare = source;
-
-    async function enlist(): Promise<void> {
-      for (const mailbox of await listRealMailboxes(deps.store)) {
-        if (mailboxId !== undefined && mailbox.id !== mailboxId) continue;
-        const running = jobs.get(mailbox.id);
-        if (running?.isRunning) {
-          running.pull();
-          continue;
-        }
-        const job = new MailboxJob({ ...deps, pace, onProgress }, mailbox, spare);
-        spare = null;
-        jobs.set(mailbox.id, job);
-        joined.add(mailbox.id, job);
+    const enlisted = inOrder(async () => {
+      const mailboxes = await listRealMailboxes(store);
+      joined.mailboxCount = mailboxes.length;
+      for (const mailbox of mailboxes) {
+        if ((mailboxId ?? mailbox.id) === mailbox.id && enlist(joined, mailbox, spare))
+          spare = null;
       }
-    }
-
+      onProgress();
+    });
     joined.waitFor(
-      inOrder(enlist)
-        .catch((error) => joined.fail(causeOf(error)))
-        .then(() => spare?.logout()),
+      enlisted.catch((error) => joined.fail(causeOf(error))).then(() => spare?.logout()),
     );
     onProgress();
     return joined.report;
+  }
+
+  async function resume(which: 'unfinished' | 'unreachable'): Promise<ImportRun | null> {
+    const mailboxes = await listRealMailboxes(store);
+    const unstopped = await listUnstopped(store);
+    const due = mailboxes.map(withStatus).filter(({ id, status, problems }) => {
+      const state = unstopped.find((it) => it.id === id);
+      if (!state || problems.some(needsPassword)) return false;
+      if (which === 'unfinished' && state.isUnfinished) return true;
+      return status !== 'syncing' && problems.some(isUnreachable);
+    });
+    if (due.length === 0) return null;
+    const joined = currentRun();
+    joined.mailboxCount = mailboxes.length;
+    for (const mailbox of due) enlist(joined, mailbox, null);
+    onProgress();
+    return joined;
   }
 
   /** Returns the ids of the mailboxes whose import it stopped. */
@@ -80,12 +138,19 @@ export function createImporter(deps: ImportDeps): ImportControl {
 
   return {
     start,
+    withStatus,
     refresh: (mailboxId) => start(mailboxId, null),
+    resume: (which) =>
+      inOrder(() => resume(which)).then(
+        (joined) => joined?.report ?? null,
+        // If the database cannot be read, the list says so itself.
+        () => null,
+      ),
     stop: (mailboxId) =>
       inOrder(async () => {
         const ids = await stopJobs(mailboxId);
         // If a full disk refuses this, the import merely resumes at the next launch.
-        await Promise.allSettled(ids.map((id) => saveStopped(deps.store, id, true)));
+        await Promise.allSettled(ids.map((id) => saveStopped(store, id, true)));
       }),
     pause: (work, mailboxId) =>
       inOrder(async () => {
@@ -95,12 +160,17 @@ export function createImporter(deps: ImportDeps): ImportControl {
         else jobs.delete(mailboxId);
         return result;
       }),
-    hasUnfinishedWork: () => hasUntriedMail(deps.store),
-    withStatus(mailbox) {
-      const job = jobs.get(mailbox.id);
-      if (job?.isRunning) return { ...mailbox, status: 'syncing', problems: [] };
-      if (!job?.hasOutcome) return mailbox;
-      return { ...mailbox, status: statusAfter(job.problems), problems: job.problems };
+    standing: () => readStanding(store),
+    async clearNewMark(messageId) {
+      const place = placeOf(messageId);
+      if (place) await clearNewMark(store, place);
+    },
+    async answerOlderMail(mailboxId, isWanted) {
+      await store.transaction(async (sql) => {
+        const offer = (await readStanding(sql)).olderMail.find((it) => it.mailboxId === mailboxId);
+        if (offer) await answerOlderMail(sql, mailboxId, isWanted ? offer.exportHost : null);
+      });
+      if (isWanted) void start(mailboxId, null);
     },
     subscribe(listener) {
       listeners.add(listener);

@@ -1,12 +1,25 @@
-import type { ImapSource } from '../imap/imap-source';
-import type { MailOutline } from '../mail/mime-part';
+import type { FetchRequest, ImapSource } from '../imap/imap-source';
+import { planCompletion } from '../mail/complete-mail';
+import type { MailOutline, MimePart } from '../mail/mime-part';
 import { planSections } from '../mail/plan';
-import { takeWithinBytes, type PlannedFetch } from './batch-bytes';
-import { BATCH_GROWTH } from './batch-sizes';
+import type { MailContent } from '../model';
+import { BATCH_GROWTH, MAX_BATCH_BYTES } from './batch-sizes';
 
-export interface FetchedMail {
-  uid: number;
+/** Its size is not in the outline; the few fields that are fetched rarely come to more. */
+const HEADER_BYTES = 1024;
+
+export interface HeldMail {
+  serial: number;
+  content: MailContent;
+}
+
+export interface PlannedFetch extends FetchRequest {
   outline: MailOutline;
+  /** Set if the mail is stored, and the sections only complete it. */
+  held?: HeldMail;
+}
+
+export interface FetchedMail extends Omit<PlannedFetch, 'sections'> {
   sections: Uint8Array[];
 }
 
@@ -31,11 +44,35 @@ function inBackground<Result>(promise: Promise<Result>): Promise<Result> {
   return promise;
 }
 
-/** Downloads `uids` of the open folder in that order, in batches that grow from `sizes.first`. */
+function partSize(part: MimePart, section: string): number {
+  if (part.section === section) return part.size;
+  return part.children.reduce((size, child) => size || partSize(child, section), 0);
+}
+
+/** `maxBytes` alone would not do: it is rounded up far beyond the usual part. */
+function expectedBytes({ outline, sections }: PlannedFetch): number {
+  return sections.reduce((sum, { section, maxBytes }) => {
+    const size = section && outline.structure ? partSize(outline.structure, section) : outline.size;
+    return sum + Math.min(size || HEADER_BYTES, maxBytes);
+  }, 0);
+}
+
+/** Takes one batch's worth of bytes off the front of `planned`: at least one message. */
+export function takeWithinBytes<Planned extends PlannedFetch>(planned: Planned[]): Planned[] {
+  let bytes = 0;
+  const over = planned.findIndex((each) => (bytes += expectedBytes(each)) > MAX_BATCH_BYTES);
+  return planned.splice(0, over === -1 ? planned.length : Math.max(over, 1));
+}
+
+/**
+ * Downloads `uids` of the open folder in that order, in batches that grow from `sizes.first`. Of
+ * the mail that `readHeld` gives, only what it lacks is fetched.
+ */
 export function startDownload(
   source: ImapSource,
   uids: readonly number[],
   sizes: { first: number; max: number },
+  readHeld?: (uids: readonly number[]) => Promise<Map<number, HeldMail>>,
 ): Download {
   let position = 0;
   let size = sizes.first;
@@ -62,10 +99,16 @@ export function startDownload(
       awaited = outlining.group;
       const outlines = await outlining.reply;
       outlining = null;
+      const heldMail = await readHeld?.(awaited);
       for (const uid of awaited) {
         const outline = outlines.get(uid);
-        if (outline) planned.push({ uid, outline, sections: planSections(outline) });
-        else missing.push(uid);
+        if (!outline) {
+          missing.push(uid);
+          continue;
+        }
+        const held = heldMail?.get(uid);
+        const sections = held ? planCompletion(outline, held.content) : planSections(outline);
+        planned.push({ uid, outline, held, sections });
       }
     }
 
@@ -76,9 +119,9 @@ export function startDownload(
     const fetched = await reply;
 
     const mail: FetchedMail[] = [];
-    for (const { uid, outline } of requests) {
+    for (const { uid, outline, held } of requests) {
       const sections = fetched.get(uid);
-      if (sections) mail.push({ uid, outline, sections });
+      if (sections) mail.push({ uid, outline, held, sections });
       else missing.push(uid);
     }
     return { mail, missing };

@@ -1,14 +1,19 @@
 import type { ImportProblem, ImportProgress, ImportReport } from './importer';
 import type { MailboxJob } from './mailbox-job';
 import type { Cause } from './problems';
+import { addUp } from './save-batch';
 
-function sum(jobs: readonly MailboxJob[], count: 'saved' | 'remaining' | 'skipped'): number {
-  return jobs.reduce((total, job) => total + job[count], 0);
+function sum<Item>(items: readonly Item[], count: (item: Item) => number): number {
+  return items.reduce((total, item) => total + count(item), 0);
 }
 
 /** The import as the owner sees it: one progress bar and one report, however many pulls join it. */
 export class ImportRun {
   readonly report: Promise<ImportReport>;
+  readonly newMarks: { firstSerial: number | null } = { firstSerial: null };
+  isAsked = false;
+  /** How many real mailboxes there are, tried or not. */
+  mailboxCount = 0;
 
   private readonly jobs: MailboxJob[] = [];
   /** A mailbox that is pulled again speaks through its latest job. */
@@ -21,9 +26,9 @@ export class ImportRun {
     this.report = new Promise((resolve) => (this.resolve = resolve));
   }
 
-  add(mailboxId: string, job: MailboxJob): void {
+  add(job: MailboxJob): void {
     this.jobs.push(job);
-    this.latest.set(mailboxId, job);
+    this.latest.set(job.mailbox.id, job);
     this.waitFor(job.done);
   }
 
@@ -41,17 +46,35 @@ export class ImportRun {
   }
 
   progress(): ImportProgress {
-    const saved = sum(this.jobs, 'saved');
-    return { saved, total: saved + sum(this.jobs, 'remaining') };
+    const { imported, upgraded, saved } = addUp(this.jobs.map((job) => job.tally));
+    const folders = this.jobs.flatMap((job) => job.folders);
+    const imports = sum(folders, (folder) => folder.remaining);
+    const upgrades = sum(folders, (folder) => folder.inLine.upgrades);
+    const isUpgrading = imports === 0 && upgrades > 0;
+    const [done, left] = isUpgrading ? [upgraded, upgrades] : [imported, imports];
+    return {
+      task: isUpgrading ? 'upgrading' : 'importing',
+      done,
+      total: done + left,
+      saved,
+      awaited: this.jobs.filter((job) => job.isRunning).map((job) => job.mailbox.email),
+      isAsked: this.isAsked,
+    };
   }
 
   private finish(): void {
     const latest = [...this.latest.values()];
+    const { saved, arrived } = addUp(this.jobs.map((job) => job.tally));
     const report: ImportReport = {
       mailboxes: latest.length,
-      saved: sum(this.jobs, 'saved'),
-      skipped: sum(latest, 'skipped'),
+      only: latest.length < this.mailboxCount ? latest.map((job) => job.mailbox.email) : [],
+      saved,
+      arrived,
+      waiting: sum(latest, (job) => job.waiting),
+      skipped: sum(latest, (job) => job.skipped),
+      reimported: [...new Set(this.jobs.flatMap((job) => [...job.reimported]))],
       stopped: latest.some((job) => job.isStopped),
+      isAsked: this.isAsked,
       problems: [...this.ownProblems, ...latest.flatMap((job) => job.problems)],
     };
     this.resolve(report);

@@ -59,7 +59,7 @@ describe('status', () => {
     expect(await rig.mailboxes.list()).toMatchObject([{ status: 'syncing' }]);
     const restarted = await restart();
     expect(await restarted.mailboxes.list()).toMatchObject([{ status: 'idle' }]);
-    expect(await restarted.importer.hasUnfinishedWork()).toBe(true);
+    expect(await restarted.importer.standing()).toMatchObject({ waiting: 5 });
     await rig.importer.stop();
   });
 
@@ -166,8 +166,8 @@ describe('a message that the server will not give', () => {
       const { server, rig } = await setUp(50);
       server.faults = { [fault]: [7, 50] };
       expect(await rig.importer.refresh()).toMatchObject({ saved: 48, skipped: 2, problems: [] });
-      expect(rig.events.at(-2).progress).toEqual({ saved: 48, total: 48 });
-      expect(await rig.importer.hasUnfinishedWork()).toBe(false);
+      expect(rig.events.at(-2).progress).toMatchObject({ done: 48, total: 48 });
+      expect(await rig.importer.resume('unfinished')).toBeNull();
       expect(await rig.importer.refresh()).toMatchObject({ saved: 0, skipped: 2 });
       server.faults = {};
       expect(await rig.importer.refresh()).toMatchObject({ saved: 2, skipped: 0 });

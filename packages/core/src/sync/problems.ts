@@ -1,6 +1,6 @@
 import { ImapError } from '../imap/imap-source';
 import { KeychainError, PasswordMissingError } from '../keychain';
-import type { ImportProblem } from '../problem-codes';
+import { isUnreachable, needsPassword, type ImportProblem } from '../problem-codes';
 import { StorageError } from '../store/store';
 
 export type Cause = Pick<ImportProblem, 'code' | 'serverText'>;
@@ -13,4 +13,18 @@ export function causeOf(error: unknown): Cause {
     error instanceof PasswordMissingError ||
     error instanceof StorageError;
   return { code: isKnown ? error.code : 'unexpected', serverText: null };
+}
+
+/**
+ * What is wrong with a mailbox after an import that never logged in, and so cannot have found a
+ * refused password right, or a missing folder back.
+ */
+export function standingProblems(
+  earlier: readonly ImportProblem[],
+  latest: readonly ImportProblem[],
+): ImportProblem[] {
+  const lockedOut = [...latest, ...earlier].find(needsPassword);
+  if (lockedOut) return [lockedOut];
+  const ofFolders = earlier.filter(({ folder }) => folder !== null);
+  return latest.some(isUnreachable) ? [...latest, ...ofFolders] : [...latest];
 }

@@ -1,16 +1,42 @@
+import { completeMail } from '../mail/complete-mail';
 import { readMail } from '../mail/read-mail';
-import type { Folder } from '../store/folders';
-import { insertMessages, prepareMessages, type Arrival } from '../store/messages';
-import { removePending } from '../store/pending';
-import { takeWithinBytes, type PlannedFetch } from './batch-bytes';
-import { MAX_COMMIT, MAX_COMMIT_CHARACTERS } from './batch-sizes';
-import type { FetchedMail } from './download';
-import type { Connection } from './plan-folder';
+import { derive, type NumberedMail } from '../store/derive';
+import { retireUids, type Folder } from '../store/folders';
+import { insertMessages, prepareMessages, rewriteMails, type Arrival } from '../store/messages';
+import { markNew } from '../store/new-marks';
+import { markNotUpgrade, readSightings, removePending } from '../store/pending';
+import { takeWithinBytes, type FetchedMail, type HeldMail, type PlannedFetch } from './download';
+import { isInbox, type ImportContext } from './plan-folder';
+import { isSameMail } from './reused-uids';
 
+/** One transaction's worth: a search waits for it, and in Node it holds the thread. */
+const MAX_COMMIT = 128;
+const MAX_COMMIT_CHARACTERS = 131_072;
 /** About what a full commit takes where SQLite runs on the JavaScript thread. */
 const COMMIT_MS = 10;
 /** About how much text is read or indexed in a millisecond, so that a long one gets a new slice. */
 const TEXT_PER_MS = 5000;
+
+/** Counts of what was committed. */
+export interface Tally {
+  /** Messages that got a place, copies of held mail included. */
+  imported: number;
+  /** The distinct mails among them that the phone did not hold. */
+  saved: number;
+  /** Those of them that are new. */
+  arrived: number;
+  upgraded: number;
+}
+
+export function addUp(tallies: readonly Tally[]): Tally {
+  const total = (count: keyof Tally): number => tallies.reduce((sum, it) => sum + it[count], 0);
+  return {
+    imported: total('imported'),
+    saved: total('saved'),
+    arrived: total('arrived'),
+    upgraded: total('upgraded'),
+  };
+}
 
 /** For the HTML part, where the plain one turned out blank. */
 interface FurtherFetch extends PlannedFetch {
@@ -26,45 +52,95 @@ export interface SavedBatch {
 
 /** Reads and stores fetched mail. A message leaves the pending set in the commit that stores it. */
 export async function saveBatch(
-  { store, source, pace, now }: Connection,
+  { store, source, pace, now, newMarks }: ImportContext,
   folder: Folder,
   fetched: readonly FetchedMail[],
-  onCommit: (count: number) => void,
+  onCommit: (tally: Tally) => void,
 ): Promise<SavedBatch> {
   const saved: SavedBatch = { newest: '', missing: [] };
-  const ready = new Map<number, Arrival>();
+  const sightings = await readSightings(
+    store,
+    folder.id,
+    fetched.map(({ uid }) => uid),
+  );
+  let arrivals: Arrival[] = [];
+  let completed = new Map<number, NumberedMail>();
   let characters = 0;
 
+  function isRecent({ place, content }: Arrival): boolean {
+    return (
+      new Date(content.receivedAt).getTime() >= (sightings.get(place.uid)?.newFrom ?? Infinity)
+    );
+  }
+
   async function commit(): Promise<void> {
-    if (ready.size === 0) return;
-    const messages = await prepareMessages(store, [...ready.values()], pace);
+    if (arrivals.length + completed.size === 0) return;
+    const messages = await prepareMessages(store, arrivals, pace);
+    const uids = [...arrivals.map(({ place }) => place.uid), ...completed.keys()];
     await pace(COMMIT_MS);
-    await store.transaction(async (sql) => {
-      await insertMessages(sql, messages);
-      await removePending(sql, folder.id, [...ready.keys()]);
+    const tally = await store.transaction(async (sql): Promise<Tally> => {
+      await rewriteMails(sql, [...completed.values()]);
+      const stored = await insertMessages(sql, messages);
+      await removePending(sql, folder.id, uids);
+      const recent = stored.filter(({ isNew }, index) => isNew && isRecent(arrivals[index]!));
+      const serials = recent.map(({ serial }) => serial);
+      const firstSerial = newMarks.firstSerial ?? serials[0] ?? 0;
+      const arrived = await markNew(sql, serials, { isInbox: isInbox(folder), firstSerial });
+      if (arrived > 0) newMarks.firstSerial = firstSerial;
+      const distinct = stored.filter(({ isNew }) => isNew).length;
+      return { imported: stored.length, saved: distinct, arrived, upgraded: completed.size };
     });
-    onCommit(ready.size);
-    ready.clear();
+    onCommit(tally);
+    arrivals = [];
+    completed = new Map();
     characters = 0;
   }
 
-  async function read(mail: readonly FetchedMail[]): Promise<void> {
+  async function keep({ receivedAt, bodyText }: Arrival['content']): Promise<void> {
+    if (receivedAt > saved.newest) saved.newest = receivedAt;
+    characters += bodyText.length;
+    if (arrivals.length + completed.size >= MAX_COMMIT || characters >= MAX_COMMIT_CHARACTERS) {
+      await commit();
+    }
+  }
+
+  async function complete({ uid, outline, sections }: FetchedMail, held: HeldMail): Promise<void> {
+    if (isSameMail(held.content, sections[0]) === false) {
+      // The server has given this UID to other mail, which goes back in line.
+      return store.transaction(async (sql) => {
+        await retireUids(sql, folder, uid, uid);
+        await markNotUpgrade(sql, folder.id, [uid]);
+      });
+    }
+    const content = await completeMail(outline, held.content, sections);
+    const derived = await derive(content, store.locale, pace);
+    completed.set(uid, { ...derived, serial: held.serial });
+    await keep(content);
+  }
+
+  async function read(mails: readonly FetchedMail[]): Promise<void> {
     const startedAt = now();
     const incomplete: FurtherFetch[] = [];
-    for (const { uid, outline, sections } of mail) {
+    for (const mail of mails) {
+      const { uid, outline, sections, held } = mail;
       await pace(sections.reduce((sum, bytes) => sum + bytes.length, 0) / TEXT_PER_MS);
-      const result = await readMail(outline, sections, startedAt);
+      if (held) {
+        await complete(mail, held);
+        continue;
+      }
+      const result = await readMail(
+        outline,
+        sections,
+        startedAt,
+        sightings.get(uid)?.deliveredAfter,
+      );
       if ('more' in result) {
         incomplete.push({ uid, outline, sections: result.more, earlier: sections });
         continue;
       }
       const { content } = result;
-      await pace(content.bodyText.length / TEXT_PER_MS);
-      const place = { mailboxId: folder.mailboxId, folder: folder.name, uid };
-      ready.set(uid, { place, content });
-      if (content.receivedAt > saved.newest) saved.newest = content.receivedAt;
-      characters += content.bodyText.length;
-      if (ready.size >= MAX_COMMIT || characters >= MAX_COMMIT_CHARACTERS) await commit();
+      arrivals.push({ place: { mailboxId: folder.mailboxId, folder: folder.name, uid }, content });
+      await keep(content);
     }
     await commit();
     while (incomplete.length > 0) await readRest(takeWithinBytes(incomplete));
@@ -72,13 +148,13 @@ export async function saveBatch(
 
   async function readRest(requests: readonly FurtherFetch[]): Promise<void> {
     const more = await source.fetch(requests);
-    const completed: FetchedMail[] = [];
+    const whole: FetchedMail[] = [];
     for (const { uid, outline, earlier } of requests) {
       const sections = more.get(uid);
-      if (sections) completed.push({ uid, outline, sections: [...earlier, ...sections] });
+      if (sections) whole.push({ uid, outline, sections: [...earlier, ...sections] });
       else saved.missing.push(uid);
     }
-    await read(completed);
+    await read(whole);
   }
 
   await read(fetched);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { Screen } from '@/components/Screen';
+import { OlderMailOffers } from '@/features/refresh/OlderMailOffers';
 import { goBack } from '@/shared/go-back';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { AddressField } from './AddressField';
@@ -35,6 +36,7 @@ export function EditMailboxForm({ mailbox }: { mailbox: MailboxOverview }): Reac
     >
       <FailureBanner form={form} />
       <LastProblems problems={mailbox.problems} />
+      <OlderMailOffers mailboxId={mailbox.id} />
       <FieldAnchor name="email" focus={focus}>
         <AddressField form={form} onSubmit={() => focus.show('password')} />
       </FieldAnchor>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useClearNewMark } from '@/features/refresh/use-new-marks';
 import { goBack } from '@/shared/go-back';
 import { MessageReader } from './MessageReader';
 import { useOpenedMessage } from './use-opened-message';
@@ -14,6 +15,7 @@ export function MessageScreen(): ReactElement {
   const { t } = useTranslation();
   const { id = '', offset = '' } = useLocalSearchParams<{ id?: string; offset?: string }>();
   const { data: opened, isError, refetch } = useOpenedMessage(id);
+  useClearNewMark(id);
 
   if (opened) {
     const start = Number.parseInt(offset, 10);

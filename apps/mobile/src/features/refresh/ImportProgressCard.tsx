@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ImportProgress } from '@mailsearch/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -10,16 +11,35 @@ import { spacing } from '@/shared/theme';
 import { useNoticeable } from '@/shared/use-noticeable';
 import { useImportState } from '@/store/import-state';
 
+const STALL_MS = 3000;
+
+/** Whether the import has stood still for a while. */
+function useStall(progress: ImportProgress | null): boolean {
+  const [stalledAt, setStalledAt] = useState<ImportProgress | null>(null);
+  useEffect(() => {
+    if (!progress) return;
+    const timer = setTimeout(() => setStalledAt(progress), STALL_MS);
+    return () => clearTimeout(timer);
+  }, [progress]);
+  return stalledAt === progress;
+}
+
 export function ImportProgressCard(): ReactElement | null {
   const { t } = useTranslation();
   const { importer } = useArchive();
   const progress = useImportState((state) => state.progress);
   const stopping = useImportState((state) => state.stoppedByOwner);
   const slow = useNoticeable(progress !== null);
-  if (!progress || (progress.total === 0 && !slow)) return null;
+  const isStalled = useStall(progress);
+  if (!progress || (progress.total === 0 && !(slow && progress.isAsked))) return null;
 
-  const { saved, total } = progress;
-  const title = t(total > 0 ? 'refresh.importing' : 'refresh.checking');
+  const { task, done, awaited } = progress;
+  // Once all that is known of is in, the rest has no size, and a full bar would say it had ended.
+  const total = done < progress.total ? progress.total : 0;
+  const title =
+    isStalled && awaited.length > 0
+      ? t('refresh.waitingFor', { names: awaited.join(t('refresh.comma')) })
+      : t(total > 0 ? `refresh.${task}` : 'refresh.checking');
   const stop = (): void => {
     useImportState.setState({ stoppedByOwner: true });
     void importer.stop();
@@ -28,16 +48,16 @@ export function ImportProgressCard(): ReactElement | null {
     <Card testID="import-progress" style={styles.card}>
       <View style={styles.status}>
         <View style={styles.words}>
-          <Text bold variant="small">
+          <Text bold variant="small" style={styles.title}>
             {title}
           </Text>
           {total > 0 && (
             <Text variant="small" color="secondary" style={styles.count}>
-              {t('refresh.progress', { saved, total })}
+              {t('refresh.progress', { done, total })}
             </Text>
           )}
         </View>
-        <ProgressBar label={title} value={saved} total={total} />
+        <ProgressBar label={title} value={done} total={total} />
       </View>
       <Button
         compact
@@ -66,5 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
+  title: { flexShrink: 1 },
   count: { fontVariant: ['tabular-nums'] },
 });

@@ -7,13 +7,26 @@ import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { useImportState } from '@/store/import-state';
-import { isStorageFull, isUnreachable, mailboxTroubles, type MailboxTrouble } from './problems';
+import {
+  isStorageFull,
+  mailboxTroubles,
+  outageOf,
+  type MailboxTrouble,
+  type Outage,
+} from './problems';
+
+const OUTAGE = 'outage';
+
+function dismiss(key: string): void {
+  useImportState.setState(({ dismissed }) => ({ dismissed: [...dismissed, key] }));
+}
 
 export function ProblemBanners(): ReactElement {
   const { t } = useTranslation();
   const mailboxes = useMailboxes().data ?? [];
   const report = useImportState((state) => state.report);
   const dismissed = useImportState((state) => state.dismissed);
+  const outage = outageOf(mailboxes);
   return (
     <>
       {mailboxes.some(({ problems }) => problems.some(isStorageFull)) && (
@@ -27,8 +40,9 @@ export function ProblemBanners(): ReactElement {
           <Text variant="small">{t('problem.storageFull')}</Text>
         </Banner>
       )}
+      {outage && !dismissed.includes(OUTAGE) && <OutageBanner {...outage} />}
       {mailboxTroubles(mailboxes)
-        .filter(({ mailboxId }) => !dismissed.includes(mailboxId))
+        .filter(({ mailboxId, isLockedOut }) => isLockedOut || !dismissed.includes(mailboxId))
         .map((trouble) => (
           <TroubleBanner key={trouble.mailboxId} {...trouble} />
         ))}
@@ -36,25 +50,38 @@ export function ProblemBanners(): ReactElement {
   );
 }
 
+function OutageBanner({ problems, isTotal }: Outage): ReactElement {
+  const { t } = useTranslation();
+  const names = problems.map(({ email }) => email).join(t('refresh.comma'));
+  const causes = [...new Set(problems.map(({ code }) => t(`problem.${code}`)))];
+  return (
+    <Banner
+      tone="warning"
+      icon={CloudOff}
+      title={isTotal ? t('refresh.offlineTitle') : t('refresh.unreachable', { names })}
+      message={[...causes, t('refresh.retrying')].join('\n')}
+      onDismiss={() => dismiss(OUTAGE)}
+      testID="problem-banner"
+    />
+  );
+}
+
 function TroubleBanner({
   mailboxId,
   email,
   problems,
-  needsPassword,
+  isLockedOut,
   editable,
 }: MailboxTrouble): ReactElement {
   const { t } = useTranslation();
   const edit = (): void =>
     router.navigate({ pathname: '/mailbox/edit', params: { id: mailboxId } });
-  const dismiss = (): void =>
-    useImportState.setState(({ dismissed }) => ({ dismissed: [...dismissed, mailboxId] }));
   return (
     <Banner
-      tone={needsPassword ? 'danger' : 'warning'}
-      icon={problems.every(isUnreachable) ? CloudOff : undefined}
+      tone={isLockedOut ? 'danger' : 'warning'}
       title={email}
       action={editable ? { label: t('refresh.editMailbox'), onPress: edit } : undefined}
-      onDismiss={needsPassword ? undefined : dismiss}
+      onDismiss={isLockedOut ? undefined : () => dismiss(mailboxId)}
       testID="problem-banner"
     >
       {problems.map(({ folder, code }) => {

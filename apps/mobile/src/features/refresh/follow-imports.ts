@@ -2,67 +2,68 @@ import type { Archive, ImportProgress, ImportReport, MailboxOverview } from '@ma
 import * as Haptics from 'expo-haptics';
 import { i18n } from '@/shared/i18n';
 import { notify } from '@/shared/notify';
-import { rereadLists, invalidateMail, queryClient, queryKeys } from '@/shared/query-client';
+import { invalidateMail, queryClient, queryKeys, rereadLists } from '@/shared/query-client';
+import { readAgain } from '@/shared/read-again';
 import { useImportState } from '@/store/import-state';
 import { importNotice } from './import-notice';
 import { paced } from './paced';
+import { standingQuery } from './use-standing';
 
 const LIST_REST_MS = 1500;
 const PROGRESS_REST_MS = 250;
 
+const rereadMailboxes = (): Promise<void> => readAgain(queryClient, queryKeys.mailboxes);
+
 /** Keeps the screens in step with every import, whoever started it. Returns how to stop that. */
 export function followImports(archive: Archive): () => void {
   let latest: ImportProgress | null = null;
+  let hasWritten = false;
   const lists = paced(rereadLists, LIST_REST_MS);
   const bar = paced(async () => useImportState.setState({ progress: latest }), PROGRESS_REST_MS);
 
   return archive.importer.subscribe((event) => {
     if (event.type === 'finished') {
-      latest = null;
       lists.cancel();
-      void finish(event.report);
+      void finish(archive, event.report, hasWritten);
+      latest = null;
+      hasWritten = false;
       return;
     }
-    if (!latest) void begin(archive, event.progress);
-    if (event.progress.saved > (latest?.saved ?? 0)) lists.request();
-    latest = event.progress;
+    const { progress } = event;
+    if (!latest) useImportState.setState({ progress, stoppedByOwner: false });
+    if (progress.isAsked && !latest?.isAsked) {
+      useImportState.setState({ report: null, dismissed: [] });
+    }
+    hasWritten ||= progress.total > 0;
+    if (progress.saved > (latest?.saved ?? 0)) lists.request();
+    // A mailbox that has begun or ended has a new status, also while another hangs.
+    else if (stageOf(progress) !== (latest && stageOf(latest))) void rereadMailboxes();
+    latest = progress;
     bar.request();
   });
 }
 
-const knownMailboxes = (): MailboxOverview[] => queryClient.getQueryData(queryKeys.mailboxes) ?? [];
-
-async function begin({ search, mailboxes }: Archive, progress: ImportProgress): Promise<void> {
-  useImportState.setState({
-    progress,
-    report: null,
-    newAfterSerial: Infinity,
-    stoppedByOwner: false,
-    dismissed: [],
-  });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.mailboxes });
-  // Marks are a nicety: if the database cannot be read, the list says so itself.
-  const before = await Promise.all([search.overview(), mailboxes.list()]).catch(() => null);
-  if (!before) return;
-  // A first import would mark every row, which says nothing.
-  const [{ lastSerial }, known] = before;
-  if (known.every(({ isSample, lastSyncAt }) => isSample || lastSyncAt)) {
-    useImportState.setState({ newAfterSerial: lastSerial });
-  }
+function stageOf({ task, awaited, total }: ImportProgress): string {
+  return [task, awaited.length, total > 0].join();
 }
 
-async function finish(report: ImportReport): Promise<void> {
+async function finish(archive: Archive, report: ImportReport, hasWritten: boolean): Promise<void> {
   const { stoppedByOwner, sampleOffer } = useImportState.getState();
-  const hasSampleMail = knownMailboxes().some(({ isSample }) => isSample);
+  const mailboxes = queryClient.getQueryData<MailboxOverview[]>(queryKeys.mailboxes) ?? [];
+  const hasSampleMail = mailboxes.some(({ isSample }) => isSample);
   const offerIsDue = sampleOffer === 'notDue' && hasSampleMail && report.saved > 0;
   useImportState.setState({
     progress: null,
     report,
     sampleOffer: offerIsDue ? 'due' : sampleOffer,
   });
-  await invalidateMail();
+  // A retry that got nowhere leaves the lists alone, however often it comes.
+  const isIdleRetry = !report.isAsked && !hasWritten && report.reimported.length === 0;
+  await (isIdleRetry ? rereadMailboxes() : invalidateMail());
 
-  const notice = importNotice(i18n.t, report, { hasSampleMail, stoppedByOwner });
+  const standing = await queryClient.fetchQuery(standingQuery(archive)).catch(() => null);
+  const hidesOlderMail = standing?.olderMail.some(({ isDeclined }) => !isDeclined) ?? false;
+  const notice = importNotice(i18n.t, report, { hasSampleMail, stoppedByOwner, hidesOlderMail });
   if (!notice) return;
   notify(notice);
   // Some devices have nothing to tap with.

@@ -1,17 +1,21 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
+import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
 import { ImportProgressCard } from '@/features/refresh/ImportProgressCard';
+import { OlderMailOffers } from '@/features/refresh/OlderMailOffers';
 import { ProblemBanners } from '@/features/refresh/ProblemBanners';
 import { SampleOffer } from '@/features/refresh/SampleOffer';
 import { useRefresh } from '@/features/refresh/use-refresh';
+import { useStanding } from '@/features/refresh/use-standing';
 import { spacing } from '@/shared/theme';
 import { timeAgo } from '@/shared/time-ago';
-import { useMailboxes } from '@/shared/use-mailboxes';
 import { useNow } from '@/shared/use-now';
+import { useImportState } from '@/store/import-state';
 import { QuestionReading } from './QuestionReading';
 import type { Listing } from './use-listing';
 
@@ -23,6 +27,7 @@ export function ListStatus({ listing }: { listing: Listing }): ReactElement {
     <View style={styles.status}>
       <ImportProgressCard />
       <ProblemBanners />
+      <OlderMailOffers />
       <SampleOffer />
       {(listing.kind === 'idle' || listing.kind === 'found') && (
         <View style={styles.line}>
@@ -43,18 +48,28 @@ export function ListStatus({ listing }: { listing: Listing }): ReactElement {
           />
         </View>
       )}
+      <Waiting />
     </View>
+  );
+}
+
+/** While mail waits, no list is the whole truth, least of all an empty one. */
+function Waiting(): ReactElement | null {
+  const { t } = useTranslation();
+  const count = useStanding(({ waiting }) => waiting);
+  const barShows = useImportState(({ progress }) => Boolean(progress?.total));
+  if (!count || barShows) return null;
+  return (
+    <IconLine icon={Hourglass} testID="waiting">
+      {t('refresh.waitingHint', { count })}
+    </IconLine>
   );
 }
 
 function Holdings({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const real = (useMailboxes().data ?? []).filter(({ isSample }) => !isSample);
-  const updated = real
-    .flatMap(({ lastSyncAt }) => lastSyncAt ?? [])
-    .sort()
-    .pop();
+  const updated = useStanding(({ updatedAt }) => updatedAt);
   const messages = t('common.messages', { count });
   return (
     <Text variant="small" color="secondary" testID="holdings">

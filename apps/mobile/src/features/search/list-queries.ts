@@ -7,6 +7,7 @@ import {
   type SearchResult,
 } from '@mailsearch/core';
 import type { FetchQueryOptions } from '@tanstack/react-query';
+import { standingQuery } from '@/features/refresh/use-standing';
 import { queryClient, queryKeys } from '@/shared/query-client';
 import { mailboxesQuery } from '@/shared/use-mailboxes';
 import { requestOf, type Asked } from '@/store/choices';
@@ -60,6 +61,7 @@ export async function loadFirstScreen(archive: Archive): Promise<void> {
   await Promise.all([
     queryClient.prefetchQuery(holdingsQuery(archive)),
     queryClient.prefetchQuery(mailboxesQuery(archive)),
+    queryClient.prefetchQuery(standingQuery(archive)),
     queryClient.prefetchQuery(searchQuery(archive)),
   ]);
 }

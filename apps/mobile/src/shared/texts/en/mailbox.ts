@@ -27,6 +27,7 @@ const failure: Record<MailboxFailure, string> = {
   passwordNeededAgain: invalid.passwordNeededAgain,
   loginDisabled:
     'This server takes no password on this connection. Turn TLS on; if it is on, the provider cannot be used.',
+  exportRefused: 'The server for older mail refused the login. Try again later.',
   serverBusy: 'The server is busy. Wait a few minutes, then try again.',
   overQuota: 'Your provider has paused downloads for this account. Try again tomorrow.',
   hostNotFound: 'This server was not found. Check its spelling, and that you are online.',

@@ -16,6 +16,7 @@ export const problem = {
   appPasswordNeeded: 'This provider needs an app password in place of your normal one.',
   passwordMissing: 'The password is no longer in the keychain. Enter it again.',
   keychainUnavailable: 'The keychain could not be read. Unlock the phone and try again.',
+  exportRefused: 'The server for older mail refused the login. Try again later.',
   serverBusy: 'The mail server is busy. Try again in a few minutes.',
   overQuota: 'The provider’s download limit was reached. Try again later.',
   folderMissing: 'The server has no such folder.',

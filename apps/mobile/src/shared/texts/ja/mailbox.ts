@@ -27,6 +27,7 @@ const failure: typeof english.failure = {
   passwordNeededAgain: invalid.passwordNeededAgain,
   loginDisabled:
     'このサーバーは、この接続ではパスワードを受け付けません。TLSをオンにしてください。すでにオンの場合、このプロバイダは使えません。',
+  exportRefused: '古いメール用のサーバーにログインできませんでした。時間をおいてお試しください。',
   serverBusy: 'サーバーが混み合っています。数分待ってから、もう一度お試しください。',
   overQuota: 'プロバイダがこのアカウントのダウンロードを一時停止しています。明日お試しください。',
   hostNotFound: 'サーバーが見つかりません。つづりと、インターネット接続をお確かめください。',

@@ -15,6 +15,7 @@ export const problem: typeof english = {
   appPasswordNeeded: 'このプロバイダでは、通常のパスワードではなくアプリパスワードが必要です。',
   passwordMissing: 'キーチェーンにパスワードがありません。もう一度入力してください。',
   keychainUnavailable: 'キーチェーンを読み取れません。端末のロックを解除してお試しください。',
+  exportRefused: '古いメール用のサーバーにログインできませんでした。時間をおいてお試しください。',
   serverBusy: 'メールサーバーが混み合っています。数分後にお試しください。',
   overQuota: 'プロバイダのダウンロード上限に達しました。時間をおいてお試しください。',
   folderMissing: 'このフォルダはサーバーにありません。',

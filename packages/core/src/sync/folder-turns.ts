@@ -1,61 +1,60 @@
 import { ImapError } from '../imap/imap-source';
 import type { Folder } from '../store/folders';
-import { FIRST_BATCH, LONG_TURN, SHARED_TURN } from './batch-sizes';
-import { FolderImport } from './folder-import';
-import type { Connection } from './plan-folder';
+import { FIRST_BATCH } from './batch-sizes';
+import { FolderImport, type FolderListener } from './folder-import';
+import type { ImportContext } from './plan-folder';
 
-export interface SessionListener {
-  onProgress(saved: number, remaining: number): void;
+/** Messages taken from a folder before the others get a turn; a switch costs three round trips. */
+const SHARED_TURN = 512;
+/** With no other folder waiting, this only bounds the list of UIDs in memory. */
+const LONG_TURN = 8192;
+
+export interface TurnsListener extends FolderListener {
+  /** After an interruption: whether to ask every folder for new mail and go on, or else to end. */
+  goesOn(): boolean;
   /** The other folders go on. */
   onFolderFailed(folder: string, error: ImapError): void;
+  /** Every folder was read, and only upgrades and refused messages are left. */
+  onCaughtUp?(): Promise<void>;
 }
 
 /** Takes a mailbox's folders in turns over one connection, so that newer mail comes first. */
-export class Session {
+export class FolderTurns {
   /** Whether the server has let us in. */
   hasLoggedIn = false;
-  /** Whether a pull has come that this session has not begun to serve. */
-  isPulled = false;
-
-  private readonly all: FolderImport[];
+  readonly all: FolderImport[];
   /** Those that have not failed. */
-  private working: FolderImport[];
+  working: FolderImport[];
+
   /** Those still to be asked for new mail. */
   private unchecked: FolderImport[];
   private opened: FolderImport | null = null;
+  private isCaughtUp = false;
 
   constructor(
-    private readonly connection: Connection,
+    private readonly context: ImportContext,
     folders: readonly Folder[],
-    private readonly listener: SessionListener,
+    private readonly listener: TurnsListener,
   ) {
-    const folderListener = {
-      onProgress: (saved: number) => listener.onProgress(saved, this.remaining),
-      isInterrupted: () => this.isPulled,
-    };
-    this.all = folders.map((folder) => new FolderImport(folder, connection, folderListener));
+    this.all = folders.map((folder) => new FolderImport(folder, context, listener));
     this.working = [...this.all];
     this.unchecked = [...this.all];
   }
 
-  get skipped(): number {
-    return this.all.reduce((sum, it) => sum + it.skipped.size + it.retries.length, 0);
-  }
-
-  private get remaining(): number {
-    return this.working.reduce((sum, folder) => sum + folder.remaining, 0);
-  }
-
-  /** Before the login no folder has been asked yet, so there is nothing to ask again. */
-  pull(): void {
-    this.isPulled = this.hasLoggedIn || this.connection.source.isOpen();
-  }
-
   /** Rejects when the connection or the database fails. */
   async run(): Promise<void> {
-    for (let folder = this.nextFolder(); folder; folder = this.nextFolder()) {
+    for (let isConnected = true; ;) {
+      await this.noteCaughtUp();
+      if (!isConnected) return;
+      if (this.listener.isInterrupted()) {
+        if (!this.listener.goesOn()) return;
+        this.unchecked = [...this.working];
+        this.isCaughtUp = false;
+      }
+      const folder = this.nextFolder();
+      if (!folder) return;
       try {
-        if (!(await this.takeTurn(folder))) return;
+        isConnected = await this.takeTurn(folder);
       } catch (error) {
         if (!(error instanceof ImapError) || !this.isAboutFolder(error)) throw error;
         this.hasLoggedIn = true;
@@ -66,17 +65,22 @@ export class Session {
     }
   }
 
+  private async noteCaughtUp(): Promise<void> {
+    if (this.isCaughtUp || this.unchecked.length > 0) return;
+    this.isCaughtUp = this.all.every((it) => this.working.includes(it) && it.isCaughtUp);
+    if (this.isCaughtUp) await this.listener.onCaughtUp?.();
+  }
+
   /** A quota is the whole account's, whichever command meets it. */
   private isAboutFolder(error: ImapError): boolean {
-    return this.connection.source.isOpen() && error.code !== 'overQuota';
+    return this.context.source.isOpen() && error.code !== 'overQuota';
   }
 
   private nextFolder(): FolderImport | undefined {
-    if (this.isPulled) this.unchecked = [...this.working];
-    this.isPulled = false;
     return (
       this.unchecked[0] ??
-      this.working.filter((it) => it.inLine > 0).sort(byNewestMail)[0] ??
+      this.working.filter((it) => it.inLine.imports > 0).sort(byNewestMail)[0] ??
+      this.working.find((it) => it.inLine.upgrades > 0) ??
       this.working.filter((it) => it.retries.length > 0).sort(bySafestRetry)[0]
     );
   }
@@ -87,12 +91,14 @@ export class Session {
     const found = isCheck || this.opened !== folder ? await folder.open() : 0;
     this.opened = folder;
     this.hasLoggedIn = true;
+    if (isCheck && (found === 0 || folder.inLine.imports === 0)) return true;
+    if (folder.inLine.imports + folder.inLine.upgrades === 0) {
+      return folder.retries.length === 0 || folder.retry();
+    }
 
     const othersWait =
-      this.unchecked.length > 0 || this.working.some((it) => it !== folder && it.inLine > 0);
-    if (isCheck && found === 0) return true;
-    if (folder.inLine === 0) return othersWait || folder.retry();
-
+      this.unchecked.length > 0 ||
+      this.working.some((it) => it !== folder && it.inLine.imports > 0);
     // A first look at each folder's mail tells which of them holds the newest.
     const share = folder.reached === null ? Math.min(found || Infinity, FIRST_BATCH) : SHARED_TURN;
     await folder.importNext(othersWait ? share : LONG_TURN);
