@@ -149,8 +149,9 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     const fact = own[worths.indexOf(factWorth)] ?? null;
     const isOld = factWorth === OLD_VALUE_WORTH;
     const shape = isOld ? 0 : shapeWorth(body.slice(span.start, span.end), fact !== null, focus);
-    const tells = !isOld && shape + factWorth + wordWorth > 0;
-    const baseWorth = shape + WORTH.first / (1 + pieces.length / 2) + (tells ? carried : 0);
+    const isDetail = !isOld && shape + factWorth > 0;
+    const tells = isDetail || (!isOld && wordWorth > 0);
+    const baseWorth = shape + WORTH.first / (1 + pieces.length / 2) + (isDetail ? carried : 0);
     // A piece with a fact of its own heads nothing.
     carried = WORTH.carried * (fact ? Math.min(carried, wordWorth) : Math.max(carried, wordWorth));
     return { ...span, hits: ownHits, fact, factWorth, wordWorth, baseWorth, tells };
