@@ -17,6 +17,8 @@ interface ChipProps {
   selected?: boolean;
   /** Makes the chip a switch, with a tick while it is on. */
   checked?: boolean;
+  /** Its words matter in full, so it grows instead of cutting them. */
+  wraps?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
@@ -29,6 +31,7 @@ export function Chip({
   trailing,
   onPress,
   selected = checked,
+  wraps = !onPress,
   accessibilityLabel,
   testID,
 }: ChipProps): ReactElement {
@@ -48,7 +51,7 @@ export function Chip({
       <Text
         variant="small"
         color={tinted ? 'accentText' : 'text'}
-        numberOfLines={onPress ? 1 : undefined}
+        numberOfLines={wraps ? undefined : 1}
         maxFontSizeMultiplier={maxTextScale.chip}
         style={styles.label}
       >

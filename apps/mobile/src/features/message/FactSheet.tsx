@@ -1,3 +1,4 @@
+import type { Message } from '@mailsearch/core';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
@@ -15,17 +16,18 @@ import { actionFor, type FactAction, type TappableFact } from './fact-action';
 const ICONS = { call: Phone, open: ExternalLink };
 
 interface FactSheetProps {
-  kind: TappableFact['kind'];
-  /** As the mail writes it. */
-  written: string;
+  message: Message;
+  fact: TappableFact;
   onClose(): void;
 }
 
 /** Shows a fact whole. Nothing in a mail is opened or dialled but from here. */
-export function FactSheet({ kind, written, onClose }: FactSheetProps): ReactElement {
+export function FactSheet({ message, fact, onClose }: FactSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const action = actionFor(kind, written);
+  const { kind, field, start, end } = fact;
+  const written = (field === 'body' ? message.bodyText : message.subject).slice(start, end);
+  const action = actionFor(fact);
   const copy = (): void => {
     onClose();
     void copyText(t, written);

@@ -149,16 +149,7 @@ export function MessageReader({
           onTop={() => list.current?.scrollToTop({ animated: false })}
         />
       )}
-      {tapped && (
-        <FactSheet
-          kind={tapped.kind}
-          written={(tapped.field === 'body' ? body : message.subject).slice(
-            tapped.start,
-            tapped.end,
-          )}
-          onClose={() => setTapped(null)}
-        />
-      )}
+      {tapped && <FactSheet message={message} fact={tapped} onClose={() => setTapped(null)} />}
     </Page>
   );
 }

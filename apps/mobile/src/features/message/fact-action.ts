@@ -21,23 +21,18 @@ export interface FactAction {
   host?: string;
 }
 
-function siteOf(written: string): FactAction | null {
+/** Only a web page or a plain number: mail must not reach other apps, or dial a service code. */
+export function actionFor({
+  kind,
+  value,
+}: Pick<TappableFact, 'kind' | 'value'>): FactAction | null {
+  if (kind === 'phone' && /^\+?\d+$/.test(value)) return { kind: 'call', url: `tel:${value}` };
+  if (kind !== 'link') return null;
   try {
-    const hasScheme = /^[a-z][a-z+-]*:(?!\d)/i.test(written);
-    const { protocol, href, hostname } = new URL(hasScheme ? written : `https://${written}`);
+    const { protocol, href, hostname } = new URL(value);
     return /^https?:$/.test(protocol) ? { kind: 'open', url: href, host: hostname } : null;
   } catch {
     // What is no address can still be copied.
     return null;
   }
-}
-
-/** Only a web page or a plain number: mail must not reach other apps, or dial a service code. */
-export function actionFor(kind: TappableFact['kind'], written: string): FactAction | null {
-  if (kind === 'link') return siteOf(written);
-  if (kind !== 'phone') return null;
-  // "+44 (0)20 …" is dialled without its 0.
-  const number = written.normalize('NFKC').replace(/^(\+\d+\s*)\(0\)/, '$1');
-  const [dialled = ''] = number.split(/[a-z]/i);
-  return { kind: 'call', url: `tel:${dialled.replace(/(?!^\+)\D/g, '')}` };
 }

@@ -109,6 +109,7 @@ function UndoChip({ action, ...chip }: UndoChipProps): ReactElement {
   return (
     <Chip
       selected
+      wraps
       accessibilityLabel={`${chip.label}, ${action ?? t('search.remove')}`}
       trailing={<Icon icon={X} size="small" color="accentText" />}
       {...chip}

@@ -74,3 +74,7 @@ export function highlightsOf(hits: readonly Hit[]): Highlight[] {
 export function within<Inner extends Span>(spans: readonly Inner[], outer: Span): Inner[] {
   return spans.filter(({ start, end }) => start >= outer.start && end <= outer.end);
 }
+
+export function lengthOfAll(spans: readonly Span[]): number {
+  return spans.reduce((sum, { start, end }) => sum + end - start, 0);
+}

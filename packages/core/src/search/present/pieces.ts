@@ -1,6 +1,6 @@
 import { isWithin, sentenceAround } from '../../insight/passage';
-import type { Span } from '../../model';
-import { within } from './hits';
+import type { Fact, Span } from '../../model';
+import { lengthOfAll, within } from './hits';
 
 // A piece is what can be read alone: a sentence, or a value with its label.
 
@@ -10,17 +10,21 @@ const ANNOUNCES = /[:：】］]$/;
 const NO_LABEL = /[\d０-９,、.!?。！？]|様$/;
 const LONGEST_LABEL = 36;
 
+export const CLOCK = /[\d０-９](?:[:：][\d０-９]{2}|\s?[ap]\.?m\b|時(?!間))/i;
 export const LABELLED = /^[^:：]{1,24}(?::\s|：)/;
 
 /** Cuts a part of a body into pieces, none of which ends inside a fact. Facts are in order. */
-export function piecesOf(body: string, part: Span, facts: readonly Span[]): Span[] {
+export function piecesOf(body: string, part: Span, facts: readonly Fact[]): Span[] {
   const textOf = ({ start, end }: Span): string => body.slice(start, end);
   function isLabelOf(label: Span, value: Span): boolean {
     if (label.end - label.start > LONGEST_LABEL) return false;
     if (ANNOUNCES.test(textOf(label))) return !LABELLED.test(textOf(value));
     const own = within(facts, value);
-    const covered = own.reduce((sum, { start, end }) => sum + end - start, 0);
-    const isBare = own[0]?.start === value.start && 2 * covered > value.end - value.start;
+    // A day alone on its line heads the times below it.
+    const day = within(facts, label).find(({ kind }) => kind === 'day');
+    if (day?.start === label.start && day.end === label.end)
+      return own.every(({ kind }) => kind !== 'day') && CLOCK.test(textOf(value));
+    const isBare = own[0]?.start === value.start && 2 * lengthOfAll(own) > value.end - value.start;
     return isBare && !NO_LABEL.test(textOf(label));
   }
 

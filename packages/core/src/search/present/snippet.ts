@@ -3,7 +3,7 @@ import { characterStart } from '../../text/characters';
 import { hasUnspaced } from '../../text/scripts';
 import type { Focus, Snippet } from '../search-result';
 import { densestStretch } from './closeness';
-import { focusHits, highlightsOf, within } from './hits';
+import { focusHits, highlightsOf, lengthOfAll, within } from './hits';
 import { factSpans, gainOf, readPieces, type Piece } from './telling';
 
 export const GAP = ' … ';
@@ -26,8 +26,7 @@ interface Cut extends Span {
 }
 
 const lengthOf = ({ start, end }: Span): number => end - start;
-const lengthOfAll = (cuts: readonly Cut[]): number =>
-  cuts.reduce((sum, cut) => sum + lengthOf(cut) + GAP.length, 0);
+const roomTakenBy = (cuts: readonly Cut[]): number => lengthOfAll(cuts) + cuts.length * GAP.length;
 
 /** What a piece is there for: its fact and its words if both fit, or else the one worth more. */
 function coreOf(piece: Piece, room: number): Span {
@@ -65,15 +64,14 @@ function cutTo(body: string, piece: Piece, room: number): Cut {
 /** The best piece, and then those that tell most beside it. */
 function ranked(pieces: readonly Piece[], focus: Focus): { piece: Piece; gain: number }[] {
   const order: { piece: Piece; gain: number }[] = [];
-  const telling = pieces.filter(({ tells }) => tells);
-  for (let left = telling.length > 0 ? telling : pieces.slice(0, 1); order.length < MAX_PIECES;) {
+  for (let left = pieces; order.length < MAX_PIECES;) {
     const chosen = order.map(({ piece }) => piece);
     const gains = left.map((piece) => gainOf(piece, chosen, focus));
     const gain = Math.max(0, ...gains);
     const piece = left[gains.indexOf(gain)];
     if (!piece || gain === 0) break;
     order.push({ piece, gain });
-    left = left.filter((other) => other !== piece);
+    left = left.filter((other) => other !== piece && other.tells);
   }
   return order;
 }
@@ -86,7 +84,7 @@ function fill(body: string, pieces: readonly Piece[], focus: Focus, room: number
   const kept = rival ? Math.min(lengthOf(rival) + GAP.length, room * LEAST_SHARE) : 0;
   const cuts = [cutTo(body, best.piece, Math.floor(room - kept))];
   for (const { piece } of rest) {
-    const left = room - lengthOfAll(cuts);
+    const left = room - roomTakenBy(cuts);
     if (lengthOf(piece) <= left || (piece === rival && left + GAP.length >= Math.floor(kept)))
       cuts.push(cutTo(body, piece, left));
   }
@@ -94,7 +92,7 @@ function fill(body: string, pieces: readonly Piece[], focus: Focus, room: number
   const isShown = (piece?: Piece): boolean => cuts.some((cut) => cut.piece === piece);
   pieces.forEach((piece, index) => {
     const isGap = !isShown(piece) && isShown(pieces[index - 1]) && isShown(pieces[index + 1]);
-    if (isGap && lengthOf(piece) <= room - lengthOfAll(cuts)) cuts.push(cutTo(body, piece, room));
+    if (isGap && lengthOf(piece) <= room - roomTakenBy(cuts)) cuts.push(cutTo(body, piece, room));
   });
   return cuts;
 }
@@ -103,7 +101,7 @@ function fill(body: string, pieces: readonly Piece[], focus: Focus, room: number
 function readingOn(body: string, cuts: Cut[], pieces: readonly Piece[], room: number): Cut[] {
   const all = [...cuts];
   for (let last = all[all.length - 1]; last && last.end === last.piece.end;) {
-    const left = room - lengthOfAll(all);
+    const left = room - roomTakenBy(all);
     const next = pieces[pieces.indexOf(last.piece) + 1];
     if (!next || left < room * LEAST_SHARE || all.some(({ piece }) => piece === next)) break;
     last = { ...cutTo(body, { ...next, fact: null, hits: [] }, left), piece: next };
@@ -169,7 +167,7 @@ export function snippetOf(message: Message, focus: Focus): { snippet: Snippet; l
   const room =
     first && hasUnspaced(body.slice(first.start, first.end)) ? ROOM.unspaced : ROOM.spaced;
   const ownCuts = fill(body, own, focus, quoted.length > 0 ? room / 2 : room);
-  const left = room - lengthOfAll(ownCuts);
+  const left = room - roomTakenBy(ownCuts);
   const quotedCuts = fill(body, quoted, focus, left);
   const chosen = [...arranged(ownCuts, room), ...arranged(quotedCuts, left)];
   const cuts = readingOn(body, chosen, quotedCuts.length > 0 ? quoted : own, room);

@@ -6,8 +6,8 @@ import type { Focus } from '../search-result';
 import { densestStretch, type Hit } from './closeness';
 import { greetingLength, isCourtesy } from './courtesies';
 import { factWeigher, OLD_VALUE_WORTH } from './fact-worth';
-import { termHits, within } from './hits';
-import { LABELLED, piecesOf } from './pieces';
+import { lengthOfAll, termHits, within } from './hits';
+import { CLOCK, LABELLED, piecesOf } from './pieces';
 
 /** A mail gives its news early. Further down, only what stands around a match is read. */
 const OPENING_LENGTH = 1500;
@@ -38,7 +38,6 @@ const GREETED_PIECES = 3;
 /** Longer than this many times the text above it, what follows a footer is the mail itself. */
 const SMALL_PRINT_RATIO = 2;
 const NUMBER = /[\d０-９]/;
-const CLOCK = /[\d０-９](?:[:：][\d０-９]{2}|\s?[ap]\.?m\b|時(?!間))/i;
 
 export interface Piece extends Span {
   hits: Hit[];
@@ -48,7 +47,7 @@ export interface Piece extends Span {
   wordWorth: number;
   /** What it is worth for its shape and its place. */
   baseWorth: number;
-  /** It has a fact that holds, a word of the question, a number or a label. */
+  /** It has a fact that holds, a number, a label, or a word that the subject and sender lack. */
   tells: boolean;
 }
 
@@ -89,15 +88,13 @@ function worthReading(parts: readonly Span[], hits: readonly Hit[], asked?: Span
 }
 
 /** Each of the question's words that the mail has, with its share of them all. */
-function wordShares(message: Message, focus: Focus, hits: readonly Hit[]): Map<number, number> {
-  const known = termHits(`${message.subject}\n${message.from.name}`, focus);
-  const worths = new Map([...known, ...hits].map(({ key, worth }) => [key, worth]));
+function wordShares(hits: readonly Hit[], known: ReadonlySet<number>): Map<number, number> {
+  const worths = new Map(hits.map(({ key, worth }) => [key, worth]));
   const total = [...worths.values()].reduce((sum, worth) => sum + worth, 0) || 1;
-  const isKnown = (key: number): boolean => known.some((hit) => hit.key === key);
   return new Map(
     [...worths].map(([key, worth]) => [
       key,
-      (worth / total) * (isKnown(key) ? WORTH.knownWord : 1),
+      (worth / total) * (known.has(key) ? WORTH.knownWord : 1),
     ]),
   );
 }
@@ -135,7 +132,9 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     message.facts.filter(({ field }) => field === 'body'),
     parts,
   );
-  const shares = wordShares(message, focus, hits);
+  const headHits = termHits(`${message.subject}\n${message.from.name}`, focus);
+  const known = new Set(headHits.map(({ key }) => key));
+  const shares = wordShares([...headHits, ...hits], known);
   const weigh = factWeigher(message, focus);
   const pieces: Piece[] = [];
   let opening: Span | undefined;
@@ -150,7 +149,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     const isOld = factWorth === OLD_VALUE_WORTH;
     const shape = isOld ? 0 : shapeWorth(body.slice(span.start, span.end), fact !== null, focus);
     const isDetail = !isOld && shape + factWorth > 0;
-    const tells = isDetail || (!isOld && wordWorth > 0);
+    const tells = isDetail || (!isOld && keys.some((key) => !known.has(key)));
     const baseWorth = shape + WORTH.first / (1 + pieces.length / 2) + (isDetail ? carried : 0);
     // A piece with a fact of its own heads nothing.
     carried = WORTH.carried * (fact ? Math.min(carried, wordWorth) : Math.max(carried, wordWorth));
@@ -164,12 +163,12 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
   )) {
     const partFacts = within(facts, part);
     const partHits = within(hits, part);
+    const wholes = piecesOf(body, part, partFacts);
     // A scrap after a footer is more of it, once the mail has had its say.
-    const said = pieces.reduce((sum, { start, end }) => sum + end - start, 0);
     const isSmallPrint =
-      part.end - part.start < SMALL_PRINT_RATIO * said &&
+      lengthOfAll(wholes) < SMALL_PRINT_RATIO * lengthOfAll(pieces) &&
       message.footers.some(({ end }) => end === part.start);
-    piecesOf(body, part, partFacts).forEach((whole, index) => {
+    wholes.forEach((whole, index) => {
       opening ??= whole;
       const own = within(partFacts, whole);
       const span = substanceOf(message, whole, own, index);
