@@ -4,7 +4,7 @@ import { freePort, listenOnLoopback } from '@mailsearch/testkit/loopback';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { expectFound, keychainItems, mailAbout } from './support/mail';
-import { button, enterAddress, field, fillMailboxForm } from './support/mailbox-form';
+import { addMailbox, button, enterAddress, field, fillMailboxForm } from './support/mailbox-form';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -121,7 +121,34 @@ test('keychain unavailable', async ({ page, fakeImap }) => {
 test('a folder that does not exist is named', async ({ page, dovecot }) => {
   await fillMailboxForm(page, dovecot.account);
   await field(page, 'Another folder').fill('領収書');
-  await expectRefusal(page, dovecot.account, 'no folder named “領収書”');
+  await expectRefusal(
+    page,
+    dovecot.account,
+    /no folder named “領収書”[^]*said: “Mailbox doesn't exist/,
+  );
   await button(page, 'Remove 領収書').click();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test("Yahoo! JAPAN's refusal points to its IMAP switch", async ({ page, network, fakeImap }) => {
+  network.hosts['imap.mail.yahoo.co.jp'] = (_to, listener) =>
+    fakeImap.openSocket(fakeImap.account, listener);
+  await enterAddress(page, 'kai@yahoo.co.jp');
+  await field(page, 'App password').fill('secret');
+  await button(page, 'Import mail').click();
+  await expect(page.getByRole('alert')).toContainText('while IMAP access is off');
+});
+
+test('a user name that is too short is named', async ({ page, fakeImap }) => {
+  await fillMailboxForm(page, fakeImap.account);
+  await field(page, 'User name (optional)').fill('owner');
+  await expectRefusal(page, fakeImap.account, '“owner” may be too short');
+});
+
+test('a login that is already added names its other address', async ({ page, fakeImap }) => {
+  await addMailbox(page, fakeImap.account);
+  await fillMailboxForm(page, { ...fakeImap.account, userName: 'alias@example.com' });
+  await field(page, 'User name (optional)').fill(fakeImap.account.userName);
+  await button(page, 'Import mail').click();
+  await expect(page.getByRole('alert')).toContainText('under the address “owner@example.com”');
 });

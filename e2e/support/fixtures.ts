@@ -10,6 +10,8 @@ interface Fixtures {
   answers: PreviewOptions['answers'];
   /** Option: the ISO time at which the page's clock starts. It runs on from there. */
   now: string | undefined;
+  /** Option: what stands before the names of Dovecot's folders, such as `INBOX.`. */
+  folderPrefix: string;
   network: Network;
   dovecot: Dovecot;
   fakeImap: ListeningFakeImap;
@@ -19,6 +21,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   answers: [undefined, { option: true }],
   now: [undefined, { option: true }],
+  folderPrefix: ['', { option: true }],
 
   network: async ({}, use) => {
     const network = await createNetwork();
@@ -52,8 +55,8 @@ export const test = base.extend<Fixtures>({
     expect(crashes, 'uncaught errors in the page').toEqual([]);
   },
 
-  dovecot: async ({}, use) => {
-    const dovecot = await startDovecot();
+  dovecot: async ({ folderPrefix }, use) => {
+    const dovecot = await startDovecot({ prefix: folderPrefix });
     await use(dovecot);
     await dovecot.stop();
   },

@@ -73,3 +73,21 @@ it('reports an untrusted or unreachable server, and keeps the mail', async () =>
   await dovecot.pause();
   expect(await runImport()).toEqual({ saved: 0, total: 2, status: 'error', error: 'refused' });
 });
+
+it('finds a typed folder under the prefix, on each refresh and once it appears', async () => {
+  await dovecot.stop();
+  dovecot = await startDovecot({ prefix: 'INBOX.' });
+  dovecot.deliver([mail('Rent')]);
+  dovecot.deliver([mail('Reply')], { folder: 'INBOX.Sent' });
+  const fine = { status: 'idle', error: null };
+  expect(await runImport({ folders: ['INBOX', 'Sent'] })).toEqual({ saved: 2, total: 2, ...fine });
+
+  dovecot.deliver([mail('Second reply')], { folder: 'INBOX.Sent' });
+  const folders = ['INBOX', 'Sent', 'trips'];
+  expect(await runImport({ folders })).toMatchObject({
+    saved: 1,
+    error: expect.stringMatching(/^folderMissing: trips: [^;]+$/),
+  });
+  dovecot.deliver([mail('Ferry')], { folder: 'INBOX.Trips' });
+  expect(await runImport({ folders })).toEqual({ saved: 1, total: 4, ...fine });
+});

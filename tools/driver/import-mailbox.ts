@@ -3,6 +3,7 @@ import {
   cleanFolders,
   editEffects,
   MailboxError,
+  openedFolders,
   statusAfter,
   type Archive,
   type ImportReport,
@@ -43,14 +44,13 @@ async function run(archive: Archive, secrets: Secrets, request: ImportRequest): 
     all.filter((mailbox) => mailbox !== known),
   );
   // A refresh removes no mail, so the folders imported before stay.
-  const kept = Object.keys(known?.uidValidityByFolder ?? {});
+  const kept = known ? openedFolders(known) : [];
   const folders = [...new Set([...kept, ...cleanFolders(request.folders)])];
   const settings = { email, userName: user, password, host, port, tls: true, folders };
   if (!known) return (await archive.mailboxes.add(settings, OPTIONS)).imported;
 
-  const { replacesAccount, addedFolders, removedFolders } = editEffects(known, settings);
-  if (replacesAccount) settings.email = known.email;
-  if (settings.email !== known.email || addedFolders.length + removedFolders.length > 0) {
+  const { unopenedFolders, removedFolders } = editEffects(known, settings);
+  if (email !== known.email || unopenedFolders.length + removedFolders.length > 0) {
     return (await archive.mailboxes.edit(known.id, settings, OPTIONS)).imported;
   }
   // This keychain lives in memory, so each request brings the password.

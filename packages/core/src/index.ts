@@ -14,9 +14,20 @@ export * from './settings/server-form';
 export { NewerSchemaError } from './store/open-store';
 export { StorageError, type UpkeepProgress } from './store/store';
 export type * from './sync/importer';
-export { PLAIN_PORT, providerOf, TLS_PORT, unusableReason, type Provider } from './imap/providers';
-export * from './mailboxes/all-mail';
-export { cleanAddress, cleanFolders, cleanHost, INBOX } from './mailboxes/clean-input';
+export { INBOX, mainFolderRole } from './folder-roles';
+export {
+  isGmail,
+  PLAIN_PORT,
+  providerOf,
+  splitAddress,
+  TLS_PORT,
+  unusableReason,
+  type Provider,
+} from './imap/providers';
+export * from './mailboxes/extra-folders';
+export * from './mailboxes/login-hint';
+export * from './mailboxes/new-address';
+export { cleanAddress, cleanFolders, cleanHost } from './mailboxes/clean-input';
 export * from './mailboxes/edit-effects';
 export * from './mailboxes/form-schema';
 export * from './mailboxes/mailbox-types';

@@ -17,6 +17,8 @@ export interface DovecotOptions {
   certificate?: ServerCertificate;
   /** Turn it off in benchmarks: it writes all traffic to disk. */
   protocolLog?: boolean;
+  /** Stands before every folder's name but INBOX, as `INBOX.` does on many hosts. */
+  prefix?: string;
 }
 
 /** The default user's INBOX unless it says otherwise. */
@@ -76,6 +78,7 @@ export async function startDovecot({
   users = { [TEST_LOGIN.userName]: TEST_LOGIN.password },
   certificate,
   protocolLog = true,
+  prefix = '',
 }: DovecotOptions = {}): Promise<Dovecot> {
   const { ca, trusted } = await testCertificates();
   const { cert, key } = certificate ?? trusted;
@@ -93,7 +96,7 @@ export async function startDovecot({
   }
   const files = { 'ca.pem': ca, 'cert.pem': cert, 'key.pem': key, passwd: passwordFile(users) };
   for (const [name, text] of Object.entries(files)) fs.writeFileSync(join(root, name), text);
-  fs.writeFileSync(configFile, dovecotConfig(root, port, owner, protocolLog));
+  fs.writeFileSync(configFile, dovecotConfig(root, port, owner, protocolLog, prefix));
 
   let end = await runDovecot(configFile, port);
   let delivered = 0;

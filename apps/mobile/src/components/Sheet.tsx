@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -14,6 +14,8 @@ import { radius, size, spacing, spring, themedStyles } from '@/shared/theme';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
+/** Longer than a double tap, whose second half would land on whatever the sheet puts under it. */
+const OPENING_MS = 500;
 const FILL = { flex: 1 };
 
 export interface SheetProps extends PropsWithChildren {
@@ -47,6 +49,11 @@ function Panel({ title, message, onClose, children }: Omit<SheetProps, 'visible'
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(useWindowDimensions().height / 2);
   useEffect(() => drop.set(withSpring(0, spring)), [drop]);
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -80,6 +87,7 @@ function Panel({ title, message, onClose, children }: Omit<SheetProps, 'visible'
           {children}
         </ScrollView>
       </Animated.View>
+      {isOpening && <View collapsable={false} style={styles.shield} />}
     </GestureHandlerRootView>
   );
 }
@@ -87,6 +95,7 @@ function Panel({ title, message, onClose, children }: Omit<SheetProps, 'visible'
 const useStyles = themedStyles((colors) => ({
   ground: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   scrim: { position: 'absolute', inset: spacing.none, backgroundColor: colors.scrim },
+  shield: { position: 'absolute', inset: spacing.none },
   panel: {
     width: '100%',
     maxWidth: size.form,

@@ -11,5 +11,3 @@ function encodeRun(run: string): string {
 export function encodeFolderName(name: string): string {
   return name.replace(/&|[^ -~]+/g, encodeRun);
 }
-
-export const INBOX = 'INBOX';

@@ -1,12 +1,9 @@
-import { INBOX } from '../imap/folder-name';
+import { INBOX } from '../folder-roles';
+import { withoutInvisible } from '../text/characters';
 
-export { INBOX };
-
-/** Spaces of any width, and the invisible marks that come along when text is pasted. */
-const BLANKS = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g;
-
+/** Spaces of any width go, and the invisible marks that come along when text is pasted. */
 function withoutBlanks(text: string): string {
-  return text.normalize('NFKC').replace(BLANKS, '');
+  return withoutInvisible(text.normalize('NFKC')).replace(/\s/g, '');
 }
 
 /** A Japanese keyboard types 。 for a dot and ー for a hyphen. */
@@ -39,11 +36,11 @@ export function cleanPort(typed: string): string {
 
 /** Capitals stay, since a server may tell them apart. */
 export function cleanUserName(typed: string): string | null {
-  return typed.normalize('NFKC').trim() || null;
+  return withoutInvisible(typed.normalize('NFKC')).trim() || null;
 }
 
-/** Google shows its app passwords in groups of four; the spaces are not part of them. */
-export function cleanGmailPassword(typed: string): string {
+/** A generated password holds no space, though it may be shown in groups or copied with one. */
+export function cleanAppPassword(typed: string): string {
   return withoutBlanks(typed);
 }
 

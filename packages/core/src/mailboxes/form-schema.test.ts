@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { loginNames, providerOf } from '../imap/providers';
 import { mailboxFormSchema, mailboxFormValues } from './form-schema';
+import { loginHint } from './login-hint';
+import { formValuesFor } from './new-address';
 
 const typed = {
   ...mailboxFormValues(),
@@ -52,6 +54,11 @@ describe('input as it is typed', () => {
     expect(clean({ host: 'imap.gmail.com', password }).password).toBe('abcdefghijklmnop');
   });
 
+  it.each(['icloud.com', 'yahoo.co.uk', 'aol.com'])('drops a space pasted at %s', (domain) => {
+    const password = ' abcd-efgh-ijkl-mnop \n';
+    expect(clean({ email: `owner@${domain}`, password }).password).toBe('abcd-efgh-ijkl-mnop');
+  });
+
   it('keeps other passwords byte for byte, but for a pasted line end', () => {
     const password = ' "ｐａｓｓ\\ wörd" 合言葉 ';
     expect(clean({ password }).password).toBe(password);
@@ -99,6 +106,9 @@ describe('errors', () => {
     ['email', 'a@b@example.com', 'emailInvalid'],
     ['email', 'Owner@Outlook.JP', 'oauthOnly'],
     ['email', 'owner@hotmail.co.jp', 'oauthOnly'],
+    ['email', 'owner@live.com.au', 'oauthOnly'],
+    ['email', 'owner@hotmail.fr', 'oauthOnly'],
+    ['host', 'Outlook.Office365.com', 'oauthOnly'],
     ['email', 'owner＠１６３.com', 'idCommandNeeded'],
     ['email', `${'a'.repeat(300)}@example.com`, 'tooLong'],
     ['password', 'one\r\nA2 DELETE INBOX', 'controlCharacter'],
@@ -123,7 +133,7 @@ describe('errors', () => {
 });
 
 describe('editing', () => {
-  const mailbox = { ...clean({}), loginName: 'owner@example.com' };
+  const mailbox = { ...clean({}), loginName: 'owner@example.com', uidValidityByFolder: {} };
   const values = mailboxFormValues(mailbox);
 
   it.each([{}, { folders: ['Work'] }, { userName: 'owner@example.com' }])(
@@ -149,6 +159,17 @@ describe('presets', () => {
     ['me.com', 'imap.mail.me.com'],
     ['yahoo.co.jp', 'imap.mail.yahoo.co.jp'],
     ['yahoo.com', 'imap.mail.yahoo.com'],
+    ['ymail.com', 'imap.mail.yahoo.com'],
+    ['yahoo.co.uk', 'imap.mail.yahoo.com'],
+    ['yahoo.com.au', 'imap.mail.yahoo.com'],
+    ['yahoo.ca', 'imap.mail.yahoo.com'],
+    ['verizon.net', 'imap.aol.com'],
+    ['fastmail.fm', 'imap.fastmail.com'],
+    ['btinternet.com', 'mail.btinternet.com'],
+    ['i.softbank.jp', 'imap.softbank.jp'],
+    ['yahoo.jp', undefined],
+    ['yahoo.ne.jp', undefined],
+    ['yahoo.example.com', undefined],
     ['example.com', undefined],
     ['notgmail.com', undefined],
     ['gmail.com.example.com', undefined],
@@ -164,4 +185,40 @@ describe('presets', () => {
   ])('logs %s in with the user name %s as %j', (email, userName, names) => {
     expect(loginNames({ email, userName })).toEqual(names);
   });
+});
+
+describe('a new domain', () => {
+  const edited = {
+    ...clean({ email: 'kai@wrok.example', userName: 'kai', port: '1993', folders: ['Work'] }),
+    loginName: 'kai',
+  };
+  const blank = (email, host = '') => ({ ...mailboxFormValues(), email, host });
+
+  it.each([undefined, edited])('starts from its preset, or from nothing (%#)', (mailbox) => {
+    expect(formValuesFor('Kai＠Gmail.com', mailbox)).toEqual(
+      blank('Kai＠Gmail.com', 'imap.gmail.com'),
+    );
+    expect(formValuesFor('kai@other.example', mailbox)).toEqual(blank('kai@other.example'));
+  });
+
+  it("keeps a mailbox's server through a corrected typo, but only with its login", () => {
+    const email = 'kai@work.example';
+    expect(formValuesFor(email, edited)).toEqual({ ...mailboxFormValues(edited), email });
+    const byAddress = { ...edited, userName: null, loginName: edited.email };
+    expect(formValuesFor(email, byAddress)).toEqual(blank(email));
+  });
+});
+
+it.each([
+  [{ password: 'secret ' }, 'spaceInPassword'],
+  [{}, 'userNameNeeded'],
+  [{ userName: 'owner' }, 'userNameTooShort'],
+  [{ email: 'owner@gmail.com', userName: 'owner' }, 'userNameTooShort'],
+  [{ userName: 'other@example.com' }, 'userNameWrong'],
+  [{ email: 'owner@icloud.com', userName: 'owner' }, 'appPassword'],
+  [{ email: 'owner@yahoo.co.jp' }, 'imapSwitch'],
+  [{ host: 'imap.gmail.com' }, 'appPassword'],
+  [{ email: 'owner@comcast.net' }, 'providerRules'],
+])('explains a refused login with %j as %s', (changes, hint) => {
+  expect(loginHint(clean(changes))).toBe(hint);
 });

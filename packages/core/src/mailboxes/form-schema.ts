@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { INBOX } from '../folder-roles';
 import {
   PLAIN_PORT,
   providerOf,
@@ -8,13 +9,12 @@ import {
 } from '../imap/providers';
 import {
   cleanAddress,
+  cleanAppPassword,
   cleanFolders,
-  cleanGmailPassword,
   cleanHost,
   cleanPassword,
   cleanPort,
   cleanUserName,
-  INBOX,
 } from './clean-input';
 import { editEffects } from './edit-effects';
 import type { MailboxSettings, StoredMailbox } from './mailbox-types';
@@ -75,7 +75,8 @@ const portRule: Rule<string> = (port) =>
 const hostRule: Rule<ReturnType<typeof cleanHost>> = ({ host, port }) => {
   if (host === '') return 'hostRequired';
   const isValid = HOST_NAME.test(host) || z.regexes.ipv6.test(host);
-  return textRule(host) ?? (isValid ? portRule(port ?? '') : 'hostInvalid');
+  if (!isValid) return textRule(host) ?? 'hostInvalid';
+  return textRule(host) ?? unusableReason('', host) ?? portRule(port ?? '');
 };
 
 const foldersRule: Rule<string[]> = (folders) => {
@@ -100,7 +101,10 @@ export function mailboxFormSchema(
 
   return z
     .object({
-      email: z.string().transform(cleanAddress).superRefine(check(emailRule)),
+      email: z
+        .string()
+        .transform(cleanAddress)
+        .superRefine(check((email) => (email === edited?.email ? null : emailRule(email)))),
       password: z.string().transform(cleanPassword).superRefine(check(passwordRule)),
       host: z.string().transform(cleanHost).superRefine(check(hostRule)),
       port: z.string().transform(cleanPort).superRefine(check(portRule)),
@@ -112,12 +116,12 @@ export function mailboxFormSchema(
       folders: z.array(z.string()).transform(cleanFolders).superRefine(check(foldersRule)),
     })
     .transform(({ host: { host, port: pastedPort }, port, password, ...fields }, context) => {
-      const isGmail = providerOf(fields.email, host)?.id === 'gmail';
+      const isGenerated = providerOf(fields.email, host)?.needs === 'appPassword';
       const settings: MailboxSettings = {
         ...fields,
         host,
         port: Number(pastedPort ?? port) || (fields.tls ? TLS_PORT : PLAIN_PORT),
-        password: isGmail ? cleanGmailPassword(password) : password,
+        password: isGenerated ? cleanAppPassword(password) : password,
       };
       if (settings.password === '' && (!edited || editEffects(edited, settings).needsPassword)) {
         const message: MailboxFormError = edited ? 'passwordNeededAgain' : 'passwordRequired';

@@ -6,13 +6,14 @@ import { SETTINGS } from './migrations/003-settings';
 import { MAIL } from './migrations/004-mail';
 import { STORIES } from './migrations/005-stories';
 import { REFRESH } from './migrations/006-refresh';
+import { FOLDER_OFFERS } from './migrations/007-folder-offers';
 import { reviewAllPlaces } from './places';
 import { listStaleMail } from './rebuild';
 import { queueDatabase, transact, type Sql, type Store } from './store';
 import { createUpkeep } from './upkeep';
 
 /** Position + 1 is the schema version. A released migration never changes: add the next one. */
-const MIGRATIONS = [MAILBOXES, MESSAGES, SETTINGS, MAIL, STORIES, REFRESH];
+const MIGRATIONS = [MAILBOXES, MESSAGES, SETTINGS, MAIL, STORIES, REFRESH, FOLDER_OFFERS];
 
 export class NewerSchemaError extends Error {
   constructor() {

@@ -1,6 +1,5 @@
-import { INBOX } from '../imap/folder-name';
+import { INBOX, mainFolderRole } from '../folder-roles';
 import { ImapError, type FolderState, type ImapSource } from '../imap/imap-source';
-import { ALL_MAIL_NAMES } from '../imap/providers';
 import type { Pace } from '../pacing';
 import {
   clearFolder,
@@ -57,7 +56,7 @@ interface Listing {
 
 /** Whether new mail is delivered to it, and not filed. */
 export function isInbox({ name }: Folder): boolean {
-  return name === INBOX || ALL_MAIL_NAMES.includes(name);
+  return name === INBOX || mainFolderRole(name) === 'allMail';
 }
 
 /**

@@ -5,7 +5,7 @@ import { listHeld, type Folder } from '../store/folders';
 import { FIRST_BATCH, MAX_BATCH } from './batch-sizes';
 import type { ImportContext } from './plan-folder';
 
-const HEADER = [{ section: HEADER_SECTION, maxBytes: MAX_HEADER_BYTES }];
+export const HEADER_ONLY = [{ section: HEADER_SECTION, maxBytes: MAX_HEADER_BYTES }];
 
 /** Whether `header` is the stored mail's. Null if it did not come, or neither has a Message-ID. */
 export function isSameMail(
@@ -33,7 +33,7 @@ export async function lastTrustedUid(
   for (let size = FIRST_BATCH; unchecked.length > 0; size = MAX_BATCH) {
     await pace();
     const held = await listHeld(store, folder, unchecked.splice(-size));
-    const headers = await source.fetch(held.map(({ uid }) => ({ uid, sections: HEADER })));
+    const headers = await source.fetch(held.map(({ uid }) => ({ uid, sections: HEADER_ONLY })));
     for (const mail of held) {
       const isSame = isSameMail(mail, headers.get(mail.uid)?.[0]);
       if (isSame) return isReused ? mail.uid : null;

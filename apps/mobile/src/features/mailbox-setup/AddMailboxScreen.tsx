@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { AddressField } from './AddressField';
-import { FailureBanner } from './FailureBanner';
+import { FailureBanner } from './FormBanners';
 import { FieldAnchor } from './FieldAnchor';
 import { ImportButton } from './ImportButton';
 import { PasswordField } from './PasswordField';
@@ -79,14 +79,14 @@ export function AddMailboxScreen(): ReactElement {
       title={t('mailbox.add')}
       onBack={stepBack}
       scrollRef={focus.scrollRef}
-      footer={<ImportButton save={save} />}
+      footer={<ImportButton form={form} save={save} />}
     >
       <StepIntro step={2} title={t('mailbox.password.title')} message={form.values.email} />
       <FailureBanner form={form} />
-      <ProviderGuide provider={form.provider} />
       <FieldAnchor name="password" focus={focus}>
         <PasswordField form={form} hint={t('mailbox.password.hint')} onSubmit={save.submit} />
       </FieldAnchor>
+      <ProviderGuide provider={form.provider} />
       <ServerSection form={form} focus={focus} onSubmit={save.submit} />
     </Screen>
   );

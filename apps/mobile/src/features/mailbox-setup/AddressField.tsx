@@ -30,11 +30,7 @@ export function AddressField({ form, autoFocus, onSubmit }: AddressFieldProps): 
         name="email"
         label={t('mailbox.address.label')}
         placeholder="name@example.com"
-        hint={
-          provider
-            ? t('mailbox.address.known', { provider: t(`providers.${provider.id}.name`) })
-            : undefined
-        }
+        hint={provider ? t('mailbox.address.known', { provider: provider.name }) : undefined}
         inputMode="email"
         autoComplete="email"
         autoFocus={autoFocus}

@@ -1,6 +1,7 @@
-import type { MailboxOverview } from '@mailsearch/core';
+import { domainOf, mailboxFormValues, type MailboxOverview } from '@mailsearch/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { Screen } from '@/components/Screen';
 import { OlderMailOffers } from '@/features/refresh/OlderMailOffers';
@@ -8,10 +9,9 @@ import { goBack } from '@/shared/go-back';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { AddressField } from './AddressField';
 import { DeleteMailbox } from './DeleteMailbox';
-import { FailureBanner } from './FailureBanner';
 import { FieldAnchor } from './FieldAnchor';
+import { FailureBanner, LastProblems } from './FormBanners';
 import { ImportButton } from './ImportButton';
-import { LastProblems } from './LastProblems';
 import { PasswordField } from './PasswordField';
 import { ProviderGuide } from './ProviderGuide';
 import { RemovalSheet } from './RemovalSheet';
@@ -26,20 +26,31 @@ export function EditMailboxForm({ mailbox }: { mailbox: MailboxOverview }): Reac
   const focus = useFieldFocus(form);
   const guard = useLeaveGuard(form.hasChanges);
   const save = useSaveMailbox({ form, guard, edited: mailbox, show: focus.show });
-  const needsPassword = mailbox.status === 'authFailed';
+  const { email } = form.values;
+  const needsPassword = mailbox.status === 'authFailed' || form.host !== mailbox.host;
+  const lostServer = form.host === '' && domainOf(email) !== domainOf(mailbox.email);
 
   return (
     <Screen
       title={t('mailbox.edit')}
       scrollRef={focus.scrollRef}
-      footer={<ImportButton save={save} />}
+      footer={<ImportButton form={form} save={save} />}
     >
       <FailureBanner form={form} />
-      <LastProblems problems={mailbox.problems} />
+      <LastProblems mailbox={mailbox} />
       <OlderMailOffers mailboxId={mailbox.id} />
       <FieldAnchor name="email" focus={focus}>
         <AddressField form={form} onSubmit={() => focus.show('password')} />
       </FieldAnchor>
+      {lostServer && (
+        <Banner
+          message={t('mailbox.server.cleared')}
+          action={{
+            label: t('mailbox.server.keep', { host: mailbox.host }),
+            onPress: () => form.setAll({ ...mailboxFormValues(mailbox), email }),
+          }}
+        />
+      )}
       <FieldAnchor name="password" focus={focus}>
         <PasswordField
           form={form}

@@ -8,8 +8,13 @@ import { useMailboxes } from '@/shared/use-mailboxes';
 import { EditMailboxForm } from './EditMailboxForm';
 
 export function EditMailboxScreen(): ReactElement {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id?: string }>();
+  // A second tap in Settings changes this screen's id. Nothing of the first mailbox may stay.
+  return <MailboxEditor key={id} id={id} />;
+}
+
+function MailboxEditor({ id }: { id?: string }): ReactElement {
+  const { t } = useTranslation();
   const { data, isPending } = useMailboxes();
   const listed = data?.find((mailbox) => mailbox.id === id && !mailbox.isSample);
   // Remembered, so that the form does not vanish while the screen slides away after a deletion.

@@ -17,12 +17,17 @@ const STEPS = ['first', 'second', 'third'] as const;
 /** How to get an app password: the provider's own steps, where it is known. */
 export function ProviderGuide({ provider }: { provider: Provider | null }): ReactElement {
   const { t } = useTranslation();
-  if (!provider) return <Banner icon={KeyRound} message={t('providers.unknown')} />;
+  if (!provider?.guide) {
+    const note = provider?.needs === 'imapSwitch' ? 'imapSwitch' : 'unknown';
+    return (
+      <Banner icon={KeyRound} message={t(`providers.${note}`, { provider: provider?.name })} />
+    );
+  }
 
-  const { id, helpUrl } = provider;
+  const { id, url } = provider.guide;
   const openHelp = (): Promise<unknown> =>
-    Linking.openURL(helpUrl).catch(() =>
-      notify({ tone: 'error', title: t('providers.cannotOpen', { url: helpUrl }) }),
+    Linking.openURL(url).catch(() =>
+      notify({ tone: 'error', title: t('providers.cannotOpen', { url }) }),
     );
   return (
     <Card style={styles.card} testID="provider-guide">

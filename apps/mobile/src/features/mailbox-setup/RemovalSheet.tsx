@@ -1,4 +1,4 @@
-import { editEffects, type StoredMailbox } from '@mailsearch/core';
+import type { StoredMailbox } from '@mailsearch/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -13,7 +13,7 @@ interface RemovalSheetProps {
 export function RemovalSheet({ mailbox, save }: RemovalSheetProps): ReactElement | null {
   const { t } = useTranslation();
   if (!save.unconfirmed) return null;
-  const { replacesAccount, removedFolders } = editEffects(mailbox, save.unconfirmed);
+  const { replacesAccount, removedFolders, keptFolders } = save.unconfirmed.removal;
   const cause = replacesAccount ? 'account' : 'folders';
   return (
     <ConfirmSheet
@@ -23,11 +23,11 @@ export function RemovalSheet({ mailbox, save }: RemovalSheetProps): ReactElement
       message={t(`mailbox.removal.${cause}.body`, {
         email: mailbox.email,
         removed: removedFolders.join(', '),
-        kept: save.unconfirmed.folders.join(', '),
+        kept: keptFolders.join(', '),
       })}
       confirmLabel={t('mailbox.removal.confirm')}
-      onConfirm={save.confirm}
-      onClose={save.decline}
+      onConfirm={save.unconfirmed.confirm}
+      onClose={save.cancel}
     />
   );
 }

@@ -1,6 +1,8 @@
+import { EXTRA_FOLDERS } from '@mailsearch/core';
 import Archive from 'lucide-react-native/icons/archive';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Send from 'lucide-react-native/icons/send';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +16,8 @@ import { FoldersField } from './FoldersField';
 import { TlsSwitch } from './TlsSwitch';
 import type { FieldFocus } from './use-field-focus';
 import type { MailboxForm } from './use-mailbox-form';
+
+export const EXTRA_ICONS = { sent: Send, archive: Archive };
 
 interface ServerSectionProps {
   form: MailboxForm;
@@ -31,15 +35,18 @@ export function ServerSection({ form, focus, onSubmit }: ServerSectionProps): Re
   return (
     <>
       <RowGroup>
-        {form.provider?.id === 'gmail' && (
+        {EXTRA_FOLDERS.map((extra) => (
           <SwitchRow
-            icon={Archive}
-            title={t('mailbox.archived.title')}
-            description={t('mailbox.archived.description')}
-            value={form.includesArchived}
-            onValueChange={form.setIncludesArchived}
+            key={extra}
+            icon={EXTRA_ICONS[extra]}
+            title={t(`mailbox.folders.${extra}`)}
+            description={
+              extra === 'archive' && form.isGmail ? t('mailbox.folders.allMail') : undefined
+            }
+            value={form.includes(extra)}
+            onValueChange={(isIncluded) => form.setIncluded(extra, isIncluded)}
           />
-        )}
+        ))}
         <Row
           icon={Server}
           title={t('mailbox.server.title')}

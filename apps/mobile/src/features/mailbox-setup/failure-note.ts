@@ -1,4 +1,13 @@
-import { MailboxError, type MailboxFailure, type MailboxFormValues } from '@mailsearch/core';
+import {
+  loginHint,
+  MailboxError,
+  mainFolderRole,
+  providerOf,
+  splitAddress,
+  type MailboxFailure,
+  type MailboxFormValues,
+  type TriedLogin,
+} from '@mailsearch/core';
 import type { TFunction } from 'i18next';
 
 export type FieldName = Exclude<keyof MailboxFormValues, 'tls'>;
@@ -8,8 +17,6 @@ export interface FailureNote {
   field: FieldName | 'root';
   message: string;
 }
-
-export class AllMailMissingError extends Error {}
 
 const FIELDS: Partial<Record<MailboxFailure, FieldName>> = {
   alreadyAdded: 'email',
@@ -25,17 +32,35 @@ const FIELDS: Partial<Record<MailboxFailure, FieldName>> = {
   folderMissing: 'folders',
 };
 
-/** What to tell the owner about a failed login or save, and where. */
-export function noteFailure(t: TFunction, error: unknown, hostIsPreset: boolean): FailureNote {
-  if (error instanceof AllMailMissingError) {
-    return { field: 'root', message: t('mailbox.archived.missing') };
+function likelyCause(
+  t: TFunction,
+  { code, names }: MailboxError,
+  tried: TriedLogin,
+): string | null {
+  if (code === 'authFailed') {
+    return t(`mailbox.loginHint.${loginHint(tried)}`, {
+      provider: providerOf(tried.email, tried.host)?.name,
+      userName: tried.userName,
+      localPart: splitAddress(tried.email).localPart,
+    });
   }
+  const lacksAllMail =
+    code === 'folderMissing' && names.some((name) => mainFolderRole(name) === 'allMail');
+  return lacksAllMail ? t('mailbox.folders.allMailHidden') : null;
+}
+
+/** What to tell the owner about a failed login or save, and where. */
+export function noteFailure(t: TFunction, error: unknown, tried: TriedLogin): FailureNote {
   const failure = error instanceof MailboxError ? error : new MailboxError('unexpected');
   // A phone in airplane mode finds no host, and a preset's host cannot be misspelt.
-  const code = failure.code === 'hostNotFound' && hostIsPreset ? 'offline' : failure.code;
-  const advice = t(`mailbox.failure.${code}`, {
-    folders: failure.folders.map((name) => t('mailbox.quoted', { name })).join(', '),
-  });
-  const said = failure.serverText && t('mailbox.serverSaid', { words: failure.serverText });
-  return { field: FIELDS[code] ?? 'root', message: said ? `${advice}\n${said}` : advice };
+  const isPreset = providerOf('', tried.host) !== null;
+  const code = failure.code === 'hostNotFound' && isPreset ? 'offline' : failure.code;
+  const lines = [
+    t(`mailbox.failure.${code}`, {
+      names: failure.names.map((name) => t('mailbox.quoted', { name })).join(', '),
+    }),
+    likelyCause(t, failure, tried),
+    failure.serverText && t('mailbox.serverSaid', { words: failure.serverText }),
+  ];
+  return { field: FIELDS[code] ?? 'root', message: lines.filter(Boolean).join('\n') };
 }

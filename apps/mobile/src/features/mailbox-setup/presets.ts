@@ -1,34 +1,20 @@
-import { cleanAddress, PLAIN_PORT, providerOf, TLS_PORT, type Language } from '@mailsearch/core';
+import { cleanAddress, PLAIN_PORT, splitAddress, TLS_PORT, type Language } from '@mailsearch/core';
 
 const COMMON_DOMAINS: Record<Language, string[]> = {
   en: ['gmail.com', 'icloud.com', 'yahoo.com', 'me.com', 'aol.com', 'fastmail.com'],
   ja: ['gmail.com', 'icloud.com', 'yahoo.co.jp', 'me.com'],
 };
 
-function splitAddress(typed: string): { name: string; domain: string } {
-  const [name = '', domain = ''] = cleanAddress(typed).split('@');
-  return { name, domain };
-}
-
 /** The well-known domains that could finish what has been typed. */
 export function suggestDomains(typed: string, language: Language): string[] {
-  const { name, domain } = splitAddress(typed);
+  const { localPart, domain } = splitAddress(cleanAddress(typed));
   // Chosen first, a domain would leave the cursor behind it, where the name does not go.
-  if (name === '') return [];
+  if (localPart === '') return [];
   return COMMON_DOMAINS[language].filter((known) => known.startsWith(domain) && known !== domain);
 }
 
 export function withDomain(typed: string, domain: string): string {
-  return `${splitAddress(typed).name}@${domain}`;
-}
-
-export function presetHost(address: string): string {
-  return providerOf(cleanAddress(address))?.host ?? '';
-}
-
-/** The host follows the address, until the owner types one of their own. */
-export function hostAfterAddress(host: string, oldAddress: string, newAddress: string): string {
-  return host === '' || host === presetHost(oldAddress) ? presetHost(newAddress) : host;
+  return `${splitAddress(cleanAddress(typed)).localPart}@${domain}`;
 }
 
 /** The port follows the TLS setting, until the owner types one of their own. */

@@ -1,44 +1,55 @@
 import {
-  hasAllMail,
-  withoutAllMail,
   cleanAddress,
   cleanFolders,
   cleanHost,
+  domainOf,
+  formValuesFor,
+  hasExtra,
+  INBOX,
+  isGmail,
   mailboxFormSchema,
   mailboxFormValues,
   providerOf,
+  withExtra,
+  withoutExtra,
+  type ExtraFolder,
+  type FolderChoice,
   type MailboxFormError,
   type MailboxFormValues,
   type MailboxSettings,
   type Provider,
   type StoredMailbox,
 } from '@mailsearch/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch, type PathValue, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { translatedResolver } from '@/shared/translated-resolver';
-import { hostAfterAddress, portAfterTls, presetHost } from './presets';
+import { portAfterTls } from './presets';
 
 export interface MailboxForm {
   api: UseFormReturn<MailboxFormValues, unknown, MailboxSettings>;
   values: MailboxFormValues;
+  /** Cleaned: where the password would go. */
+  host: string;
   provider: Provider | null;
   hostIsPreset: boolean;
+  isGmail: boolean;
   hasChanges: boolean;
   /** A folder's name that is typed but not yet a chip. */
   folderDraft: string;
-  includesArchived: boolean;
   set<Name extends keyof MailboxFormValues>(
     name: Name,
     value: PathValue<MailboxFormValues, Name>,
   ): void;
+  setAll(values: MailboxFormValues): void;
   setAddress(address: string): void;
   setTls(tls: boolean): void;
   /** Moves a pasted `:993` to the port field, so that the form shows what will be used. */
   tidyHost(): void;
   setFolderDraft(name: string): void;
   addDraftedFolder(): void;
-  setIncludesArchived(included: boolean): void;
+  includes(extra: ExtraFolder): boolean;
+  setIncluded(extra: ExtraFolder, isIncluded: boolean): void;
 }
 
 /** The fields of Add and Edit mailbox, and how they follow each other. */
@@ -54,8 +65,15 @@ export function useMailboxForm(edited?: StoredMailbox): MailboxForm {
   });
   const values = useWatch({ control: api.control }) as MailboxFormValues;
   const [folderDraft, setFolderDraft] = useState('');
-  const [wantsArchived, setWantsArchived] = useState(false);
-  const provider = providerOf(cleanAddress(values.email), cleanHost(values.host).host);
+  // Typing passes through other domains, so what was entered for one is back when it is.
+  const byDomain = useRef(new Map<string, MailboxFormValues>());
+  const email = cleanAddress(values.email);
+  const { host } = cleanHost(values.host);
+  const choice: FolderChoice = {
+    folders: values.folders,
+    isGmail: isGmail({ email, host }),
+    holdsInbox: edited?.folders.includes(INBOX) ?? false,
+  };
 
   const set: MailboxForm['set'] = (name, value) => {
     if (value === api.getValues(name)) return;
@@ -63,37 +81,47 @@ export function useMailboxForm(edited?: StoredMailbox): MailboxForm {
     api.clearErrors(name);
   };
 
+  function setAll(next: MailboxFormValues): void {
+    for (const name of Object.keys(next) as (keyof MailboxFormValues)[]) set(name, next[name]);
+    api.clearErrors();
+    setFolderDraft('');
+  }
+
   return {
     api,
     values,
-    provider,
-    hostIsPreset: values.host !== '' && values.host === presetHost(values.email),
-    hasChanges: api.formState.isDirty || folderDraft !== '' || wantsArchived,
+    host,
+    provider: providerOf(email, host),
+    hostIsPreset: host === providerOf(email)?.host,
+    isGmail: choice.isGmail,
+    hasChanges: api.formState.isDirty || folderDraft !== '',
     folderDraft,
-    includesArchived: provider?.id === 'gmail' && (wantsArchived || hasAllMail(values.folders)),
     set,
+    setAll,
     setFolderDraft,
     setAddress(address) {
-      const { host, email } = api.getValues();
-      set('host', hostAfterAddress(host, email, address));
-      set('email', address);
+      const before = { ...api.getValues() };
+      const domain = domainOf(address);
+      if (domain === domainOf(before.email)) return set('email', address);
+      byDomain.current.set(domainOf(before.email), before);
+      const entered = byDomain.current.get(domain);
+      setAll(entered ? { ...entered, email: address } : formValuesFor(address, edited));
     },
     setTls(tls) {
       set('tls', tls);
       set('port', portAfterTls(values.port, tls));
     },
     tidyHost() {
-      const { host, port } = cleanHost(api.getValues('host'));
-      set('host', host);
-      if (port) set('port', port);
+      const typed = cleanHost(api.getValues('host'));
+      set('host', typed.host);
+      if (typed.port) set('port', typed.port);
     },
     addDraftedFolder() {
       if (folderDraft !== '') set('folders', cleanFolders([...values.folders, folderDraft]));
       setFolderDraft('');
     },
-    setIncludesArchived(included) {
-      setWantsArchived(included);
-      if (!included) set('folders', withoutAllMail(values.folders));
-    },
+    includes: (extra) => hasExtra(choice, extra),
+    setIncluded: (extra, isIncluded) =>
+      set('folders', (isIncluded ? withExtra : withoutExtra)(choice, extra)),
   };
 }

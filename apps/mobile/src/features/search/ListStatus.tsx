@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
+import { FolderOffer } from '@/features/mailbox-setup/FolderOffer';
 import { ImportProgressCard } from '@/features/refresh/ImportProgressCard';
 import { OlderMailOffers } from '@/features/refresh/OlderMailOffers';
 import { ProblemBanners } from '@/features/refresh/ProblemBanners';
@@ -29,6 +30,7 @@ export function ListStatus({ listing }: { listing: Listing }): ReactElement {
       <ProblemBanners />
       <OlderMailOffers />
       <SampleOffer />
+      {(listing.kind === 'idle' || listing.kind === 'emptyMailbox') && <FolderOffer />}
       {(listing.kind === 'idle' || listing.kind === 'found') && (
         <View style={styles.line}>
           <View style={styles.summary}>

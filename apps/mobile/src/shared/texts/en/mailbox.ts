@@ -1,10 +1,10 @@
-import type { MailboxFailure, MailboxFormError } from '@mailsearch/core';
+import type { LoginHint, MailboxFailure, MailboxFormError } from '@mailsearch/core';
 
 const invalid: Record<MailboxFormError, string> = {
   emailRequired: 'Enter your email address.',
   emailInvalid: 'That does not look like an email address. It goes like name@example.com.',
   oauthOnly:
-    'Outlook.com and Hotmail cannot be added: Microsoft accepts only its own sign-in page (OAuth), never a password. You can forward that mail to another address and add that one.',
+    'Outlook, Hotmail and Microsoft 365 cannot be added: Microsoft accepts only its own sign-in page (OAuth), never a password. You can forward that mail to another address and add that one.',
   idCommandNeeded:
     '163.com and 126.com cannot be added: they open mail only for apps that identify themselves, which this one never does. You can forward that mail to another address and add that one.',
   passwordRequired: 'Enter your app password.',
@@ -19,8 +19,7 @@ const invalid: Record<MailboxFormError, string> = {
 };
 
 const failure: Record<MailboxFailure, string> = {
-  authFailed:
-    'The server did not accept this password. Check it and the address. Many providers need an app password, not your usual one.',
+  authFailed: 'The server did not accept this password or user name.',
   appPasswordNeeded:
     'This account needs an app password, not your usual one. Make one with your provider and enter it here.',
   passwordMissing: 'The saved password is no longer on this phone. Please enter it again.',
@@ -43,15 +42,33 @@ const failure: Record<MailboxFailure, string> = {
   notImap:
     'No IMAP server answers on this port. Check the port and TLS; it is usually 993 with TLS.',
   badResponse: "The server's reply could not be read. Check the host and port, then try again.",
-  folderMissing: 'The server has no folder named {{folders}}. Check the spelling, or remove it.',
+  folderMissing:
+    'The server has no folder named {{names}}, under any name that we know. Type the name that your provider’s webmail shows, or leave it out.',
   keychainUnavailable:
     'The keychain is unavailable, so nothing was saved. Unlock or restart your phone, then try again.',
   storageFull: 'This phone is out of space. Free some, then try again.',
   storageFailed: 'Saving on this phone failed. Please try again.',
   unexpected: 'Something unexpected went wrong. Please try again.',
   alreadyAdded: 'This address is already added. You can edit it in Settings.',
+  loginAlreadyAdded:
+    'This login is already added, under the address {{names}}. Its mail is imported there.',
   mailboxGone: 'This mailbox was deleted. You can add it again in Settings.',
   cancelled: 'That was stopped before it finished. Please try again.',
+};
+
+const loginHint: Record<LoginHint, string> = {
+  spaceInPassword:
+    'The password begins or ends with a space. If that came with pasting, remove it.',
+  userNameTooShort:
+    'The user name “{{userName}}” may be too short: many servers want the whole address. Clear it to sign in with your address.',
+  userNameWrong: 'Check the user name “{{userName}}”, or clear it to sign in with your address.',
+  userNameNeeded:
+    'Check the password; some providers need an app password. Some servers also want a short user name, such as “{{localPart}}”: enter it under Server and folders.',
+  appPassword: '{{provider}} needs an app password, not your usual one. Check the address too.',
+  imapSwitch:
+    '{{provider}} also refuses the right password while IMAP access is off. Turn it on in your mail settings on the web.',
+  providerRules:
+    'Check the password and the address. {{provider}} may need a password made for mail apps, or access for them turned on.',
 };
 
 export const mailbox = {
@@ -77,10 +94,14 @@ export const mailbox = {
     label: 'App password',
     hint: "It is kept in this phone's keychain.",
     keepHint: 'Leave it blank to keep the saved one.',
+    goesTo: 'Your password goes to {{host}}',
+    goesOpenlyTo: 'Your password goes unencrypted to {{host}}',
   },
   server: {
     title: 'Server and folders',
     blank: 'Tell us where your mail is kept',
+    cleared: 'This address has another domain, so the server, folders and password were cleared.',
+    keep: 'Keep using {{host}}',
     host: 'IMAP host',
     hostHint: "Your provider's help pages call it the incoming server.",
     port: 'Port',
@@ -99,20 +120,27 @@ export const mailbox = {
   folders: {
     title: 'Folders to import',
     another: 'Another folder',
-    hint: 'Type its name as your mail app shows it.',
+    hint: 'Type its name as your mail app shows it. We find the server’s own name for it.',
     add: 'Add folder',
     remove: 'Remove {{name}}',
+    sent: 'Include sent mail',
+    archive: 'Include archived mail',
+    allMail: 'Imports Gmail’s All Mail',
+    allMailHidden: 'In Gmail’s label settings, turn on “Show in IMAP” for All Mail.',
   },
-  archived: {
-    title: 'Include archived mail',
-    description: 'Imports All Mail in place of the inbox',
-    missing:
-      "All Mail was not found. In Gmail's label settings, turn on “Show in IMAP” for it, or leave archived mail out.",
+  offer: {
+    title: 'Search more than your inbox?',
+    body: 'Sent and archived mail of {{email}} can be imported too.',
+    sent: 'Add Sent',
+    archive: 'Add Archive',
+    seeking: 'Looking…',
+    decline: 'No thanks',
+    failed: 'The folder was not added',
   },
   removal: {
     account: {
       title: 'Switch to another account?',
-      body: 'The mail imported for {{email}} will be removed from this phone, and the import starts afresh. Nothing changes on the server.',
+      body: 'This login does not show the same mail. The mail imported for {{email}} will be removed from this phone, and the import starts afresh. Nothing changes on the server.',
     },
     folders: {
       title: 'Remove imported mail?',
@@ -130,4 +158,5 @@ export const mailbox = {
   },
   invalid,
   failure,
+  loginHint,
 };

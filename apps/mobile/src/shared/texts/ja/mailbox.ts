@@ -4,7 +4,7 @@ const invalid: typeof english.invalid = {
   emailRequired: 'メールアドレスを入力してください。',
   emailInvalid: 'メールアドレスの形式ではないようです。name@example.com のように入力してください。',
   oauthOnly:
-    'Outlook.comとHotmailは追加できません。Microsoftは専用のサインイン画面（OAuth）しか受け付けず、パスワードでは接続できないためです。別のアドレスに転送して、そちらを追加してください。',
+    'Outlook、Hotmail、Microsoft 365は追加できません。Microsoftは専用のサインイン画面（OAuth）しか受け付けず、パスワードでは接続できないためです。別のアドレスに転送して、そちらを追加してください。',
   idCommandNeeded:
     '163.comと126.comは追加できません。アプリの識別情報を送らないとメールを開けず、このアプリはそれを送らないためです。別のアドレスに転送して、そちらを追加してください。',
   passwordRequired: 'アプリパスワードを入力してください。',
@@ -19,8 +19,7 @@ const invalid: typeof english.invalid = {
 };
 
 const failure: typeof english.failure = {
-  authFailed:
-    'このパスワードではログインできませんでした。アドレスとあわせてお確かめください。多くのプロバイダでは、普段のパスワードではなくアプリパスワードが必要です。',
+  authFailed: 'このパスワードとユーザー名ではログインできませんでした。',
   appPasswordNeeded:
     'このアカウントには、普段のパスワードではなくアプリパスワードが必要です。プロバイダで作成して入力してください。',
   passwordMissing: '保存したパスワードがこの端末にありません。もう一度入力してください。',
@@ -44,15 +43,34 @@ const failure: typeof english.failure = {
     'このポートではIMAPサーバーが応答しません。ポートとTLS（通常は993でオン）をお確かめください。',
   badResponse: 'サーバーの応答を読み取れませんでした。ホストとポートをお確かめください。',
   folderMissing:
-    'サーバーに{{folders}}というフォルダはありません。名前を確かめるか、外してください。',
+    'サーバーに{{names}}というフォルダはなく、別の呼び名でも見つかりませんでした。ウェブメールに表示される名前を入力するか、外してください。',
   keychainUnavailable:
     'キーチェーンを使えないため、何も保存していません。端末のロックを解除するか再起動して、もう一度お試しください。',
   storageFull: '端末の空き容量がありません。空きを作って、もう一度お試しください。',
   storageFailed: 'この端末に保存できませんでした。もう一度お試しください。',
   unexpected: '予期しない問題が起きました。もう一度お試しください。',
   alreadyAdded: 'このアドレスはすでに追加されています。設定から編集できます。',
+  loginAlreadyAdded:
+    'このログインは、すでに{{names}}として追加されています。メールはそちらに取り込まれます。',
   mailboxGone: 'このメールボックスは削除されました。設定からもう一度追加できます。',
   cancelled: '途中で停止しました。もう一度お試しください。',
+};
+
+const loginHint: typeof english.loginHint = {
+  spaceInPassword:
+    'パスワードの先頭か末尾に空白があります。貼り付けで入ったものなら、消してください。',
+  userNameTooShort:
+    'ユーザー名「{{userName}}」は短すぎるかもしれません。多くのサーバーではアドレス全体が必要です。空欄にすると、アドレスでログインします。',
+  userNameWrong:
+    'ユーザー名「{{userName}}」をお確かめください。空欄にすると、アドレスでログインします。',
+  userNameNeeded:
+    'パスワードをお確かめください。アプリパスワードが必要な場合もあります。「{{localPart}}」のような短いユーザー名を使うサーバーでは、「サーバーとフォルダ」で入力してください。',
+  appPassword:
+    '{{provider}}では、普段のパスワードではなくアプリパスワードが必要です。アドレスもお確かめください。',
+  imapSwitch:
+    '{{provider}}は、IMAPが無効のままだと正しいパスワードも受け付けません。ウェブ版のメールの設定でIMAPを有効にしてください。',
+  providerRules:
+    'パスワードとアドレスをお確かめください。{{provider}}では、メールアプリ用のパスワードや利用の許可が必要な場合があります。',
 };
 
 export const mailbox: typeof english = {
@@ -78,10 +96,14 @@ export const mailbox: typeof english = {
     label: 'アプリパスワード',
     hint: 'この端末のキーチェーンに保管します。',
     keepHint: '空欄のままなら、保存済みのものを使います。',
+    goesTo: 'パスワードの送信先：{{host}}',
+    goesOpenlyTo: 'パスワードの送信先（暗号化なし）：{{host}}',
   },
   server: {
     title: 'サーバーとフォルダ',
     blank: '受信サーバーを教えてください',
+    cleared: 'ドメインが変わったため、サーバー、フォルダ、パスワードの入力を消しました。',
+    keep: '{{host}}を使い続ける',
     host: 'IMAPホスト',
     hostHint: '「受信サーバー」とも呼ばれます。',
     port: 'ポート',
@@ -100,20 +122,27 @@ export const mailbox: typeof english = {
   folders: {
     title: '取り込むフォルダ',
     another: 'ほかのフォルダ',
-    hint: 'メールアプリに表示される名前を入力してください。',
+    hint: 'メールアプリに表示される名前を入力してください。サーバー上の名前は自動で探します。',
     add: 'フォルダを追加',
     remove: '{{name}}を外す',
+    sent: '送信済みも含める',
+    archive: 'アーカイブも含める',
+    allMail: 'Gmailの「すべてのメール」を取り込みます',
+    allMailHidden: 'Gmailのラベル設定で、「すべてのメール」の「IMAPで表示」をオンにしてください。',
   },
-  archived: {
-    title: 'アーカイブも含める',
-    description: '受信トレイの代わりに「すべてのメール」を取り込みます',
-    missing:
-      '「すべてのメール」が見つかりません。Gmailのラベル設定で「IMAPで表示」をオンにするか、アーカイブを含めずに取り込んでください。',
+  offer: {
+    title: '受信トレイ以外も探しますか？',
+    body: '{{email}}の送信済みメールやアーカイブも取り込めます。',
+    sent: '送信済みを追加',
+    archive: 'アーカイブを追加',
+    seeking: '探しています…',
+    decline: '追加しない',
+    failed: 'フォルダを追加できませんでした',
   },
   removal: {
     account: {
       title: '別のアカウントに切り替えますか？',
-      body: '{{email}}から取り込んだメールをこの端末から削除し、最初から取り込み直します。サーバー上のメールは変わりません。',
+      body: 'このログインでは同じメールが見つかりません。{{email}}から取り込んだメールをこの端末から削除し、最初から取り込み直します。サーバー上のメールは変わりません。',
     },
     folders: {
       title: '取り込んだメールを削除しますか？',
@@ -131,4 +160,5 @@ export const mailbox: typeof english = {
   },
   invalid,
   failure,
+  loginHint,
 };

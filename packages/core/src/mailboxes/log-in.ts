@@ -1,8 +1,6 @@
 import { createImapSource } from '../imap/client';
 import { ImapError, type ImapAccount, type ImapSource } from '../imap/imap-source';
-import { ALL_MAIL_NAMES } from '../imap/providers';
 import type { OpenSocket } from '../ports';
-import { MailboxError } from './mailbox-types';
 
 export interface LoginAttempt extends Omit<ImapAccount, 'userName'> {
   /** In the order to try. */
@@ -10,7 +8,7 @@ export interface LoginAttempt extends Omit<ImapAccount, 'userName'> {
   signal?: AbortSignal;
 }
 
-export interface Login<Found = void> {
+export interface Login<Found> {
   /** Still logged in, and no longer tied to the signal. */
   source: ImapSource;
   loginName: string;
@@ -39,25 +37,4 @@ export async function logIn<Found>(
   } finally {
     signal?.removeEventListener('abort', source.abort);
   }
-}
-
-async function hasFolder(source: ImapSource, name: string): Promise<boolean> {
-  try {
-    await source.examine(name);
-    return true;
-  } catch (error) {
-    if (error instanceof ImapError && error.code === 'folderMissing') return false;
-    throw error;
-  }
-}
-
-export async function checkFolders(source: ImapSource, names: readonly string[]): Promise<void> {
-  const exists = await Promise.all(names.map((name) => hasFolder(source, name)));
-  const missing = names.filter((_name, index) => !exists[index]);
-  if (missing.length > 0) throw new MailboxError('folderMissing', null, missing);
-}
-
-export async function findAllMail(source: ImapSource): Promise<string | null> {
-  for (const name of ALL_MAIL_NAMES) if (await hasFolder(source, name)) return name;
-  return null;
 }

@@ -1,0 +1,70 @@
+import type { ExtraFolder, MailboxOverview } from '@mailsearch/core';
+import { useMutation } from '@tanstack/react-query';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { useArchive } from '@/shared/archive-context';
+import { notify } from '@/shared/notify';
+import { rereadLists } from '@/shared/query-client';
+import { useMailboxes } from '@/shared/use-mailboxes';
+import { EXTRA_ICONS } from './ServerSection';
+import { noteFailure } from './failure-note';
+
+/** After an INBOX-only import, offers Sent and Archive until the owner answers. */
+export function FolderOffer(): ReactElement | null {
+  const mailbox = useMailboxes().data?.find(
+    ({ offeredFolders, status, lastSyncAt }) =>
+      offeredFolders.length > 0 &&
+      lastSyncAt !== null &&
+      (status === 'idle' || status === 'syncing'),
+  );
+  return mailbox ? <Offer key={mailbox.id} mailbox={mailbox} /> : null;
+}
+
+function Offer({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
+  const { t } = useTranslation();
+  const { mailboxes } = useArchive();
+  const { id, email, offeredFolders } = mailbox;
+  const answer = useMutation({
+    // Each answer edits the folders that the one before left.
+    scope: { id },
+    async mutationFn(extra: ExtraFolder | null) {
+      await (extra ? mailboxes.takeFolderOffer(id, extra) : mailboxes.declineFolderOffer(id));
+    },
+    onError: (error) =>
+      notify({
+        tone: 'warning',
+        title: t('mailbox.offer.failed'),
+        description: noteFailure(t, error, mailbox).message,
+      }),
+    onSettled: () => void rereadLists(),
+  });
+
+  return (
+    <Banner
+      icon={FolderPlus}
+      title={t('mailbox.offer.title')}
+      message={t('mailbox.offer.body', { email })}
+      testID="folder-offer"
+    >
+      <ChipRow>
+        {offeredFolders.map((extra) => {
+          const isSought = answer.isPending && answer.variables === extra;
+          return (
+            <Chip
+              key={extra}
+              selected
+              icon={EXTRA_ICONS[extra]}
+              label={t(isSought ? 'mailbox.offer.seeking' : `mailbox.offer.${extra}`)}
+              onPress={() => isSought || answer.mutate(extra)}
+            />
+          );
+        })}
+        <Chip label={t('mailbox.offer.decline')} onPress={() => answer.mutate(null)} />
+      </ChipRow>
+    </Banner>
+  );
+}

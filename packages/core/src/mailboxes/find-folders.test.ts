@@ -1,0 +1,77 @@
+import { createFakeImap } from '@mailsearch/testkit/fake-imap';
+import { numberedMail } from '@mailsearch/testkit/import-rig';
+import { expect, it } from 'vitest';
+import { createImapSource } from '../imap/client';
+import { findFolders, MAX_GUESSES } from './find-folders';
+
+const MAIL = numberedMail('any', 1);
+
+async function find(typed, folders, { held = [], isGmail = false, faults = {} } = {}) {
+  const server = createFakeImap({ folders, faults });
+  const source = createImapSource(server.account, server.openSocket);
+  const found = await findFolders(source, { typed, held, isGmail }).finally(source.logout);
+  const [first, ...examined] = server.commands.slice(0, -1);
+  expect([first, ...examined.filter((it) => !it.startsWith('EXAMINE '))]).toEqual(['LOGIN']);
+  return { ...found, trips: examined.length };
+}
+
+it.each([
+  ['Sent', 'Sent', 1],
+  ['Sent', 'INBOX.Sent', 2],
+  ['Sent', 'INBOX/Sent', 3],
+  ['Sent', '[Gmail]/Sent Mail', 4],
+  ['Sent', 'Sent Messages', 10],
+  ['Sent', '[Google Mail]/Gesendet', 20],
+  ['Sent Items', 'INBOX.Sent Messages', 15],
+  ['送信済みメール', 'INBOX.Sent', 10],
+  ['送信済み', '[Gmail]/送信済みメール', 10],
+  ['[Gmail]/Sent Mail', '[Gmail]/送信済みメール', 10],
+  ['INBOX.Sent', 'Sent', 2],
+  ['受信トレイ', 'INBOX', 1],
+  ['archive', 'Archive', 5],
+  ['ｱｰｶｲﾌﾞ', 'INBOX.Archive', 10],
+  ['Archive', '[Gmail]/すべてのメール', 10],
+  ['All Mail', '[Google Mail]/All Mail', 25],
+  ['迷惑メール', 'Junk', 5],
+  ['school trips', 'INBOX.School Trips', 10],
+  ['RECEIPTS', 'receipts', 10],
+  ['Work/Tax', 'INBOX.Work.Tax', 2],
+  ['領収書２０２５', 'INBOX.領収書2025', 5],
+])('finds %s as %s', async (typed, onServer, mostTrips) => {
+  const { trips, ...found } = await find([typed], { [onServer]: MAIL });
+  expect(found).toEqual({ names: [onServer], missing: [], serverText: null });
+  expect(trips).toBeLessThanOrEqual(mostTrips);
+});
+
+it('takes an exact name as it is, and otherwise prefers a folder that holds mail', async () => {
+  const folders = { 'INBOX.Sent': [], 'INBOX.Sent Messages': MAIL, 'INBOX.Archive': [] };
+  expect((await find(['INBOX.Sent'], folders)).names).toEqual(['INBOX.Sent']);
+  expect((await find(['Sent', 'Archive'], folders)).names).toEqual([
+    'INBOX.Sent Messages',
+    'INBOX.Archive',
+  ]);
+});
+
+it('keeps to the folder that a name meant before, and names it once', async () => {
+  const folders = { 'INBOX.Sent': MAIL, 'INBOX.Sent Messages': MAIL };
+  const held = ['INBOX.Sent Messages'];
+  expect(await find([...held, 'Sent'], folders, { held })).toMatchObject({ names: held, trips: 1 });
+});
+
+it("prefers Gmail's own folder to a label that a mail program left", async () => {
+  const folders = { 'Sent Messages': MAIL, '[Gmail]/Enviados': MAIL };
+  expect((await find(['Sent'], folders, { isGmail: true })).names).toEqual(['[Gmail]/Enviados']);
+});
+
+it('never takes a main folder for one inside another, and says how the server refused', async () => {
+  expect(await find(['Work/Sent', 'Todos'], { Sent: MAIL, '[Gmail]/Todos': MAIL })).toMatchObject({
+    missing: ['Work/Sent', 'Todos'],
+    serverText: expect.stringContaining('Unknown mailbox'),
+  });
+});
+
+it('stops guessing at a long list of wrong names', async () => {
+  const typed = Array.from({ length: 50 }, (_, n) => `no such/Folder ${n}`);
+  const { missing, trips } = await find(typed, {});
+  expect([missing, trips]).toEqual([typed, typed.length + MAX_GUESSES]);
+});
