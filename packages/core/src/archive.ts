@@ -7,6 +7,7 @@ import { createMailboxes } from './mailboxes/mailboxes';
 import type { MailContent, Message } from './model';
 import type { Ports } from './ports';
 import { createSampleMail, type SampleMail } from './sample/sample-mail';
+import { scheduleFor } from './schedule/schedule';
 import { createMailSearch, type MailSearch } from './search/mail-search';
 import { createAiSetting, type AiSetting } from './settings/ai-setting';
 import { createServerIntegration, type ServerIntegration } from './settings/server-integration';
@@ -54,7 +55,7 @@ export async function openArchive(ports: Ports): Promise<Archive> {
   const keychain = createKeychain(store, secrets);
   await keychain.sweep();
 
-  const search = createMailSearch(store);
+  const search = createMailSearch(store, scheduleFor);
   const importer = createImporter({ store, keychain, openSocket, now });
   const mailboxes = createMailboxes({ store, keychain, openSocket, importer });
   // An import may have replaced a folder's mail, and a save may have changed whose mail is own.

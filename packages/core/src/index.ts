@@ -35,5 +35,4 @@ export { dayOf } from './dates/days';
 export type { Story } from './store/browse';
 export { foldResults, type Fold } from './search/present/folds';
 export { markMessage } from './search/present/marks';
-export { RESULT_LIMIT } from './search/pools';
 export { guardSocket } from './socket-guard';

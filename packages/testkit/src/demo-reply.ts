@@ -1,5 +1,5 @@
 // The browser preview loads this file too, so it imports nothing from Node.
-import { focusOn } from '@mailsearch/core/search/focus';
+import { focusOn } from '@mailsearch/core/search/question/focus-on';
 
 const MAX_QUOTE_LENGTH = 240;
 

@@ -1,6 +1,7 @@
 import { personOf } from '@mailsearch/core';
 import { BLANK_MAIL } from '@mailsearch/core/mail/blank-mail';
 import type { MailContent } from '@mailsearch/core/model';
+import { scheduleFor } from '@mailsearch/core/schedule/schedule';
 import { createMailSearch, type MailSearch } from '@mailsearch/core/search/mail-search';
 import { ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from '@mailsearch/core/store/mailboxes';
 import { insertMessages, prepareMessages } from '@mailsearch/core/store/messages';
@@ -21,7 +22,7 @@ export async function openMailIndex(locale?: string): Promise<MailIndex> {
   let uid = 0;
   return {
     store,
-    search: createMailSearch(store),
+    search: createMailSearch(store, scheduleFor),
     async add(messages, folder = 'INBOX') {
       const arrivals = messages.map((content) => ({
         place: { mailboxId: LOCAL_MAILBOX_ID, folder, uid: ++uid },

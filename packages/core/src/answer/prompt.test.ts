@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { focusOn } from '../search/focus';
+import { focusOn } from '../search/question/focus-on';
 import { estimateTokens, excerptOf } from './excerpts';
 import { fitPrompt } from './prompt';
 

@@ -1,5 +1,5 @@
 import type { Message, Span } from '../model';
-import { focusOn } from '../search/focus';
+import { focusOn } from '../search/question/focus-on';
 import { bestPassage } from '../search/present/passage';
 import type { Focus } from '../search/search-result';
 import { lineAround } from '../text/lines';

@@ -34,7 +34,7 @@ export function serialOf(year: number, month: number, day: number): Serial {
   return Date.UTC(year, month - 1, day) / DAY_MS;
 }
 
-function serialOfDay(day: Day): Serial {
+export function serialOfDay(day: Day): Serial {
   return Date.parse(day) / DAY_MS;
 }
 

@@ -1,47 +1,116 @@
-import { readCandidates } from '../store/candidates';
-import { toSummary } from '../store/message-reads';
-import type { Sql } from '../store/store';
-import type { TermCounter } from '../store/vocabulary';
+import { dayOf } from '../dates/days';
+import type { Day } from '../model';
+import { createCatalogueReader, type Catalogue } from '../store/catalogue';
+import { readSummaries } from '../store/message-reads';
+import type { Store } from '../store/store';
 import { hasUnspaced } from '../text/scripts';
-import { correctionsUsed } from './corrections';
-import { focusOf } from './focus';
-import { poolsFor } from './pools';
-import { buildQuery } from './query';
-import { rank } from './rank';
-import { scheduleFor } from '../schedule/schedule';
-import type { SearchResult } from './search-result';
+import { readQuestion, type Question } from './question/question';
+import { resolveQuestion } from './question/resolve';
+import { bestFirst, topBy } from './rank/order';
+import { scoreMail, type Scores } from './rank/score';
+import { weighWords, type WeighedWord } from './rank/weigh';
+import { createIndexReader, type IndexReader } from './retrieve/index-reader';
+import { retrieve } from './retrieve/retrieve';
+import { RESULT_LIMIT, type Focus, type SearchRequest, type SearchResult } from './search-result';
 
-/** The index chooses some dozens of candidates, and their text is then scored here. */
-export async function find(
-  sql: Sql,
-  countTerms: TermCounter,
-  text: string,
-  now: Date,
-): Promise<SearchResult> {
-  const query = await buildQuery(sql, countTerms, text, now);
-  const { kind, range, rangeMeans } = query;
-  const focus = focusOf(query);
-  const ranked = rank(await readCandidates(sql, poolsFor(query), focus.range), query);
+export interface Found extends Omit<SearchResult, 'schedule'> {
+  /** The mail that is about the question's words, or null if it has none. */
+  onTopic(): Set<number> | null;
+}
+
+export type Finder = (request: SearchRequest, now: Date) => Promise<Found>;
+
+/** A mail with less of the question than this share of the best one's is about something else. */
+const ON_TOPIC_COVERAGE = 0.5;
+/** Each costs a scan of every text on the screen. */
+const MAX_MARKED_WORDINGS = 12;
+
+/** What to mark: the wordings that the listed mail holds, the weightiest first. */
+function focusOf(question: Question, words: readonly WeighedWord[], listed: number[]): Focus {
+  const weights = new Map<string, number>();
+  for (const { wordings } of words.filter((word) => !word.hint)) {
+    const held = wordings
+      .filter(({ kind, profile }) => kind === 'typed' || holdsAny(profile.serials, listed))
+      .sort((a, b) => b.worth - a.worth)
+      .slice(0, MAX_MARKED_WORDINGS);
+    for (const { terms, worth } of held) {
+      for (const term of terms)
+        weights.set(term, Math.max(weights.get(term) ?? 0, worth / terms.length));
+    }
+  }
   return {
-    text,
-    kind,
-    terms: [
-      ...new Set(
-        query.words
-          .filter((word) => !word.hint)
-          .flatMap((word) => (hasUnspaced(word.typed) ? word.terms : [word.typed])),
-      ),
-    ],
-    range,
-    rangeMeans,
-    sender: query.sender?.name ?? null,
-    corrections: correctionsUsed(query, ranked),
-    focus,
-    filters: [],
-    count: ranked.length,
-    rangeOnly: 0,
-    nothingInRange: false,
-    results: ranked.map(({ candidate }) => toSummary(candidate)),
-    schedule: kind === 'schedule' && range ? await scheduleFor(sql, range) : [],
+    terms: [...weights].map(([term, weight]) => ({ term, weight })),
+    range: question.rangeMeans === 'mention' ? question.range : null,
+    asksFor: question.asksFor,
+  };
+}
+
+function holdsAny(serials: readonly number[], listed: readonly number[]): boolean {
+  const wanted = new Set(listed);
+  return serials.some(Set.prototype.has, wanted);
+}
+
+/** The likeliest correction of each word, if it found something. */
+function correctionsOf(words: readonly WeighedWord[]): SearchResult['corrections'] {
+  const used = words.flatMap(
+    ({ wordings }) => wordings.find(({ standIn }) => standIn?.kind === 'correction')?.standIn ?? [],
+  );
+  return [...new Map(used.map(({ typed, word }) => [typed, { typed, used: word }])).values()];
+}
+
+function listOf(
+  scores: Scores,
+  question: Question,
+  catalogue: Catalogue,
+  today: Day,
+  { order, limit = RESULT_LIMIT }: SearchRequest,
+): { withWords: number[]; rangeOnly: number[] } {
+  const byOrder = (serials: number[], room: number): number[] =>
+    topBy(serials, order === 'newest' ? catalogue.arrival : scores.score, catalogue, room);
+  const withWords =
+    order === 'newest'
+      ? byOrder(scores.matching, limit)
+      : bestFirst(scores, question, catalogue, today, limit);
+  return { withWords, rangeOnly: byOrder(scores.rangeOnly, limit - withWords.length) };
+}
+
+/** Reads the question, scores every mail that it matches, and lists the best. */
+export function createFinder(store: Store, openReader = createIndexReader): Finder {
+  const readCatalogue = createCatalogueReader(store);
+  const readers = new WeakMap<Catalogue, IndexReader>();
+
+  return async (request, now) => {
+    const question = await resolveQuestion(store, readQuestion(request, now, store.locale));
+    const catalogue = await readCatalogue();
+    const reader = readers.get(catalogue) ?? openReader(store, catalogue);
+    readers.set(catalogue, reader);
+    const evidence = await retrieve(store, reader, catalogue, question);
+    const words = weighWords(evidence);
+    const today = dayOf(now);
+    const scores = scoreMail(question, evidence, words, today);
+    const { withWords, rangeOnly } = listOf(scores, question, catalogue, today, request);
+    const { matching, coverage } = scores;
+
+    const { kind, range, rangeMeans, filters, people } = question;
+    const meant = words.filter((word) => !word.hint);
+    return {
+      text: request.text,
+      kind,
+      terms: [...new Set(meant.flatMap((it) => (hasUnspaced(it.typed) ? it.terms : [it.typed])))],
+      range,
+      rangeMeans,
+      sender: people.find(({ role }) => role === 'from')?.name ?? null,
+      corrections: correctionsOf(words),
+      focus: focusOf(question, words, withWords),
+      filters,
+      count: matching.length + scores.rangeOnly.length,
+      results: await readSummaries(store, [...withWords, ...rangeOnly]),
+      rangeOnly: rangeOnly.length,
+      nothingInRange: range !== null && meant.length > 0 && !scores.fitsRange,
+      onTopic() {
+        const least = ON_TOPIC_COVERAGE * (coverage[withWords[0] ?? 0] ?? 0);
+        return meant.length > 0 ? new Set(matching.filter((it) => coverage[it]! > least)) : null;
+      },
+    };
   };
 }

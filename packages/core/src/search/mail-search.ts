@@ -1,12 +1,17 @@
-import type { Person, Message, MessageSummary } from '../model';
+import type { DayRange, Message, MessageSummary, Person } from '../model';
 import { readSenders, readStory, type Story } from '../store/browse';
 import { readMessages, readNewest, readTotals } from '../store/message-reads';
-import type { Sql } from '../store/store';
-import { createTermCounter } from '../store/vocabulary';
-import { find } from './find';
-import { RESULT_LIMIT } from './pools';
+import type { Sql, Store } from '../store/store';
+import { createFinder } from './find';
 import { previewOf } from './present/preview';
-import type { Focus, RowPreview, SearchRequest, SearchResult } from './search-result';
+import {
+  RESULT_LIMIT,
+  type Focus,
+  type RowPreview,
+  type ScheduleLine,
+  type SearchRequest,
+  type SearchResult,
+} from './search-result';
 
 export interface Overview {
   messageCount: number;
@@ -29,11 +34,23 @@ export interface MailSearch {
   senders(text: string, limit: number): Promise<Person[]>;
 }
 
-export function createMailSearch(sql: Sql): MailSearch {
-  const countTerms = createTermCounter(sql);
+type Scheduler = (
+  sql: Sql,
+  range: DayRange,
+  onTopic: Set<number> | null,
+) => Promise<ScheduleLine[]>;
+
+export function createMailSearch(sql: Store, scheduleFor: Scheduler): MailSearch {
+  const find = createFinder(sql);
   return {
-    find: (request, now) =>
-      find(sql, countTerms, typeof request === 'string' ? request : request.text, now),
+    async find(asked, now) {
+      const { onTopic, ...found } = await find(
+        typeof asked === 'string' ? { text: asked } : asked,
+        now,
+      );
+      const days = found.kind === 'schedule' && found.range;
+      return { ...found, schedule: days ? await scheduleFor(sql, days, onTopic()) : [] };
+    },
     previews: async (ids, focus) =>
       (await readMessages(sql, ids)).map((message) => previewOf(message, focus)),
     messages: (ids) => readMessages(sql, ids),

@@ -116,6 +116,7 @@ export interface MessageMarks {
   opening: Span | null;
 }
 
+export const RESULT_LIMIT = 50;
 export const MAX_QUESTION_LENGTH = 500;
 
 export class QuestionTooLongError extends Error {

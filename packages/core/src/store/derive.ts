@@ -26,11 +26,6 @@ export interface NumberedMail extends DerivedMail {
   serial: number;
 }
 
-/** Attachment names count as body. */
-export function searchableBody(mail: Pick<MailContent, 'bodyText' | 'attachmentNames'>): string {
-  return [mail.bodyText, ...mail.attachmentNames].join('\n');
-}
-
 function textOf(body: string, spans: readonly Span[]): string {
   return spans.map(({ start, end }) => body.slice(start, end)).join('\n');
 }

@@ -50,7 +50,7 @@ function toPeople(recipients: string): Person[] {
 }
 
 /** For a query on `mail`. */
-export const SUMMARY_COLUMNS = `${HEAD_COLUMNS}, ${shownIdOf('mail.serial')} AS id,
+const SUMMARY_COLUMNS = `${HEAD_COLUMNS}, ${shownIdOf('mail.serial')} AS id,
   mail.is_sample AS isSample, mail.promotion, coalesce(mail.story, mail.serial) AS story,
   (SELECT recipients FROM mail_body AS own WHERE mail.is_own AND own.serial = mail.serial) AS sentTo,
   ${shownIdOf('mail.changed_by')} AS changerId,

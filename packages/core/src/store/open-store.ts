@@ -36,6 +36,7 @@ async function migrate(sql: Sql): Promise<void> {
     PRAGMA synchronous = NORMAL;
     PRAGMA secure_delete = FAST; -- clears what is deleted from a page that stays in use
     PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY; -- no mail in a temporary file, and a search needs no free room
   `);
   if (version === MIGRATIONS.length) return;
   await transact(sql, async () => {

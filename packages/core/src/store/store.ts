@@ -26,6 +26,8 @@ export interface QueuedDatabase extends Sql {
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** Removes the files, and has `prepare` set up the empty database before anything reads it. */
   erase(prepare: (sql: Sql) => Promise<void>): Promise<void>;
+  /** Counts up with each erasure, after which the connection's temporary tables are gone. */
+  connection(): number;
   close(): Promise<void>;
 }
 
@@ -79,6 +81,7 @@ export async function transact<Result>(
 
 export function queueDatabase(database: Database): QueuedDatabase {
   const enqueue = createQueue();
+  let connection = 0;
   const sql: Sql = {
     query: <Row>(text: string, params?: Parameters<Sql['query']>[1]) =>
       database.query<Row>(text, params).catch(refused),
@@ -90,10 +93,13 @@ export function queueDatabase(database: Database): QueuedDatabase {
     exec: (script) => enqueue(() => sql.exec(script)),
     close: () => enqueue(() => database.close()),
     transaction: (work) => enqueue(() => transact(sql, work)),
-    erase: (prepare) =>
-      enqueue(async () => {
+    connection: () => connection,
+    erase(prepare) {
+      connection++;
+      return enqueue(async () => {
         await database.erase().catch(refused);
         await prepare(sql);
-      }),
+      });
+    },
   };
 }

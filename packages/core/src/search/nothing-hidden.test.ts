@@ -1,0 +1,152 @@
+import { mailContent, openMailIndex } from '@mailsearch/testkit/mail-index';
+import { propertyRuns } from '@mailsearch/testkit/property-runs';
+import { openScanningSearch } from '@mailsearch/testkit/scanning-search';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+const NOW = new Date('2025-10-08T09:00:00+09:00');
+const ids = ({ results }) => results.map((result) => result.messageIdHeader);
+
+/** Oldest first, an hour apart, and each named by its `name` or its number. */
+async function mailbox(mails) {
+  const index = await openMailIndex();
+  await index.add(
+    mails.map(({ name, ...fields }, at) =>
+      mailContent({
+        messageIdHeader: name ?? `m${at}`,
+        receivedAt: new Date(NOW.getTime() - (mails.length - at) * 3_600_000).toISOString(),
+        ...fields,
+      }),
+    ),
+  );
+  return (request) => index.search.find(request, NOW);
+}
+
+const many = (count, make) => Array.from({ length: count }, (_, at) => make(at));
+
+it('leads with the newest of a long run of like notices', async () => {
+  const alert = (at) => ({
+    subject: 'Card purchase alert',
+    bodyText: `You paid $${at}.00 by card.`,
+  });
+  const find = await mailbox([...many(300, alert), { ...alert(1234), name: 'today' }]);
+  const found = await find('card purchase');
+  expect([ids(found)[0], found.count, found.results.length]).toEqual(['today', 301, 50]);
+});
+
+it('lists the word as typed before many longer words that begin with it', async () => {
+  const rent = (at) => ({
+    name: 'rent',
+    bodyText: `${'Some other news. '.repeat(40 + at)}The rent.`,
+  });
+  const find = await mailbox([
+    ...many(12, rent),
+    ...many(60, (at) => ({ from: `shop${at}@example.com`, bodyText: `Rental ${at}` })),
+  ]);
+  expect(ids(await find('rent')).slice(0, 12)).toEqual(Array(12).fill('rent'));
+});
+
+it('finds the one mail with both words, however common one of them is', async () => {
+  const shop = { from: 'Megastore <orders@megastore.example>', subject: 'Megastore order' };
+  const find = await mailbox([
+    { ...shop, name: 'both', bodyText: `${'Some other news. '.repeat(50)}Your refund.` },
+    ...many(120, (at) => ({ subject: 'Refund', bodyText: `Refund ${at}` })),
+    ...many(3000, (at) => ({ ...shop, bodyText: `Parcel ${at}` })),
+  ]);
+  const found = await find('megastore refund');
+  expect([ids(found)[0], found.count]).toEqual(['both', 3121]);
+});
+
+it('finds a quotation among many mails with its words, and one of small words alone', async () => {
+  const find = await mailbox([
+    {
+      name: 'quoted',
+      bodyText: `${'Some other news. '.repeat(50)}For your\nreview. It was to be.`,
+    },
+    ...many(60, (at) => ({ subject: 'Review', bodyText: `Review ${at}, for your reviews` })),
+  ]);
+  expect(ids(await find('"for your review"'))).toEqual(['quoted']);
+  expect(ids(await find('"was to be"'))).toEqual(['quoted']);
+});
+
+it('lists more on request, and keeps the order of what it listed before', async () => {
+  const find = await mailbox(
+    many(130, (at) => ({ bodyText: `Tea ${'and cake '.repeat(at % 40)}${at}` })),
+  );
+  const [first, more] = [await find('tea'), await find({ text: 'tea', limit: 100 })];
+  expect(ids(more).slice(0, 50)).toEqual(ids(first));
+  expect([new Set(ids(more)).size, more.count]).toEqual([100, 130]);
+});
+
+const word = fc.constantFrom(
+  ...'rent rental bill invoice gate code dentist dental review for the Wi-Fi wifi 10/9 $40 moved'.split(
+    ' ',
+  ),
+  ...'駐車場 契約 鍵 合鍵 チケット の 家賃 賃料'.split(' '),
+);
+const words = (maxLength) => fc.array(word, { maxLength }).map((all) => all.join(' '));
+const anyMail = fc.record({
+  from: fc.constantFrom('Ann <ann@example.com>', 'Bill <bill@example.org>', 'gate@example.net'),
+  to: fc.constantFrom([], ['Ann <ann@example.com>']),
+  subject: words(3),
+  bodyText: fc
+    .array(fc.tuple(fc.constantFrom('', '', '> '), words(12)))
+    .map((lines) => lines.map((line) => line.join('')).join('\n')),
+  attachmentNames: fc.constantFrom([], [], ['GateCode.pdf']),
+  receivedAt: fc
+    .integer({ min: 0, max: 60 })
+    .map((days) => new Date(NOW.getTime() - days * 86_400_000).toISOString()),
+});
+const anyRequest = fc.record({
+  text: fc
+    .tuple(
+      fc.constantFrom(
+        '',
+        '',
+        'latest ',
+        'next ',
+        'from Ann ',
+        'tomorrow ',
+        'last month ',
+        '-gate ',
+        'subject:bill ',
+        '"gate code" ',
+      ),
+      words(3),
+    )
+    .map((parts) => parts.join('')),
+  order: fc.constantFrom('best', 'best', 'newest'),
+  limit: fc.constantFrom(1, 5, 50),
+});
+
+it('lists what scoring every mail would give, also as mail keeps coming', async () => {
+  const batches = fc.array(fc.array(anyMail, { minLength: 20, maxLength: 60 }), {
+    minLength: 2,
+    maxLength: 2,
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      batches,
+      fc.array(anyRequest, { minLength: 12, maxLength: 12 }),
+      async (all, requests) => {
+        const index = await openMailIndex();
+        let number = 0;
+        for (const batch of all) {
+          await index.add(
+            batch.map((mail) => mailContent({ ...mail, messageIdHeader: `m${number++}` })),
+          );
+          const scanning = await openScanningSearch(index.store);
+          for (const request of requests) {
+            const [found, scanned] = [
+              await index.search.find(request, NOW),
+              await scanning(request, NOW),
+            ];
+            expect(ids(found)).toEqual(ids(scanned).slice(0, request.limit));
+            expect(found.count).toBe(scanned.results.length);
+          }
+        }
+      },
+    ),
+    propertyRuns(15),
+  );
+});

@@ -1,0 +1,140 @@
+import { TRAIT, type Catalogue } from '../../store/catalogue';
+import {
+  FIELD_SHIFT,
+  FIELDS,
+  readMatches,
+  readUses,
+  type Field,
+  type FieldMatch,
+  type Generation,
+  type Uses,
+} from '../../store/postings';
+import type { Sql } from '../../store/store';
+
+/** The mail that holds an expression. */
+export interface Postings extends Uses {
+  /** If not, its entries stand in no order, and may say no more than the field. */
+  hasPositions: boolean;
+}
+
+/** An FTS5 expression. One that is optional is left out where it is common. */
+export interface Lookup {
+  match: string;
+  optional: boolean;
+}
+
+/** The index, as it stood for one catalogue. */
+export interface IndexReader {
+  postings(lookups: readonly Lookup[]): Promise<Postings[]>;
+  matches(matches: readonly FieldMatch[]): Promise<number[][]>;
+}
+
+/** A term with this many uses says little, and reading each of them would take most of a search. */
+export const COMMON_USES = 6000;
+
+/** How the fields are told apart without positions. The first of a group stands for it. */
+export const FIELD_GROUPS: readonly (readonly Field[])[] = [
+  ['subject'],
+  ['sender'],
+  ['body', 'recipients', 'files'],
+  ['quoted'],
+  ['footer'],
+];
+
+/** About 8 MB of lists, with what ranking derives from them. */
+const MAX_REMEMBERED_ENTRIES = 400_000;
+const NOWHERE: Postings = { serials: [], positions: [], hasPositions: false };
+const GROUP_POSITIONS = FIELD_GROUPS.map(([field]) => FIELDS.indexOf(field!) << FIELD_SHIFT);
+
+function joinLists(lists: readonly number[][]): Postings {
+  const none: number[] = [];
+  const positions = lists.map((list, group) =>
+    new Array<number>(list.length).fill(GROUP_POSITIONS[group]!),
+  );
+  return {
+    serials: none.concat(...lists),
+    positions: none.concat(...positions),
+    hasPositions: false,
+  };
+}
+
+async function readPostings(
+  sql: Sql,
+  generation: Generation,
+  lookups: readonly Lookup[],
+): Promise<Postings[]> {
+  const matches = lookups.map(({ match }) => match);
+  const found = await readUses(sql, generation, matches, COMMON_USES);
+  const listed = lookups.filter(({ optional }, index) => {
+    const count = found[index];
+    return typeof count === 'number' && count > 0 && !(optional && count >= COMMON_USES);
+  });
+  const lists = await readMatches(
+    sql,
+    generation,
+    listed.flatMap(({ match }) => FIELD_GROUPS.map((fields) => ({ match, fields }))),
+  );
+  return lookups.map((lookup, index) => {
+    const uses = found[index]!;
+    if (typeof uses !== 'number') return { ...uses, hasPositions: !lookup.match.endsWith('*') };
+    const first = listed.indexOf(lookup) * FIELD_GROUPS.length;
+    return first < 0 ? NOWHERE : joinLists(lists.slice(first, first + FIELD_GROUPS.length));
+  });
+}
+
+/** Each keystroke asks for the same terms again, so what was read is kept while the mail stays. */
+export function createIndexReader(sql: Sql, { traits, oldCount }: Catalogue): IndexReader {
+  const remembered = new Map<string, Postings>();
+  let entries = 0;
+  const keyOf = ({ match, optional }: Lookup): string => (optional ? `?${match}` : match);
+  const isOld = (serial: number): boolean => (traits[serial]! & TRAIT.hasOldTerms) !== 0;
+
+  async function readBoth(lookups: readonly Lookup[]): Promise<Postings[]> {
+    const current = await readPostings(sql, 'current', lookups);
+    if (oldCount === 0) return current;
+    const old = await readPostings(sql, 'old', lookups);
+    return current.map((postings, index) => {
+      const both: Postings = { serials: [], positions: [], hasPositions: true };
+      for (const each of [postings, old[index]!]) {
+        each.serials.forEach((serial, at) => {
+          if (isOld(serial) === (each === postings)) return;
+          both.serials.push(serial);
+          both.positions.push(each.positions[at]!);
+          both.hasPositions &&= each.hasPositions;
+        });
+      }
+      return both;
+    });
+  }
+
+  /** The one used longest ago goes first. */
+  function remember(key: string, postings: Postings): void {
+    if (!remembered.delete(key)) entries += postings.serials.length + 1;
+    remembered.set(key, postings);
+    if (entries <= MAX_REMEMBERED_ENTRIES) return;
+    for (const [oldest, { serials }] of remembered) {
+      remembered.delete(oldest);
+      entries -= serials.length + 1;
+      if (entries <= MAX_REMEMBERED_ENTRIES) break;
+    }
+  }
+
+  return {
+    async postings(lookups) {
+      const known = new Map(lookups.map((it) => [keyOf(it), remembered.get(keyOf(it))]));
+      const missing = [
+        ...new Map(lookups.filter((it) => !known.get(keyOf(it))).map((it) => [keyOf(it), it])),
+      ];
+      const read = await readBoth(missing.map(([, lookup]) => lookup));
+      missing.forEach(([key], index) => known.set(key, read[index]));
+      for (const [key, postings] of known) remember(key, postings!);
+      return lookups.map((lookup) => known.get(keyOf(lookup))!);
+    },
+    async matches(matches) {
+      const current = await readMatches(sql, 'current', matches);
+      if (oldCount === 0) return current;
+      const old = await readMatches(sql, 'old', matches);
+      return current.map((serials, index) => serials.concat(old[index]!.filter(isOld)));
+    },
+  };
+}

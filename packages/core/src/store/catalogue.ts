@@ -1,0 +1,139 @@
+import { createPacer } from '../pacing';
+import { createQueue } from '../queue';
+import { DERIVED_VERSIONS } from './derive';
+import type { Store } from './store';
+
+export const TRAIT = {
+  present: 1,
+  /** Only the old generation of the index knows it. */
+  hasOldTerms: 2,
+  promotion: 4,
+  own: 8,
+  discarded: 16,
+  hasFiles: 32,
+} as const;
+/** The bits from here on are a mail's `fact_kinds`. */
+export const FACT_KINDS_SHIFT = 6;
+
+/** What ranking needs to know of every mail, in arrays by serial. */
+export interface Catalogue {
+  count: number;
+  oldCount: number;
+  /** Bits of `TRAIT`; 0 for no mail. */
+  traits: Int32Array;
+  /** Seconds since 1970. */
+  arrival: Uint32Array;
+  textLength: Int32Array;
+  story: Int32Array;
+  /** A serial, or 0. */
+  changedBy: Int32Array;
+  /** The last day that its plans name, in days since 1970, or 0. */
+  plansUntil: Int32Array;
+}
+
+/** Read in one go, about this many hold the thread for 15 ms. */
+const PAGE = 10_000;
+
+const COLUMNS = {
+  traits: `iif(mail.serial IS NULL OR mail.serial IN leaving, 0, ${TRAIT.present}
+    + ${TRAIT.hasOldTerms} * (terms_version != ${DERIVED_VERSIONS.terms}) + ${TRAIT.promotion} * promotion
+    + ${TRAIT.own} * is_own + ${TRAIT.discarded} * is_discarded
+    + ${TRAIT.hasFiles} * (attachment_names != '[]') + (fact_kinds << ${FACT_KINDS_SHIFT}))`,
+  arrival: 'max(received_at / 1000, 0)',
+  textLength: 'text_length',
+  story: 'coalesce(story, mail.serial)',
+  changedBy: 'changed_by',
+  plansUntil: 'unixepoch(plans_until) / 86400',
+} as const;
+type Column = keyof typeof COLUMNS;
+const NAMES = Object.keys(COLUMNS) as Column[];
+const LISTS = NAMES.map((name) => `json_group_array(${COLUMNS[name]}) AS ${name}`).join();
+
+function watch(table: string, event: 'INSERT' | 'UPDATE'): string {
+  return `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_${event} AFTER ${event} ON main.${table} BEGIN
+    INSERT INTO touched (serial) VALUES (new.serial)
+    ON CONFLICT DO UPDATE SET revision = (SELECT max(revision) + 1 FROM touched);
+  END;`;
+}
+
+/** Temporary, so that no writer need know of the catalogue. They go with the connection. */
+const WATCH_MAIL = `
+  CREATE TEMP TABLE IF NOT EXISTS touched (revision INTEGER PRIMARY KEY, serial INTEGER UNIQUE);
+  ${watch('mail', 'INSERT')} ${watch('mail', 'UPDATE')} ${watch('leaving', 'INSERT')}`;
+
+type Page = Record<Column | 'serials', string> & { last: number | null };
+
+function emptyCatalogue(size: number): Catalogue {
+  const column = (): Int32Array => new Int32Array(size);
+  return {
+    count: 0,
+    oldCount: 0,
+    traits: column(),
+    arrival: new Uint32Array(size),
+    textLength: column(),
+    story: column(),
+    changedBy: column(),
+    plansUntil: column(),
+  };
+}
+
+/** A copy, since a search that is under way still holds the catalogue before. */
+function withPage(before: Catalogue, page: Page): Catalogue {
+  const serials = JSON.parse(page.serials) as number[];
+  const after = emptyCatalogue(Math.max(before.traits.length, Math.max(...serials) + 1));
+  for (const name of NAMES) {
+    const column = after[name];
+    const values = JSON.parse(page[name]) as number[];
+    column.set(before[name]);
+    for (let index = 0; index < serials.length; index++) column[serials[index]!] = values[index]!;
+  }
+  let { count, oldCount } = before;
+  const { present, hasOldTerms } = TRAIT;
+  for (let index = 0; index < serials.length; index++) {
+    const was = before.traits[serials[index]!] ?? 0;
+    const is = after.traits[serials[index]!]!;
+    count += (is & present) - (was & present);
+    oldCount += ((is & hasOldTerms) - (was & hasOldTerms)) / hasOldTerms;
+  }
+  return { ...after, count, oldCount };
+}
+
+/**
+ * The first call reads all mail, and each later one only what has changed since. While nothing has,
+ * it gives the same object.
+ */
+export function createCatalogueReader(store: Store): () => Promise<Catalogue> {
+  const inTurn = createQueue();
+  const pace = createPacer();
+  let catalogue = emptyCatalogue(0);
+  let revision = 0;
+  let connection: number | null = null;
+
+  /** `from` lists the rows whose `key` is above the parameter. Resolves with the last key. */
+  async function readPages(key: string, from: string, after: number): Promise<number> {
+    const [page] = await store.query<Page & { size: number }>(
+      `SELECT max(key) AS last, count(*) AS size, json_group_array(wanted) AS serials, ${LISTS}
+       FROM (SELECT ${key} AS key, serial AS wanted FROM ${from} WHERE ${key} > ?
+         ORDER BY ${key} LIMIT ${PAGE}) LEFT JOIN mail ON mail.serial = wanted`,
+      [after],
+    );
+    if (!page?.last) return after;
+    catalogue = withPage(catalogue, page);
+    if (page.size < PAGE) return page.last;
+    await pace();
+    return readPages(key, from, page.last);
+  }
+
+  return () =>
+    inTurn(async () => {
+      if (connection !== store.connection()) {
+        const opened = store.connection();
+        [catalogue, revision] = [emptyCatalogue(0), 0];
+        await store.exec(WATCH_MAIL);
+        await readPages('serial', 'mail', 0);
+        connection = opened;
+      }
+      revision = await readPages('revision', 'touched', revision);
+      return catalogue;
+    });
+}
