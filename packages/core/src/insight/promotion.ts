@@ -1,7 +1,8 @@
 import type { CueKind } from './cues/cue-kinds';
+import type { Cue } from './cues/find-cues';
 import type { CodeUse } from './facts/codes';
 import type { Reading } from './reading';
-import { isReplyOrForward, roleOf, type AddressRole } from './senders';
+import { isPeriodic, isReplyOrForward, roleOf, type AddressRole } from './envelope';
 
 /** From this many points a mail is a promotion. Its own signs give some, and its sender's history the rest. */
 export const PROMOTION_POINTS = 3;
@@ -29,30 +30,35 @@ const SIGNS = {
   personal: -4,
   conversation: -10,
   attachment: -3,
+  bill: -2,
   institution: -3,
 };
+const LIST_TAG = /^\[(?!pr\]|ad\])[\w.-]+\]/i;
 const INSTITUTION = /\.(?:edu|gov|mil|(?:edu|gov|sch|nhs|ac|ed|go|lg)\.[a-z]{2})$|\.k12\./;
 
 function wordingPoints({ subject, ownCues }: Reading): number {
-  const sums = new Map<CueKind, number>();
+  const sums: Partial<Record<CueKind, number>> = {};
   const seen = new Set<string>();
-  for (const field of ['subject', 'body'] as const) {
-    for (const { kind, phrase } of field === 'subject' ? subject.cues : ownCues) {
-      const worth = WORDING[kind];
-      if (!worth || seen.has(phrase)) continue;
-      seen.add(phrase);
-      sums.set(kind, (sums.get(kind) ?? 0) + worth[field]);
-    }
-  }
+  const count = (field: 'subject' | 'body', { kind, phrase }: Cue): void => {
+    if (!WORDING[kind] || seen.has(phrase)) return;
+    seen.add(phrase);
+    // A mail says first what it is: a receipt that goes on to advertise is still a receipt.
+    const as = kind === 'offer' && field === 'body' && sums.notice && !sums.offer ? 'pitch' : kind;
+    sums[as] = (sums[as] ?? 0) + WORDING[as]![field];
+  };
+  subject.cues.forEach((cue) => count('subject', cue));
+  ownCues.forEach((cue) => count('body', cue));
   let points = 0;
-  for (const [kind, sum] of sums)
-    points += Math.sign(sum) * Math.min(Math.abs(sum), WORDING[kind]!.most);
+  for (const kind of Object.keys(sums) as CueKind[]) {
+    const { most } = WORDING[kind]!;
+    points += Math.max(-most, Math.min(most, sums[kind]!));
+  }
   return points;
 }
 
 /** How much a mail looks like a promotion by itself. */
 export function promotionPoints(reading: Reading): number {
-  const { mail, body, codes, footers } = reading;
+  const { mail, body, facts, codes, footers } = reading;
   const { bulkHeaders, from } = mail;
   const role = roleOf(from.address.toLowerCase());
   const isBulk =
@@ -60,13 +66,17 @@ export function promotionPoints(reading: Reading): number {
     /bulk/i.test(bulkHeaders['precedence'] ?? '') ||
     (footers.length > 0 &&
       body.cues.some((cue) => cue.kind === 'optOut' || cue.phrase === 'unsubscribe'));
-  const isDiscussion = /mailto/i.test(bulkHeaders['list-post'] ?? '');
+  const isDiscussion =
+    /mailto/i.test(bulkHeaders['list-post'] ?? '') ||
+    (role === 'person' && LIST_TAG.test(mail.subject));
+  const isBill = isPeriodic(reading) && facts.some(({ kind }) => kind === 'amount');
   return Math.floor(
     wordingPoints(reading) +
       SENDER[role] +
       Math.min(0, ...codes.map((code) => CODE[code.use])) +
       (isBulk ? SIGNS.bulk : role === 'person' ? SIGNS.personal : 0) +
       (isDiscussion || mail.invitation || isReplyOrForward(mail) ? SIGNS.conversation : 0) +
+      (isBill ? SIGNS.bill : 0) +
       (mail.attachmentNames.length > 0 ? SIGNS.attachment : 0) +
       (INSTITUTION.test(from.address.toLowerCase()) ? SIGNS.institution : 0),
   );

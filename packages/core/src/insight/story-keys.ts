@@ -1,7 +1,7 @@
 import { announcedValues, standingValues } from './changes/changed-values';
 import type { Tie } from './changes/statement';
 import type { Insight } from './read-insight';
-import { isPeriodic, isReply, organisationOf, partyOf, roleOf, withoutPrefixes } from './senders';
+import { isPeriodic, isReply, organisationOf, partyOf, roleOf, withoutPrefixes } from './envelope';
 
 /** Mails that share a key of a kind that `joins` are one story. `tie` is what it says of a change. */
 export const KEY_KINDS = [
@@ -56,6 +56,9 @@ const OPEN_DAYS = { booking: 550, thread: 120, subject: 60, value: 750 };
 const MOST_REFERENCES = 3;
 const MOST_RECIPIENTS = 3;
 
+/** A short reference may mean something else to another firm. */
+const isUnique = (reference: string): boolean => reference.length >= (/\D/.test(reference) ? 6 : 9);
+
 const CHANGING_PARTS =
   /\d+(?:st|nd|rd|th)?|\b(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b|\([月火水木金土日]\)|[ -/:-@[-`{-~]+/g;
 /** Subjects of one run that have little else in common. */
@@ -66,6 +69,19 @@ function patternOf({ subject, mail }: Insight, isFromPerson: boolean): string {
   const words = withoutPrefixes(subject.plain);
   const run = !isFromPerson && words === subject.plain && !mail.invitation && RUN_NAME.exec(words);
   return run ? run[0] : words.replace(CHANGING_PARTS, '');
+}
+
+const BARE_REFERENCE = /\b(?:[A-Z]{0,4}-?\d{2,}(?:-\d{3,}){0,3}|[A-Z\d]{6,20})\b/g;
+const OPENING_LENGTH = 600;
+
+/** A notice of a change may quote a booking's number with no label: "Your parcel (4410-2291-8830)". */
+function unlabelledReferences({ subject, body }: Insight): string[] {
+  const written =
+    `${subject.text} ${body.text.slice(0, OPENING_LENGTH)}`.match(BARE_REFERENCE) ?? [];
+  return written
+    .map((each) => each.replace(/-/g, ''))
+    .filter((value) => /\d/.test(value) && isUnique(value) && !/^0\d{9,10}$/.test(value))
+    .slice(0, MOST_REFERENCES);
 }
 
 /** What ties a mail to others. It depends on nothing but the mail, and on whether the owner wrote it. */
@@ -82,13 +98,17 @@ export function storyKeysOf(insight: Insight, isOwn: boolean): StoryKey[] {
   let lastPlan = '';
   let dropsDay = false;
   let hasFact = false;
+  let namesOffer = false;
   for (const fact of facts) {
     hasFact ||= fact.kind !== 'link';
+    namesOffer ||=
+      !fact.quoted && (fact.kind === 'amount' || (fact.kind === 'day' && fact.role === 'plan'));
     if (fact.kind !== 'day') continue;
     if (fact.role === 'plan' && fact.to > lastPlan) lastPlan = fact.to;
     dropsDay ||= fact.role === 'dropped' && !fact.quoted;
   }
   const announces = dropsDay || announcements.length > 0;
+  const answers = isReply(mail) && (announces || namesOffer);
   const sender = mail.from.address.toLowerCase();
   const isFromPerson = roleOf(sender) === 'person';
   const recipients = mail.to.slice(0, MOST_RECIPIENTS).map(({ address }) => address.toLowerCase());
@@ -112,15 +132,18 @@ export function storyKeysOf(insight: Insight, isOwn: boolean): StoryKey[] {
     const periodic = isPeriodic(insight);
     for (const { use, value } of references) {
       const name = use === 'booking' && !periodic ? 'booking' : 'bill';
-      const isUnique = value.length >= (/\D/.test(value) ? 6 : 9);
       add(
         name,
-        isUnique ? value : `${value} ${parties[0]}`,
+        isUnique(value) ? value : `${value} ${parties[0]}`,
         after(OPEN_DAYS.booking),
         announces || lastPlan !== '',
       );
       isBooking ||= name === 'booking';
     }
+  }
+
+  for (const value of announces ? unlabelledReferences(insight) : []) {
+    add('booking', value, 0, true);
   }
 
   for (const id of [mail.references[0], mail.inReplyTo, mail.messageIdHeader]) {
@@ -129,7 +152,7 @@ export function storyKeysOf(insight: Insight, isOwn: boolean): StoryKey[] {
         'message',
         id,
         hasFact ? after(OPEN_DAYS.thread) : 0,
-        announces && id !== mail.messageIdHeader,
+        answers && id !== mail.messageIdHeader,
       );
   }
   // Two bookings are two stories, however alike their subjects.
@@ -137,12 +160,7 @@ export function storyKeysOf(insight: Insight, isOwn: boolean): StoryKey[] {
     (isBooking && !isFromPerson) || invitation ? '' : patternOf(insight, isFromPerson);
   for (const recipient of pattern ? (recipients.length > 0 ? recipients : ['']) : []) {
     const pair = sender < recipient ? `${sender} ${recipient}` : `${recipient} ${sender}`;
-    add(
-      'subject',
-      `${pair} ${pattern}`,
-      hasFact ? after(OPEN_DAYS.subject) : 0,
-      announces && isReply(mail),
-    );
+    add('subject', `${pair} ${pattern}`, hasFact ? after(OPEN_DAYS.subject) : 0, answers);
   }
 
   const plansUntil = lastPlan ? Date.parse(lastPlan) + 2 * DAY_MS : 0;

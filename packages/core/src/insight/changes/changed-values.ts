@@ -1,16 +1,20 @@
 import type { Fact, TextFact } from '../../model';
+import { isPeriodic } from '../envelope';
 import type { Insight } from '../read-insight';
-import { isPeriodic } from '../senders';
-import type { Announcement } from './announcement';
+import { covers } from './announcement';
+import { isFormer } from './comparison';
 import type { Earlier, Statement } from './statement';
-import { sharedCount, topicOf } from './topic';
+import { sharedCount, topicOf, type Topic } from './topic';
 
-const FORMER_BEFORE =
-  /(?:\b(?:from|was|not|instead of|rather than|previously)|(?:old|previous|current)(?: \w+){1,2}|変更前|改定前|現行|旧|誤)\W{0,3}$/;
-const FORMER_AFTER = /^ ?(?:→|->|⇒|から|ではなく|じゃなく)/;
 /** The value often comes in the sentence after the one that announces it. */
 const REACH = 120;
-const MOST_VALUES = 6;
+const MOST_VALUES = 8;
+/** A sum that is paid again and again, unlike the total of one bill. */
+const RATE =
+  /monthly|\b(?:per|an?) (?:month|year|week)|\/mo|\brent\b|premium|\bfees?\b|月額|会費|月謝|家賃|賃料|保険料/;
+const REFUND = /refund|返金|払い?戻/;
+/** A second price this near to the first is another offer for the same thing. */
+const NEAR_RATIO = 1.25;
 
 /** Values that hold until they are changed: a price, a door code, an address, a phone number. */
 export function standingValues({ codes }: Insight, facts: Fact[]): TextFact[] {
@@ -21,24 +25,30 @@ export function standingValues({ codes }: Insight, facts: Fact[]): TextFact[] {
   });
 }
 
-function announces({ field, kind, start, end }: Announcement, fact: TextFact): boolean {
-  if (kind === 'cancel') return false;
-  const reach = kind === 'hint' && fact.kind !== 'code' ? 0 : REACH;
-  if (field !== fact.field) return field === 'subject' && kind !== 'hint' && fact.start < 3 * REACH;
-  return fact.start >= start && fact.start < end + reach;
-}
-
-/** The values that a mail gives in place of others, or names as given up. */
+/** The values that a mail gives in place of others, names as given up, or pays back. */
 export function announcedValues(insight: Insight): TextFact[] {
   const { announcements, facts } = insight;
   if (announcements.length === 0) return [];
+  const isAnnounced = (fact: TextFact): boolean =>
+    announcements.some((each) => {
+      if (each.kind === 'cancel' && !(fact.kind === 'amount' && REFUND.test(each.words)))
+        return false;
+      return covers(each, fact, each.kind === 'hint' && fact.kind !== 'code' ? 0 : REACH);
+    });
   return standingValues(insight, facts)
-    .filter((fact) => !fact.quoted && announcements.some((each) => announces(each, fact)))
+    .filter((fact) => !fact.quoted && isAnnounced(fact))
     .slice(0, MOST_VALUES);
 }
 
-/** The words that name a value: those of its sentence, and for a code those of the one before. */
-function nameOf(statement: Statement, fact: TextFact): ReadonlySet<string> {
+function valuesOf({ insight, facts }: Statement, kind: Fact['kind']): TextFact[] {
+  return standingValues(
+    insight,
+    facts.filter((fact) => fact.kind === kind),
+  ).slice(0, MOST_VALUES);
+}
+
+/** The words that name a value: those of its sentence, and for a code those before it. */
+function nameOf(statement: Statement, fact: TextFact): Topic {
   if (fact.kind !== 'code') return statement.labelOf(fact);
   const before = statement.insight[fact.field].plain.slice(
     Math.max(0, fact.start - 60),
@@ -47,50 +57,98 @@ function nameOf(statement: Statement, fact: TextFact): ReadonlySet<string> {
   return topicOf(before.replace(/code|number|番号|コード/g, ' '));
 }
 
-/** The earlier mails that give another value for the same thing. `earlier` has the latest first. */
-export function changedValues(later: Statement, earlier: Earlier[]): Statement[] {
+/** "The gate code is now 7042." "Your rent goes from £900 to £950." */
+function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): Statement[] {
   const { insight } = later;
-  const announced = announcedValues(insight);
-  const isFormer = ({ field, start, end }: TextFact): boolean =>
-    FORMER_BEFORE.test(insight[field].plain.slice(Math.max(0, start - 30), start)) ||
-    FORMER_AFTER.test(insight[field].plain.slice(end, end + 6));
-  const former = announced.filter(isFormer).map(({ value }) => value);
-  const fresh = announced.filter((fact) => !isFormer(fact));
-  if (fresh.length === 0) return [];
-  const kept = standingValues(insight, later.facts)
-    .map(({ value }) => value)
-    .filter((value) => !former.includes(value));
-  const corrects = insight.announcements.some(({ kind }) => kind === 'correct');
+  const former = announced
+    .filter(({ field, start, end }) =>
+      isFormer(insight[field].plain.slice(0, start), insight[field].plain.slice(end)),
+    )
+    .map(({ value }) => value);
 
-  const changes = ({ statement, tie }: Earlier, index: number): boolean => {
-    const values = standingValues(statement.insight, statement.facts);
-    const isJustBefore = corrects && index === 0;
-    return fresh.some((fact) => {
-      const rivals = values.filter(({ kind }) => kind === fact.kind);
-      if (rivals.some(({ value }) => value === fact.value)) return false;
+  const isReplacedBy = (
+    fresh: TextFact,
+    { statement, tie }: Earlier,
+    isJustBefore: boolean,
+  ): boolean => {
+    const rivals = valuesOf(statement, fresh.kind);
+    if (former.includes(fresh.value) || rivals.some(({ value }) => value === fresh.value))
+      return false;
+    const kept = valuesOf(later, fresh.kind).map(({ value }) => value);
+    const isCorrected = isJustBefore && later.says('correct');
+    return rivals.some((rival) => {
+      const isRate = fresh.kind === 'amount' && RATE.test(statement.wordsAround(rival));
       // A bill stays true when the price changes.
       if (
-        fact.kind === 'amount' &&
+        fresh.kind === 'amount' &&
         tie === 'party' &&
-        !isJustBefore &&
-        isPeriodic(statement.insight)
+        isPeriodic(statement.insight) &&
+        !isCorrected &&
+        !isRate
       )
         return false;
-      const name = nameOf(later, fact);
-      return rivals.slice(0, 2 * MOST_VALUES).some((rival) => {
-        if (kept.includes(rival.value)) return false;
-        if (former.includes(rival.value)) return true;
-        const other = nameOf(statement, rival);
-        const shared = sharedCount(name, other);
-        if (tie !== 'party') return shared > 0 || (isJustBefore && rivals.length === 1);
-        if (fact.kind === 'code') return shared > 0;
-        const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
-        return (
-          isSameMatter &&
-          (isJustBefore ? shared > 0 : shared >= 2 && 2 * shared > Math.min(name.size, other.size))
-        );
-      });
+      if (kept.includes(rival.value)) return former.includes(rival.value);
+      const name = nameOf(later, fresh);
+      const other = nameOf(statement, rival);
+      const shared = sharedCount(name, other);
+      if (tie !== 'party') return shared > 0 || (isCorrected && rivals.length === 1);
+      const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
+      if (fresh.kind === 'code' || isCorrected)
+        return shared > 0 && (fresh.kind === 'code' || isSameMatter);
+      if (isRate && RATE.test(later.wordsAround(fresh))) return shared > 0;
+      return (
+        isSameMatter && later.isBrief && shared >= 2 && 2 * shared > Math.min(name.size, other.size)
+      );
     });
   };
-  return earlier.filter(changes).map(({ statement }) => statement);
+  const found = earlier
+    .filter((each, index) => announced.some((fresh) => isReplacedBy(fresh, each, index === 0)))
+    .map(({ statement }) => statement);
+  // Of a long run of bills at the old rate, only the last could be taken for what holds now.
+  const bills = found.filter(({ insight }) => isPeriodic(insight));
+  return bills.length > 3 ? found.filter((each) => bills.indexOf(each) < 1) : found;
+}
+
+/** A refund that names no order takes back the purchase of that sum and thing. */
+function refunded(later: Statement, earlier: Earlier[], announced: TextFact[]): Statement[] {
+  const purchase = earlier.find(
+    ({ statement }) =>
+      !statement.says('cancel') &&
+      !isPeriodic(statement.insight) &&
+      valuesOf(statement, 'amount').some((paid) =>
+        announced.some(({ value }) => value === paid.value),
+      ) &&
+      sharedCount(later.opening, statement.opening) > 1,
+  );
+  return purchase ? [purchase.statement] : [];
+}
+
+/** In a thread, someone who names a price near their own last one has changed their offer. */
+function renegotiated(later: Statement, earlier: Earlier[]): Statement[] {
+  const offers = valuesOf(later, 'amount');
+  const [offer] = offers;
+  if (!offer || offers.length > 2 || !later.isBrief || isPeriodic(later.insight)) return [];
+  const isNear = ({ value }: TextFact): boolean => {
+    const ratio = parseFloat(value) / parseFloat(offer.value);
+    return ratio < NEAR_RATIO && ratio > 1 / NEAR_RATIO;
+  };
+  const rivals = earlier.filter(({ statement, tie }) => {
+    const near = tie === 'thread' ? valuesOf(statement, 'amount').filter(isNear) : [];
+    return (
+      near.length > 0 && !near.some(({ value }) => offers.some((each) => each.value === value))
+    );
+  });
+  const isOwnOffer = ({ statement }: Earlier): boolean =>
+    statement.insight.mail.from.address === later.insight.mail.from.address;
+  return rivals.some(isOwnOffer) ? rivals.map(({ statement }) => statement) : [];
+}
+
+/** The earlier mails that give another value for the same thing. `earlier` has the latest first. */
+export function changedValues(later: Statement, earlier: Earlier[]): Statement[] {
+  const announced = announcedValues(later.insight);
+  const find = later.says('cancel') && REFUND.test(later.announced) ? refunded : replaced;
+  return [
+    ...(announced.length > 0 ? find(later, earlier, announced) : []),
+    ...renegotiated(later, earlier),
+  ];
 }

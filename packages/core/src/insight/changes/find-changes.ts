@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 import { dayOf } from '../../dates/days';
 import type { DayFact, Fact } from '../../model';
-import { changedPlans } from './changed-days';
+import { changedPlans, repeatedDeliveries } from './changed-days';
 import { changedValues } from './changed-values';
+import type { Plan } from './comparison';
 import type { Earlier, Statement } from './statement';
 
 /** What a later mail does to one earlier mail. */
@@ -10,8 +11,11 @@ export interface Change {
   serial: number;
   /** Its days that no longer hold. */
   days: DayFact[];
-  /** False if it only quotes them. */
-  marksMail: boolean;
+  /**
+   * `mail`: it is changed. `quote`: it only quotes those days. `repeat`: its day still holds, and
+   * falls with the later mail's, as an order's does when the carrier delays the shipping notice's.
+   */
+  effect: 'mail' | 'quote' | 'repeat';
 }
 
 /** A reference that more mails share names the customer, not one booking. */
@@ -19,8 +23,7 @@ const MOST_MAILS_OF_A_BOOKING = 8;
 
 const valueOf = (fact: Fact): string =>
   fact.kind === 'day' ? `${fact.from} ${fact.time}` : fact.value;
-const cancels = ({ insight }: Statement): boolean =>
-  insight.announcements.some(({ kind }) => kind === 'cancel');
+const cancels = (statement: Statement): boolean => statement.says('cancel');
 
 /** Calendar programs count their versions, so no wording is needed. */
 function invitationChange(later: Statement, statement: Statement): Change | null {
@@ -36,9 +39,9 @@ function invitationChange(later: Statement, statement: Statement): Change | null
     const day = dayOf(dayjs(now.occurrence).toDate());
     const isSame = before.occurrence === now.occurrence;
     const days = gone.filter(({ from }) => isSame || (!before.occurrence && from === day));
-    return days.length > 0 ? { serial, days, marksMail: true } : null;
+    return days.length > 0 ? { serial, days, effect: 'mail' } : null;
   }
-  if (now.cancelled) return { serial, days: gone, marksMail: true };
+  if (now.cancelled) return { serial, days: gone, effect: 'mail' };
   if (before.occurrence) return null;
   const placesOf = ({ facts }: Statement): string =>
     facts
@@ -46,7 +49,7 @@ function invitationChange(later: Statement, statement: Statement): Change | null
       .map(valueOf)
       .join();
   return gone.length > 0 || placesOf(later) !== placesOf(statement)
-    ? { serial, days: gone, marksMail: true }
+    ? { serial, days: gone, effect: 'mail' }
     : null;
 }
 
@@ -56,18 +59,36 @@ function replacedWhole(later: Statement, earlier: Earlier[]): Statement[] {
     ({ field, kind }) => kind === 'correct' || (kind === 'move' && field === 'subject'),
   );
   if (!isAmended && !cancels(later)) return [];
-  const stated = later.facts.filter(({ kind }) => kind !== 'link' && kind !== 'phone').map(valueOf);
+  const stated = later.facts.map(valueOf);
+  const isOutdated = (statement: Statement): boolean => {
+    if (cancels(later) || !statement.says('move', 'correct')) return true;
+    // A change is often confirmed twice.
+    const known = statement.facts.map(valueOf);
+    return stated.some((value) => !known.includes(value));
+  };
   return earlier
-    .filter(({ statement, tie }) => {
-      if (tie !== 'reference' || cancels(statement)) return false;
-      if (cancels(later)) return true;
-      const known = statement.facts.map(valueOf);
-      return (
-        stated.some((value) => !known.includes(value)) &&
-        !statement.insight.announcements.some(({ field }) => field === 'subject')
-      );
-    })
+    .filter(
+      ({ statement, tie }) => tie === 'reference' && !cancels(statement) && isOutdated(statement),
+    )
     .map(({ statement }) => statement);
+}
+
+/** "Saturday is fine", in reply to a plan for a Saturday weeks ahead, means that one. */
+function echoes(struck: Plan[], earlier: Earlier[]): Plan[] {
+  const proposed = struck.filter(({ tie }) => tie === 'thread');
+  if (proposed.length === 0) return [];
+  return earlier.flatMap(({ statement, tie }) =>
+    statement.plans.flatMap((day) => {
+      const isBare =
+        tie === 'thread' &&
+        !/\d/.test(statement.insight[day.field].plain.slice(day.start, day.end));
+      const isEcho = (plan: Plan): boolean =>
+        plan.statement.insight.mail.receivedAt < statement.insight.mail.receivedAt &&
+        plan.day.from >= day.from &&
+        dayjs(plan.day.from).day() === dayjs(day.from).day();
+      return isBare && proposed.some(isEcho) ? [{ statement, tie, day }] : [];
+    }),
+  );
 }
 
 /** What `later` moves, corrects or cancels. `candidates` has the latest first. */
@@ -92,6 +113,7 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
     );
 
   const { struck, altered } = changedPlans(later, earlier);
+  struck.push(...echoes(struck, earlier));
   const marked = new Set([...struck, ...altered].map(({ statement }) => statement));
   for (const statement of changedValues(later, earlier)) marked.add(statement);
   if (marked.size === 0 || cancels(later))
@@ -107,11 +129,16 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
     return {
       serial: statement.serial,
       days: [...new Set([...own, ...quoted])],
-      marksMail: marked.has(statement),
+      effect: marked.has(statement) ? 'mail' : 'quote',
     };
   });
-  return [
-    ...byInvitation,
-    ...changes.filter(({ days, marksMail }) => marksMail || days.length > 0),
-  ];
+  const made = changes.filter(({ days, effect }) => effect === 'mail' || days.length > 0);
+  const repeats = repeatedDeliveries(later, earlier)
+    .filter(({ statement }) => !made.some(({ serial }) => serial === statement.serial))
+    .map(({ statement, day }): Change => ({
+      serial: statement.serial,
+      days: [day],
+      effect: 'repeat',
+    }));
+  return [...byInvitation, ...made, ...repeats];
 }

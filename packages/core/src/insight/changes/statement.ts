@@ -1,10 +1,12 @@
 import { dayOf } from '../../dates/days';
 import { plainForm } from '../../dates/plain-form';
+import { findTimes } from '../../dates/times';
 import type { Day, DayFact, Fact } from '../../model';
-import { lineBefore } from '../../text/lines';
+import { lineAfter, lineBefore } from '../../text/lines';
+import type { ChangeKind } from '../cues/cue-kinds';
 import { isWithin, sentenceAround } from '../passage';
 import type { Insight } from '../read-insight';
-import { isReplyOrForward, isReply } from '../senders';
+import { isForward } from '../envelope';
 import { topicOf, type Topic } from './topic';
 
 /** How two mails are known to belong together, the surest first. `party`: only by who wrote. */
@@ -14,15 +16,34 @@ export type Tie = (typeof TIES)[number];
 /** A mail with more days than this lists several things; one with fewer is about one thing. */
 const MOST_DAYS_OF_ONE_THING = 3;
 const OPENING_LENGTH = 500;
+/** A longer text is a report or a bulletin, whose words prove less. */
+const LONGEST_BRIEF = 1000;
+
+/** An itinerary gives a day its own line, and the hour on the next. */
+function timed({ body }: Insight, day: DayFact, next?: DayFact): DayFact {
+  if (day.time !== null || day.field !== 'body' || day.line.end - day.end > 8) return day;
+  const below = lineAfter(body.plain, day.line);
+  if (!below || (next && next.start < below.end)) return day;
+  return {
+    ...day,
+    time:
+      findTimes(body.plain.slice(below.start, Math.min(below.end, below.start + 120)))[0]?.time ??
+      null,
+  };
+}
 
 /** A mail as one side of a comparison. Topics are dear, so each is worked out on first use. */
 export class Statement {
   readonly day: Day;
+  private readonly hour: string;
   /** What the writer states. A forward states what it passes on. */
   readonly facts: Fact[];
   readonly days: DayFact[];
   readonly plans: DayFact[];
   readonly isList: boolean;
+  readonly isBrief: boolean;
+  /** The words of its announcements. */
+  readonly announced: string;
   readonly bookings: string[];
   private readonly topics = new Map<Fact | string, Topic>();
 
@@ -30,18 +51,40 @@ export class Statement {
     readonly serial: number,
     readonly insight: Insight,
   ) {
-    const { mail, facts, footers, codes } = insight;
-    const isForward = isReplyOrForward(mail) && !isReply(mail);
-    this.day = dayOf(new Date(mail.receivedAt));
+    const { mail, facts, quoted, footers, codes, announcements } = insight;
+
+    const received = new Date(mail.receivedAt);
+    this.day = dayOf(received);
+    this.hour = `${received.getHours()}`.padStart(2, '0');
+    this.isBrief =
+      [...quoted, ...footers].reduce(
+        (length, { start, end }) => length - (end - start),
+        mail.bodyText.length,
+      ) <= LONGEST_BRIEF;
+    this.announced = announcements.map(({ words }) => words).join('\n');
     this.facts = facts.filter(
       (fact) =>
-        (isForward || !fact.quoted) && (fact.field === 'subject' || !isWithin(footers, fact.start)),
+        (isForward(mail) || !fact.quoted) &&
+        (fact.field === 'subject' || !isWithin(footers, fact.start)),
     );
-    this.days = this.facts.filter((fact) => fact.kind === 'day');
-    this.plans = this.days.filter(({ role }) => role === 'plan');
+    this.bookings = codes.filter(({ use }) => use === 'booking').map(({ value }) => value);
+    const days = this.facts.filter((fact) => fact.kind === 'day');
+    this.days =
+      this.bookings.length > 0
+        ? days.map((day, index) => timed(insight, day, days[index + 1]))
+        : days;
+    this.plans = this.days.filter((day) => day.role === 'plan' && this.isAhead(day));
     this.isList =
       !mail.invitation && new Set(this.plans.map(({ from }) => from)).size > MOST_DAYS_OF_ONE_THING;
-    this.bookings = codes.filter(({ use }) => use === 'booking').map(({ value }) => value);
+  }
+
+  says(...kinds: ChangeKind[]): boolean {
+    return this.insight.announcements.some(({ kind }) => kinds.includes(kind));
+  }
+
+  /** Whether a day was still to come when this mail was written. */
+  isAhead({ to, time }: DayFact): boolean {
+    return to > this.day || (to === this.day && (time === null || time.slice(0, 2) > this.hour));
   }
 
   private topic(key: Fact | string, read: () => string): Topic {
@@ -84,14 +127,10 @@ export class Statement {
 
   /** What the announced change is about. */
   get focus(): Topic {
-    const { subject, announcements } = this.insight;
+    const { subject } = this.insight;
     const dropped = this.days.filter(({ role }) => role === 'dropped').slice(0, 4);
     return this.topic('focus', () =>
-      [
-        subject.plain,
-        ...announcements.map(({ words }) => words),
-        ...dropped.map((day) => this.wordsAround(day)),
-      ].join('\n'),
+      [subject.plain, this.announced, ...dropped.map((day) => this.wordsAround(day))].join('\n'),
     );
   }
 }

@@ -37,7 +37,7 @@ const USES: [CodeUse | null, RegExp][] = [
   ],
   [
     'access',
-    /(?:\bgate|door|lock|entry|access|alarm|keypad|key ?safe|garage|wi-?fi|network|wireless)[^.。]{0,12}$|pass(?:word|phrase|code)$|\bpin$|combination$|パスワード|暗証|解錠|ロック|キー|鍵/,
+    /(?:\bgate|door|lock|entry|access|alarm|keypad|key ?safe|lockbox|garage|wi-?fi|network|wireless)[^.。]{0,12}$|pass(?:word|phrase|code)$|\bpin$|combination$|パスワード|暗証|解錠|ロック|キー|鍵/,
   ],
   [
     'account',
@@ -46,7 +46,7 @@ const USES: [CodeUse | null, RegExp][] = [
   ['invoice', /(?:invoice|receipt|bill|statement|transaction|請求|領収|取引)[^.。]{0,12}$/],
   [
     'booking',
-    /(?:order|booking|reservation|confirmation|tracking|parcel|shipment|consignment|itinerary|trip|claim|case|ticket|application|request|quote|job|\bref|reference|locator|pnr|注文|予約|受付|確認|申込|申し込み|伝票|追跡|送り状|問い?合わ?せ|照会|整理)\W?(?:number|no|code|id|ref|reference|番号|コード|ナンバー)?$/,
+    /(?:order|booking|reservation|confirmation|confirmed|received|tracking|parcel|shipment|consignment|itinerary|trip|claim|case|ticket|application|request|quote|job|\bref|reference|locator|pnr|注文|予約|受付|確認|申込|申し込み|伝票|追跡|送り状|問い?合わ?せ|照会|整理)\W?(?:number|no|code|id|ref|reference|番号|コード|ナンバー)?$/,
   ],
 ];
 const LABEL_REACH = 28;
@@ -72,7 +72,7 @@ const ALONE_BELOW = /[^]{0,160}?\n[ *]*(\d{4,8}|\d{3}[ -]\d{3})[ *]*(?=\n|$)/y;
 const BEFORE_LABEL =
   /(?<=\b(\d{4,8})( (?:is|as) (?:your|the) [^\n.]{0,40}| ?[がは]あなたの[^\n。]{0,20}))/y;
 const NAMES_CODE = /code$|^pin$|^otp$|コード|番号/;
-const NAMES_SECRET = /^pass(?:word|phrase)|^key|パスワード|キー/;
+const NAMES_SECRET = /^pass(?:word|phrase)|^key$|パスワード|キー/;
 /** Cheap, since most labels are ordinary words with no code near. */
 const CODE_MAY_FOLLOW = /[^\n\d:=]{0,64}[\d:=\n]|[^\n]{0,60}\b(?:is|to) /y;
 

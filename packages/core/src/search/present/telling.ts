@@ -1,5 +1,5 @@
 import { isWithin } from '../../insight/passage';
-import { isForward } from '../../insight/senders';
+import { isForward } from '../../insight/envelope';
 import type { Fact, Message, Span } from '../../model';
 import { quotingOf } from '../../text/quoting';
 import type { Focus } from '../search-result';

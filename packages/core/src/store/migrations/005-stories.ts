@@ -31,8 +31,8 @@ CREATE INDEX story_key_looking ON story_key (key, received_at) WHERE looks_back;
 CREATE TABLE change (
   serial INTEGER NOT NULL,
   changed_by INTEGER NOT NULL,
-  marks_mail INTEGER NOT NULL, -- 0 if the mail only quotes what changed
-  days TEXT NOT NULL, -- JSON: field, start and first day of each fact that no longer holds
+  effect TEXT NOT NULL, -- mail, quote or repeat
+  days TEXT NOT NULL, -- JSON: field, start and first day of each fact concerned
   PRIMARY KEY (serial, changed_by)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX change_by_changer ON change (changed_by);

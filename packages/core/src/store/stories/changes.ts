@@ -133,25 +133,34 @@ function changeRows(
   return findChanges(later, earlier).map((change) => [
     change.serial,
     serial,
-    Number(change.marksMail),
+    change.effect,
     JSON.stringify(change.days.map(({ field, start, from }) => `${field} ${start} ${from}`)),
   ]);
 }
 
+/** A repeat has one day, which ends its list. */
 const firstChanger = (serial: string, condition: string): string => `(
-  SELECT change.changed_by FROM change CROSS JOIN mail AS later ON later.serial = change.changed_by
-  WHERE change.serial = ${serial} AND ${condition}
-  ORDER BY later.received_at, later.message_id_header LIMIT 1)`;
+  SELECT found.changed_by FROM (
+    SELECT changed_by, effect, days FROM change WHERE change.serial = ${serial} AND effect != 'repeat'
+    UNION ALL
+    SELECT onward.changed_by, 'mail', repeated.days
+    FROM change AS repeated CROSS JOIN change AS onward ON onward.serial = repeated.changed_by
+    WHERE repeated.serial = ${serial} AND repeated.effect = 'repeat' AND onward.effect = 'mail'
+      AND instr(onward.days, substr(repeated.days, -12, 10))) AS found
+  CROSS JOIN mail AS later ON later.serial = found.changed_by
+  WHERE ${condition} ORDER BY later.received_at, later.message_id_header LIMIT 1)`;
 
 async function markChanged(sql: Sql, serials: number[]): Promise<void> {
-  const params = [JSON.stringify(serials)];
+  const concerned = `(SELECT * FROM ${LISTED}
+    UNION SELECT serial FROM change WHERE effect = 'repeat' AND changed_by IN ${LISTED})`;
+  const params = [JSON.stringify(serials), JSON.stringify(serials)];
   await sql.query(
-    `UPDATE mail SET changed_by = ${firstChanger('mail.serial', 'marks_mail')} WHERE serial IN ${LISTED}`,
+    `UPDATE mail SET changed_by = ${firstChanger('mail.serial', "effect = 'mail'")} WHERE serial IN ${concerned}`,
     params,
   );
   const namesFact = `instr(days, '"' || fact.field || ' ' || fact.start || ' ' || fact.first_day || '"')`;
   await sql.query(
-    `UPDATE fact SET changed_by = ${firstChanger('fact.serial', namesFact)} WHERE serial IN ${LISTED} AND kind = 'day'`,
+    `UPDATE fact SET changed_by = ${firstChanger('fact.serial', namesFact)} WHERE serial IN ${concerned} AND kind = 'day'`,
     params,
   );
 }

@@ -9,7 +9,7 @@ const ROLES: [AddressRole, RegExp][] = [
   [
     'marketing',
     part(
-      'offers?|deals?|promo(?:tions?)?|marketing|campaigns?|sales?|specials|savings|rewards|e?news(?:letters?)?|(?:mail|mel|mer)?mag(?:a|azine)?|digest|discover|recommendations?',
+      'offers?|deals?|promo(?:tions?)?|marketing|campaigns?|sales?|specials|savings|rewards|e?news(?:letters?)?|(?:mail|mel|mer)?mag(?:a|azine)?|subscriptions?|digest|discover|recommendations?',
     ),
   ],
   [

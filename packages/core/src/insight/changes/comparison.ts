@@ -1,0 +1,157 @@
+import { findTimes } from '../../dates/times';
+import type { DayFact } from '../../model';
+import { roleOf } from '../envelope';
+import { covers } from './announcement';
+import type { Earlier, Statement } from './statement';
+import { sharedCount } from './topic';
+
+/** One day that an earlier mail plans. */
+export interface Plan extends Earlier {
+  day: DayFact;
+}
+
+export const DEADLINE = /\b(?:by|until|before|refund\w*|rsvp)\b|まで|返金|期限|締/;
+const FORMER_BEFORE =
+  /(?:\b(?:was|not|instead of|rather than|originally|previously|(?<!\bnow |\bbe |\bis )from)|(?:original|previous|old|current)\w*(?: \w+){1,2}|変更前|改定前|現行|旧|誤)\W{0,3}(?:at )?$/;
+const FORMER_AFTER =
+  /^ ?(?:→|->|⇒|ではなく|じゃなく|から[^。\n]{0,4}\d[^。\n]{0,10}[にへ](?:変|繰|ず|な|改|値))/;
+const MOST_DAYS = 24;
+
+/** "From 3pm", "£28 → £30": the hour or value between the two texts is the one given up. */
+export function isFormer(before: string, after: string): boolean {
+  return FORMER_BEFORE.test(before.slice(-32)) || FORMER_AFTER.test(after.slice(0, 24));
+}
+
+export function agree(a: DayFact, b: DayFact): boolean {
+  return a.from === b.from && (a.time === null || b.time === null || a.time === b.time);
+}
+
+export function distanceBetween(a: DayFact, b: DayFact): number {
+  const momentOf = ({ from, time }: DayFact): number =>
+    Date.parse(`${from}T${time ?? '12:00'}:00Z`);
+  return Math.abs(momentOf(a) - momentOf(b));
+}
+
+/** One later mail held against the plans before it: which it repeats, and which it is about. */
+export class Comparison {
+  /** The hours that its announcements give up, and those that they set. */
+  readonly formerTimes: string[] = [];
+  readonly freshTimes: string[] = [];
+  readonly stated: DayFact[];
+  readonly dropped: DayFact[];
+  /** The plans that it does not repeat. */
+  readonly open: Plan[];
+  /** It comes from a person, who may write about anything, and not from a shop or a clinic. */
+  readonly isFromPerson: boolean;
+  readonly isBetweenTwo: boolean;
+
+  constructor(
+    readonly later: Statement,
+    readonly plans: Plan[],
+  ) {
+    const { announcements, mail } = later.insight;
+    for (const { words } of announcements) {
+      for (const { start, end, time } of findTimes(words)) {
+        const times = isFormer(words.slice(0, start), words.slice(end))
+          ? this.formerTimes
+          : this.freshTimes;
+        times.push(time);
+      }
+    }
+    this.isFromPerson = roleOf(mail.from.address.toLowerCase()) === 'person';
+    this.isBetweenTwo = this.isFromPerson && mail.to.length + mail.cc.length === 1;
+    const own = later.days.filter(({ quoted }) => !quoted);
+    this.dropped = own.filter(({ role }) => role === 'dropped').slice(0, MOST_DAYS);
+    const [freshTime] = this.freshTimes;
+    this.stated = own
+      .filter((day) => day.role === 'plan' && later.isAhead(day))
+      .slice(0, MOST_DAYS)
+      .map((day) =>
+        freshTime && day.time && this.formerTimes.includes(day.time)
+          ? { ...day, time: freshTime }
+          : day,
+      );
+    this.open = plans.filter(({ day }) => !this.repeats(day));
+  }
+
+  private repeats(day: DayFact): boolean {
+    const same = this.stated.filter(({ from }) => from === day.from);
+    const timed = same.filter(({ time }) => time !== null);
+    if (timed.length > 0) return timed.some((each) => agree(each, day));
+    // "I have to work on Friday, so we moved it to Tuesday" does not keep Friday.
+    const isExcuse = (named: DayFact): boolean =>
+      named.field === 'body' &&
+      this.later.insight.announcements.some(
+        (each) =>
+          each.kind === 'move' &&
+          each.field === 'body' &&
+          each.start > named.start &&
+          this.stated.some((it) => covers(each, it) && it.from !== named.from),
+      );
+    const isGivenUp =
+      day.time !== null &&
+      (this.formerTimes.includes(day.time) ||
+        this.dropped.some((each) => each.time !== null && agree(each, day)));
+    return !isGivenUp && same.some((named) => this.later.isList || !isExcuse(named));
+  }
+
+  /** How many words a plan shares with what the change is about. */
+  kinship({ statement, day }: Plan): number {
+    const { focus } = this.later;
+    const label = sharedCount(focus, statement.labelOf(day));
+    return statement.isList ? label : Math.max(label, sharedCount(focus, statement.opening));
+  }
+
+  private likeness({ statement, day, tie }: Plan, named?: DayFact): number {
+    const { later } = this;
+    const label = statement.labelOf(day);
+    return (
+      (tie === 'party' ? 0 : 100) +
+      (named?.time && named.time === day.time ? 8 : 0) +
+      (named ? 3 * sharedCount(later.labelOf(named), label) : 0) +
+      2 * sharedCount(later.focus, label) +
+      sharedCount(later.opening, statement.isList ? label : statement.opening) -
+      (DEADLINE.test(statement.wordsAround(day)) ? 2 : 0)
+    );
+  }
+
+  /** The likeliest first; of equals, the nearest in time, then the latest written. */
+  ranked(plans: Plan[], named?: DayFact): { plan: Plan; likeness: number }[] {
+    const distance = ({ day }: Plan): number => (named ? distanceBetween(day, named) : 0);
+    return plans
+      .map((plan, index) => ({ plan, index, likeness: this.likeness(plan, named) }))
+      .sort(
+        (a, b) =>
+          b.likeness - a.likeness || distance(a.plan) - distance(b.plan) || a.index - b.index,
+      );
+  }
+
+  /** Whether a plan on a day that the later mail names is the thing that it speaks of. */
+  isMeant(plan: Plan, named: DayFact): boolean {
+    if (plan.tie !== 'party' || this.kinship(plan) > 0) return true;
+    if (plan.statement.isList) return false;
+    const isSameHour = named.time !== null && named.time === plan.day.time;
+    return (
+      isSameHour || (named.role === 'dropped' && (this.isBetweenTwo || this.later.focus.size === 0))
+    );
+  }
+
+  /** A plan with its reminders, and its mentions in replies. */
+  withRepeats(meant: Plan): Plan[] {
+    const label = meant.statement.labelOf(meant.day);
+    const needed = Math.max(1, Math.min(2, this.kinship(meant)));
+    return this.open.filter((plan) => {
+      const { statement, day, tie } = plan;
+      if (plan === meant || !agree(day, meant.day)) return plan === meant;
+      if (statement.isList)
+        return this.kinship(plan) >= needed && sharedCount(label, statement.labelOf(day)) > 0;
+      if (statement === meant.statement || tie !== 'party') return true;
+      return (day.time !== null && day.time === meant.day.time) || this.kinship(plan) >= needed;
+    });
+  }
+
+  best(plans: Plan[], named?: DayFact): Plan[] {
+    const [first] = this.ranked(plans, named);
+    return first ? this.withRepeats(first.plan) : [];
+  }
+}
