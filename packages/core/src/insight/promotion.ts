@@ -1,3 +1,4 @@
+import { memoize } from '../text/memoize';
 import type { CueKind } from './cues/cue-kinds';
 import type { Cue } from './cues/find-cues';
 import type { CodeUse } from './facts/codes';
@@ -33,8 +34,12 @@ const SIGNS = {
   bill: -2,
   institution: -3,
 };
+/** One passing mention of a bill is not enough. */
+const SURE_NOTICE = -4;
 const LIST_TAG = /^\[(?!pr\]|ad\])[\w.-]+\]/i;
-const INSTITUTION = /\.(?:edu|gov|mil|(?:edu|gov|sch|nhs|ac|ed|go|lg)\.[a-z]{2})$|\.k12\./;
+const INSTITUTION =
+  /\.(?:edu|gov|mil|(?:edu|gov|sch|nhs|ac|ed|go|lg)\.[a-z]{2})$|\.k12\.|\b(?:school|elementary|primary|council|library|church|parish|scouts|pta)\b|[小中]学校|高校|保育園|幼稚園|自治会|役所|図書館/;
+const isInstitution = memoize((sender) => INSTITUTION.test(sender.toLowerCase()), 10_000);
 
 function wordingPoints({ subject, ownCues }: Reading): number {
   const sums: Partial<Record<CueKind, number>> = {};
@@ -43,7 +48,10 @@ function wordingPoints({ subject, ownCues }: Reading): number {
     if (!WORDING[kind] || seen.has(phrase)) return;
     seen.add(phrase);
     // A mail says first what it is: a receipt that goes on to advertise is still a receipt.
-    const as = kind === 'offer' && field === 'body' && sums.notice && !sums.offer ? 'pitch' : kind;
+    const as =
+      kind === 'offer' && field === 'body' && (sums.notice ?? 0) <= SURE_NOTICE && !sums.offer
+        ? 'pitch'
+        : kind;
     sums[as] = (sums[as] ?? 0) + WORDING[as]![field];
   };
   subject.cues.forEach((cue) => count('subject', cue));
@@ -78,7 +86,7 @@ export function promotionPoints(reading: Reading): number {
       (isDiscussion || mail.invitation || isReplyOrForward(mail) ? SIGNS.conversation : 0) +
       (isBill ? SIGNS.bill : 0) +
       (mail.attachmentNames.length > 0 ? SIGNS.attachment : 0) +
-      (INSTITUTION.test(from.address.toLowerCase()) ? SIGNS.institution : 0),
+      (isInstitution(`${from.name} ${from.address}`) ? SIGNS.institution : 0),
   );
 }
 

@@ -13,13 +13,18 @@ export interface Plan extends Earlier {
 export const DEADLINE = /\b(?:by|until|before|refund\w*|rsvp)\b|まで|返金|期限|締/;
 const FORMER_BEFORE =
   /(?:\b(?:was|not|instead of|rather than|originally|previously|(?<!\bnow |\bbe |\bis )from)|(?:original|previous|old|current)\w*(?: \w+){1,2}|変更前|改定前|現行|旧|誤)\W{0,3}(?:at )?$/;
-const FORMER_AFTER =
-  /^ ?(?:→|->|⇒|ではなく|じゃなく|から[^。\n]{0,4}\d[^。\n]{0,10}[にへ](?:変|繰|ず|な|改|値))/;
+const FORMER_AFTER = /^ ?(?:→|->|⇒|ではなく|じゃなく)/;
+/** 10時から14時に変更 names two starts, not a start and an end. */
+const FROM_TO = /から(?=[^。\n]{0,4}\d[^。\n]{0,10}[にへ](?:変|繰|ず|な|改|値))/g;
+const CLOSURE = /休診|休講|休館/;
 const MOST_DAYS = 24;
 
 /** "From 3pm", "£28 → £30": the hour or value between the two texts is the one given up. */
 export function isFormer(before: string, after: string): boolean {
-  return FORMER_BEFORE.test(before.slice(-32)) || FORMER_AFTER.test(after.slice(0, 24));
+  return (
+    FORMER_BEFORE.test(before.slice(-32)) ||
+    FORMER_AFTER.test(after.slice(0, 24).replace(FROM_TO, '→'))
+  );
 }
 
 export function agree(a: DayFact, b: DayFact): boolean {
@@ -50,7 +55,8 @@ export class Comparison {
     readonly plans: Plan[],
   ) {
     const { announcements, mail } = later.insight;
-    for (const { words } of announcements) {
+    for (const announcement of announcements) {
+      const words = announcement.words.replace(FROM_TO, ' → ');
       for (const { start, end, time } of findTimes(words)) {
         const times = isFormer(words.slice(0, start), words.slice(end))
           ? this.formerTimes
@@ -60,7 +66,23 @@ export class Comparison {
     }
     this.isFromPerson = roleOf(mail.from.address.toLowerCase()) === 'person';
     this.isBetweenTwo = this.isFromPerson && mail.to.length + mail.cc.length === 1;
-    const own = later.days.filter(({ quoted }) => !quoted);
+    const isCalledOff = (day: DayFact): boolean =>
+      announcements.some(
+        (each) =>
+          each.kind === 'cancel' &&
+          covers(each, day) &&
+          !DEADLINE.test(each.words) &&
+          !later.says('move') &&
+          later.days.every((other) => !covers(each, other) || other.from === day.from),
+      );
+    const own = later.days
+      .filter(({ quoted }) => !quoted)
+      .slice(0, 4 * MOST_DAYS)
+      .map((day): DayFact =>
+        day.role === 'plan' && day.from > later.day && isCalledOff(day)
+          ? { ...day, role: 'dropped' }
+          : day,
+      );
     this.dropped = own.filter(({ role }) => role === 'dropped').slice(0, MOST_DAYS);
     const [freshTime] = this.freshTimes;
     this.stated = own
@@ -132,7 +154,9 @@ export class Comparison {
     if (plan.statement.isList) return false;
     const isSameHour = named.time !== null && named.time === plan.day.time;
     return (
-      isSameHour || (named.role === 'dropped' && (this.isBetweenTwo || this.later.focus.size === 0))
+      isSameHour ||
+      (named.role === 'dropped' &&
+        (this.isBetweenTwo || CLOSURE.test(this.later.announced) || this.later.focus.size === 0))
     );
   }
 
