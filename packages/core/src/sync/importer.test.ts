@@ -54,7 +54,9 @@ describe('a long import', () => {
     ['short text and a large attachment', { attachments: [{ name: 'a', content: LONG }] }, 0],
   ])('bounds a batch by the bytes that it fetches: %s', async (_kind, draft, longParts) => {
     const { server, rig } = await setUp({
-      INBOX: Array.from({ length: 12 }, (_, at) => composeMail({ ...draft, subject: `No. ${at + 10}` })),
+      INBOX: Array.from({ length: 12 }, (_, at) =>
+        composeMail({ ...draft, subject: `No. ${at + 10}` }),
+      ),
     });
     expect((await rig.importer.refresh()).saved).toBe(12);
     const fetches = server.commands.filter((command) => command.includes('BODY.PEEK'));
