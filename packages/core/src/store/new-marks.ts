@@ -2,7 +2,7 @@ import type { MessagePlace } from '../model';
 import type { Sql } from './store';
 
 /**
- * Marks mails as new, and returns how many. What the owner sent is no news. Marks from before
+ * Marks mails as new, and returns how many. The owner's own are only news in the inbox. Marks from before
  * `firstSerial` go, unless their mail is newer than all of these.
  */
 export async function markNew(

@@ -119,7 +119,7 @@ export class MailboxJob {
       if (!this.isStopped) this.problems.unshift(this.problem(null, causeOf(error)));
     }
     if (this.hasLoggedIn) this.standing = this.problems;
-    else if (!this.isStopped) this.standing = standingProblems(this.standing, this.problems);
+    else this.standing = standingProblems(this.standing, this.problems);
     // A full disk can refuse this too; the importer then keeps the outcome in memory.
     await saveOutcome(store, id, this.standing, null).catch(() => undefined);
     this.waiting = await countWaiting(store, id).catch(() => 0);

@@ -54,8 +54,8 @@ interface Listing {
   unlisted: number;
 }
 
-/** Whether new mail is delivered to it, and not filed. */
-export function isInbox({ name }: Folder): boolean {
+/** Mail in any other folder may have been filed there. */
+function takesDeliveries({ name }: Folder): boolean {
   return name === INBOX || mainFolderRole(name) === 'allMail';
 }
 
@@ -149,7 +149,7 @@ async function sightingOf(
   const newest = await newestReceivedAt(store, known.mailboxId);
   // A renumbered folder's mail is cleared, so only its time tells whether it was here before.
   if (!isSameFolder) return { newFrom: newest === null ? null : newest + 1, deliveredAfter: null };
-  const wasDelivered = isInbox(known) && found <= MAX_DELIVERED;
+  const wasDelivered = takesDeliveries(known) && found <= MAX_DELIVERED;
   return {
     newFrom: Math.min(newest ?? Infinity, lastLook),
     deliveredAfter: wasDelivered ? new Date(lastLook).toISOString() : null,

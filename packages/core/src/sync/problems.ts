@@ -1,6 +1,6 @@
 import { ImapError } from '../imap/imap-source';
 import { KeychainError, PasswordMissingError } from '../keychain';
-import { isUnreachable, needsPassword, type ImportProblem } from '../problem-codes';
+import { needsPassword, type ImportProblem } from '../problem-codes';
 import { StorageError } from '../store/store';
 
 export type Cause = Pick<ImportProblem, 'code' | 'serverText'>;
@@ -26,5 +26,5 @@ export function standingProblems(
   const lockedOut = [...latest, ...earlier].find(needsPassword);
   if (lockedOut) return [lockedOut];
   const ofFolders = earlier.filter(({ folder }) => folder !== null);
-  return latest.some(isUnreachable) ? [...latest, ...ofFolders] : [...latest];
+  return [...latest, ...ofFolders];
 }

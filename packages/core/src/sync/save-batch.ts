@@ -1,3 +1,4 @@
+import { INBOX } from '../imap/folder-name';
 import { completeMail } from '../mail/complete-mail';
 import { readMail } from '../mail/read-mail';
 import { derive, type NumberedMail } from '../store/derive';
@@ -6,7 +7,7 @@ import { insertMessages, prepareMessages, rewriteMails, type Arrival } from '../
 import { markNew } from '../store/new-marks';
 import { markNotUpgrade, readSightings, removePending } from '../store/pending';
 import { takeWithinBytes, type FetchedMail, type HeldMail, type PlannedFetch } from './download';
-import { isInbox, type ImportContext } from './plan-folder';
+import type { ImportContext } from './plan-folder';
 import { isSameMail } from './reused-uids';
 
 /** One transaction's worth: a search waits for it, and in Node it holds the thread. */
@@ -85,7 +86,7 @@ export async function saveBatch(
       const recent = stored.filter(({ isNew }, index) => isNew && isRecent(arrivals[index]!));
       const serials = recent.map(({ serial }) => serial);
       const firstSerial = newMarks.firstSerial ?? serials[0] ?? 0;
-      const arrived = await markNew(sql, serials, { isInbox: isInbox(folder), firstSerial });
+      const arrived = await markNew(sql, serials, { isInbox: folder.name === INBOX, firstSerial });
       if (arrived > 0) newMarks.firstSerial = firstSerial;
       const distinct = stored.filter(({ isNew }) => isNew).length;
       return { imported: stored.length, saved: distinct, arrived, upgraded: completed.size };

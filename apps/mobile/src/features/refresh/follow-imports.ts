@@ -62,7 +62,10 @@ async function finish(archive: Archive, report: ImportReport, hasWritten: boolea
   await (isIdleRetry ? rereadMailboxes() : invalidateMail());
 
   const standing = await queryClient.fetchQuery(standingQuery(archive)).catch(() => null);
-  const hidesOlderMail = standing?.olderMail.some(({ isDeclined }) => !isDeclined) ?? false;
+  const hidesOlderMail = (standing?.olderMail ?? []).some(
+    ({ email, isDeclined }) =>
+      !isDeclined && (report.only.length === 0 || report.only.includes(email)),
+  );
   const notice = importNotice(i18n.t, report, { hasSampleMail, stoppedByOwner, hidesOlderMail });
   if (!notice) return;
   notify(notice);

@@ -61,7 +61,7 @@ export function importNotice(
   // The banners tell the rest of an import that nobody asked for.
   if (!isAsked && good.length === 0) return null;
   const bad = shortfalls(t, report);
-  if (hidesOlderMail && only.length === 0) bad.push(t('refresh.olderMail.left'));
+  if (hidesOlderMail) bad.push(t('refresh.olderMail.left'));
   const names = only.join(t('refresh.comma'));
   const [title, ...more] = [...good, ...bad];
   if (!title) {
