@@ -1,11 +1,13 @@
 import { composeMail } from '@mailsearch/testkit/compose-mail';
 import { startDovecot } from '@mailsearch/testkit/dovecot';
+import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { startDriver } from './start-driver';
 
+const ADDRESS = 'bo@example.com';
 let dovecot, folder, driver;
 
 const mail = (subject) => composeMail({ subject });
@@ -20,7 +22,7 @@ function runImport(changes = {}) {
 }
 
 beforeEach(async () => {
-  dovecot = await startDovecot({ users: { alice: 'pass "word"' } });
+  dovecot = await startDovecot({ users: { alice: 'pass "word"', [ADDRESS]: 'pass "word"' } });
   dovecot.deliver([mail('Rent'), mail('Water')]);
   folder = mkdtempSync(join(tmpdir(), 'driver-'));
   driver = launch();
@@ -57,6 +59,30 @@ it('imports an added folder beside one that is missing, and removes no mail', as
     error: expect.stringContaining('Nowhere'),
   });
   expect(await runImport()).toEqual({ saved: 0, total: 3, status: 'idle', error: null });
+});
+
+it('counts a mail once, in however many folders and mailboxes', async () => {
+  dovecot.deliver([mail('Rent'), mail('Trip')], { folder: 'Archive' });
+  dovecot.deliver([mail('Water')], { userName: ADDRESS });
+  expect(await runImport({ folders: ['INBOX', 'Archive'] })).toMatchObject({ saved: 3, total: 3 });
+  expect(await runImport({ user: ADDRESS })).toMatchObject({ saved: 0, total: 3, status: 'idle' });
+});
+
+it("takes a user that is an address for the mailbox's, also over the first release's name", async () => {
+  const own = composeMail({ from: ADDRESS, subject: 'Rent is paid' });
+  dovecot.deliver([own, mail('Rent')], { userName: ADDRESS });
+  const sent = async () => (await driver.send({ ask: 'rent from:me' })).results;
+  await runImport({ user: ADDRESS });
+  expect(await sent()).toMatchObject([{ subject: 'Rent is paid' }]);
+
+  await driver.end();
+  const database = openNodeDatabase(join(folder, 'mail.db'));
+  await database.exec(`UPDATE mailbox SET email = email || '@' || host || ':' || port;
+    UPDATE mail SET is_own = 0`);
+  await database.close();
+  driver = launch();
+  expect(await runImport({ user: ADDRESS })).toMatchObject({ saved: 0, total: 2, status: 'idle' });
+  expect(await sent()).toMatchObject([{ subject: 'Rent is paid' }]);
 });
 
 it('reports authFailed for a wrong password, on a first login too', async () => {
