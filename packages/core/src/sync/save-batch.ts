@@ -1,4 +1,4 @@
-import { INBOX } from '../imap/folder-name';
+import { INBOX } from '../folder-roles';
 import { completeMail } from '../mail/complete-mail';
 import { readMail } from '../mail/read-mail';
 import { derive, type NumberedMail } from '../store/derive';
