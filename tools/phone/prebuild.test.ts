@@ -126,6 +126,16 @@ describe('the iOS project', () => {
     );
   });
 
+  test('uses the scene lifecycle, without which iOS 27 stops the app at launch', () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    const delegate = readText('ios/MailSearch/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('UIWindow(frame:');
+  });
+
   test('declares no collection and no tracking', () => {
     expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
       NSPrivacyCollectedDataTypes: [],

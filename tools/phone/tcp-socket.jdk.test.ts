@@ -5,7 +5,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { readSocketFailure } from '../../apps/mobile/src/services/socket-failure';
 import { APP, ROOT } from '../build/paths';
 
@@ -52,9 +52,19 @@ beforeAll(() =>
 );
 afterAll(() => rmSync(folder, { recursive: true }));
 
-async function probe(port, { host = LOOPBACK, timeoutMs = 60_000, mode = ['tls'] } = {}) {
+async function probe(
+  port,
+  { host = LOOPBACK, addresses = [LOOPBACK], timeoutMs = 60_000, mode = ['tls'] } = {},
+) {
+  const hosts = write('hosts', addresses.map((address) => `${address} localhost\n`).join(''));
   const args = [write('ca.pem', certificates.ca), host, `${port}`, `${timeoutMs}`, ...mode];
-  const java = ['-Djava.net.preferIPv4Stack=true', '-cp', folder, `${PACKAGE}.Probe`];
+  const java = [
+    `-Djdk.net.hosts.file=${hosts}`,
+    '-Djava.net.preferIPv6Addresses=system',
+    '-cp',
+    folder,
+    `${PACKAGE}.Probe`,
+  ];
   return (await run('java', [...java, ...args])).stdout.trim().split('\n');
 }
 
@@ -89,6 +99,46 @@ test.each([
   const { port, heard } = await startServer(certificates[certificate]);
   const [error, ...rest] = await probe(port, { host });
   expect([readSocketFailure(error), rest, heard]).toEqual([failure, ['close'], []]);
+});
+
+// Only Linux has more than one IPv4 address on loopback.
+describe.runIf(process.platform === 'linux')('a host with several addresses', () => {
+  const several = { host: 'localhost', addresses: ['127.0.0.2', '::1', LOOPBACK] };
+
+  test('is reached when the first ones fail', async () => {
+    const { port } = await startServer(certificates.trusted);
+    expect(await probe(port, several)).toEqual(['data hello there', 'end', 'close']);
+  });
+
+  test('is reached when the first is silent, long before the time limit', async () => {
+    const { port } = await startServer(certificates.trusted);
+    const start = performance.now();
+    const events = await probe(port, { ...several, mode: ['tls', 'stall-first'] });
+    expect(events).toEqual(['stalled', 'data hello there', 'end', 'close']);
+    expect(performance.now() - start).toBeLessThan(30_000);
+  });
+
+  test('still needs a certificate for its name', async () => {
+    const { port, heard } = await startServer(certificates.wrongName);
+    const [error] = await probe(port, several);
+    expect([readSocketFailure(error), heard]).toEqual(['certificateWrongName', []]);
+  });
+
+  test("fails once, with IPv4's reason", async () => {
+    const addresses = [LOOPBACK, '::1'];
+    const [error, ...rest] = await probe(await freePort(), { ...several, addresses });
+    expect([readSocketFailure(error), rest]).toEqual(['refused', ['close']]);
+  });
+
+  test('is tried in each family by turns', async () => {
+    const addresses = ['127.0.0.2', '127.0.0.3', '127.0.0.4', '::1'];
+    expect(await probe(0, { ...several, addresses, mode: ['addresses'] })).toEqual([
+      '127.0.0.2',
+      '0:0:0:0:0:0:0:1',
+      '127.0.0.3',
+      '127.0.0.4',
+    ]);
+  });
 });
 
 test('reports a read error', async () => {
