@@ -1,10 +1,14 @@
 import { join } from 'node:path';
 import { ROOT } from './paths';
 import { buildPhoneBundles } from './phone-bundles';
-import { packPreview } from './preview-package';
+import { packPreview, writePreview } from './preview-package';
 
 const DIST = join(ROOT, 'dist');
+const PREVIEW = join(DIST, 'preview');
 
-console.log('Building the iOS and Android bundles.');
-await buildPhoneBundles(join(DIST, 'phone'));
-console.log(`preview: ${await packPreview(DIST)}`);
+await writePreview(PREVIEW);
+if (!process.argv.includes('--preview')) {
+  console.log(`preview: ${await packPreview(PREVIEW, DIST)}`);
+  console.log('Building the iOS and Android bundles.');
+  await buildPhoneBundles(join(DIST, 'phone'));
+}

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import workspace from '../../package.json';
@@ -20,23 +19,23 @@ const BANNER = `#!/usr/bin/env node
 import { createRequire as makeRequire } from 'node:module';
 const require = makeRequire(import.meta.url);`;
 
-/** Packs the preview as an npm package with no dependencies, and returns the file. */
-export async function packPreview(outputDir: string): Promise<string> {
-  const folder = await mkdtemp(join(tmpdir(), `${NAME}-`));
-  try {
-    await cp(await buildSite(), join(folder, 'site'), { recursive: true });
-    await writeFile(join(folder, 'package.json'), JSON.stringify(MANIFEST, null, 2));
-    await build({
-      entryPoints: [join(ROOT, 'tools/preview/packaged.ts')],
-      outfile: join(folder, 'preview.mjs'),
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      banner: { js: BANNER },
-    });
-    execFileSync('npm', ['pack', '--silent', '--pack-destination', outputDir], { cwd: folder });
-    return join(outputDir, `${NAME}-${MANIFEST.version}.tgz`);
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+/** Writes the preview as a program that needs nothing but Node. */
+export async function writePreview(folder: string): Promise<void> {
+  await rm(folder, { recursive: true, force: true });
+  await cp(await buildSite(), join(folder, 'site'), { recursive: true });
+  await build({
+    entryPoints: [join(ROOT, 'tools/preview/packaged.ts')],
+    outfile: join(folder, 'preview.mjs'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    banner: { js: BANNER },
+  });
+}
+
+/** Packs a written preview as an npm package with no dependencies, and returns the file. */
+export async function packPreview(folder: string, outputDir: string): Promise<string> {
+  await writeFile(join(folder, 'package.json'), JSON.stringify(MANIFEST, null, 2));
+  execFileSync('npm', ['pack', '--silent', '--pack-destination', outputDir], { cwd: folder });
+  return join(outputDir, `${NAME}-${MANIFEST.version}.tgz`);
 }

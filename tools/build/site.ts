@@ -1,9 +1,10 @@
 import { existsSync, statSync } from 'node:fs';
 import { cp, mkdir, readdir, rename, rm, utimes } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { withLock } from '../launcher/lock.mjs';
 import { expoExport } from './expo-export';
-import { CACHE, ROOT } from './paths';
+import { APP, CACHE, ROOT } from './paths';
 import { sourceDigest } from './source-digest';
 
 const SITES = join(CACHE, 'sites');
@@ -23,6 +24,7 @@ async function exportSite(site: string): Promise<void> {
   for (const name of ['sqlite3.mjs', 'sqlite3.wasm']) {
     await cp(join(ROOT, SQLITE, name), join(draft, 'sqlite', name));
   }
+  createRequire(import.meta.url)(join(APP, 'notices.plugin.js')).writeNotices(draft);
   await rename(draft, site);
 }
 

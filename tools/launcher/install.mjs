@@ -34,7 +34,8 @@ async function pnpm(...args) {
       cwd: ROOT,
       stdio: ['ignore', process.stderr, process.stderr],
       // CI keeps pnpm from asking questions; `npm run -s` would otherwise hide its errors too.
-      env: { ...process.env, CI: 'true', npm_config_loglevel: 'warn' },
+      // Under `npm install --global`, the inherited setting would apply to this install too.
+      env: { ...process.env, CI: 'true', npm_config_loglevel: 'warn', npm_config_global: 'false' },
     },
   );
   const [code] = await once(child, 'exit');

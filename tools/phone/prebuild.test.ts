@@ -32,8 +32,8 @@ const autolink = (command, platform) =>
 
 beforeAll(() => {
   for (const file of ['app.json', 'package.json']) cpSync(join(APP, file), join(project, file));
-  for (const folder of ['assets', 'locales', 'modules', 'node_modules']) {
-    symlinkSync(join(APP, folder), join(project, folder));
+  for (const name of ['assets', 'locales', 'modules', 'node_modules', 'notices.plugin.js']) {
+    symlinkSync(join(APP, name), join(project, name));
   }
   expo('cli', project, 'prebuild', '--no-install');
 });
@@ -154,6 +154,15 @@ describe('the iOS project', () => {
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
     expect(readPlist('MailSearch.entitlements')).toEqual({});
   });
+});
+
+test("both projects carry the word list's notice", () => {
+  for (const folder of ['ios/MailSearch', 'android/app/src/main/assets']) {
+    expect(readText(`${folder}/NOTICES.txt`)).toMatch(/Kevin Atkinson.*Princeton.*Kuenning/s);
+  }
+  expect(readText('ios/MailSearch.xcodeproj/project.pbxproj')).toContain(
+    'NOTICES.txt in Resources',
+  );
 });
 
 test('both projects carry the fonts under the names that the screens use', () => {
