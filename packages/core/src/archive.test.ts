@@ -3,7 +3,7 @@ import { createFakeImap } from '@mailsearch/testkit/fake-imap';
 import { createMemorySecrets } from '@mailsearch/testkit/memory-secrets';
 import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { openTestArchive } from '@mailsearch/testkit/open-test-archive';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, it } from 'vitest';
@@ -96,6 +96,22 @@ it('leaves no trace of settings that were saved without any mail', async () => {
   await archive.settings.server.save({ enabled: true, url, secret: '', removeSecret: false });
   await archive.deleteAllData();
   expect(filesWithMarker()).toEqual([]);
+});
+
+it('deletes all data from a damaged file that cannot grow', async () => {
+  await importMailbox(MARKER, [MARKED, ...ORDINARY]);
+  await archive.close();
+  const file = join(folder, 'mail.db');
+  const bytes = readFileSync(file);
+  writeFileSync(file, bytes.fill(MARKER, bytes.length - 8 * 16_384));
+  const database = openNodeDatabase(file);
+  archive = await openTestArchive({ database, secrets });
+  await expect(database.query('VACUUM')).rejects.toThrow(/malformed|corrupt/);
+  await database.exec('PRAGMA max_page_count = 1');
+  await archive.deleteAllData();
+  expect([filesWithMarker(), secrets.items.size]).toEqual([[], 0]);
+  await archive.sample.load('en');
+  expect((await archive.search.find('parking', NOW)).results).not.toEqual([]);
 });
 
 it('stops a running import before it deletes', async () => {

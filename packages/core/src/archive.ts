@@ -48,7 +48,13 @@ function storeLocalMail(store: Store, content: MailContent): Promise<string> {
   });
 }
 
-/** Rejects with `NewerSchemaError`, or with the database's own error. */
+/** For an archive that cannot be opened: removes its files and all passwords, reading neither. */
+export async function eraseArchive({ database, secrets }: Ports): Promise<void> {
+  await secrets.clear();
+  await database.erase();
+}
+
+/** Rejects with `NewerSchemaError` or a `StorageError`, and has then changed nothing. */
 export async function openArchive(ports: Ports): Promise<Archive> {
   const { database, secrets, openSocket, answerer, now } = ports;
   const store = await openStore(database, ports.locale);

@@ -2,7 +2,7 @@ export type { Answer, AnswerRoute } from './answer/answers';
 export { OFFERED_MESSAGES } from './answer/create-answers';
 export { toQueryRun } from './answer/query-run';
 export { ServerError, type ServerFailure } from './answer/server-client';
-export { openArchive, type Archive } from './archive';
+export { eraseArchive, openArchive, type Archive } from './archive';
 export * from './model';
 export { formatPerson, nameOf, personOf } from './text/people';
 export * from './ports';
@@ -12,7 +12,7 @@ export * from './search/search-result';
 export type { AiStatus } from './settings/ai-setting';
 export * from './settings/server-form';
 export { NewerSchemaError } from './store/open-store';
-export { StorageError, type UpkeepProgress } from './store/store';
+export { isDamaged, StorageError, type UpkeepProgress } from './store/store';
 export type * from './sync/importer';
 export { INBOX, mainFolderRole } from './folder-roles';
 export {

@@ -13,10 +13,8 @@ async function connect(): Promise<Omit<Database, 'erase'>> {
     // A shared connection could be mid-transaction after a reload, and is offered to dev tools.
     useNewConnection: true,
   });
-  // This build would keep large sorts in memory, and Android has no temp folder.
-  await connection.execAsync(
-    `PRAGMA temp_store = FILE; PRAGMA temp_store_directory = '${defaultDatabaseDirectory}'`,
-  );
+  // Android has no temp folder.
+  await connection.execAsync(`PRAGMA temp_store_directory = '${defaultDatabaseDirectory}'`);
   const statements = createStatementCache(connection);
   return {
     query: statements.query,

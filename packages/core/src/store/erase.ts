@@ -1,6 +1,7 @@
 // Deleted mail lingers in rows, index segments, free pages and the write-ahead log. Each is cleared
 // in steps that need little time and little room, and any step may be repeated after a kill.
 import { deleteRows } from './derive';
+import { LISTED } from './places';
 import { isStorageFull, type QueuedDatabase, type Sql } from './store';
 import { unlinkMails } from './stories';
 
@@ -11,8 +12,8 @@ const STEP_MS = 8;
 const FIRST_TOMBSTONE = '(65536 << 37)';
 /** Merging stops only after writing a page, so among few survivors one step reads nearly all. */
 const MAX_DELETED_A_SURVIVOR = 100;
-/** Rewriting a database of up to 4 MB takes no longer than a few steps. */
-const MAX_PAGES_TO_REWRITE = 256;
+/** Up to 8 MB, rewriting the whole file takes no longer than a few steps. */
+const MAX_PAGES_TO_REWRITE = 512;
 const MAX_PAGES_A_STEP = 64;
 
 async function valueOf(sql: Sql, query: string): Promise<number> {
@@ -26,6 +27,7 @@ async function inSteps(
   turn: Turn,
   maxSize: number,
   step: (sql: Sql, size: number) => Promise<boolean>,
+  onCommit?: () => void,
 ): Promise<void> {
   let [size, limit] = [1, maxSize];
   for (let hasMore = true; hasMore;) {
@@ -33,6 +35,7 @@ async function inSteps(
     const start = performance.now();
     try {
       hasMore = await database.transaction((sql) => step(sql, size));
+      onCommit?.();
       const isQuick = performance.now() - start < STEP_MS;
       size = isQuick ? Math.min(limit, size * 2) : Math.ceil(size * 0.7);
     } catch (error) {
@@ -44,14 +47,52 @@ async function inSteps(
   }
 }
 
-async function deleteLeavingRows(sql: Sql, count: number): Promise<boolean> {
-  const rows = await sql.query<{ serial: number }>('SELECT serial FROM leaving LIMIT ?', [count]);
-  const serials = rows.map(({ serial }) => serial);
-  if (serials.length === 0) return false;
+/** Hands `work` the leaving mail, a step at a time. */
+function forLeaving(
+  database: QueuedDatabase,
+  turn: Turn,
+  work: (sql: Sql, serials: number[]) => Promise<void>,
+): Promise<void> {
+  let [after, reached] = [0, 0];
+  async function step(sql: Sql, count: number): Promise<boolean> {
+    const rows = await sql.query<{ serial: number }>(
+      'SELECT serial FROM leaving WHERE serial > ? ORDER BY serial LIMIT ?',
+      [after, count],
+    );
+    const serials = rows.map(({ serial }) => serial);
+    await work(sql, serials);
+    reached = serials[serials.length - 1] ?? after;
+    return serials.length > 0;
+  }
+  return inSteps(database, turn, 256, step, () => (after = reached));
+}
+
+/** Deleting rows moves their neighbours, and SQLite can leave a copy where one stood. */
+async function blankRows(sql: Sql, serials: number[]): Promise<void> {
+  // While their senders are still known.
   await unlinkMails(sql, serials);
-  const tables = ['mail_body', 'mail_detail', 'fact', 'mail', 'leaving', 'term_index'];
-  await deleteRows(sql, tables, serials);
-  return true;
+  const blanks = [
+    `mail_body SET recipients = '[]', body_text = ''`,
+    `mail_detail SET headers = '{}'`,
+    `mail SET subject = '', sender_name = '', sender_address = '', sender_spelling = NULL,
+       attachment_names = '[]'`,
+    'fact SET line_text = NULL, value = NULL',
+  ];
+  for (const blank of blanks) {
+    await sql.query(`UPDATE ${blank} WHERE serial IN ${LISTED}`, [JSON.stringify(serials)]);
+  }
+}
+
+async function deleteLeavingRows(database: QueuedDatabase, turn: Turn): Promise<void> {
+  await forLeaving(database, turn, blankRows);
+  // The bodies go first, which makes room for the index's notes of what was deleted.
+  await forLeaving(database, turn, (sql, serials) => deleteRows(sql, ['mail_body'], serials));
+  await forLeaving(database, turn, async (sql, serials) => {
+    // Another deletion may have come since the first pass.
+    await unlinkMails(sql, serials);
+    const tables = ['mail_body', 'mail_detail', 'fact', 'mail', 'leaving', 'term_index'];
+    await deleteRows(sql, tables, serials);
+  });
 }
 
 /** A merge of all segments leaves the deleted rows' terms out, and frees its input as it goes. */
@@ -105,15 +146,26 @@ async function overwriteFreePages(sql: Sql, pages: number): Promise<boolean> {
   return !isLast;
 }
 
+/** The surest way, and it gives all free pages back, but in one step. False without room for a copy. */
+export async function rewriteFile(database: QueuedDatabase, isSmall: boolean): Promise<boolean> {
+  const rewrite = `DELETE FROM filler; PRAGMA auto_vacuum = INCREMENTAL; VACUUM;
+    UPDATE upkeep SET needs_rewrite = 0`;
+  try {
+    await (isSmall ? database.exec(rewrite) : database.execWithTempFiles(rewrite));
+    return true;
+  } catch (error) {
+    if (!isStorageFull(error)) throw error;
+    return false;
+  } finally {
+    await database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+}
+
 async function clearFreePages(database: QueuedDatabase, turn: Turn): Promise<void> {
   const used = 'SELECT page_count - freelist_count FROM pragma_page_count, pragma_freelist_count';
-  if ((await valueOf(database, used)) <= MAX_PAGES_TO_REWRITE) {
-    try {
-      return await database.exec('DELETE FROM filler; PRAGMA auto_vacuum = INCREMENTAL; VACUUM');
-    } catch (error) {
-      if (!isStorageFull(error)) throw error;
-    }
-  }
+  const isSmall = (await valueOf(database, used)) <= MAX_PAGES_TO_REWRITE;
+  if (isSmall && (await rewriteFile(database, true))) return;
+  await database.exec('UPDATE upkeep SET needs_rewrite = 1');
   const canShrink = await valueOf(database, 'PRAGMA auto_vacuum');
   await inSteps(
     database,
@@ -126,7 +178,9 @@ async function clearFreePages(database: QueuedDatabase, turn: Turn): Promise<voi
 export async function eraseDeletedMail(database: QueuedDatabase, turn: Turn): Promise<void> {
   // How many mails were deleted, plus one for each deletion. Merged copies leave no trace to hide.
   const traces = await valueOf(database, 'SELECT traces_left FROM upkeep');
-  await inSteps(database, turn, 256, deleteLeavingRows);
+  while (await valueOf(database, 'SELECT 1 FROM leaving LIMIT 1')) {
+    await deleteLeavingRows(database, turn);
+  }
   if (traces === 0) return;
   await clearIndex(database, turn, traces - 1);
   await clearFreePages(database, turn);

@@ -7,13 +7,23 @@ import { MAIL } from './migrations/004-mail';
 import { STORIES } from './migrations/005-stories';
 import { REFRESH } from './migrations/006-refresh';
 import { FOLDER_OFFERS } from './migrations/007-folder-offers';
+import { SCHEMA_3_MAIL } from './migrations/008-schema-3-mail';
 import { reviewAllPlaces } from './places';
 import { listStaleMail } from './rebuild';
 import { queueDatabase, transact, type Sql, type Store } from './store';
 import { createUpkeep } from './upkeep';
 
 /** Position + 1 is the schema version. A released migration never changes: add the next one. */
-const MIGRATIONS = [MAILBOXES, MESSAGES, SETTINGS, MAIL, STORIES, REFRESH, FOLDER_OFFERS];
+const MIGRATIONS = [
+  MAILBOXES,
+  MESSAGES,
+  SETTINGS,
+  MAIL,
+  STORIES,
+  REFRESH,
+  FOLDER_OFFERS,
+  SCHEMA_3_MAIL,
+];
 
 export class NewerSchemaError extends Error {
   constructor() {
@@ -31,20 +41,23 @@ async function migrate(sql: Sql): Promise<void> {
   if (version === 0) await sql.exec('PRAGMA page_size = 16384; PRAGMA auto_vacuum = INCREMENTAL');
   await sql.exec(`
     PRAGMA journal_mode = WAL;
-    PRAGMA wal_autocheckpoint = 256; -- 4 MB: a larger checkpoint holds up searches
+    PRAGMA wal_autocheckpoint = 0; -- a migration's checkpoint can wait for the first screen
     PRAGMA journal_size_limit = 8388608;
     PRAGMA synchronous = NORMAL;
     PRAGMA secure_delete = FAST; -- clears what is deleted from a page that stays in use
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY; -- no mail in a temporary file, and a search needs no free room
   `);
-  if (version === MIGRATIONS.length) return;
-  await transact(sql, async () => {
-    await sql.exec(MIGRATIONS.slice(version).join('\n'));
-    if (version === 0) await listStaleMail(sql);
-    if (version === 3) await reviewAllPlaces(sql);
-    await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
-  });
+  if (version < MIGRATIONS.length) {
+    await transact(sql, async () => {
+      await sql.exec(MIGRATIONS.slice(version).join('\n'));
+      if (version === 0) await listStaleMail(sql);
+      if (version === 3) await reviewAllPlaces(sql);
+      await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
+  }
+  // 4 MB: a larger checkpoint holds up searches.
+  await sql.exec('PRAGMA wal_autocheckpoint = 256');
 }
 
 /** Opens at once. What is left to erase or to derive is then done in the background. */

@@ -15,6 +15,10 @@ export class StorageError extends Error {
   }
 }
 
+export function isDamaged(error: unknown): boolean {
+  return error instanceof StorageError && /malformed|not a database|corrupt/i.test(error.message);
+}
+
 /** expo-sqlite gives SQLITE_FULL only as text. */
 export function isStorageFull(error: unknown): boolean {
   return error instanceof Error && /disk is full|SQLITE_FULL|Error code 13\b/i.test(error.message);
@@ -26,7 +30,9 @@ export interface QueuedDatabase extends Sql {
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** Removes the files, and has `prepare` set up the empty database before anything reads it. */
   erase(prepare: (sql: Sql) => Promise<void>): Promise<void>;
-  /** Counts up with each erasure, after which the connection's temporary tables are gone. */
+  /** For a script whose temporary data would not fit in memory. */
+  execWithTempFiles(script: string): Promise<void>;
+  /** Counts up with each call of those two, after which the temporary tables are gone. */
   connection(): number;
   close(): Promise<void>;
 }
@@ -45,13 +51,18 @@ export interface Upkeep {
   finish(): Promise<void>;
   /** Call it after a deletion. As `finish`, but a long erasure goes on after it has resolved. */
   eraseTraces(): Promise<void>;
+  /**
+   * After a deletion from a large file, rewrites that file if there is room. It holds up searches
+   * for seconds, so call it when the app leaves the screen. Never rejects.
+   */
+  compact(): Promise<void>;
   /** Null while there is nothing to do. The same object until it changes. */
   progress(): UpkeepProgress | null;
   /** Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
 }
 
-export interface Store extends Omit<QueuedDatabase, 'erase'> {
+export interface Store extends Omit<QueuedDatabase, 'erase' | 'execWithTempFiles'> {
   /** The device's, for reading dates. */
   locale: string;
   upkeep: Upkeep;
@@ -94,6 +105,12 @@ export function queueDatabase(database: Database): QueuedDatabase {
     close: () => enqueue(() => database.close()),
     transaction: (work) => enqueue(() => transact(sql, work)),
     connection: () => connection,
+    execWithTempFiles: (script) =>
+      enqueue(async () => {
+        connection++;
+        await sql.exec('PRAGMA temp_store = FILE');
+        await sql.exec(script).finally(() => sql.exec('PRAGMA temp_store = MEMORY'));
+      }),
     erase(prepare) {
       connection++;
       return enqueue(async () => {

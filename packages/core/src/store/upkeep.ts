@@ -1,5 +1,5 @@
 import { createPacer } from '../pacing';
-import { eraseDeletedMail, retireOldTerms } from './erase';
+import { eraseDeletedMail, retireOldTerms, rewriteFile } from './erase';
 import { listStaleMail, rebuildSome, VERSIONS_MARK } from './rebuild';
 import {
   isStorageFull,
@@ -44,6 +44,7 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
   let progress: UpkeepProgress | null = null;
   let running: Promise<void> | null = null;
   let isWanted = false;
+  let hasTriedCompacting = false;
   let halts = 0;
   let lastUse = performance.now();
 
@@ -161,6 +162,15 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
           resolve();
         });
       }),
+
+    async compact() {
+      if (running || hasTriedCompacting) return;
+      const due = await database.query('SELECT 1 FROM upkeep WHERE needs_rewrite').catch(() => []);
+      if (due.length === 0) return;
+      // One try a launch: without room, each would fill the disk for a moment.
+      hasTriedCompacting = true;
+      hasTriedCompacting = !(await rewriteFile(database, false).catch(() => false));
+    },
 
     async halt(work) {
       halts++;

@@ -77,6 +77,22 @@ export const DATABASE_CONTRACT: Contract<() => Promise<Database>> = [
     },
   ],
   [
+    'is empty after it was erased, also when opened again',
+    async (open) => {
+      const database = await open();
+      await database.exec(
+        'PRAGMA journal_mode = WAL; CREATE TABLE t (x); INSERT INTO t VALUES (1)',
+      );
+      await database.query('SELECT x FROM t');
+      await database.erase();
+      await database.exec('CREATE TABLE later (x)');
+      await database.close();
+      const again = await open();
+      assertSame(await again.query('SELECT name FROM sqlite_schema'), [{ name: 'later' }]);
+      await again.close();
+    },
+  ],
+  [
     "takes the app's schema, and still has its rows when opened again",
     async (open) => {
       const first = await openStore(await open());

@@ -14,6 +14,14 @@ export const SECRETS_CONTRACT: Contract<Secrets> = [
     },
   ],
   [
+    'clears every item',
+    async (secrets) => {
+      await secrets.set('secret.d', 'value');
+      await secrets.clear();
+      assert.equal(await secrets.get('secret.d'), null);
+    },
+  ],
+  [
     'gives null for a removed key, and lets it be removed twice',
     async (secrets) => {
       await secrets.set('secret.c', 'value');

@@ -18,6 +18,7 @@ import { timeAgo } from '@/shared/time-ago';
 import { useNow } from '@/shared/use-now';
 import { useImportState } from '@/store/import-state';
 import { QuestionReading } from './QuestionReading';
+import { UpkeepLine } from './UpkeepLine';
 import type { Listing } from './use-listing';
 
 /** The top of the list: the import, its problems, and one line about what is listed. */
@@ -29,6 +30,7 @@ export function ListStatus({ listing }: { listing: Listing }): ReactElement {
       <ImportProgressCard />
       <ProblemBanners />
       <OlderMailOffers />
+      <UpkeepLine />
       <SampleOffer />
       {(listing.kind === 'idle' || listing.kind === 'emptyMailbox') && <FolderOffer />}
       {(listing.kind === 'idle' || listing.kind === 'found') && (

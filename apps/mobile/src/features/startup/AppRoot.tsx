@@ -19,7 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot(): ReactElement {
   const styles = useStyles();
-  const { archive, failure, retrying, retry } = useOpening();
+  const { archive, failure, retrying, retry, erase } = useOpening();
   const ready = useFontsReady() && Boolean(archive ?? failure);
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -30,7 +30,7 @@ export function AppRoot(): ReactElement {
       <I18nextProvider i18n={i18n}>
         <StatusBar style="auto" />
         {ready && failure && (
-          <RecoveryScreen failure={failure} retrying={retrying} onRetry={retry} />
+          <RecoveryScreen failure={failure} retrying={retrying} onRetry={retry} onErase={erase} />
         )}
         {ready && archive && (
           <ArchiveContext value={archive}>

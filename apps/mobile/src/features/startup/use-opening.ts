@@ -1,9 +1,11 @@
-import { openArchive, type Archive } from '@mailsearch/core';
+import { eraseArchive, isDamaged, openArchive, StorageError, type Archive } from '@mailsearch/core';
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { loadFirstScreen } from '@/features/search/list-queries';
 import { openPorts } from '@/services/open-ports';
+import { queryClient } from '@/shared/query-client';
 
-export type OpeningFailure = 'newerSchema' | 'inUse' | 'failed';
+export type OpeningFailure = 'newerSchema' | 'inUse' | 'damaged' | 'storageFull' | 'failed';
 
 interface Opening {
   archive?: Archive;
@@ -16,13 +18,27 @@ const FAILURES: Record<string, OpeningFailure> = {
   DatabaseInUseError: 'inUse',
 };
 
+function failureOf(error: unknown): OpeningFailure {
+  if (isDamaged(error)) return 'damaged';
+  if (error instanceof StorageError && error.code === 'storageFull') return error.code;
+  return (error instanceof Error && FAILURES[error.name]) || 'failed';
+}
+
 async function open(): Promise<Archive> {
   const ports = await openPorts();
   try {
     const archive = await openArchive(ports);
     await loadFirstScreen(archive);
+    // Damage further into the file shows only once mail is read.
+    const errors = queryClient
+      .getQueryCache()
+      .getAll()
+      .map(({ state }) => state.error);
+    const damage = errors.find(isDamaged);
+    if (damage) throw damage;
     return archive;
   } catch (error) {
+    queryClient.clear();
     await ports.database.close();
     throw error;
   }
@@ -31,17 +47,29 @@ async function open(): Promise<Archive> {
 function tryOpening(): Promise<Opening> {
   return open().then(
     (archive) => ({ archive }),
-    (error: unknown) => ({ failure: (error instanceof Error && FAILURES[error.name]) || 'failed' }),
+    (error: unknown) => ({ failure: failureOf(error) }),
   );
 }
 
 /** Opens the archive. A failure changes nothing on disk, so trying again is always safe. */
-export function useOpening(): Opening & { retry(): void } {
+export function useOpening(): Opening & { retry(): void; erase(): Promise<void> } {
   const [opening, setOpening] = useState<Opening>({});
   useEffect(() => void tryOpening().then(setOpening), []);
+  const { archive } = opening;
+  useEffect(() => {
+    const changes = AppState.addEventListener('change', (state) => {
+      if (state === 'background') void archive?.upkeep.compact();
+    });
+    return () => changes.remove();
+  }, [archive]);
   const retry = useCallback(() => {
     setOpening((failed) => ({ ...failed, retrying: true }));
     void tryOpening().then(setOpening);
   }, []);
-  return { ...opening, retry };
+  const erase = useCallback(async () => {
+    const ports = await openPorts();
+    await eraseArchive(ports).finally(() => ports.database.close());
+    setOpening(await tryOpening());
+  }, []);
+  return { ...opening, retry, erase };
 }
