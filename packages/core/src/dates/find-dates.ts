@@ -42,7 +42,12 @@ export function findDates(
 
   const times = timesOf(placed, context);
   const roles = rolesOf(
-    placed.map(({ match, quoted }, index) => ({ match, quoted, time: times[index]?.time ?? null })),
+    placed.map(({ match, line, quoted }, index) => ({
+      match,
+      line,
+      quoted,
+      time: times[index] ?? null,
+    })),
     context,
   );
   return placed.map(({ match, line, quoted }, index) => {

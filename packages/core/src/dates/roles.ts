@@ -1,17 +1,22 @@
 import type { DayRole, Span } from '../model';
+import { ahead, holdsAt } from '../text/sticky';
 import { speaksOfThePast } from './calendar';
-import type { DateContext, DateMatch } from './date-match';
+import { namesItsMonth, type DateContext, type DateMatch } from './date-match';
 import type { SignName } from './sign-names';
-import { holds, shows } from './signs';
+import { holds, shows, type SignText } from './signs';
+import type { PlacedDate } from './time-of-date';
+import type { FoundTime } from './times';
 
 /** How far from a date a word of change can stand, in characters. */
 const REACH = 110;
 /** A time this shortly before the mail was sent is when the mail's news happened. */
 const JUST_NOW_MINUTES = 20;
+const NOON = 12 * 60;
+/** A line end that a mail program put into a sentence: the line is full, and no field follows. */
+const SOFT_WRAP = ahead('(?<=[^\\n]{50}[^\\n.:!?])\\r?\\n(?=[a-z\\d])(?![^\\n]{0,24}: )');
 
-export interface TimedDate {
-  match: DateMatch;
-  time: string | null;
+export interface TimedDate extends PlacedDate {
+  time: FoundTime | null;
   quoted: boolean;
 }
 
@@ -19,15 +24,31 @@ export interface TimedDate {
 type Verdict = DayRole | 'moved';
 
 /** Whether a date on the mail's own day tells of something that has happened. */
-function isOver({ match, time }: TimedDate, context: DateContext): boolean {
+function isOver({ match, line, time }: TimedDate, context: DateContext): boolean {
   if (time) {
-    const minute = Number(time.slice(3));
-    const minutesAgo = context.minute - Number(time.slice(0, 2)) * 60 - minute;
+    const minute = Number(time.time.slice(3));
+    const minutesAgo = context.minute - Number(time.time.slice(0, 2)) * 60 - minute;
+    // Nobody plans for 9:14 gone by, or to the second, but sign-ins and payments happen then.
+    if (/:\d\d:/.test(context.text.slice(time.start, time.end))) return true;
     if (minutesAgo < 0 && minute % 5 === 0) return false;
-    // Nobody plans for 9:14, but that is when a sign-in or a payment happened.
     if (minutesAgo >= 0 && (minutesAgo <= JUST_NOW_MINUTES || minute % 5 !== 0)) return true;
+  } else if (namesItsMonth(match)) {
+    const isDateline =
+      context.text.slice(line.start, line.end).trim().length === match.end - match.start;
+    if (isDateline) return true;
   }
+  if (context.minute >= NOON && holds('morning', context, match.start, match.end)) return true;
   return shows('done', context, match) || speaksOfThePast(context, match);
+}
+
+/** A piece of the text with its wrapped sentences whole again, at the same length. */
+function unwrapped({ text, hasJapanese }: DateContext, start: number, end: number): SignText {
+  const piece = text
+    .slice(start, end)
+    .replace(/\r?\n/g, (feed, at: number) =>
+      holdsAt(SOFT_WRAP, text, start + at) ? ' '.repeat(feed.length) : feed,
+    );
+  return { text: piece, original: piece, hasJapanese };
 }
 
 /** What the wording around a date says of it, read no further than its neighbours. */
@@ -35,8 +56,7 @@ function changeOf(match: DateMatch, room: Span, context: DateContext): Verdict |
   const start = Math.max(room.start, match.start - REACH);
   const end = Math.min(room.end, match.end + REACH);
   if (!holds('change', context, start, end)) return null;
-  const text = context.text.slice(start, end);
-  const own = { text, original: text, hasJapanese: context.hasJapanese };
+  const own = unwrapped(context, start, end);
   const says = (name: SignName): boolean =>
     shows(name, own, { start: match.start - start, end: match.end - start });
   if (says('former')) return 'dropped';
@@ -47,7 +67,8 @@ function changeOf(match: DateMatch, room: Span, context: DateContext): Verdict |
 
 /** "Moved from May 3 to May 10", "5月3日から10日に変更", or an arrow in a mail about a change. */
 function movesTo(from: DateMatch, to: DateMatch, context: DateContext): boolean {
-  if (to.start - from.end > REACH || !holds('moveJoint', context, from.end, to.start)) return false;
+  if (to.start - from.end > REACH) return false;
+  if (!holds('moveJoint', unwrapped(context, from.end, to.start), 0, REACH)) return false;
   if (shows('condition', context, to)) return false;
   const isArrow = /[→⇒>]\s*$/.test(context.text.slice(from.end, to.start));
   if (!isArrow) return shows('moveVerb', context, to);

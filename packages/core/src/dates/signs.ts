@@ -8,7 +8,7 @@ import { JAPANESE_SIGNS } from './ja/signs';
 import type { Sign, SignName, Signs } from './sign-names';
 
 type Patterns = Record<keyof Sign, RegExp | null>;
-type SignText = Pick<DateContext, 'text' | 'original' | 'hasJapanese'>;
+export type SignText = Pick<DateContext, 'text' | 'original' | 'hasJapanese'>;
 
 /** Each sign is compiled when first asked for, into one pattern a side for all the languages. */
 function compiler(tables: Signs[]): (name: SignName) => Patterns {

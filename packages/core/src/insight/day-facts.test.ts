@@ -199,6 +199,11 @@ test.each([
 ])('%s is small talk', (body) => expect(days(body)).toBe(''));
 
 describe('roles', () => {
+  test('"this morning" is over by the afternoon', () => {
+    const at = (receivedAt: string) => factsOf('Good talk this morning', { receivedAt })[0]?.role;
+    expect([at('2026-09-30T22:00:00Z'), at('2026-10-01T06:00:00Z')]).toEqual(['plan', 'record']);
+  });
+
   test.each([
     'Your parcel arrives today.',
     'Your parcel will be delivered today.',
@@ -211,6 +216,7 @@ describe('roles', () => {
     'Prices change from October 9.',
     'The fair has been postponed until October 9.',
     'We moved the meeting to Friday.',
+    'The train leaves today at 16:32.',
     '本日お届け予定です',
     'キャンセルは10月9日までにお願いします',
     '10月9日の遠足は雨天の場合中止となります',
@@ -225,6 +231,8 @@ describe('roles', () => {
     'Statement date: October 1',
     'Your parcel was delivered today.',
     'New sign-in: October 1, 9:43 AM',
+    'Approved on 10/1/26 4:31:26 PM',
+    'Dear neighbours,\n\n  October 1, 2026\n',
     'Billing period: Sep 15 - Oct 14',
     "Sorry, I can't make Friday.",
     'ご注文日：10月1日',
@@ -236,6 +244,8 @@ describe('roles', () => {
     'Your visit on October 9 has been cancelled.',
     'We have had to cancel your lesson on Friday.',
     "Friday's game is off.",
+    'I am sorry to tell you that I have to cancel my interview with you\nscheduled on Oct 9th.',
+    'The Friday talk has to be cancelled.',
     'October 9: Choir (cancelled)',
     'The concert on October 9 is postponed.',
     '10月9日の公演は中止となりました。',
@@ -261,6 +271,7 @@ describe('roles', () => {
 
   test.each([
     ['October 6 and 8 are cancelled.', '', 'dropped dropped'],
+    ['The play is on Oct 9 and we moved the rehearsal to Oct 8.', '', 'plan plan'],
     ['Your stay: Oct 9 → Oct 11', '', 'plan plan'],
     ['運動会は10月3日です。雨天の場合は10月4日に延期します。', '', 'plan plan'],
     [

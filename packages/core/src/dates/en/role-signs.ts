@@ -3,7 +3,7 @@ import { MOVE_VERB, upTo } from './words';
 
 const CANCELLED = '(?:cancell?ed|called off|postponed|scrapped)';
 const HAS_BEEN =
-  "(?:\\b(?:is|are|was|were|has|have|had to be)|'s)(?: (?:now|been|being|also|\\w{3,12}ly)){0,3}";
+  "(?:\\b(?:is|are|was|were|has|have|(?:had|has|have) to be)|'s)(?: (?:now|been|being|also|\\w{3,12}ly)){0,3}";
 /** The rest of the date's own clause. */
 const ITS_CLAUSE = upTo(60, 'if|unless|but|and|as|so|because|since|when|after');
 const OLD = '(?:old|original|previous|former|cancell?ed)';
@@ -51,19 +51,21 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
     ],
   },
   moveJoint: {
-    within: ['^[^.!?\\n]{0,70}(?:\\b(?:to|until)|(?:rescheduled|rebooked) for|→|⇒|[-=]>)\\s{0,3}$'],
+    within: [
+      '^(?!.{0,70}\\b(?:and|but|so|since) (?!it|this|that|has|is|was))[^.!?\\n]{0,70}(?:\\b(?:to|until)|(?:rescheduled|rebooked) for|→|⇒|[-=]>)\\s{0,3}$',
+    ],
   },
   moveVerb: { before: [`\\b${MOVE_VERB}\\b[^.!?]{0,120}`] },
   announcesChange: { within: [`\\b(?:${MOVE_VERB}|new date|correction)\\b`] },
   declined: {
     before: [
-      "\\b(?:can'?t|cannot|can no longer|won'?t be able to|unable to) (?:make|do|come|attend|manage)(?: it)?(?: on)? ",
+      "\\b(?:can'?t|cannot|can no longer|(?:won'?t|will not) be able to|unable to) (?:make|do|come|attend|manage)(?: it)?(?: on)? ",
     ],
     after: [" (?:(?:doesn'?t|does not|won'?t|no longer) (?:work|suit)|(?:is no|isn'?t) good)"],
   },
   done: {
     before: [
-      '\\b(?:order|purchase|transaction|payment|invoice|statement|bill|billing|issue|receipt|report|posting) date:?\\s{1,9}',
+      '\\b(?:order|purchase|transaction|payment|invoice|statement|bill|billing|issue|receipt|report|posting|create|creation|request) date ?:?\\s{1,9}',
       '\\b(?:as of|as at|dated|(?:receipt|summary|statement|report|digest) (?:for|from)):? ',
       '\\b(?:[a-z]{2,12}ed(?<!scheduled|expected|estimated|planned|booked|confirmed|reserved|invited|closed|moved|eed|required|delayed|arranged|excited)|made|sent|paid|taken)\\b' +
         upTo(40, 'and|for|to|by|until|will|is|are|arriv\\w{1,3}') +

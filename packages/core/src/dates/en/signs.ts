@@ -115,7 +115,7 @@ export const ENGLISH_SIGNS: Signs = {
     ],
     after: [
       "(?<=today|tomorrow)(?: only!|'s (?:world|market|econom|societ|business|compet|fast|digital|modern|leader|" +
-        'technolog|youth|consumer|top|headline|deal|news|special|tip|pick|issue|feature|stor))',
+        'technolog|youth|consumer|top|headline|deal|news|special|tip|pick|issue|feature|stor|focus|edition))',
       '(?<=today)(?= ?(?:[.!?,*-]|\\r?\\n|$|(?:and|to|for|with|on)\\b|(?:at|from) (?!\\d\\d?(?!\\d)|noon)))' +
         `(?<=${PITCH}today)`,
     ],
@@ -169,7 +169,8 @@ export const ENGLISH_SIGNS: Signs = {
   moveNotSpan: { before: [`\\b${MOVE_VERB}\\b[^.\\n]{0,90}\\bto\\s{1,3}`] },
   morning: {
     before: [`${MORNING}${upTo(30, 'then|and')}`],
-    after: [' (?:\\w{1,9} ){0,2}' + MORNING],
+    after: [` (?:\\w{1,9} ){0,2}${MORNING}`],
+    within: [MORNING],
   },
   evening: {
     before: [EVENING + SAME_EVENT],

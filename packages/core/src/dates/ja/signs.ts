@@ -78,7 +78,7 @@ export const JAPANESE_SIGNS: Signs = {
   listJoint: { within: ['^ ?(?:[、・とや]|または|か|および|及び) ?$'] },
   spanJoint: { within: [`^${TIME_OF_DAY} {0,3}(?:--?|[~ー]|から|より)[ 、\\r\\n]{0,3}$`] },
   moveNotSpan: { after: [`${TIME_OF_DAY} ?[にへ](?!かけ|わた)`] },
-  morning: { before: [`(?:朝|午前)${SAME_EVENT}{0,12}`] },
+  morning: { before: [`(?:朝|午前)${SAME_EVENT}{0,12}`], within: ['朝|けさ'] },
   evening: {
     before: [`${EVENING}${SAME_EVENT}{0,30}`],
     after: [`${SAME_EVENT}{0,15}${EVENING}`],
