@@ -136,11 +136,6 @@ export function weekdayInWeek(weekday: number, weeksAhead: number, today: Serial
   return serialOfDate(date.weekday(weeksAhead * 7 + weekday));
 }
 
-/** "On Friday": the next one, or the last one in a sentence about the past. */
-export function looseWeekday(weekday: number, context: DateContext, span: Span): Serial {
-  return nextWeekday(weekday, context.today - (speaksOfThePast(context, span) ? 6 : 0));
-}
-
 export function speaksOfThePast(context: DateContext, span: Span): boolean {
   return shows('past', context, span) && !shows('future', context, span);
 }

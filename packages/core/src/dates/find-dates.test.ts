@@ -145,6 +145,11 @@ describe('other days', () => {
   ])('%s', (body, expected) => expect(days(body)).toBe(expected));
 });
 
+test('a day that something was moved to lies ahead, though the moving is past', () => {
+  expect(days('13日(土)の19時にずらしてもらったよ', new Date(2026, 5, 2))).toBe('06-13');
+  expect(days('13日にずらしてもらったよ')).toBe('10-13');
+});
+
 test('a bare fraction is a date only close to the day of arrival', () => {
   expect(days('Order placed 3/8', new Date(2026, 2, 10))).toBe('03-08');
   expect(days('Use 3/8 plywood', new Date(2026, 2, 10))).toBe('');
@@ -347,6 +352,7 @@ describe('what is no date', () => {
     'March 20,000 steps',
     'In May 10% left',
     'We sat in the sun',
+    'Thus, on SATs',
     'May I ask?',
     'on the 3rd floor',
     'the 21st century',

@@ -1,5 +1,5 @@
 import type { Span } from '../model';
-import { holdsAt, matchAt } from '../text/sticky';
+import { holdsAt } from '../text/sticky';
 import type { DateContext, DateMatch, DateMeaning } from './date-match';
 import { MAX_MATCHES } from './limits';
 
@@ -51,7 +51,7 @@ export function wordCues(starts: string[], word?: string): Cues {
   return (text) => {
     const offsets: number[] = [];
     for (let index = 0; index < starts.length; index++) {
-      const start = starts[index] ?? '';
+      const start = starts[index]!;
       for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1)) {
         if (!isWord || holdsAt(isWord, text, at)) offsets.push(at);
       }
@@ -61,8 +61,10 @@ export function wordCues(starts: string[], word?: string): Cues {
 }
 
 function readAt(forms: Form[], context: DateContext, offset: number): DateMatch | null {
-  for (const { pattern, read } of forms) {
-    const match = matchAt(pattern, context.text, offset);
+  for (let index = 0; index < forms.length; index++) {
+    const { pattern, read } = forms[index]!;
+    pattern.lastIndex = offset;
+    const match = pattern.exec(context.text);
     if (!match) continue;
     const start = offset - (match[1]?.length ?? 0);
     const end = offset + match[0].length;
@@ -77,10 +79,14 @@ function readAt(forms: Form[], context: DateContext, offset: number): DateMatch 
 /** In order. Of two matches that overlap, the longer is kept. */
 export function recognise(families: Family[], context: DateContext): DateMatch[] {
   const found: DateMatch[] = [];
-  for (const { cues, forms } of families) {
+  // Indexed loops: without a JIT, iterators are costly.
+  for (let family = 0; family < families.length; family++) {
+    const { cues, forms } = families[family]!;
+    const offsets = cues(context.text);
     const limit = found.length + MAX_MATCHES;
     let readTo = 0;
-    for (const offset of cues(context.text)) {
+    for (let index = 0; index < offsets.length; index++) {
+      const offset = offsets[index]!;
       const match = offset < readTo ? null : readAt(forms, context, offset);
       if (!match) continue;
       if (found.push(match) === limit) break;

@@ -1,5 +1,7 @@
 const VARIANTS =
   /[\t\u00a0\u0130\u2002-\u200a\u2010-\u2015\u2019\u202f\u2212\u3000\u301c\uff01-\uff5e]/g;
+/** Answered without a scan for most English mail, which is stored a byte a character. */
+const BEYOND_LATIN = /[\u0100-\uffff]/;
 const FULL_WIDTH_SHIFT = 0xfee0;
 
 function plainOf(variant: string): string {
@@ -13,5 +15,6 @@ function plainOf(variant: string): string {
 
 /** Lower case, half width, plain spaces and dashes. Unlike NFKC, it keeps every offset. */
 export function plainForm(text: string): string {
-  return text.replace(VARIANTS, plainOf).toLowerCase();
+  const mayVary = BEYOND_LATIN.test(text) || text.includes('\t') || text.includes('\u00a0');
+  return (mayVary ? text.replace(VARIANTS, plainOf) : text).toLowerCase();
 }

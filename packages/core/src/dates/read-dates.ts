@@ -6,7 +6,7 @@ import { ENGLISH_PERIODS } from './en/periods';
 import { ENGLISH_RELATIVE_DAYS } from './en/relative-days';
 import { recognise, type Family } from './form';
 import { JAPANESE_DAYS } from './ja/days';
-import { JAPANESE_NUMERIC } from './ja/numeric';
+import { ERA_DATE, JAPANESE_NUMERIC } from './ja/numeric';
 import { JAPANESE_PERIODS } from './ja/periods';
 import { DIGIT_FORMS, NUMERIC_CUES } from './numeric';
 import { addBareDays } from './passes/bare-days';
@@ -20,20 +20,22 @@ import { joinSpans } from './passes/spans';
 import { joinWeekdays } from './passes/weekdays';
 import { plainForm } from './plain-form';
 
-const IN_ENGLISH: Family[] = [
-  { cues: NUMERIC_CUES, forms: [...JAPANESE_NUMERIC, ...DIGIT_FORMS, ...ENGLISH_NUMERIC] },
-  ENGLISH_NAMED_DAYS,
-  ENGLISH_RELATIVE_DAYS,
+const NUMERIC = [...DIGIT_FORMS, ...ENGLISH_NUMERIC, ERA_DATE];
+const ENGLISH_WORDS = [ENGLISH_NAMED_DAYS, ...ENGLISH_RELATIVE_DAYS];
+const IN_ENGLISH: Family[] = [{ cues: NUMERIC_CUES, forms: NUMERIC }, ...ENGLISH_WORDS];
+const IN_BOTH: Family[] = [
+  { cues: NUMERIC_CUES, forms: [...JAPANESE_NUMERIC, ...NUMERIC] },
+  ...ENGLISH_WORDS,
+  ...JAPANESE_DAYS,
 ];
-const IN_BOTH = [...IN_ENGLISH, ...JAPANESE_DAYS];
 const IN_QUESTIONS = [...IN_BOTH, ENGLISH_PERIODS, JAPANESE_PERIODS];
 
 const PASSES: Pass[] = [
   dropLookAlikes,
   weighDoubts,
   settleDayOrder,
-  applyNextOrLast,
   joinWeekdays,
+  applyNextOrLast,
   applyHeadings,
   addBareDays,
   joinSpans,
@@ -79,9 +81,8 @@ export function readDates(context: DateContext): readonly DateMatch[] {
     context.isQuestion ? IN_QUESTIONS : inMail,
     context,
   );
-  for (const pass of PASSES) {
-    if (matches.length === 0) break;
-    matches = pass(matches, context);
+  for (let index = 0; index < PASSES.length && matches.length > 0; index++) {
+    matches = PASSES[index]!(matches, context);
   }
   return matches;
 }

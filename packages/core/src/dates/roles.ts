@@ -4,16 +4,18 @@ import { speaksOfThePast } from './calendar';
 import { namesItsMonth, type DateContext, type DateMatch } from './date-match';
 import type { SignName } from './sign-names';
 import { holds, shows, type SignText } from './signs';
-import type { PlacedDate } from './time-of-date';
+import { isListedWithNext, type PlacedDate } from './time-of-date';
 import type { FoundTime } from './times';
 
 /** How far from a date a word of change can stand, in characters. */
 const REACH = 110;
 /** A time this shortly before the mail was sent is when the mail's news happened. */
 const JUST_NOW_MINUTES = 20;
+/** A shorter line was ended by its writer. */
+const FULL_LINE = 50;
 const NOON = 12 * 60;
 /** A line end that a mail program put into a sentence: the line is full, and no field follows. */
-const SOFT_WRAP = ahead('(?<=[^\\n]{50}[^\\n.:!?])\\r?\\n(?=[a-z\\d])(?![^\\n]{0,24}: )');
+const SOFT_WRAP = ahead(`(?<=[^\\n]{${FULL_LINE}}[^\\n.:!?])\\r?\\n(?=[a-z\\d])(?![^\\n]{0,24}: )`);
 
 export interface TimedDate extends PlacedDate {
   time: FoundTime | null;
@@ -43,18 +45,20 @@ function isOver({ match, line, time }: TimedDate, context: DateContext): boolean
 
 /** A piece of the text with its wrapped sentences whole again, at the same length. */
 function unwrapped({ text, hasJapanese }: DateContext, start: number, end: number): SignText {
-  const piece = text
-    .slice(start, end)
-    .replace(/\r?\n/g, (feed, at: number) =>
+  let piece = text.slice(start, end);
+  if (piece.includes('\n')) {
+    piece = piece.replace(/\r?\n(?=[a-z\d])/g, (feed, at: number) =>
       holdsAt(SOFT_WRAP, text, start + at) ? ' '.repeat(feed.length) : feed,
     );
+  }
   return { text: piece, original: piece, hasJapanese };
 }
 
 /** What the wording around a date says of it, read no further than its neighbours. */
-function changeOf(match: DateMatch, room: Span, context: DateContext): Verdict | null {
-  const start = Math.max(room.start, match.start - REACH);
-  const end = Math.min(room.end, match.end + REACH);
+function changeOf({ match, line }: TimedDate, room: Span, context: DateContext): Verdict | null {
+  const mayWrap = line.end - line.start > FULL_LINE;
+  const start = Math.max(room.start, match.start - REACH, line.start - FULL_LINE);
+  const end = Math.min(room.end, match.end + REACH, mayWrap ? Infinity : line.end);
   if (!holds('change', context, start, end)) return null;
   const own = unwrapped(context, start, end);
   const says = (name: SignName): boolean =>
@@ -87,7 +91,7 @@ function verdictOf(dates: readonly TimedDate[], index: number, context: DateCont
   // A past day can still be the one that was given up: "Monday's delivery was moved to Friday".
   if (match.to < context.today - 7) return 'record';
   if (next && movesTo(match, next, context)) return 'dropped';
-  const change = changeOf(match, room, context);
+  const change = changeOf(date, room, context);
   if (match.to < context.today) return change === 'dropped' ? change : 'record';
   if (change) return change;
   if (match.to === context.today && isOver(date, context)) return 'record';
@@ -100,7 +104,9 @@ export function rolesOf(dates: readonly TimedDate[], context: DateContext): DayR
   const isOwnText = ({ match, quoted }: TimedDate): boolean =>
     !quoted && match.start >= context.subjectEnd;
   const isCancellation =
-    verdicts.includes('plan') && holds('cancelsAll', context, 0, context.subjectEnd);
+    context.subjectEnd > 0 &&
+    verdicts.includes('plan') &&
+    holds('cancelsAll', context, 0, context.subjectEnd);
   if (!isCancellation && verdicts.every((verdict) => verdict === 'plan' || verdict === 'record'))
     return verdicts;
 
@@ -112,10 +118,8 @@ export function rolesOf(dates: readonly TimedDate[], context: DateContext): DayR
   });
   // "October 6 and 8 are cancelled"
   for (let index = dates.length - 2; index >= 0; index--) {
-    const [end = 0, start = 0] = [dates[index]?.match.end, dates[index + 1]?.match.start];
-    const isListed = holds('listJoint', context, end, Math.min(start, end + 9));
-    if (isListed && roles[index + 1] === 'dropped' && roles[index] === 'plan')
-      roles[index] = 'dropped';
+    const isDropped = roles[index + 1] === 'dropped' && isListedWithNext(dates, index, context);
+    if (isDropped && roles[index] === 'plan') roles[index] = 'dropped';
   }
   // Under "Booking cancelled", the booking's fields are what is cancelled, or else the first day.
   let isNamed = roles.includes('dropped');

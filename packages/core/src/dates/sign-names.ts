@@ -8,6 +8,8 @@ export interface Sign {
   afterAsWritten?: string[];
   /** Tested on a piece of text, such as the gap between two dates. */
   within?: string[];
+  /** The same for plain words, which are found faster than by a pattern. */
+  words?: string[];
 }
 
 export type SignName =

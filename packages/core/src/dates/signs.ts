@@ -7,13 +7,14 @@ import { JAPANESE_ROLE_SIGNS } from './ja/role-signs';
 import { JAPANESE_SIGNS } from './ja/signs';
 import type { Sign, SignName, Signs } from './sign-names';
 
-type Patterns = Record<keyof Sign, RegExp | null>;
+type Side = Exclude<keyof Sign, 'words'>;
+type Patterns = Record<Side, RegExp | null> & { words: string[] };
 export type SignText = Pick<DateContext, 'text' | 'original' | 'hasJapanese'>;
 
 /** Each sign is compiled when first asked for, into one pattern a side for all the languages. */
 function compiler(tables: Signs[]): (name: SignName) => Patterns {
   const compiled: Partial<Record<SignName, Patterns>> = {};
-  const side = (name: SignName, key: keyof Sign, make: typeof ahead): RegExp | null => {
+  const side = (name: SignName, key: Side, make: typeof ahead): RegExp | null => {
     const choices = tables.flatMap((table) => table[name]?.[key] ?? []);
     return choices.length > 0 ? make(...choices) : null;
   };
@@ -23,6 +24,7 @@ function compiler(tables: Signs[]): (name: SignName) => Patterns {
       after: side(name, 'after', ahead),
       afterAsWritten: side(name, 'afterAsWritten', ahead),
       within: side(name, 'within', (...choices) => new RegExp(choices.join('|'))),
+      words: tables.flatMap((table) => table[name]?.words ?? []),
     });
 }
 
@@ -43,8 +45,12 @@ export function shows(name: SignName, context: SignText, span: Span): boolean {
 
 /** Whether the text from `start` to `end` holds the sign. */
 export function holds(name: SignName, context: SignText, start: number, end: number): boolean {
-  const { within } = context.hasJapanese ? inBoth(name) : inEnglish(name);
-  return within !== null && within.test(context.text.slice(start, end));
+  const { within, words } = context.hasJapanese ? inBoth(name) : inEnglish(name);
+  const piece = context.text.slice(start, end);
+  for (let index = 0; index < words.length; index++) {
+    if (piece.includes(words[index]!)) return true;
+  }
+  return within !== null && within.test(piece);
 }
 
 /** `span` with the sign's wording on both sides of it. */

@@ -7,7 +7,8 @@ const REACH_AFTER = 80;
 const REACH_BEFORE = 30;
 /** How far a "Time:" line may stand from its date's line, in characters. */
 const FIELD_REACH = 120;
-const HINT = /[\d時午]|noon|mid[dn]/;
+const LONGEST_LIST_JOINT = 8;
+const HINT = /\d(?:[:.]\d| ?[ap]\.?m| o'?c| in the| at n| toni)|at \d|noon|mid[dn]|[時午]/;
 const JOINT_BEFORE = /^[ ,]{0,2}(?:(?:[a-z]{1,3}t|utc) )?(?:on )?$/;
 const SENTENCE_END = /[!?。]|[a-z]{3}\. /;
 const NO_WORDS = /^[^a-z\d\u3041-\u9fff]*$/;
@@ -20,7 +21,7 @@ export interface PlacedDate {
 
 /** "3-5pm" is one time that starts at three. */
 function timeRangesIn(context: DateContext, start: number, end: number): FoundTime[] {
-  if (!HINT.test(context.text.slice(start, end))) return [];
+  if (end - start < 2 || !HINT.test(context.text.slice(start, end))) return [];
   const ranges: FoundTime[] = [];
   for (const time of timesIn(context, { start, end })) {
     const last = ranges[ranges.length - 1];
@@ -99,6 +100,17 @@ function timeAbove(
   return time && holds('timeLabel', context, start, time.start) ? time : null;
 }
 
+/** Whether only a comma or an "and" stands between this date and the next. */
+export function isListedWithNext(
+  dates: readonly PlacedDate[],
+  index: number,
+  context: DateContext,
+): boolean {
+  const end = dates[index]?.match.end ?? 0;
+  const start = dates[index + 1]?.match.start ?? Infinity;
+  return start - end <= LONGEST_LIST_JOINT && holds('listJoint', context, end, start);
+}
+
 /** The time that goes with each date, if any. */
 export function timesOf(dates: readonly PlacedDate[], context: DateContext): (FoundTime | null)[] {
   let claimed = 0;
@@ -113,13 +125,8 @@ export function timesOf(dates: readonly PlacedDate[], context: DateContext): (Fo
   });
   // In "October 6, 8 and 10 at 4pm" the time is each day's.
   for (let index = dates.length - 2; index >= 0; index--) {
-    const [end = 0, start = 0] = [dates[index]?.match.end, dates[index + 1]?.match.start];
-    if (
-      !times[index] &&
-      times[index + 1] &&
-      holds('listJoint', context, end, Math.min(start, end + 9))
-    )
-      times[index] = times[index + 1] ?? null;
+    const next = times[index + 1];
+    if (next && !times[index] && isListedWithNext(dates, index, context)) times[index] = next;
   }
   return times;
 }

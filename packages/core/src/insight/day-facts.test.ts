@@ -280,6 +280,7 @@ describe('roles', () => {
       'dropped dropped plan',
     ],
     ['You keep access until October 30.', 'Your plan was cancelled', 'plan'],
+    ['How about October 9?', 'Re: Lunch cancelled', 'plan'],
     ['■日時：10月9日', 'キャンセル完了のお知らせ', 'dropped'],
     [
       'Sorry, Oct 9 is cancelled.\n\n> See you on Oct 9',

@@ -12,6 +12,9 @@ export const NUMBER_ENDS = "(?![a-z\\d%]|[:.]\\d|,\\d{3}(?!\\d)| ?[ap]\\.?m\\b| 
 const SPELLED_YEAR = `(?:\\w{3,5}teen|twenty(?! (?:${ONES})\\b)) (?:oh |zero |hundred )?${CARDINAL}|two thousand(?: and)?(?: ${CARDINAL})?`;
 const YEAR = `(?:(?: ?,|\\.| of| in)?${GAP}?((?:19|20)\\d\\d|1\\d{3}(?=[.,;)]|$)|'\\d\\d|(?<=of )\\d\\d(?=[.,]|$)|${SPELLED_YEAR})${NUMBER_ENDS})?`;
 
+const A_VERB =
+  '\\b(?:you|we|i|it|they|that|which|and) may(?= [a-z])(?! (?:the|f[io]|s[ei]|t[ehw]|e[il]|ni))';
+
 function yearOf(written: string, context: DateContext): number {
   if (/^\d{4}/.test(written)) return Number(written);
   if (/\d/.test(written)) return fullYear(Number(written.slice(-2)), context);
@@ -34,7 +37,7 @@ function named(
 }
 
 export const ENGLISH_NAMED_DAYS: Family = {
-  cues: wordCues(MONTHS, `(?<![a-z])${MONTH}`),
+  cues: wordCues(MONTHS, `(?<![a-z])${MONTH}(?<!${A_VERB})`),
   forms: [
     // 2026-Oct-09
     form(

@@ -1,5 +1,5 @@
 import type { Span } from '../../model';
-import { dayOnWeekday, looseWeekday, nextWeekday, weekdayInWeek } from '../calendar';
+import { dayOnWeekday, nextWeekday, speaksOfThePast, weekdayInWeek } from '../calendar';
 import type { Serial } from '../days';
 import { ENGLISH_COUNT, numberOf } from '../numbers';
 import { oneDay, type DateMeaning, type DateContext } from '../date-match';
@@ -41,7 +41,8 @@ function shiftedWeekday(shift: string, weekday: number, context: DateContext, sp
   // Asked on a Wednesday, "this Monday" is the one just gone; on a Saturday, the one to come.
   const inThisWeek = weekdayInWeek(weekday, 0, today);
   const isJustGone = inThisWeek < today && today - inThisWeek <= 3;
-  return context.isQuestion && isJustGone ? inThisWeek : looseWeekday(weekday, context, span);
+  if (context.isQuestion && isJustGone) return inThisWeek;
+  return nextWeekday(weekday, today - (speaksOfThePast(context, span) ? 6 : 0));
 }
 
 function readWeekday(
@@ -57,15 +58,12 @@ function readWeekday(
   const doubtful = context.isQuestion
     ? /^(?:sun|sat|wed|mon)/.test(name) && name.length < 5
     : name.length < 6;
-  const day = looseWeekday(weekday, context, span);
+  const day = nextWeekday(weekday, context.today);
   return { kind: 'weekday', from: day, to: day, doubtful };
 }
 
-export const ENGLISH_RELATIVE_DAYS: Family = {
-  cues: wordCues(
-    [...WEEKDAYS, 'tod', 'tom', 'ton', 'tmr', 'yes', 'days', 'this ', 'last n'],
-    `(?<![a-z])(?:${WEEKDAY}(?:(?<=day)s)?\\b|today|${TOMORROW}|toni|yesterday|days (?:ago|from)|(?<=in .{1,12})days|this (?:mor|aft|eve)|last ni)`,
-  ),
+const AT_WEEKDAY: Family = {
+  cues: wordCues(WEEKDAYS, `(?<![a-z])${WEEKDAY}(?:(?<=day)s)?\\b`),
   forms: [
     // Fri 9, where the number is no hour and such a day is near
     form(
@@ -87,9 +85,15 @@ export const ENGLISH_RELATIVE_DAYS: Family = {
       `(${WEEKDAY})(?:,? (?:of )?(?:the )?(${SHIFT}) week\\b)?`,
       readWeekday,
     ),
-    fixed('', '(?:today|toni(?:ght|te)|this (?:morning|afternoon|evening))', 0),
-    fixed('', TOMORROW, 1),
-    fixed('', '(?:yesterday|last night)', -1),
+  ],
+};
+
+const AT_DAY: Family = {
+  cues: wordCues(['day'], '(?<=\\b(?:to|yester))|(?<= )days (?:ago|from)|(?<=in .{1,12} )days'),
+  forms: [
+    countable('\\b(to|yester)', 'day', ([word], { today }) =>
+      oneDay('relative', word === 'to' ? today : today - 1),
+    ),
     form(`\\b(${ENGLISH_COUNT}) `, 'days (ago|from now)\\b', ([count, way], context) =>
       oneDay('relative', context.today + numberOf(count) * (way === 'ago' ? -1 : 1)),
     ),
@@ -101,3 +105,17 @@ export const ENGLISH_RELATIVE_DAYS: Family = {
     ),
   ],
 };
+
+const AT_WORD: Family = {
+  cues: wordCues(
+    ['tom', 'ton', 'tmr', 'this ', 'last n'],
+    `(?<![a-z])(?:${TOMORROW}|toni|this (?:mor|aft|eve)|last ni)`,
+  ),
+  forms: [
+    fixed('', TOMORROW, 1),
+    fixed('', '(?:toni(?:ght|te)|this (?:morning|afternoon|evening))', 0),
+    fixed('', 'last night', -1),
+  ],
+};
+
+export const ENGLISH_RELATIVE_DAYS: Family[] = [AT_WEEKDAY, AT_DAY, AT_WORD];

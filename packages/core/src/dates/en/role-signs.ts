@@ -10,10 +10,10 @@ const OLD = '(?:old|original|previous|former|cancell?ed)';
 
 export const ENGLISH_ROLE_SIGNS: Signs = {
   change: {
-    within: [
-      '[cmprios](?:ancel|alled off|all off|ostpon|crapp|ov(?:e|ing)|hang|eschedul|earrang|ebook|ush|witch|hift|ut back|nstead|ather|riginal|revious|orrect)',
-      "\\b(?:off|old|was|not?|former|extended|delayed|forward|unable)\\b|n't|cannot|→|⇒|[-=]>",
-    ],
+    words: (
+      'cancel|postpon|called off|call off|s off|re off|scrapp|mov|resched|rearrang|put back|pushed back|forward|' +
+      "instead|rather|in place|longer|original|previous|former|old |was|were |had been|not |n't |unable|no good|cant "
+    ).split('|'),
   },
   condition: {
     before: ['\\b(?:if|unless|should you|in case|in the event|otherwise)\\b[^.!?\\n]{0,100}'],
@@ -78,7 +78,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
   },
   cancelsAll: {
     within: [
-      '^(?!\\s*re:).{0,200}(?:(?<!\\b(?:be|not|if) )cancell?ed|cancell?ation (?:confirm|of\\b|notice)|(?:of|your) cancell?ation)',
+      'cancell?(?:ed(?<!\\b(?:be|not|if) \\w{8,9})|ation(?: confirm| of\\b| notice|(?<=(?:of|your) \\w{11,12})))(?<!^\\s{0,9}re:.{0,300})',
     ],
   },
   bookingField: {

@@ -87,7 +87,7 @@ export const ENGLISH_SIGNS: Signs = {
   },
   name: {
     before: ['\\b(?:black|cyber|good|happy|casual|super|giving|taco|palm|ash|usa) '],
-    after: ['(?<=(?<!(?:this|next|last) )sunday) (?:school|times|best|roast)\\b'],
+    after: ['(?<=(?<!(?:this|next|last) )sunday) (?:school|times|best|roasts?)\\b'],
   },
   habit: {
     before: [

@@ -3,7 +3,6 @@ import {
   dayInMonth,
   dayOfMonth,
   dayOnWeekday,
-  looseWeekday,
   nextWeekday,
   weekdayInWeek,
   writtenDay,
@@ -89,12 +88,11 @@ const AT_WEEKDAY: Family = {
     form(
       `(?:(${JAPANESE_SHIFT})週末?の? ?|(次|今度|この前|この間|この)の?)?([${WEEKDAY_KANJI}])`,
       '曜日?',
-      ([week, which, name = ''], context, span) => {
+      ([week, which, name = ''], context) => {
         const weekday = WEEKDAY_KANJI.indexOf(name);
         const { today } = context;
         if (week) return oneDay('relative', weekdayInWeek(weekday, japaneseShiftOf(week), today));
-        if (!which || which === 'この')
-          return oneDay('weekday', looseWeekday(weekday, context, span));
+        if (!which || which === 'この') return oneDay('weekday', nextWeekday(weekday, today));
         return oneDay(
           'relative',
           nextWeekday(weekday, today + (which.startsWith('この') ? -7 : 1)),

@@ -2,15 +2,16 @@ import { form, type Form } from '../form';
 import { FIRST_NUMBER, monthFirst, NUMBERS_END, SHORT_PAIR } from '../numeric';
 import { ERA, WEEKDAY_KANJI, yearOfEra } from './words';
 
+/** R8.10.9 */
+export const ERA_DATE = form(
+  `(${ERA}) ?(\\d{1,2})`,
+  `([/.-])(\\d{1,2})\\4(\\d{1,2})${NUMBERS_END}`,
+  ([era, first, , month, day], context) =>
+    monthFirst(context, Number(month), Number(day), yearOfEra(era, Number(first))),
+);
+
 /** These share the cue of the forms in digits alone, and are tried before them. */
 export const JAPANESE_NUMERIC: Form[] = [
-  // R8.10.9
-  form(
-    `(${ERA}) ?(\\d{1,2})`,
-    `([/.-])(\\d{1,2})\\4(\\d{1,2})${NUMBERS_END}`,
-    ([era, first, , month, day], context) =>
-      monthFirst(context, Number(month), Number(day), yearOfEra(era, Number(first))),
-  ),
   // 2026年10/9, 10/9日
   form(
     `(?:(\\d{4})年 ?)?${FIRST_NUMBER}`,

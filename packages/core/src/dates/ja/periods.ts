@@ -1,5 +1,5 @@
 import { ahead, holdsAt } from '../../text/sticky';
-import { looseWeekday, speaksOfThePast, weekdayInWeek } from '../calendar';
+import { nextWeekday, speaksOfThePast, weekdayInWeek } from '../calendar';
 import { numberOf } from '../numbers';
 import { oneDay } from '../date-match';
 import { form, patternCues, type Family } from '../form';
@@ -45,11 +45,11 @@ export const JAPANESE_PERIODS: Family = {
     form(
       '',
       `(?:${SHIFT}(?:週|しゅう)の?)?(${KANA_WEEKDAYS.join('|')})よう(び)?`,
-      ([shift, name = '', suffix], context, span) => {
+      ([shift, name = '', suffix], context) => {
         const weekday = KANA_WEEKDAYS.indexOf(name);
         if (shift)
           return oneDay('relative', weekdayInWeek(weekday, japaneseShiftOf(shift), context.today));
-        return suffix ? oneDay('weekday', looseWeekday(weekday, context, span)) : null;
+        return suffix ? oneDay('weekday', nextWeekday(weekday, context.today)) : null;
       },
     ),
     form('', '次の(週|月)(?![曜末])', ([unit], context) => wholeUnit(unitOf(unit), 1, context)),

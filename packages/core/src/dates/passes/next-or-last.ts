@@ -1,4 +1,4 @@
-import { candidatesFor, tenseAsked } from '../calendar';
+import { candidatesFor, speaksOfThePast, tenseAsked } from '../calendar';
 import { movedTo, namesItsMonth, type DateContext, type DateMatch, type Pass } from '../date-match';
 import { shows } from '../signs';
 
@@ -8,6 +8,9 @@ const SOON_DAYS = 92;
 function applyTo(match: DateMatch, context: DateContext): DateMatch {
   const { written, from } = match;
   const { today, isQuestion } = context;
+  if (match.kind === 'weekday') {
+    return from > today && speaksOfThePast(context, match) ? movedTo(match, from - 7) : match;
+  }
   if (!namesItsMonth(match) || !written || written.year !== undefined) return match;
   const isTurned =
     from <= today
@@ -22,6 +25,6 @@ function applyTo(match: DateMatch, context: DateContext): DateMatch {
   );
 }
 
-/** "Next July 4" lies ahead and "last July 4" behind, whichever is nearer. */
+/** "Next July 4" lies ahead and "last July 4" behind, whichever is nearer; so does a past "Friday". */
 export const applyNextOrLast: Pass = (matches, context) =>
   matches.map((match) => applyTo(match, context));
