@@ -76,6 +76,8 @@ export type SignName =
   // Its time of day
   | 'morning'
   | 'evening'
+  /** A party or a concert, which is not at seven in the morning. */
+  | 'eveningEvent'
   /** The start of a line that gives the time of a date on another line. */
   | 'timeLabel'
   /** Between the two ends of a range of times. */

@@ -29,13 +29,23 @@ type TimeContext = Pick<DateContext, 'text' | 'original' | 'hasJapanese' | 'subj
 
 /** As far as a clock's pattern looks back. */
 const LOOK_BEHIND = 16;
+/** A party at 10 may well be in the morning. */
+const LATEST_EVENING_START = 8;
+const EVENT_REACH = 60;
+const SENTENCE_OR_TIME = /[!?。\n時]|\. |:\d/;
 
 /** Which half of the day a bare "7:30" is in. */
 function isAfterNoon(hour: number, context: TimeContext, span: Span): boolean {
   if (shows('morning', context, span)) return false;
   // Nobody meets at 3:30 in the night without saying so, or writing 03:30.
   if (hour <= 5 || shows('evening', context, span)) return true;
-  return hour <= 8 && holds('evening', context, 0, context.subjectEnd);
+  if (hour > LATEST_EVENING_START) return false;
+  const lead = context.text.slice(Math.max(0, span.start - EVENT_REACH), span.start);
+  const sentence = span.start - (lead.split(SENTENCE_OR_TIME).pop()?.length ?? 0);
+  return (
+    holds('eveningEvent', context, sentence, span.start) ||
+    holds('eveningEvent', context, 0, context.subjectEnd)
+  );
 }
 
 function hourOf({ hours = '', part }: WrittenTime, context: TimeContext, span: Span): number {

@@ -6,17 +6,20 @@ const HAS_BEEN =
   "(?:\\b(?:is|are|was|were|has|have|(?:had|has|have) to be)|'s)(?: (?:now|been|being|also|\\w{3,12}ly)){0,3}";
 /** The rest of the date's own clause. */
 const ITS_CLAUSE = upTo(60, 'if|unless|but|and|as|so|because|since|when|after');
+const NOW = 'now(?: be| takes? place)?(?: on)?';
 const OLD = '(?:old|original|previous|former|cancell?ed)';
 
 export const ENGLISH_ROLE_SIGNS: Signs = {
   change: {
     words: (
-      'cancel|postpon|called off|call off|s off|re off|scrapp|mov|resched|rearrang|put back|pushed back|forward|' +
+      'cancel|postpon|called off|call off|s off|re off|scrapp|mov|delay|resched|rearrang|put back|pushed back|forward|' +
       "instead|rather|in place|longer|original|previous|former|old |was|were |had been|not |n't |unable|no good|cant "
     ).split('|'),
   },
   condition: {
-    before: ['\\b(?:if|unless|should you|in case|in the event|otherwise)\\b[^.!?\\n]{0,100}'],
+    before: [
+      '\\b(?:if|unless|should you|in case|in the event|otherwise|(?:can|could|shall|should) (?:we|i))\\b[^.!?\\n]{0,100}',
+    ],
     after: ['[^.!?\\n]{0,80}\\b(?:if|unless|in case|in the event)\\b(?! (?:that|you|this))'],
   },
   former: {
@@ -36,7 +39,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
       `${HAS_BEEN} ${CANCELLED} (?:on |for )?`,
     ],
     after: [
-      `${ITS_CLAUSE}${HAS_BEEN} (?:${CANCELLED}|off(?= ?[.,!;-]| ?$| (?:because|due|as)\\b)|no longer (?:going|happening|on\\b))`,
+      `${ITS_CLAUSE}${HAS_BEEN} (?:${CANCELLED}|off(?= ?[.,!;\\r\\n]| - | ?$| (?:because|due|as)\\b)|no longer (?:going|happening|on\\b))`,
       `${ITS_CLAUSE}\\b(?:will not|won't|will no longer) (?:go ahead|take place|be (?:going ahead|taking place|held))`,
       `${upTo(40, 'if|unless|be|not|until')}[:(-] ?${CANCELLED}\\b`,
       `(?:'s)?(?: [a-z]{1,12}){0,2} ${CANCELLED}(?<!(?:be|if|unless|not) \\w{1,9})\\W{0,2}(?:\\n|$)`,
@@ -45,17 +48,20 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
   movedAway: {
     before: [
       `\\b(?:moved?|reschedul(?:ed?)|rearranged?|put back|brought forward)\\b${upTo(60, 'to')}\\bfrom (?:the )?`,
+      '\\b(?:need|have|has|had|going) to (?:reschedule|rearrange|move) (?:your |our |the )?',
     ],
     after: [
-      `${ITS_CLAUSE}${HAS_BEEN} (?:moved|rescheduled|rearranged|put back|pushed back|brought forward)\\b(?! (?:\\w{1,9} )?(?:to|from|in|into|by)\\b|\\s{1,2}(?:in|out|on)\\w)`,
+      `${ITS_CLAUSE}${HAS_BEEN} (?:moved|delayed|rescheduled|rearranged|put back|pushed back|brought forward)\\b(?! (?:\\w{1,9} )?(?:to|from|in|into|by)\\b|\\s{1,2}(?:in|out|on)\\w)`,
     ],
   },
   moveJoint: {
     within: [
-      '^(?!.{0,70}\\b(?:and|but|so|since) (?!it|this|that|has|is|was))[^.!?\\n]{0,70}(?:\\b(?:to|until)|(?:rescheduled|rebooked) for|→|⇒|[-=]>)\\s{0,3}$',
+      `^(?!.{0,70}\\b(?:and|but|so|since) (?!it|this|that|has|is|was|now|will now))[^.!?\\n]{0,70}(?:\\b(?:to|until|${NOW})|(?:rescheduled|rebooked) for|→|⇒|[-=]>)\\s{0,3}$`,
     ],
   },
-  moveVerb: { before: [`\\b${MOVE_VERB}\\b[^.!?]{0,120}`] },
+  moveVerb: {
+    before: [`\\b${MOVE_VERB}\\b(?! house| home| in\\b| out)[^.!?]{0,120}`, `\\b${NOW} `],
+  },
   announcesChange: { within: [`\\b(?:${MOVE_VERB}|new date|correction)\\b`] },
   declined: {
     before: [
@@ -66,6 +72,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
   done: {
     before: [
       '\\b(?:order|purchase|transaction|payment|invoice|statement|bill|billing|issue|receipt|report|posting|create|creation|request) date ?:?\\s{1,9}',
+      '\\bthank(?:s| you)(?: [a-z]{2,5}){0,2} for [a-z]{2,12}ing (?:(?!for |to )[a-z]{1,9} ){0,3}',
       '\\b(?:as of|as at|dated|(?:receipt|summary|statement|report|digest) (?:for|from)):? ',
       '\\b(?:[a-z]{2,12}ed(?<!scheduled|expected|estimated|planned|booked|confirmed|reserved|invited|closed|moved|eed|required|delayed|arranged|excited)|made|sent|paid|taken)\\b' +
         upTo(40, 'and|for|to|by|until|will|is|are|arriv\\w{1,3}') +

@@ -125,6 +125,7 @@ export const ENGLISH_SIGNS: Signs = {
       "\\bhow(?: are| is|'s|'re) (?:you|things|it going|everyone|everything|life|the family)(?: all| both| guys)?(?: doing| feeling| going| keeping)?,? ",
       "\\bhow(?: is| was|'s) your ",
       `\\b(?:hav(?:e|ing)|had|wish(?:ing)? you(?: all)?) an? (?:very |really )?${KIND_WORD} (?:(?:day|rest of (?:your|the)) )?(?!\\w{1,9} at \\d)`,
+      '\\b(?:beautiful|lovely|gorgeous|glorious) (?:day|weather) ',
       '\\benjoy(?:ing)? (?:the rest of )?your ',
       "\\bhope (?:that )?(?:you(?:'re| are)|all is|all's|everyone(?:'s| is)|this finds you) (?:all )?(?:doing |feeling |keeping )?(?:well|ok|okay|good|better) ",
       "\\b(?:(?:can|may) (?:i|we) help(?: you)?|thank (?:god|goodness) it's) ",
@@ -175,7 +176,12 @@ export const ENGLISH_SIGNS: Signs = {
   evening: {
     before: [EVENING + SAME_EVENT],
     after: [` (?:\\w{1,9} ){0,3}${EVENING}`],
-    within: [EVENING],
+  },
+  eveningEvent: {
+    within: [
+      EVENING,
+      '\\b(?:party|concert|gig|movie|film|theat(?:re|er)|barbecue|bbq|restaurant|book club)\\b',
+    ],
   },
   timeLabel: {
     within: [

@@ -9,7 +9,7 @@ import {
 } from '../calendar';
 import { JAPANESE_COUNT, KANJI_NUMERAL, numberOf } from '../numbers';
 import { oneDay, withDoubt, type DateContext } from '../date-match';
-import { form, ROW_START, wordCues, type Family, type Form } from '../form';
+import { form, patternCues, ROW_START, wordCues, type Family, type Form } from '../form';
 import {
   ERA,
   JAPANESE_SHIFT,
@@ -187,7 +187,17 @@ const AT_DAY: Family = {
   ],
 };
 
-export const JAPANESE_DAYS: Family[] = [AT_MONTH, AT_DAY, AT_WEEKDAY, AT_BRACKET, AT_WORD];
+/** A calendar's row without 日: "17 土 運動会" */
+const AT_CELL: Family = {
+  cues: patternCues(new RegExp(`\\d(?=[ |]{1,3}[${WEEKDAY_KANJI}][ |])`, 'g'), 1),
+  forms: [
+    form(`${ROW_START}(\\d{1,2})`, BARE_WEEKDAY, ([day, name = ''], context) =>
+      dayOnWeekday(numberOf(day), WEEKDAY_KANJI.indexOf(name), context, true),
+    ),
+  ],
+};
+
+export const JAPANESE_DAYS: Family[] = [AT_CELL, AT_MONTH, AT_DAY, AT_WEEKDAY, AT_BRACKET, AT_WORD];
 
 /** A short line that names a month and no day. Groups: the year, the month. */
 export const JAPANESE_HEADING = '(?:(\\d{4})年 ?)?(?<!\\d)(\\d{1,2})月(?![\\d分])';

@@ -83,8 +83,8 @@ export const JAPANESE_SIGNS: Signs = {
   evening: {
     before: [`${EVENING}${SAME_EVENT}{0,30}`],
     after: [`${SAME_EVENT}{0,15}${EVENING}`],
-    within: [EVENING],
   },
+  eveningEvent: { within: [EVENING, 'パーティ|ライブ|コンサート|開演|食事会'] },
   timeLabel: {
     within: [
       '^[^\\d。\\n]{0,10}(?:時 {0,3}[間刻]|日時|開[始演場]|集合|出発|到着|チェックイン)(?<!(?:営業|受付|診療|対応|所要)時間)[^\\d。\\n]{0,10}$',

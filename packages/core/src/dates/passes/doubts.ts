@@ -41,7 +41,7 @@ function isVouchedFor(match: DateMatch, context: DateContext): boolean {
   const { kind, start, end } = match;
   const { text, isQuestion } = context;
   // Only a date beside them can vouch for (金), or for a 3日 that its own form doubted.
-  if (text[start] === '(' || (kind === 'dayOfMonth' && /[日)]/.test(text.charAt(end - 1)))) {
+  if (text[start] === '(' || (kind === 'dayOfMonth' && /[^\da-z]/.test(text.charAt(end - 1)))) {
     return isQuestion && shows('askedDay', context, match);
   }
   if (isQuestion && kind === 'dayOfMonth') return true;
