@@ -1,5 +1,5 @@
 // What the screen says of two mailboxes on Dovecot, each behind a host name of its own.
-import { SocketError } from '@mailsearch/core';
+import { SocketError } from '@mailsearch/core/ports';
 import { startDovecot, type Dovecot } from '@mailsearch/testkit/dovecot';
 import { startFakeImap } from '@mailsearch/testkit/fake-imap';
 import type { Page } from '@playwright/test';
@@ -15,9 +15,10 @@ const [HOME, WORK] = ['ann@home.example', 'ann@work.example'];
 const PASSWORD = 'k7Qx-v2Lm';
 const hostOf = (address: string) => `imap.${address.split('@')[1]}`;
 
-const test = base.extend<{ dovecot: Dovecot }>({
-  dovecot: async ({ network }, use) => {
-    const dovecot = await startDovecot({ users: { [HOME]: PASSWORD, [WORK]: PASSWORD } });
+const test = base.extend<{ dovecot: Dovecot; prefix: string }>({
+  prefix: ['', { option: true }],
+  dovecot: async ({ network, prefix }, use) => {
+    const dovecot = await startDovecot({ users: { [HOME]: PASSWORD, [WORK]: PASSWORD }, prefix });
     for (const userName of [HOME, WORK]) {
       dovecot.deliver([mail({ subject: `Welcome, ${userName}` })], { userName });
       connect(network, dovecot, userName);
@@ -97,36 +98,45 @@ test('an outage has one banner, which names a single mailbox and goes by itself'
   await expect(holdings(page)).toContainText('updated just now');
 });
 
-test('only mail that arrived is new, and its mark lasts until it is opened', async ({
-  page,
-  dovecot,
-}) => {
-  dovecot.deliver(notes(11));
-  dovecot.deliver([], { folder: 'Archive' });
-  await page.goto('/');
-  await add(page, HOME, 12);
-  await runSql(page, `INSERT INTO folder (mailbox_id, name) SELECT id, 'Archive' FROM mailbox`);
-  const date = new Date(WEDNESDAY);
-  dovecot.deliver(['Peas', 'Beans'].map((subject) => mail({ subject, date })));
-  await pullDown(page);
-  await said(page, '2 new messages');
+for (const prefix of ['', 'INBOX.'])
+  test.describe(`with the prefix "${prefix}"`, () => {
+    test.use({ prefix });
+    const folder = `${prefix}Archive`;
 
-  dovecot.deliver(notes(11), { folder: 'Archive' });
-  await pullDown(page);
-  await said(page, 'Up to date');
-  await add(page, WORK, 15);
-  await page.reload();
-  await expect(marks(page)).toHaveCount(2);
-  await row(page, 'Peas').click();
-  await button(page, 'Back').click();
-  await expect(marks(page)).toHaveCount(1);
+    test('only mail that arrived is new, and its mark lasts until it is opened', async ({
+      page,
+      dovecot,
+    }) => {
+      dovecot.deliver(notes(11));
+      dovecot.deliver([], { folder });
+      await page.goto('/');
+      await add(page, HOME, 12);
+      await runSql(
+        page,
+        `INSERT INTO folder (mailbox_id, name) SELECT id, '${folder}' FROM mailbox`,
+      );
+      const date = new Date(WEDNESDAY);
+      dovecot.deliver(['Peas', 'Beans'].map((subject) => mail({ subject, date })));
+      await pullDown(page);
+      await said(page, '2 new messages');
 
-  dovecot.setUidValidity(7);
-  await pullDown(page);
-  await said(page, 'INBOX was re-imported');
-  await expect(page.getByText(/\d new message/)).toHaveCount(0);
-  await expect(holdings(page)).toContainText('15 messages');
-});
+      dovecot.deliver(notes(11), { folder });
+      await pullDown(page);
+      await said(page, 'Up to date');
+      await add(page, WORK, 15);
+      await page.reload();
+      await expect(marks(page)).toHaveCount(2);
+      await row(page, 'Peas').click();
+      await button(page, 'Back').click();
+      await expect(marks(page)).toHaveCount(1);
+
+      dovecot.setUidValidity(7);
+      await pullDown(page);
+      await said(page, 'INBOX was re-imported');
+      await expect(page.getByText(/\d new message/)).toHaveCount(0);
+      await expect(holdings(page)).toContainText('15 messages');
+    });
+  });
 
 test('refused passwords wait for the owner, who puts them right one at a time', async ({
   page,

@@ -1,5 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import weekdayPlugin from 'dayjs/plugin/weekday';
+import weekdayPlugin from 'dayjs/plugin/weekday.js';
 import type { Span } from '../model';
 import { dayOfSerial, partsOf, serialOf, weekdayOf, type Serial } from './days';
 import { FIRST_YEAR, LAST_YEAR } from './limits';
