@@ -136,6 +136,18 @@ test("including Gmail's archived mail later asks nothing, and keeps what is impo
   await expect(page.getByTestId('holdings')).toContainText('2 messages');
 });
 
+test('the offer says when a folder is missing, and can be closed for good', async ({
+  page,
+  fakeImap,
+}) => {
+  await addMailbox(page, fakeImap.account);
+  await button(page, 'Add Archive').click();
+  await expect(page.getByText('The server has none under the usual names')).toBeVisible();
+  await expect(button(page, 'Add Archive')).toHaveCount(0);
+  await button(page.getByTestId('folder-offer'), 'Close').click();
+  await expect(page.getByTestId('folder-offer')).toHaveCount(0);
+});
+
 test('a sheet takes no tap while it opens', async ({ page, fakeImap }) => {
   await addMailbox(page, fakeImap.account);
   await editMailbox(page, 0);

@@ -1,6 +1,9 @@
 import { createFakeImap } from '@mailsearch/testkit/fake-imap';
 import { numberedMail, openImportRig, settingsOf } from '@mailsearch/testkit/import-rig';
+import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { describe, expect, it } from 'vitest';
+import { MAILBOXES } from '../store/migrations/001-mailboxes';
+import { FOLDER_OFFERS } from '../store/migrations/007-folder-offers';
 import { hasExtra, withExtra, withoutExtra } from './extra-folders';
 
 const choice = (folders, isGmail = false, holdsInbox = false) => ({ folders, isGmail, holdsInbox });
@@ -58,6 +61,20 @@ describe('the offer after an INBOX-only import', () => {
     expect(await offered()).toEqual(['sent', 'archive']);
     await rig.mailboxes.declineFolderOffer(id);
     expect(await offered()).toEqual([]);
+  });
+
+  it('is made for the INBOX-only mailboxes of an older database', async () => {
+    const database = openNodeDatabase();
+    await database.exec(`${MAILBOXES}
+      INSERT INTO mailbox (id, is_sample, credential_ref)
+        VALUES ('plain', 0, 'a'), ('chosen', 0, 'b'), ('sample', 1, '');
+      INSERT INTO folder (mailbox_id, name)
+        VALUES ('plain', 'INBOX'), ('chosen', 'INBOX'), ('chosen', 'Work');
+      ${FOLDER_OFFERS}`);
+    expect(await database.query('SELECT * FROM folder_offer')).toEqual([
+      { mailbox_id: 'plain', role: 'archive' },
+      { mailbox_id: 'plain', role: 'sent' },
+    ]);
   });
 
   it('is not made to an owner who chose folders', async () => {

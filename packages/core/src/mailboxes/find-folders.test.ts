@@ -39,7 +39,7 @@ it.each([
   ['領収書２０２５', 'INBOX.領収書2025', 5],
 ])('finds %s as %s', async (typed, onServer, mostTrips) => {
   const { trips, ...found } = await find([typed], { [onServer]: MAIL });
-  expect(found).toEqual({ names: [onServer], missing: [], serverText: null });
+  expect(found).toEqual({ names: [onServer], missing: [], refusal: null });
   expect(trips).toBeLessThanOrEqual(mostTrips);
 });
 
@@ -66,7 +66,23 @@ it("prefers Gmail's own folder to a label that a mail program left", async () =>
 it('never takes a main folder for one inside another, and says how the server refused', async () => {
   expect(await find(['Work/Sent', 'Todos'], { Sent: MAIL, '[Gmail]/Todos': MAIL })).toMatchObject({
     missing: ['Work/Sent', 'Todos'],
-    serverText: expect.stringContaining('Unknown mailbox'),
+    refusal: { serverText: expect.stringContaining('Unknown mailbox') },
+  });
+});
+
+it('goes on after any refusal of a guess, and never guesses for a busy folder', async () => {
+  const refusing = (name) => ({
+    faults: {
+      onCommand: (command) =>
+        command === `EXAMINE "${name}"` ? { reply: 'NO [UNAVAILABLE] Later' } : undefined,
+    },
+  });
+  const folders = { 'Sent Items': MAIL };
+  expect((await find(['Sent'], folders, refusing('INBOX.Sent'))).names).toEqual(['Sent Items']);
+  expect(await find(['Sent'], folders, refusing('Sent'))).toMatchObject({
+    names: ['Sent'],
+    missing: [],
+    refusal: { code: 'serverBusy' },
   });
 });
 

@@ -22,8 +22,8 @@ export interface FoundFolders {
   /** The server's names, each once. A folder that was not found stays as typed. */
   names: string[];
   missing: string[];
-  /** How the server refused the first missing one. */
-  serverText: string | null;
+  /** How the server refused the first name that could not be opened. */
+  refusal: ImapError | null;
 }
 
 /** As typed, then in the other usual letter cases and widths. */
@@ -62,7 +62,7 @@ function guesses(typed: string, isGmail: boolean): string[] {
   return [...own.slice(0, 3), ...interleave([common, gmails]), ...own];
 }
 
-/** Opens a folder, or gives the server's refusal to. */
+/** Opens a folder, or gives the server's refusal to. Only the end of the session is thrown. */
 export async function tryFolder(
   source: ImapSource,
   name: string,
@@ -70,7 +70,7 @@ export async function tryFolder(
   try {
     return await source.examine(name);
   } catch (error) {
-    if (error instanceof ImapError && error.code === 'folderMissing') return error;
+    if (error instanceof ImapError && source.isOpen()) return error;
     throw error;
   }
 }
@@ -80,7 +80,7 @@ export async function findFolders(
   source: ImapSource,
   { typed, held, isGmail }: FolderSearch,
 ): Promise<FoundFolders> {
-  const found: FoundFolders = { names: [], missing: [], serverText: null };
+  const found: FoundFolders = { names: [], missing: [], refusal: null };
   let guessesLeft = MAX_GUESSES;
 
   /** A server often has an empty Sent beside the one in use, so one with mail is preferred. */
@@ -102,10 +102,13 @@ export async function findFolders(
 
   for (const name of typed) {
     const answer = held.includes(name) ? null : await tryFolder(source, name);
-    const onServer = answer instanceof ImapError ? await guess(name) : name;
-    if (answer instanceof ImapError && onServer === undefined) {
-      found.missing.push(name);
-      found.serverText ??= answer.serverText;
+    const refusal = answer instanceof ImapError ? answer : null;
+    // A folder that is only busy does exist, and no other may stand in for it.
+    const isMissing = refusal?.code === 'folderMissing';
+    const onServer = isMissing ? await guess(name) : undefined;
+    if (onServer === undefined) {
+      if (isMissing) found.missing.push(name);
+      found.refusal ??= refusal;
     }
     if (!found.names.includes(onServer ?? name)) found.names.push(onServer ?? name);
   }

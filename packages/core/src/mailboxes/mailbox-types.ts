@@ -37,7 +37,7 @@ export interface Removal {
 }
 
 export interface SaveOptions {
-  /** Saves folders that were not found as typed; the import then reports them. */
+  /** Saves folders that cannot be opened as they were typed; the import then reports them. */
   allowMissingFolders?: boolean;
   /** Until the server has answered, this ends the save as `cancelled`. It never stops the import. */
   signal?: AbortSignal;

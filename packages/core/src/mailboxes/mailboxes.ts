@@ -91,15 +91,19 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
         edited !== undefined &&
         editEffects(edited, settings).changesLogin &&
         !(await isSameAccount(store, source, edited.id));
-      const found = await findFolders(source, {
+      const {
+        names: folders,
+        missing,
+        refusal,
+      } = await findFolders(source, {
         typed: settings.folders,
         held: edited && !replacesAccount ? openedFolders(edited) : [],
         isGmail: isGmail(settings),
       });
-      if (found.missing.length > 0 && !allowMissingFolders) {
-        throw new MailboxError('folderMissing', found.serverText, found.missing);
+      if (refusal && !allowMissingFolders) {
+        throw new MailboxError(refusal.code, refusal.serverText, missing);
       }
-      return { folders: found.names, replacesAccount };
+      return { folders, replacesAccount };
     });
   }
 

@@ -21,6 +21,7 @@ export async function isSameAccount(
   for (const folder of await listFolders(sql, mailboxId)) {
     if (folder.lastUid === 0) continue;
     const state = await tryFolder(source, folder.name);
+    if (state instanceof ImapError && state.code !== 'folderMissing') throw state;
     if (state instanceof ImapError || state.uidValidity !== folder.uidValidity) continue;
     const uids = (await source.listUids(folder.name, 0)).filter((uid) => uid <= folder.lastUid);
     const held = await listHeld(sql, folder, uids.slice(-COMPARED_MESSAGES));

@@ -1,5 +1,5 @@
 import { INBOX } from '../folder-roles';
-import { isGmail, loginNames } from '../imap/providers';
+import { isGmail } from '../imap/providers';
 import { narrowFolderOffer, openFolderOffer } from '../store/folder-offers';
 import { addFolders, deleteFolder } from '../store/folders';
 import { releaseKey } from '../store/keychain-keys';

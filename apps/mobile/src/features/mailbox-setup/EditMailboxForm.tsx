@@ -28,7 +28,9 @@ export function EditMailboxForm({ mailbox }: { mailbox: MailboxOverview }): Reac
   const save = useSaveMailbox({ form, guard, edited: mailbox, show: focus.show });
   const { email } = form.values;
   const needsPassword = mailbox.status === 'authFailed' || form.host !== mailbox.host;
-  const lostServer = form.host === '' && domainOf(email) !== domainOf(mailbox.email);
+  const isReset = form.host === '' || form.hostIsPreset;
+  const lostServer =
+    isReset && form.host !== mailbox.host && domainOf(email) !== domainOf(mailbox.email);
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import type { ExtraFolder, MailboxOverview } from '@mailsearch/core';
+import { MailboxError, type ExtraFolder, type MailboxOverview } from '@mailsearch/core';
 import { useMutation } from '@tanstack/react-query';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import type { ReactElement } from 'react';
@@ -38,7 +38,10 @@ function Offer({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
       notify({
         tone: 'warning',
         title: t('mailbox.offer.failed'),
-        description: noteFailure(t, error, mailbox).message,
+        description:
+          error instanceof MailboxError && error.code === 'folderMissing'
+            ? t('mailbox.offer.missing')
+            : noteFailure(t, error, mailbox).message,
       }),
     onSettled: () => void rereadLists(),
   });
@@ -48,6 +51,7 @@ function Offer({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
       icon={FolderPlus}
       title={t('mailbox.offer.title')}
       message={t('mailbox.offer.body', { email })}
+      onDismiss={() => answer.mutate(null)}
       testID="folder-offer"
     >
       <ChipRow>
@@ -63,7 +67,6 @@ function Offer({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
             />
           );
         })}
-        <Chip label={t('mailbox.offer.decline')} onPress={() => answer.mutate(null)} />
       </ChipRow>
     </Banner>
   );

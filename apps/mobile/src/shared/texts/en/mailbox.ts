@@ -19,7 +19,7 @@ const invalid: Record<MailboxFormError, string> = {
 };
 
 const failure: Record<MailboxFailure, string> = {
-  authFailed: 'The server did not accept this password or user name.',
+  authFailed: 'The server did not accept this password.',
   appPasswordNeeded:
     'This account needs an app password, not your usual one. Make one with your provider and enter it here.',
   passwordMissing: 'The saved password is no longer on this phone. Please enter it again.',
@@ -130,11 +130,11 @@ export const mailbox = {
   },
   offer: {
     title: 'Search more than your inbox?',
-    body: 'Sent and archived mail of {{email}} can be imported too.',
+    body: 'One tap imports more of {{email}}.',
     sent: 'Add Sent',
     archive: 'Add Archive',
     seeking: 'Looking…',
-    decline: 'No thanks',
+    missing: 'The server has none under the usual names. You can type its name in Settings.',
     failed: 'The folder was not added',
   },
   removal: {

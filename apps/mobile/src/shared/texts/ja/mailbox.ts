@@ -19,7 +19,7 @@ const invalid: typeof english.invalid = {
 };
 
 const failure: typeof english.failure = {
-  authFailed: 'このパスワードとユーザー名ではログインできませんでした。',
+  authFailed: 'このパスワードではログインできませんでした。',
   appPasswordNeeded:
     'このアカウントには、普段のパスワードではなくアプリパスワードが必要です。プロバイダで作成して入力してください。',
   passwordMissing: '保存したパスワードがこの端末にありません。もう一度入力してください。',
@@ -132,11 +132,11 @@ export const mailbox: typeof english = {
   },
   offer: {
     title: '受信トレイ以外も探しますか？',
-    body: '{{email}}の送信済みメールやアーカイブも取り込めます。',
+    body: '{{email}}のほかのフォルダも取り込めます。',
     sent: '送信済みを追加',
     archive: 'アーカイブを追加',
     seeking: '探しています…',
-    decline: '追加しない',
+    missing: 'よくある名前では見つかりませんでした。設定から名前を入力して追加できます。',
     failed: 'フォルダを追加できませんでした',
   },
   removal: {
