@@ -57,6 +57,14 @@ test.describe('with a model', () => {
     await expect(page.getByTestId('current-match')).toBeInViewport();
   });
 
+  test('the demo gives the amount, and opens the source on its line', async ({ page }) => {
+    await openWithSampleMail(page);
+    await ask(page, 'How much is the parking fee?');
+    await expect(page.getByTestId('answer-card')).toContainText('The monthly fee is $185');
+    await page.getByTestId('source-chip').click();
+    await expect(page.getByTestId('current-match')).toContainText('$185');
+  });
+
   test('only a submit asks, and a new question takes the answer away', async ({ page }) => {
     await openWithSampleMail(page);
     await query(page).fill(QUESTION);
@@ -110,6 +118,17 @@ test.describe('with a model that invents an amount and names no source', () => {
     await expect(card).toContainText('Closest match');
     await expect(starredRows(page)).toHaveText([/Your parking contract/]);
     await expectAccessible(page);
+  });
+});
+
+test.describe('with a model that names a changed mail', () => {
+  test.use({ answers: { reply: 'It is at the clinic.\nSources: m1, m2' } });
+
+  test('its chip and its row both say so', async ({ page }) => {
+    await openWithSampleMail(page);
+    await ask(page, 'dentist appointment');
+    for (const starred of [page.getByTestId('source-chip'), starredRows(page)])
+      await expect(starred.filter({ hasText: 'Changed later' })).toHaveCount(1);
   });
 });
 

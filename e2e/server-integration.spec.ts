@@ -3,7 +3,7 @@ import { expectAccessible } from './support/accessibility';
 import { test as base, expect } from './support/fixtures';
 import { databaseHolds, keychainItems } from './support/mail';
 import { button, field } from './support/mailbox-form';
-import { ask } from './support/search-screen';
+import { ask, row, starredRows } from './support/search-screen';
 
 const SECRET = 'correct-secret';
 const ANSWER = 'Your server says to see the contract.';
@@ -93,6 +93,23 @@ test('nothing is sent while it is off, and it answers once it is on', async ({ p
   expect(posted(server).map(({ question }) => question)).toEqual(['parking contract']);
   expect(await keychainItems(page)).toEqual([SECRET]);
   expect(await databaseHolds(page, SECRET)).toBe(false);
+});
+
+test('a failure gets one line with its cause, and the list stays', async ({ page, server }) => {
+  await field(page, 'Endpoint URL').fill(server.url);
+  await toggle(page).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Your server answers while')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await ask(page, 'parking contract');
+  await expect(page.getByTestId('answer-note')).toHaveText(
+    'No answer from your server: it refused the bearer secret',
+  );
+  await expect(row(page, 'Your parking contract')).toBeVisible();
+  await expect(starredRows(page)).toHaveCount(0);
+  await expect(button(page, 'Ask your server')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a changed host needs the secret again, or its removal', async ({ page, server }) => {

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { evaluateAnswers } from './answers';
 import { readEnronSet, readJsonSet } from './data-sets';
 import { evaluateDates } from './dates';
 import { evaluateInboxes } from './inboxes';
@@ -8,7 +9,7 @@ import { evaluateRanking } from './ranking';
 import { evaluateSchedules } from './schedules';
 
 const { values, positionals } = parseArgs({
-  options: { misses: { type: 'boolean', default: false } },
+  options: { misses: { type: 'boolean', default: false }, model: { type: 'string' } },
   allowPositionals: true,
 });
 const [folder, ...chosen] = positionals;
@@ -22,10 +23,11 @@ const PARTS: Record<string, () => Promise<string[]> | string[]> = {
   schedules: () => evaluateSchedules(dataDir),
   invitations: () => evaluateInvitations(dataDir),
   dates: () => evaluateDates(dataDir),
+  answers: () => evaluateAnswers(dataDir, values.model, values.misses),
 };
 
 if (!folder || chosen.some((name) => !(name in PARTS))) {
-  console.error(`Usage: npm run eval -- DATA_FOLDER [PART...] [--misses]
+  console.error(`Usage: npm run eval -- DATA_FOLDER [PART...] [--misses] [--model URL]
 The parts are ${Object.keys(PARTS).join(', ')}. The folder's layout is in docs/search.md.`);
   process.exit(2);
 }

@@ -28,9 +28,12 @@ test('is unavailable in a build without the module', async () => {
   await expect(ask(answerer).reply).rejects.toMatchObject({ code: 'failed' });
 });
 
-test('is unavailable when the system cannot tell', async () => {
-  model.status = () => Promise.reject(new Error('AICore is not installed'));
-  expect(await createDeviceAnswerer().isAvailable()).toEqual(NOT_SUPPORTED);
+test('does not deny that the phone has a model when the system throws', async () => {
+  model.status = () => Promise.reject(new Error('FEATURE_NOT_FOUND'));
+  expect(await createDeviceAnswerer().isAvailable()).toEqual({
+    available: false,
+    reason: 'unreachable',
+  });
 });
 
 test('keeps the text of an unknown error to itself', async () => {

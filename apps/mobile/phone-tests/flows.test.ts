@@ -76,6 +76,7 @@ test('answers a question, stars its source, and opens its body and attachment na
   await ask('How much is the parking fee?');
 
   expect(await screen.findByTestId('answer-card')).toHaveTextContent(/It is 24,200 yen\./);
+  expect(model.calls.filter((call) => call !== 'status')).toEqual(['warm', 'generate']);
   expect(screen.getAllByTestId('result-row')).toHaveLength(2);
   await press(/^Starred source.*Parking contract/);
 

@@ -1,6 +1,5 @@
 import type { Answers } from './answer/answers';
 import { createAnswers } from './answer/create-answers';
-import { createServerClient } from './answer/server-client';
 import { readRawMail } from './mail/read-raw-mail';
 import type { Mailboxes } from './mailboxes/mailbox-types';
 import { createMailboxes } from './mailboxes/mailboxes';
@@ -66,10 +65,9 @@ export async function openArchive(ports: Ports): Promise<Archive> {
   const mailboxes = createMailboxes({ store, keychain, openSocket, importer });
   // An import may have replaced a folder's mail, and a save may have changed whose mail is own.
   importer.subscribe((event) => event.type === 'finished' && void store.upkeep.finish());
-  const client = createServerClient(ports.fetch);
   const settings = {
     ai: createAiSetting(store, answerer),
-    server: createServerIntegration(store, keychain, client),
+    server: createServerIntegration(store, keychain, ports.fetch),
   };
 
   return {
@@ -78,7 +76,7 @@ export async function openArchive(ports: Ports): Promise<Archive> {
     importer,
     settings,
     upkeep: store.upkeep,
-    answers: createAnswers({ search, answerer, client, ...settings }),
+    answers: createAnswers({ search, answerer, now, locale: ports.locale, ...settings }),
     sample: createSampleMail(store, mailboxes, now),
 
     async addMail(bytes) {

@@ -1,7 +1,5 @@
-export type { Answer, AnswerRoute } from './answer/answers';
-export { OFFERED_MESSAGES } from './answer/create-answers';
-export { toQueryRun } from './answer/query-run';
-export { ServerError, type ServerFailure } from './answer/server-client';
+export { toQueryRun, type Answer, type AnswerRoute } from './answer/answers';
+export { leadingResults } from './answer/offer';
 export { eraseArchive, openArchive, type Archive } from './archive';
 export * from './model';
 export { formatPerson, nameOf, personOf } from './text/people';
@@ -10,6 +8,7 @@ export { isUnreachable, needsPassword, statusAfter } from './problem-codes';
 export type { Overview } from './search/mail-search';
 export * from './search/search-result';
 export type { AiStatus } from './settings/ai-setting';
+export { ServerError, type ServerFailure } from './settings/server-client';
 export * from './settings/server-form';
 export { NewerSchemaError } from './store/open-store';
 export { isDamaged, StorageError, type UpkeepProgress } from './store/store';

@@ -60,12 +60,13 @@ export interface Secrets {
   clear(): Promise<void>;
 }
 
-export type UnavailableReason = 'notSupported' | 'turnedOff' | 'downloading';
+/** `unreachable`: the system gave no status, so the phone may have a model that the app cannot use. */
+export type UnavailableReason = 'notSupported' | 'unreachable' | 'turnedOff' | 'downloading';
 
 export type Availability = { available: true } | { available: false; reason: UnavailableReason };
 
 export class AnswererError extends Error {
-  constructor(readonly code: 'overflow' | 'refused' | 'failed') {
+  constructor(readonly code: 'overflow' | 'busy' | 'refused' | 'failed') {
     super(code);
     this.name = 'AnswererError';
   }
@@ -80,6 +81,8 @@ export interface Answerer {
   isAvailable(): Promise<Availability>;
   /** Starts the model's download, where the app has to ask for it. */
   prepare(): Promise<void>;
+  /** Loads the model into memory, ahead of a question. */
+  warm(): Promise<void>;
   /** Rejects with an `AnswererError`. */
   answer(prompt: string, signal: AbortSignal): Promise<string>;
 }

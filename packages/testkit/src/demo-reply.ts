@@ -1,23 +1,32 @@
 // The browser preview loads this file too, so it imports nothing from Node.
+import type { Message } from '@mailsearch/core';
+import { readInsight } from '@mailsearch/core/insight/read-insight';
+import { BLANK_MAIL } from '@mailsearch/core/mail/blank-mail';
 import { focusOn } from '@mailsearch/core/search/question/focus-on';
+import { snippetOf } from '@mailsearch/core/search/present/snippet';
+import { readQuestion } from '@mailsearch/core/search/question/question';
+import { lineAround } from '@mailsearch/core/text/lines';
 
 const MAX_QUOTE_LENGTH = 240;
+const MAIL = /<mail id="(\w+)">\n([^]*?)\n\n([^<]*)\n<\/mail>/g;
 
-function termsOf(text: string): string[] {
-  return focusOn(text).terms.map(({ term }) => term);
-}
-
-/** Quotes the first offered message's line that has most of the question's words, and a figure. */
+/** Quotes the line that a row would lead with, from the first offered mail that still holds. */
 export function demoReply(prompt: string): string {
-  const [, id, body = ''] = /<mail id="(\w+)">\n[^]*?\n\n([^<]*)<\/mail>/.exec(prompt) ?? [];
-  const asked = new Set(termsOf(/<question>(.*)<\/question>/.exec(prompt)?.[1] ?? ''));
-  const [best] = body
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .map((line) => {
-      const shared = termsOf(line).filter((term) => asked.has(term)).length;
-      return { line, score: shared * (/[\d０-９]/.test(line) ? 2 : 1) };
-    })
-    .sort((a, b) => b.score - a.score);
-  return best ? `${best.line.slice(0, MAX_QUOTE_LENGTH)}\nSources: ${id}` : 'Not in this mail.';
+  const question = /<question>(.*)<\/question>/.exec(prompt)?.[1] ?? '';
+  const mails = [...prompt.matchAll(MAIL)];
+  const [, id, headers = '', bodyText = ''] =
+    mails.find(([, , head]) => !/^Changed later/m.test(head ?? '')) ?? [];
+  const subject = /^Subject: (.*)/m.exec(headers)?.[1] ?? '';
+  const date = new Date(`${/^Date: (\S+)/m.exec(headers)?.[1] ?? '2000-01-01'}T12:00`);
+  const mail = { ...BLANK_MAIL, subject, bodyText, receivedAt: date.toISOString() };
+  const { facts, quoted, footers } = readInsight(mail, 'en-US');
+  const focus = { ...focusOn(question), asksFor: readQuestion(question, date).asksFor };
+  const { lead } = snippetOf({ ...mail, facts, quoted, footers } as Message, focus);
+  if (!lead) return 'Not in this mail.';
+  const line = {
+    start: lineAround(bodyText, lead.start).start,
+    end: lineAround(bodyText, lead.end - 1).end,
+  };
+  const { start, end } = line.end - line.start <= MAX_QUOTE_LENGTH ? line : lead;
+  return `${bodyText.slice(start, end)}\nSources: ${id}`;
 }

@@ -25,6 +25,7 @@ export function createScriptedAnswerer(script: Script): ScriptedAnswerer {
         ? { available: false, reason: answerer.script.unavailable }
         : { available: true },
     prepare: async () => undefined,
+    warm: async () => undefined,
     async answer(prompt) {
       const current = answerer.script;
       answerer.prompts.push(prompt);

@@ -18,6 +18,7 @@ function logged(name, body) {
 
 export const OnDeviceModel = {
   status: logged('status', () => model.status()),
+  warm: logged('warm'),
   generate: logged('generate', (prompt) => model.generate(prompt)),
   cancel: logged('cancel'),
   ...(Platform.OS === 'android' && { download: logged('download') }),

@@ -1,14 +1,23 @@
-import { AnswererError, type Answerer, type Availability } from '@mailsearch/core';
+import {
+  AnswererError,
+  type Answerer,
+  type Availability,
+  type UnavailableReason,
+} from '@mailsearch/core';
 import { Platform } from 'react-native';
-import { findOnDeviceModel, type ModelStatus } from '../../modules/on-device-model';
+import { findOnDeviceModel } from '../../modules/on-device-model';
 
 /** The most that ML Kit's Prompt API allows. */
 const MAX_REPLY_TOKENS = 256;
 
+const CODES: Record<string, AnswererError['code']> = {
+  ERR_OVERFLOW: 'overflow',
+  ERR_BUSY: 'busy',
+  ERR_REFUSED: 'refused',
+};
+
 function toAnswererError(error: unknown): AnswererError {
-  const code = (error as { code?: string } | null)?.code;
-  if (code === 'ERR_OVERFLOW') return new AnswererError('overflow');
-  return new AnswererError(code === 'ERR_REFUSED' ? 'refused' : 'failed');
+  return new AnswererError(CODES[(error as { code?: string } | null)?.code ?? ''] ?? 'failed');
 }
 
 export function createDeviceAnswerer(): Answerer {
@@ -17,7 +26,7 @@ export function createDeviceAnswerer(): Answerer {
   let newest: AbortSignal | undefined;
 
   /** Also restarts a download that broke off. On Android this is only reached once AI is on. */
-  async function readStatus(): Promise<Exclude<ModelStatus, 'downloadable'>> {
+  async function readStatus(): Promise<'available' | UnavailableReason> {
     if (!model) return 'notSupported';
     try {
       const status = await model.status();
@@ -25,8 +34,8 @@ export function createDeviceAnswerer(): Answerer {
       await model.download?.();
       return 'downloading';
     } catch {
-      // ML Kit throws on phones without AICore.
-      return 'notSupported';
+      // ML Kit throws on phones without AICore, and this version of it on Gemini Nano v4 too.
+      return 'unreachable';
     }
   }
 
@@ -39,6 +48,9 @@ export function createDeviceAnswerer(): Answerer {
     },
     async prepare() {
       await readStatus();
+    },
+    async warm() {
+      await model?.warm();
     },
     async answer(prompt, signal) {
       if (!model || signal.aborted) throw new AnswererError('failed');

@@ -1,4 +1,4 @@
-import type { Answer, Day, SearchResult } from '@mailsearch/core';
+import type { Answer, Day, SearchResult, ServerFailure } from '@mailsearch/core';
 import { create } from 'zustand';
 import { NO_CHOICES, type Asked, type Choices, type Overrides } from './choices';
 
@@ -6,8 +6,9 @@ export interface Answering {
   /** The results that the question was asked over. */
   search: SearchResult;
   via: Answer['madeBy'];
-  /** Null while it is awaited. */
+  /** Null while it is awaited, and after a failure. */
   answer: Answer | null;
+  failure?: ServerFailure;
 }
 
 interface QueryRunState extends Asked {

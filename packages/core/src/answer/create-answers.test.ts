@@ -4,7 +4,7 @@ import { openTestArchive } from '@mailsearch/testkit/open-test-archive';
 import { createScriptedAnswerer } from '@mailsearch/testkit/scripted-answerer';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { AnswererError } from '../ports';
-import { toQueryRun } from './query-run';
+import { toQueryRun } from './answers';
 
 const NOW = new Date('2025-10-08T09:00:00+09:00');
 const PARKING = [
@@ -12,7 +12,7 @@ const PARKING = [
     subject: 'Parking contract',
     text: 'Hello.\nSign the parking contract on 10/9.\nIt costs 24200円.',
   },
-  { subject: 'Notice', text: 'Visitor parking is free.' },
+  { from: 'desk@example.org', subject: 'Notice', text: 'Visitor parking is free.' },
 ];
 
 async function setUp(script, mails = PARKING, traits = {}) {
@@ -82,7 +82,7 @@ describe('the answer', () => {
       madeBy: 'device',
       scripted: true,
       closestMatchOnly: false,
-      sources: [{ messageId: messages[1].id }],
+      sources: [{ message: { id: messages[1].id } }],
     });
     expect(passageOf(messages[1], answer.sources[0])).toContain('Visitor parking is free');
   });
@@ -91,7 +91,7 @@ describe('the answer', () => {
     const { messages, ask } = await setUp({ reply: 'Not in this mail.' });
     expect(await ask()).toMatchObject({
       closestMatchOnly: true,
-      sources: [{ messageId: messages[0].id }],
+      sources: [{ message: { id: messages[0].id } }],
     });
   });
 
@@ -109,16 +109,65 @@ describe('the answer', () => {
 
   it.each([
     ['en', 'When do I sign the parking contract?', 'October 17 at 2:00 PM'],
+    ['en', 'How much is the parking fee?', '$185'],
+    ['ja', '駐車場の料金はいくら？', '16,500円'],
     ['ja', '電気料金はいくら？', '8,640円'],
-  ])('of the %s demo quotes the sample mail', async (language, question, fact) => {
-    const { archive, ask } = await setUp({ reply: demoReply }, []);
-    await archive.sample.load(language);
-    const text = expect.stringContaining(fact);
-    expect(await ask(question)).toMatchObject({ text, closestMatchOnly: false, unverified: [] });
+  ])(
+    'of the %s demo to %j gives the fact, and opens on its line',
+    async (language, question, fact) => {
+      const { archive, ask } = await setUp({ reply: demoReply }, []);
+      await archive.sample.load(language);
+      const text = expect.stringContaining(fact);
+      const answer = await ask(question);
+      expect(answer).toMatchObject({ text, closestMatchOnly: false, unverified: [] });
+      const [source] = await archive.search.messages([answer.sources[0].message.id]);
+      expect(passageOf(source, answer.sources[0])).toBe(answer.text);
+    },
+  );
+});
+
+describe('warming', () => {
+  it('loads the model once for a run of keys, and again after a minute', async () => {
+    let now = NOW;
+    const warm = vi.fn(() => Promise.reject(new Error('Out of memory')));
+    const answerer = { ...createScriptedAnswerer({ reply: 'Yes.' }), warm };
+    const { answers, close } = await openTestArchive({ answerer, now: () => now });
+    onTestFinished(close);
+    await Promise.all([answers.warm(), answers.warm(), answers.warm()]);
+    expect(warm).toHaveBeenCalledOnce();
+    now = new Date(NOW.getTime() + 60_000);
+    await answers.warm();
+    expect(warm).toHaveBeenCalledTimes(2);
+  });
+
+  it.each([
+    ['before consent', { reply: 'Yes.' }, true],
+    ['while it downloads', { unavailable: 'downloading' }, false],
+  ])('leaves the model alone %s', async (_, script, needsConsent) => {
+    const { archive, answerer } = await setUp(script, [], { needsConsent, warm: vi.fn() });
+    await archive.answers.warm();
+    expect(answerer.warm).not.toHaveBeenCalled();
   });
 });
 
 describe('a model that fails', () => {
+  it.each([
+    [1, 'Yes.'],
+    [2, undefined],
+  ])('is asked just once more, after a pause, if it is busy %i times', async (times, text) => {
+    const answer = vi.fn(async () => {
+      if (answer.mock.calls.length <= times) throw new AnswererError('busy');
+      return 'Yes.';
+    });
+    const { ask } = await setUp({ reply: '' }, PARKING, { answer });
+    vi.useFakeTimers();
+    const asked = ask();
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(answer).toHaveBeenCalledOnce();
+    await vi.advanceTimersByTimeAsync(10_000);
+    expect([(await asked)?.text, answer.mock.calls.length]).toEqual([text, 2]);
+  });
+
   it.each(['refused', 'failed'])('gives no answer and is not asked again: %s', async (error) => {
     const { answerer, ask } = await setUp({ error });
     expect([await ask(), answerer.prompts.length]).toEqual([null, 1]);

@@ -1,14 +1,15 @@
 import type { Message, Span } from '../model';
 import { focusOn } from '../search/question/focus-on';
-import { bestPassage } from '../search/present/passage';
+import { snippetOf } from '../search/present/snippet';
 import type { Focus } from '../search/search-result';
 import { lineAround } from '../text/lines';
 import type { Answer } from './answers';
-import { checkFacts } from './facts';
+import { checkFacts, type Asked } from './fact-check';
+import type { Offered } from './offer';
 
 const PASSAGE_LENGTH = 240;
 /** A table can hold the same figure thousands of times. */
-const MAX_PLACES_PER_FACT = 20;
+const MAX_PLACES_PER_CLAIM = 20;
 
 /** The lines of a span; of a very long line, only the part around it. */
 function passageAround(body: string, span: Span): Span {
@@ -18,45 +19,46 @@ function passageAround(body: string, span: Span): Span {
   };
 }
 
-function passageOfWords(body: string, focus: Focus): Span | null {
-  const matches = bestPassage(body, focus, PASSAGE_LENGTH);
-  return matches && passageAround(body, matches);
-}
-
-/** The passage that holds most of the facts. */
-function passageOfFacts(body: string, evidence: Span[][]): Span | null {
-  const facts = evidence.map((places) => places.slice(0, MAX_PLACES_PER_FACT));
-  const candidates = facts
+/** The passage that holds most of the claims, or else the one that a row would lead with. */
+function passageOf(message: Message, evidence: (Span | null)[][], focus: Focus): Span | null {
+  const claims = evidence.map((all) =>
+    all.flatMap((it) => it ?? []).slice(0, MAX_PLACES_PER_CLAIM),
+  );
+  const [best] = claims
     .flat()
-    .filter((place) => place.start < body.length)
     .map((place) => {
-      const { start, end } = passageAround(body, place);
-      const held = facts.filter((places) =>
-        places.some((it) => it.start >= start && it.end <= end),
-      );
+      const { start, end } = passageAround(message.bodyText, place);
+      const held = claims.filter((all) => all.some((it) => it.start >= start && it.end <= end));
       return { passage: { start, end }, count: held.length };
-    });
-  return candidates.sort((a, b) => b.count - a.count)[0]?.passage ?? null;
+    })
+    .sort((a, b) => b.count - a.count);
+  if (best) return best.passage;
+  const { lead } = snippetOf(message, focus);
+  return lead && passageAround(message.bodyText, lead);
 }
 
 /** Where each source backs the answer up, and what none of them does. */
 export function findSupport(
   answer: string,
-  messages: readonly Message[],
-  question: Focus,
-  now: Date,
+  sources: readonly Offered[],
+  asked: Asked & { focus: Focus },
 ): Pick<Answer, 'sources' | 'unverified'> {
-  const facts = checkFacts(answer, messages, now);
-  const focus = { ...question, terms: [...question.terms, ...focusOn(answer).terms] };
+  const claims = checkFacts(
+    answer,
+    sources.map(({ message }) => message),
+    asked,
+  );
+  const focus = { ...asked.focus, terms: [...asked.focus.terms, ...focusOn(answer).terms] };
   return {
-    sources: messages.map(({ id, bodyText }, index) => {
-      const evidence = facts.map((fact) => fact.evidence[index] ?? []);
-      return {
-        messageId: id,
-        passage: passageOfFacts(bodyText, evidence) ?? passageOfWords(bodyText, focus),
-      };
-    }),
-    unverified: facts
+    sources: sources.map(({ summary, message }, index) => ({
+      message: summary,
+      passage: passageOf(
+        message,
+        claims.map(({ evidence }) => evidence[index] ?? []),
+        focus,
+      ),
+    })),
+    unverified: claims
       .filter(({ evidence }) => evidence.every((places) => places.length === 0))
       .map(({ start, end }) => ({ start, end })),
   };

@@ -51,6 +51,8 @@ export interface DateMeaning {
   readonly to: Serial;
   /** What the words give of the date, so that a neighbour can supply the rest. */
   readonly written?: WrittenDate;
+  /** The weekday written beside the date, even if it is not that day's. Monday is 0. */
+  readonly weekday?: number;
   /** Often something else ("sat", "1/2"): a date only if its surroundings say so. */
   readonly doubtful?: boolean;
   /** For a day and a month in numbers: the only order that gives a date, or `open` for both. */

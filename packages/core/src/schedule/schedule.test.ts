@@ -1,6 +1,6 @@
 import { mailContent, openMailIndex, type MailFields } from '@mailsearch/testkit/mail-index';
 import { expect, test } from 'vitest';
-import { toQueryRun } from '../answer/query-run';
+import { toQueryRun } from '../answer/answers';
 import { scheduleFor } from './schedule';
 
 const WEEK = { from: '2025-10-06', to: '2025-10-12' };

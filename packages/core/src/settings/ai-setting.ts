@@ -19,7 +19,7 @@ export interface AiSetting {
   setEnabled(enabled: boolean): Promise<void>;
 }
 
-const NOT_SUPPORTED: Availability = { available: false, reason: 'notSupported' };
+const UNREACHABLE: Availability = { available: false, reason: 'unreachable' };
 
 export function createAiSetting(store: Store, answerer: Answerer): AiSetting {
   const { needsConsent, scripted } = answerer;
@@ -27,7 +27,7 @@ export function createAiSetting(store: Store, answerer: Answerer): AiSetting {
     async status() {
       const enabled = (await readSettings(store)).aiEnabled ?? !needsConsent;
       const availability =
-        needsConsent && !enabled ? null : await answerer.isAvailable().catch(() => NOT_SUPPORTED);
+        needsConsent && !enabled ? null : await answerer.isAvailable().catch(() => UNREACHABLE);
       return { enabled, needsConsent, scripted, availability };
     },
     async setEnabled(enabled) {

@@ -65,10 +65,45 @@ describe('asking', () => {
       text: 'It is $185, or $999.',
       madeBy: 'server',
       scripted: false,
-      sources: [{ messageId: top.id }],
+      sources: [{ message: { id: top.id } }],
       unverified: [{ start: 15, end: 19 }],
     });
     expect(answerer.prompts).toEqual([]);
+  });
+
+  it.each([
+    'It is $185. Reference: 27.',
+    'Space [27], level [2].',
+    'Bottled water. Source: Mount Fuji.',
+    'See **m2**.\n\nSources: m3',
+    'I cannot help with that.',
+  ])('shows %j as sent, and stars only what sourceIds name', async (answer) => {
+    await save();
+    server.respond = replyWith({ answer, sourceIds: ['m1'] });
+    const [top] = (await archive.search.find('Alex', NOW)).results;
+    expect(await ask('Alex')).toMatchObject({ text: answer, sources: [{ message: top }] });
+  });
+
+  it('shows no web address, and falls back on the closest match', async () => {
+    await save();
+    server.respond = replyWith({ answer: 'Pay at https://pay.example.com/a. [2]' });
+    expect(await ask()).toMatchObject({ text: 'Pay at …. [2]', closestMatchOnly: true });
+  });
+
+  it('shows no card, and no failure, when the server has no answer', async () => {
+    await save();
+    server.respond = replyWith({ answer: null, sourceIds: ['m1'] });
+    expect(await ask()).toBeNull();
+  });
+
+  it('reports a server that takes over 20 seconds', async () => {
+    await save();
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const reached = stall();
+    const failure = ask().catch((error) => error);
+    await reached;
+    vi.advanceTimersByTime(20_000);
+    expect(await failure).toMatchObject({ code: 'timeout' });
   });
 
   it('sends the question, the range and five excerpts, and nothing else', async () => {
@@ -79,8 +114,9 @@ describe('asking', () => {
     expect(body).toEqual({
       question: 'Alex tomorrow',
       range: { from: '2025-10-09', to: '2025-10-09' },
-      excerpts: ['m1', 'm2', 'm3', 'm4', 'm5'].map((id) => ({ id, text: expect.any(String) })),
+      excerpts: ['m1', 'm2', 'm3', 'm4', 'm5'].map((id) => expect.objectContaining({ id })),
     });
+    expect(body.excerpts[0]).toEqual({ id: 'm1', text: expect.any(String) });
     expect(body.excerpts[0].text).toContain('10/9');
   });
 
@@ -91,24 +127,28 @@ describe('asking', () => {
   });
 
   it.each([
-    ['an error status', (response) => response.writeHead(500).end('{"answer": "Oops"}')],
-    ['a page', (response) => response.end('<html>Sign in</html>')],
-    ['the wrong shape', replyWith({ answer: 42 })],
-    ['no answer', replyWith({ answer: null, sourceIds: ['m1'] })],
-    ['too much', replyWith({ answer: 'a'.repeat(70_000) })],
-    ['too much that never ends', (response) => response.write('a'.repeat(70_000))],
-    ['a dropped connection', (response) => response.destroy()],
-  ])('gives no answer after %s, and does not fall back on the device', async (_, respond) => {
+    [
+      'an error status',
+      (response) => response.writeHead(500).end('{"answer": "Oops"}'),
+      'badStatus',
+    ],
+    ['a refusal', (response) => response.writeHead(401).end(), 'unauthorized'],
+    ['a page', (response) => response.end('<html>Sign in</html>'), 'badReply'],
+    ['the wrong shape', replyWith({ answer: 42 }), 'badReply'],
+    ['too much', replyWith({ answer: 'a'.repeat(70_000) }), 'badReply'],
+    ['too much that never ends', (response) => response.write('a'.repeat(70_000)), 'badReply'],
+    ['a dropped connection', (response) => response.destroy(), 'unreachable'],
+  ])('reports %s, and does not fall back on the device', async (_, respond, code) => {
     await save();
     server.respond = respond;
-    expect(await ask()).toBeNull();
+    await expect(ask()).rejects.toMatchObject({ code });
     expect([server.requests.length, answerer.prompts.length]).toEqual([1, 0]);
   });
 
   it.each([301, 302, 307, 308])('follows no %i redirect', async (status) => {
     await save();
     server.respond = (response) => response.writeHead(status, { location: '/elsewhere' }).end();
-    expect(await ask()).toBeNull();
+    await expect(ask()).rejects.toMatchObject({ code: 'unreachable' });
     expect(server.requests.map(({ path }) => path)).toEqual(['/ask']);
   });
 
@@ -126,7 +166,7 @@ describe('asking', () => {
   it('sends nothing when the secret has gone from the keychain', async () => {
     await save({ secret: 'token' });
     secrets.items.clear();
-    expect(await ask()).toBeNull();
+    await expect(ask()).rejects.toMatchObject({ code: 'secretMissing' });
     await expect(ping()).rejects.toMatchObject({ code: 'secretMissing' });
     expect(server.requests).toEqual([]);
   });

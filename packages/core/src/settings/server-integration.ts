@@ -1,18 +1,23 @@
-import { ServerError, type Endpoint, type ServerClient } from '../answer/server-client';
 import { KeychainError, type Keychain } from '../keychain';
 import { releaseKey } from '../store/keychain-keys';
 import { readSettings, writeServer, type StoredServer } from '../store/settings';
 import type { Sql, Store } from '../store/store';
+import {
+  createServerClient,
+  ServerError,
+  type ServerQuestion,
+  type ServerReply,
+} from './server-client';
 import { serverFormSchema, type ServerForm, type ServerSettings } from './server-form';
 
-/** `save` and `test` reject with a `ServerError`, or a `ZodError` for what the schema refuses. */
+/** Each call but `read` rejects with a `ServerError`, or a `ZodError` for what the schema refuses. */
 export interface ServerIntegration {
   read(): Promise<ServerSettings>;
   save(form: ServerForm): Promise<void>;
   /** Pings the server in the form, without saving it and whether or not it is turned on. */
   test(form: ServerForm): Promise<void>;
-  /** Where questions go; null while the integration is off. */
-  endpoint(): Promise<Endpoint | null>;
+  /** While the integration is off, nothing is sent and there is no answer. */
+  ask(question: ServerQuestion, signal: AbortSignal): Promise<ServerReply>;
 }
 
 function toSettings({ serverEnabled, serverUrl, serverSecretRef }: StoredServer): ServerSettings {
@@ -26,8 +31,10 @@ function asServerError(error: unknown): never {
 export function createServerIntegration(
   store: Store,
   keychain: Keychain,
-  client: ServerClient,
+  fetch: typeof globalThis.fetch,
 ): ServerIntegration {
+  const client = createServerClient(fetch);
+
   /** The cleaned form, and the saved secret's key if the form keeps it. */
   async function check(typed: ServerForm): Promise<ServerForm & { keptRef: string | null }> {
     const stored = await readSettings(store);
@@ -63,10 +70,11 @@ export function createServerIntegration(
       await client.ping({ url, secret: secret || (await readSecret(keptRef)) });
     },
 
-    async endpoint() {
+    async ask(question, signal) {
       const { serverEnabled, serverUrl, serverSecretRef } = await readSettings(store);
-      if (!serverEnabled || serverUrl === null) return null;
-      return { url: serverUrl, secret: await readSecret(serverSecretRef) };
+      if (!serverEnabled || serverUrl === null) return { answer: null };
+      const secret = await readSecret(serverSecretRef);
+      return client.ask({ url: serverUrl, secret }, question, signal);
     },
   };
 }

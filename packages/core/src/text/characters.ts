@@ -31,3 +31,8 @@ export function characterStart(text: string, offset: number): number {
 export function sliceWhole(text: string, start: number, end = text.length): string {
   return text.slice(characterStart(text, start), characterStart(text, end));
 }
+
+/** At most `maxLength` long, ending in an ellipsis when cut. */
+export function clip(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : `${sliceWhole(text, 0, maxLength - 1)}…`;
+}

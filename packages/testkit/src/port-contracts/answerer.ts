@@ -13,13 +13,14 @@ export const ANSWERER_CONTRACT: Contract<(script: Script) => Answerer> = [
     async (create) => {
       const answerer = create({ reply: (prompt) => `You asked: ${prompt}` });
       assertSame(await answerer.isAvailable(), { available: true });
+      await answerer.warm();
       assert.equal(await ask(answerer), 'You asked: 駐車場は?');
     },
   ],
   [
     'says why the model is unavailable',
     async (create) => {
-      for (const reason of ['notSupported', 'turnedOff', 'downloading'] as const) {
+      for (const reason of ['notSupported', 'unreachable', 'turnedOff', 'downloading'] as const) {
         const answerer = create({ unavailable: reason });
         await answerer.prepare();
         assertSame(await answerer.isAvailable(), { available: false, reason });
@@ -28,9 +29,9 @@ export const ANSWERER_CONTRACT: Contract<(script: Script) => Answerer> = [
     },
   ],
   [
-    'tells an overflow, a refusal and a failure apart',
+    'tells an overflow, a busy model, a refusal and a failure apart',
     async (create) => {
-      for (const code of ['overflow', 'refused', 'failed'] as const) {
+      for (const code of ['overflow', 'busy', 'refused', 'failed'] as const) {
         await assert.rejects(ask(create({ error: code })), { name: 'AnswererError', code });
       }
     },

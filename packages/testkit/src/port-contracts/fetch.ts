@@ -1,4 +1,4 @@
-import { createServerClient } from '@mailsearch/core/answer/server-client';
+import { createServerClient } from '@mailsearch/core/settings/server-client';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
@@ -53,7 +53,7 @@ export const FETCH_CONTRACT: Contract<typeof fetch> = [
     'posts the question with its secret, and reads the reply',
     async (fetch) => {
       const [outcome, requests] = await ask(fetch, 200);
-      assert.match(String(outcome), /^24,200円です/);
+      assertSame(outcome, REPLY);
       assertSame(requests, ONE_REQUEST);
     },
   ],

@@ -39,7 +39,7 @@ async function open(archive: Archive, id: string): Promise<OpenedMessage | null>
     story,
     marks: search?.text ? markMessage(message, search.focus) : NO_MARKS,
     starred: search !== null && toQueryRun(search, answer).sourceIds.includes(id),
-    passage: answer?.sources.find(({ messageId }) => messageId === id)?.passage ?? null,
+    passage: answer?.sources.find((source) => source.message.id === id)?.passage ?? null,
   };
 }
 

@@ -1,5 +1,6 @@
-import type { Answer, MessageSummary } from '@mailsearch/core';
+import type { Answer } from '@mailsearch/core';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import History from 'lucide-react-native/icons/history';
 import Server from 'lucide-react-native/icons/server';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -21,7 +22,7 @@ import { openMessage } from './open-message';
 
 export const MAKER_ICONS = { device: Sparkles, server: Server, scripted: FlaskConical };
 
-export function AnswerCard({ search, via, answer }: Answering): ReactElement {
+export function AnswerCard({ via, answer }: Answering): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(answer?.text);
   if (!answer) {
@@ -54,7 +55,7 @@ export function AnswerCard({ search, via, answer }: Answering): ReactElement {
           {t('answer.unverified', { facts: [...new Set(facts)].join(' · ') })}
         </IconLine>
       )}
-      <Sources answer={answer} results={search.results} />
+      <Sources answer={answer} />
       <Text variant="caption" color="secondary">
         {t('answer.reminder')}
       </Text>
@@ -62,11 +63,9 @@ export function AnswerCard({ search, via, answer }: Answering): ReactElement {
   );
 }
 
-function Sources({ answer, results }: { answer: Answer; results: MessageSummary[] }): ReactElement {
+function Sources({ answer }: { answer: Answer }): ReactElement {
   const { t } = useTranslation();
-  const sources = answer.sources.flatMap(
-    ({ messageId }) => results.find(({ id }) => id === messageId) ?? [],
-  );
+  const sources = answer.sources.map(({ message }) => message);
   return (
     <View>
       <Text bold variant="caption" color="secondary">
@@ -75,14 +74,20 @@ function Sources({ answer, results }: { answer: Answer; results: MessageSummary[
           : t('answer.sources', { count: sources.length })}
       </Text>
       <ChipRow>
-        {sources.map(({ id, subject, isSample }) => {
+        {sources.map(({ id, subject, isSample, changedBy }) => {
           const label = subject || t('search.noSubject');
           return (
             <Chip
               key={id}
               label={label}
               leading={<SourceStar small />}
-              trailing={isSample && <Badge label={t('common.sample')} />}
+              trailing={
+                changedBy ? (
+                  <Badge tone="warning" icon={History} label={t('search.changedLater')} />
+                ) : (
+                  isSample && <Badge label={t('common.sample')} />
+                )
+              }
               onPress={() => openMessage(id)}
               testID="source-chip"
             />

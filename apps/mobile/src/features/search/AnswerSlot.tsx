@@ -8,6 +8,7 @@ import { ChipRow } from '@/components/ChipRow';
 import { IconLine } from '@/components/IconLine';
 import { useArchive } from '@/shared/archive-context';
 import { spacing } from '@/shared/theme';
+import { useAnnouncement } from '@/shared/use-announcement';
 import { useAnswerRoute } from '@/shared/use-answer-route';
 import type { Answering } from '@/store/query-run';
 import { AnswerCard, MAKER_ICONS } from './AnswerCard';
@@ -27,15 +28,24 @@ export function AnswerSlot({ search, answering }: AnswerSlotProps): ReactElement
     Keyboard.dismiss();
     void submitQuestion(archive, search.text);
   };
+  const failure = answering?.failure;
+  const hasCard = answering !== null && !failure;
+  const failureNote = failure && t('answer.serverFailed', { cause: t(`answer.cause.${failure}`) });
+  useAnnouncement(failureNote);
   return (
     <View style={styles.slot}>
-      {answering && <AnswerCard {...answering} />}
+      {hasCard && <AnswerCard {...answering} />}
+      {failureNote && (
+        <IconLine role="status" icon={Info} testID="answer-note">
+          {failureNote}
+        </IconLine>
+      )}
       {!answering && route?.via === 'none' && (
         <IconLine icon={Info} testID="answer-note">
           {t('answer.unavailable', { reason: t(`answer.reason.${route.reason}`) })}
         </IconLine>
       )}
-      {!answering && route && route.via !== 'none' && (
+      {!hasCard && route && route.via !== 'none' && (
         <ChipRow>
           <Chip
             selected

@@ -25,6 +25,10 @@ export function QuestionField(): ReactElement {
     return () => clearTimeout(timer);
   }, [typed]);
 
+  const type = (text: string): void => {
+    setTyped(text);
+    void archive.answers.warm();
+  };
   const clear = (): void => {
     input.current?.clear();
     input.current?.focus();
@@ -34,7 +38,7 @@ export function QuestionField(): ReactElement {
     <InputBox
       ref={input}
       defaultValue={initial}
-      onChangeText={setTyped}
+      onChangeText={type}
       onSubmitEditing={() => void submitQuestion(archive, typed)}
       aria-label={t('search.field')}
       placeholder={t('search.placeholder')}

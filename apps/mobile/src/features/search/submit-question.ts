@@ -1,4 +1,4 @@
-import type { Archive } from '@mailsearch/core';
+import { ServerError, type Archive } from '@mailsearch/core';
 import { invalidateSettings, queryClient } from '@/shared/query-client';
 import { beginAsking, dropAnswer, setQuestion, useQueryRun } from '@/store/query-run';
 import { searchQuery } from './list-queries';
@@ -20,8 +20,12 @@ export async function submitQuestion(archive: Archive, text: string): Promise<vo
     const answer = await archive.answers.answer(search, new Date(), signal);
     if (signal.aborted) return;
     useQueryRun.setState({ answering: answer && { search, via: route.via, answer } });
-  } catch {
-    // The list runs the same search, and says why it failed.
-    if (!signal.aborted) dropAnswer();
+  } catch (error) {
+    if (signal.aborted) return;
+    // The list runs the same search, and says why that failed.
+    if (!(error instanceof ServerError)) return dropAnswer();
+    useQueryRun.setState(({ answering }) => ({
+      answering: answering && { ...answering, failure: error.code },
+    }));
   }
 }

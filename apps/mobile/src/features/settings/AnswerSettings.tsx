@@ -39,7 +39,7 @@ export function AnswerSettings(): ReactElement {
       <SwitchRow
         icon={Sparkles}
         title={t('settings.ai.title')}
-        description={status && describeAi(t, status)}
+        description={server?.enabled ? t('settings.ai.byServer') : status && describeAi(t, status)}
         value={toggle.isPending ? toggle.variables : (status?.enabled ?? false)}
         disabled={!status}
         onValueChange={toggle.mutate}

@@ -48,7 +48,10 @@ function join(first: DateMatch, second: DateMatch, context: DateContext): DateMa
   const isInBrackets = joint.includes('(') && context.text[second.end] === ')';
   const end = second.end + (isInBrackets ? 1 : 0);
   const from = day ?? date.from;
-  return [{ kind: date.kind, from, to: from, written: date.written, start: first.start, end }];
+  const { kind, written } = date;
+  return [
+    { kind, from, to: from, written, weekday: weekdayOf(name.from), start: first.start, end },
+  ];
 }
 
 /** "Friday, October 9", "10/9(金)" and "tomorrow (10/9)" each name one day. */

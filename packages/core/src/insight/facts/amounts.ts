@@ -1,4 +1,3 @@
-import { plainForm } from '../../dates/plain-form';
 import { CARDINAL, KANJI_NUMERAL, numberOf } from '../../dates/numbers';
 import type { Span } from '../../model';
 import { memoize } from '../../text/memoize';
@@ -80,11 +79,6 @@ function amountOf(match: RegExpExecArray): Amount | null {
   if (currency === null && !/\d[,.]\d\d|\d{3}|[万億]/.test(numeral)) return null;
   const value = Math.round(valueOf(numeral) * (SCALES[scale] ?? 1) * 100) / 100;
   return { start: match.index, end: match.index + words.length, value, currency };
-}
-
-/** Sums of money, and the figures that are long enough to be one. */
-export function findAmounts(text: string): Amount[] {
-  return [...plainForm(text).matchAll(AMOUNT)].flatMap((match) => amountOf(match) ?? []);
 }
 
 /** Where a currency is named. Each choice starts with a rare character, which keeps the scan fast. */

@@ -12,9 +12,20 @@ export const answer = {
   unavailable: 'AI answers unavailable: {{reason}}',
   reason: {
     notSupported: 'not supported here',
+    unreachable: "this app cannot reach the phone's AI",
     turnedOff: 'AI is turned off on this device',
     downloading: 'the model is still downloading',
     disabled: 'turned off in Settings',
+  },
+  serverFailed: 'No answer from your server: {{cause}}',
+  cause: {
+    unreachable: 'it could not be reached',
+    timeout: 'it took over 20 seconds',
+    unauthorized: 'it refused the bearer secret',
+    badStatus: 'it returned an error',
+    badReply: 'its reply could not be read',
+    keychainUnavailable: 'the keychain is unavailable',
+    secretMissing: 'enter its secret again in Settings',
   },
   schedule: {
     title: 'Plans in your mail',

@@ -16,12 +16,15 @@ export const settings = {
     available: 'Available on this phone',
     unchecked: 'Turn on to see whether this phone can',
     notSupported: 'Unavailable: this device has no on-device AI',
+    unreachable:
+      "Unavailable: this app cannot reach the phone's AI. It does not work with Gemini Nano v4 yet",
+    byServer: 'Your server answers while Server integration is on',
     turnedOff: "Unavailable: turn on AI in the phone's settings",
     downloading: 'Unavailable until the model has downloaded',
     consent:
       "With AI answers on, Google's on-device component may report usage metrics to Google, such as device details, identifiers and timings.",
   },
-  serverOn: 'On: your server writes the answers',
+  serverOn: 'On',
   serverOff: 'Off · for advanced users',
   sample: {
     title: 'Sample data',

@@ -14,9 +14,20 @@ export const answer: typeof english = {
   unavailable: 'AI回答は使えません（{{reason}}）',
   reason: {
     notSupported: '非対応の端末',
+    unreachable: '端末のAIに接続できません',
     turnedOff: '端末のAIがオフ',
     downloading: 'ダウンロード中',
     disabled: '設定でオフ',
+  },
+  serverFailed: 'サーバーの回答はありません（{{cause}}）',
+  cause: {
+    unreachable: '接続できません',
+    timeout: '20秒以内に応答なし',
+    unauthorized: 'シークレットが拒否されました',
+    badStatus: 'サーバーのエラー',
+    badReply: '応答を読み取れません',
+    keychainUnavailable: 'キーチェーンを使えません',
+    secretMissing: '設定でシークレットを入力し直してください',
   },
   schedule: {
     title: 'メールにある予定',

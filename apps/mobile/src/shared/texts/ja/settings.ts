@@ -18,12 +18,14 @@ export const settings: typeof english = {
     available: 'この端末で使えます',
     unchecked: 'オンにすると、使えるかどうかを確かめます',
     notSupported: '利用不可：端末内AIに対応していません',
+    unreachable: '利用不可：端末のAIに接続できません。Gemini Nano v4には未対応です',
+    byServer: 'サーバー連携がオンの間は、サーバーが回答します',
     turnedOff: '利用不可：端末の設定でAIをオンにしてください',
     downloading: 'モデルのダウンロードが終わると使えます',
     consent:
       'AI回答をオンにすると、Googleの端末内コンポーネントが端末情報、識別子、処理時間などの利用状況をGoogleに送る場合があります。',
   },
-  serverOn: 'オン：あなたのサーバーが回答します',
+  serverOn: 'オン',
   serverOff: 'オフ · 上級者向け',
   sample: {
     title: 'サンプルデータ',
