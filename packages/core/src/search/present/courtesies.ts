@@ -17,7 +17,7 @@ const COURTESY = new RegExp(
   ].join('|'),
   'i',
 );
-const INTRODUCTION = /(?:です|でございます|と申します)。?$|^the | team$/gi;
+const INTRODUCTION = /(?:です|でございます|と申します)。?$|^the |^発行[:：]| team$/gi;
 
 /** The length of the greeting that a piece opens with. */
 export function greetingLength(piece: string): number {

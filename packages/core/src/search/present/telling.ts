@@ -34,7 +34,7 @@ const WORTH = {
   timeOfDay: 1,
 };
 /** A preview line or a title may stand above the greeting. */
-const GREETED_PIECES = 3;
+const TOP_PIECES = 3;
 /** Longer than this many times the text above it, what follows a footer is the mail itself. */
 const SMALL_PRINT_RATIO = 2;
 const NUMBER = /[\d０-９]/;
@@ -104,14 +104,14 @@ function substanceOf(
   message: Message,
   piece: Span,
   facts: readonly Fact[],
-  index: number,
+  isNearTop: boolean,
 ): Span | null {
   const written = message.bodyText.slice(piece.start, piece.end);
-  const greeting = index < GREETED_PIECES ? greetingLength(written) : 0;
+  const greeting = isNearTop ? greetingLength(written) : 0;
   const start = Math.min(piece.start + greeting, facts[0]?.start ?? Infinity);
   const text = written.slice(start - piece.start);
   const isEmpty =
-    message.subject.includes(text) ||
+    (isNearTop && message.subject.includes(text)) ||
     (facts.length === 0 && !NUMBER.test(text) && isCourtesy(text, message.from.name));
   return isEmpty ? null : { start, end: piece.end };
 }
@@ -138,6 +138,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
   const weigh = factWeigher(message, focus);
   const pieces: Piece[] = [];
   let opening: Span | undefined;
+  let read = 0;
   let carried = 0;
 
   function weighed(span: Span, own: Fact[], ownHits: Hit[]): Piece {
@@ -168,13 +169,13 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     const isSmallPrint =
       lengthOfAll(wholes) < SMALL_PRINT_RATIO * lengthOfAll(pieces) &&
       message.footers.some(({ end }) => end === part.start);
-    wholes.forEach((whole, index) => {
+    for (const whole of wholes) {
       opening ??= whole;
       const own = within(partFacts, whole);
-      const span = substanceOf(message, whole, own, index);
+      const span = substanceOf(message, whole, own, read++ < TOP_PIECES);
       const ownHits = span ? within(partHits, span) : [];
       if (span && (!isSmallPrint || ownHits.length > 0)) pieces.push(weighed(span, own, ownHits));
-    });
+    }
   }
   // A mail that only says thanks shows that.
   return pieces.length === 0 && opening ? [weighed(opening, [], within(hits, opening))] : pieces;
