@@ -17,6 +17,8 @@ describe.each([
   ['en', "tomorrow's plans", "this week's plans", 'When do I sign the parking contract?', '$185'],
   ['ja', '明日の予定', '今週の予定', '駐車場の契約はいつ？', '16,500円'],
 ])('sample mail in %s', (language, tomorrow, thisWeek, parking, fee) => {
+  const dentist = language === 'ja' ? '歯医者はいつ？' : 'When is the dentist?';
+
   it('names Monday, 10/9 and Friday when loaded on Wednesday 2025-10-08', async () => {
     const { search } = await load(language);
     const next = await search.find(tomorrow, WEDNESDAY);
@@ -39,6 +41,18 @@ describe.each([
     },
   );
 
+  it.each([0, 1, 2, 3, 4, 5, 6])(
+    'has a moved appointment and a promotion on day %i',
+    async (day) => {
+      const now = new Date(`${addDays('2025-12-29', day)}T00:01:00+09:00`);
+      const { search } = await load(language, now);
+      const [moved, ...rest] = (await search.find(dentist, now)).results;
+      expect(rest).toMatchObject([{ changedBy: { id: moved.id } }, { promotion: true }]);
+      expect((await search.story(rest[0].id)).changedBy).toEqual(moved);
+      expect(await search.story(moved.id)).toEqual({ others: [rest[0]], changedBy: null });
+    },
+  );
+
   it('has a parking contract with a date, an amount and a PDF', async () => {
     const { search } = await load(language);
     const [top] = (await search.find(parking, WEDNESDAY)).results;
@@ -50,7 +64,8 @@ describe.each([
 
   it('uses only example addresses, and leaves no placeholder', () => {
     for (const { from, to, bodyText } of sampleMessages(language, WEDNESDAY)) {
-      for (const { address } of [from, ...to]) expect(address).toMatch(/[@.]example\.(com|org|net)$/);
+      for (const { address } of [from, ...to])
+        expect(address).toMatch(/[@.]example\.(com|org|net)$/);
       expect(bodyText).not.toMatch(/[{}]|Invalid Date/);
     }
   });

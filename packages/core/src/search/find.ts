@@ -28,18 +28,22 @@ const MAX_MARKED_WORDINGS = 12;
 /** What to mark: the wordings that the listed mail holds, the weightiest first. */
 function focusOf(question: Question, words: readonly WeighedWord[], listed: number[]): Focus {
   const weights = new Map<string, number>();
-  for (const { wordings } of words.filter((word) => !word.hint)) {
+  const ideas = new Map<string, number>();
+  for (const [idea, { wordings }] of words.filter((word) => !word.hint).entries()) {
     const held = wordings
       .filter(({ kind, profile }) => kind === 'typed' || holdsAny(profile.serials, listed))
       .sort((a, b) => b.worth - a.worth)
       .slice(0, MAX_MARKED_WORDINGS);
     for (const { terms, worth } of held) {
-      for (const term of terms)
-        weights.set(term, Math.max(weights.get(term) ?? 0, worth / terms.length));
+      for (const term of terms) {
+        if (worth / terms.length < (weights.get(term) ?? 0)) continue;
+        weights.set(term, worth / terms.length);
+        ideas.set(term, idea);
+      }
     }
   }
   return {
-    terms: [...weights].map(([term, weight]) => ({ term, weight })),
+    terms: [...weights].map(([term, weight]) => ({ term, weight, idea: ideas.get(term) })),
     range: question.rangeMeans === 'mention' ? question.range : null,
     asksFor: question.asksFor,
   };

@@ -17,8 +17,8 @@ export interface Snippet extends MarkedText {
 
 /** What a search looked for, as much as highlighting needs. Plain data. */
 export interface Focus {
-  /** Index terms, each with its worth. */
-  terms: { term: string; weight: number }[];
+  /** Index terms, each with its worth. Those that stand for one typed word share an `idea`. */
+  terms: { term: string; weight: number; idea?: number }[];
   range: DayRange | null;
   /** The kind of fact that the question asks for. */
   asksFor: FactKind | null;

@@ -118,7 +118,7 @@ function Field({ label, value }: { label: string; value: string }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  head: { gap: spacing.md, paddingBottom: spacing.md },
+  head: { gap: spacing.md, paddingTop: spacing.xxs, paddingBottom: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fields: { gap: spacing.xxs },
   field: { flexDirection: 'row', gap: spacing.xs },

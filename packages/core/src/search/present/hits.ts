@@ -6,6 +6,8 @@ import type { Hit } from './closeness';
 
 /** Nobody steps through more, and each costs the screen a text node. */
 export const MAX_HITS_PER_TERM = 500;
+const SNIPPET_HITS = 40;
+const LONG_BODY = 20_000;
 const DATE_KEY = 0;
 const DATE_WORTH = 5;
 
@@ -28,6 +30,29 @@ export function termHits(text: string, focus: Focus, limit = MAX_HITS_PER_TERM):
   return hitsOf(focus, (term) => locate(folded, term, limit).map(unfold));
 }
 
+/** The keys of the hits' terms, and of the other terms for the same words of the question. */
+export function keysOfSameIdeas(hits: readonly Hit[], { terms }: Focus): Set<number> {
+  const ideas = terms.map(({ term, idea }) => idea ?? term);
+  const held = new Set(hits.map(({ key }) => ideas[key - 1]));
+  return new Set(ideas.flatMap((idea, index) => (held.has(idea) ? index + 1 : [])));
+}
+
+/**
+ * Some of a body's hits, enough to choose a snippet. Folding a long text in another script takes
+ * several times as long as the rest, and is left out where the weightiest term shows without it.
+ */
+export function snippetHits(message: Message, focus: Focus): Hit[] {
+  const body = message.bodyText;
+  const lower = body.length > LONG_BODY ? body.toLowerCase() : '';
+  const plain =
+    lower.length === body.length ? hitsOf(focus, (term) => locate(lower, term, SNIPPET_HITS)) : [];
+  const top = Math.max(...focus.terms.map(({ weight }) => weight));
+  const terms = plain.some(({ worth }) => worth === top)
+    ? plain
+    : termHits(body, focus, SNIPPET_HITS);
+  return focus.range ? inOrder([...terms, ...dateHits(message, 'body', focus.range)]) : terms;
+}
+
 export function fileNameHits(name: string, focus: Focus): Hit[] {
   return hitsOf(focus, (term) => locateInFileName(name, term));
 }
@@ -46,15 +71,10 @@ export function dateHits({ facts }: Message, field: Fact['field'], range: DayRan
 }
 
 /** The terms of the subject or the body, and its days in the question's range. */
-export function focusHits(
-  message: Message,
-  field: Fact['field'],
-  focus: Focus,
-  limit?: number,
-): Hit[] {
+export function focusHits(message: Message, field: Fact['field'], focus: Focus): Hit[] {
   const text = field === 'body' ? message.bodyText : message.subject;
   const dates = focus.range ? dateHits(message, field, focus.range) : [];
-  return inOrder([...termHits(text, focus, limit), ...dates]);
+  return inOrder([...termHits(text, focus), ...dates]);
 }
 
 /** Joins hits that touch, as the pairs of a Japanese word do. */

@@ -3,7 +3,7 @@ import { characterStart } from '../../text/characters';
 import { hasUnspaced } from '../../text/scripts';
 import type { Focus, Snippet } from '../search-result';
 import { densestStretch } from './closeness';
-import { focusHits, highlightsOf, lengthOfAll, within } from './hits';
+import { highlightsOf, lengthOfAll, snippetHits, within } from './hits';
 import { factSpans, gainOf, readPieces, type Piece } from './telling';
 
 export const GAP = ' … ';
@@ -16,7 +16,6 @@ const LEAST_SHARE = 1 / 3;
 /** A piece that is worth this share of the one before is worth shortening that one for. */
 const RIVAL_SHARE = 0.6;
 const MAX_PIECES = 6;
-const HITS_PER_TERM = 40;
 /** Below this a fact is an old value or a sideline, and is not put in bold. */
 const BOLD_WORTH = 0.5;
 
@@ -25,6 +24,7 @@ interface Cut extends Span {
   piece: Piece;
 }
 
+const isMain = ({ piece }: Cut): boolean => piece.factWorth >= BOLD_WORTH;
 const lengthOf = ({ start, end }: Span): number => end - start;
 const roomTakenBy = (cuts: readonly Cut[]): number => lengthOfAll(cuts) + cuts.length * GAP.length;
 
@@ -111,14 +111,21 @@ function readingOn(body: string, cuts: Cut[], pieces: readonly Piece[], room: nu
 }
 
 /** In the mail's own order, unless that would push the best piece off a row of two lines. */
-function arranged([best, ...rest]: Cut[], room: number): Cut[] {
+function arranged([best, ...others]: Cut[], room: number): Cut[] {
   if (!best) return [];
-  let ahead = room * TWO_LINES - (coreOf(best.piece, room).end - best.start);
+  // The row's fact comes next, if the best piece has none.
+  const next = isMain(best) ? [] : others.filter(isMain).slice(0, 1);
+  const rest = others.filter((cut) => !next.includes(cut));
+  let ahead = room * TWO_LINES - (coreOf(best.piece, room).end - best.start) - roomTakenBy(next);
   const earlier = rest.filter(
     (cut) => cut.start < best.start && (ahead -= lengthOf(cut) + GAP.length) >= 0,
   );
   const inOrder = (cuts: Cut[]): Cut[] => cuts.sort((a, b) => a.start - b.start);
-  return [...inOrder(earlier), best, ...inOrder(rest.filter((cut) => !earlier.includes(cut)))];
+  return [
+    ...inOrder(earlier),
+    ...inOrder([best, ...next]),
+    ...inOrder(rest.filter((cut) => !earlier.includes(cut))),
+  ];
 }
 
 /** A line that was wrapped between Japanese characters is joined with no space. */
@@ -158,11 +165,7 @@ function append(snippet: Snippet, body: string, cut: Cut, bold: readonly Span[])
  */
 export function snippetOf(message: Message, focus: Focus): { snippet: Snippet; lead: Span | null } {
   const body = message.bodyText;
-  const { own, quoted } = readPieces(
-    message,
-    focus,
-    focusHits(message, 'body', focus, HITS_PER_TERM),
-  );
+  const { own, quoted } = readPieces(message, focus, snippetHits(message, focus));
   const [first] = own.length > 0 ? own : quoted;
   const room =
     first && hasUnspaced(body.slice(first.start, first.end)) ? ROOM.unspaced : ROOM.spaced;
@@ -174,7 +177,7 @@ export function snippetOf(message: Message, focus: Focus): { snippet: Snippet; l
   const [best] = quotedCuts.length > 0 ? quotedCuts : ownCuts;
 
   const snippet: Snippet = { text: '', highlights: [], facts: [] };
-  const main = [...ownCuts, ...quotedCuts].find(({ piece }) => piece.factWorth >= BOLD_WORTH);
+  const main = [...ownCuts, ...quotedCuts].find(isMain);
   cuts.forEach((cut, index) => {
     snippet.text += jointBetween(body, cuts[index - 1], cut);
     // Another's words must not pass for the sender's.

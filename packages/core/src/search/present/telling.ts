@@ -6,7 +6,7 @@ import type { Focus } from '../search-result';
 import { densestStretch, type Hit } from './closeness';
 import { greetingLength, isCourtesy } from './courtesies';
 import { factWeigher, OLD_VALUE_WORTH } from './fact-worth';
-import { lengthOfAll, termHits, within } from './hits';
+import { keysOfSameIdeas, lengthOfAll, termHits, within } from './hits';
 import { CLOCK, LABELLED, piecesOf } from './pieces';
 
 /** A mail gives its news early. Further down, only what stands around a match is read. */
@@ -25,6 +25,8 @@ const WORTH = {
   clock: 0.3,
   askedClock: 1.2,
   labelled: 0.15,
+  /** A line that is a name: what was ordered, the hotel, the show. */
+  name: 0.4,
   first: 0.5,
   /** The share left to a kind of fact, or a word, that the row shows already. */
   repeat: 0.35,
@@ -37,6 +39,9 @@ const WORTH = {
 const TOP_PIECES = 3;
 /** Longer than this many times the text above it, what follows a footer is the mail itself. */
 const SMALL_PRINT_RATIO = 2;
+const LONGEST_NAME = 60;
+const NAME =
+  /^[A-Z][\w'’&-]*(?: (?:[a-z&]{1,3} )?[A-Z\d][\w'’&-]*){2,}$|^(?=.*[ァ-ー]{4})[^ぁ-ん。：:]+$/;
 const NUMBER = /[\d０-９]/;
 
 export interface Piece extends Span {
@@ -121,7 +126,8 @@ function shapeWorth(text: string, hasFact: boolean, { asksFor }: Focus): number 
   return (
     (!hasFact && NUMBER.test(text) ? WORTH.number : 0) +
     (CLOCK.test(text) ? clock : 0) +
-    (LABELLED.test(text) ? WORTH.labelled : 0)
+    (LABELLED.test(text) ? WORTH.labelled : 0) +
+    (!hasFact && text.length <= LONGEST_NAME && NAME.test(text) ? WORTH.name : 0)
   );
 }
 
@@ -133,7 +139,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     parts,
   );
   const headHits = termHits(`${message.subject}\n${message.from.name}`, focus);
-  const known = new Set(headHits.map(({ key }) => key));
+  const known = keysOfSameIdeas(headHits, focus);
   const shares = wordShares([...headHits, ...hits], known);
   const weigh = factWeigher(message, focus);
   const pieces: Piece[] = [];
