@@ -29,3 +29,8 @@ export function isCourtesy(piece: string, senderName: string): boolean {
   const name = piece.replace(INTRODUCTION, '');
   return COURTESY.test(piece) || (name.length > 1 && senderName.includes(name));
 }
+
+/** What a signature follows. */
+export function isSignOff(piece: string, senderName: string): boolean {
+  return /^[A-Za-z .]{2,24},$/.test(piece) || (piece.length > 1 && senderName.includes(piece));
+}

@@ -6,7 +6,8 @@ import { lengthOfAll, within } from './hits';
 
 /** Past quote marks, bullets and rules. A minus sign stays with its number. */
 const NEXT_WORD = /[^\s>＞*=_~#|·•・※─-◿★☆＝＊－―-]|[-#](?=[\w$£€¥])/g;
-const ANNOUNCES = /[:：】］]$/;
+const ANNOUNCES = /[:：】］]$|^\d{1,2}[.)]$/;
+const UNFINISHED = /[a-z,]$/;
 const NO_LABEL = /[\d０-９,、.!?。！？]|様$/;
 const LONGEST_LABEL = 36;
 
@@ -28,6 +29,10 @@ export function piecesOf(body: string, part: Span, facts: readonly Fact[]): Span
     return isBare && !NO_LABEL.test(textOf(label));
   }
 
+  const goesOn = (before: Span, next: Span): boolean =>
+    UNFINISHED.test(body.charAt(before.end - 1)) &&
+    /^ *\n *[a-z]+[ ,]/.test(body.slice(before.end, next.start + LONGEST_LABEL));
+
   const text = textOf(part);
   const pieces: Span[] = [];
   NEXT_WORD.lastIndex = 0;
@@ -38,7 +43,8 @@ export function piecesOf(body: string, part: Span, facts: readonly Fact[]): Span
     const start = part.start + index;
     const piece = { start, end: start + written.trimEnd().length };
     const last = pieces[pieces.length - 1];
-    if (last && (isWithin(facts, last.end) || isLabelOf(last, piece))) last.end = piece.end;
+    if (last && (isWithin(facts, last.end) || goesOn(last, piece) || isLabelOf(last, piece)))
+      last.end = piece.end;
     else pieces.push(piece);
   }
   return pieces;

@@ -101,6 +101,13 @@ describe("the sender's own text", () => {
     expect(row(messageOf(polite))).toBe('窯の準備ができました。');
   });
 
+  it('is shown without a signature, unless that is asked for', () => {
+    const body = 'We fire on October 9.\n\nBest,\nInes\n12 Mill Street\nPhone: (312) 555-0142';
+    const letter = messageOf(body, { from: 'Ines Duarte <ines@example.com>' });
+    expect(row(letter)).not.toContain('Phone');
+    expect(row(letter, '', 'phone')).toContain('*(312) 555-0142*');
+  });
+
   it('is shown when it is only thanks', () => {
     expect(row(messageOf('Thanks!\n\n> The fee is $40.'))).toBe('Thanks!');
   });

@@ -103,7 +103,13 @@ function readingOn(body: string, cuts: Cut[], pieces: readonly Piece[], room: nu
   for (let last = all[all.length - 1]; last && last.end === last.piece.end;) {
     const left = room - roomTakenBy(all);
     const next = pieces[pieces.indexOf(last.piece) + 1];
-    if (!next || left < room * LEAST_SHARE || all.some(({ piece }) => piece === next)) break;
+    if (
+      !next ||
+      next.isSignature ||
+      left < room * LEAST_SHARE ||
+      all.some(({ piece }) => piece === next)
+    )
+      break;
     last = { ...cutTo(body, { ...next, fact: null, hits: [] }, left), piece: next };
     all.push(last);
   }

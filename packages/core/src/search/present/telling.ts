@@ -4,7 +4,7 @@ import type { Fact, Message, Span } from '../../model';
 import { quotingOf } from '../../text/quoting';
 import type { Focus } from '../search-result';
 import { densestStretch, type Hit } from './closeness';
-import { greetingLength, isCourtesy } from './courtesies';
+import { greetingLength, isCourtesy, isSignOff } from './courtesies';
 import { factWeigher, OLD_VALUE_WORTH } from './fact-worth';
 import { keysOfSameIdeas, lengthOfAll, termHits, within } from './hits';
 import { CLOCK, LABELLED, piecesOf } from './pieces';
@@ -39,6 +39,8 @@ const WORTH = {
 const TOP_PIECES = 3;
 /** Longer than this many times the text above it, what follows a footer is the mail itself. */
 const SMALL_PRINT_RATIO = 2;
+/** Below a sign-off, an address or a number that nobody asked for is worth no more than this. */
+const SIGNATURE_WORTH = 0.6;
 const LONGEST_NAME = 60;
 const NAME =
   /^[A-Z][\w'’&-]*(?: (?:[a-z&]{1,3} )?[A-Z\d][\w'’&-]*){2,}$|^(?=.*[ァ-ー]{4})[^ぁ-ん。：:]+$/;
@@ -54,6 +56,7 @@ export interface Piece extends Span {
   baseWorth: number;
   /** It has a fact that holds, a number, a label, or a word that the subject and sender lack. */
   tells: boolean;
+  isSignature: boolean;
 }
 
 /** What is left of a span without some others, which are in order. */
@@ -145,6 +148,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
   const pieces: Piece[] = [];
   let opening: Span | undefined;
   let read = 0;
+  let isSigned = false;
   let carried = 0;
 
   function weighed(span: Span, own: Fact[], ownHits: Hit[]): Piece {
@@ -155,12 +159,21 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     const fact = own[worths.indexOf(factWorth)] ?? null;
     const isOld = factWorth === OLD_VALUE_WORTH;
     const shape = isOld ? 0 : shapeWorth(body.slice(span.start, span.end), fact !== null, focus);
-    const isDetail = !isOld && shape + factWorth > 0;
+    const isDetail = !isOld && (isSigned ? factWorth > SIGNATURE_WORTH : shape + factWorth > 0);
     const tells = isDetail || (!isOld && keys.some((key) => !known.has(key)));
     const baseWorth = shape + WORTH.first / (1 + pieces.length / 2) + (isDetail ? carried : 0);
     // A piece with a fact of its own heads nothing.
     carried = WORTH.carried * (fact ? Math.min(carried, wordWorth) : Math.max(carried, wordWorth));
-    return { ...span, hits: ownHits, fact, factWorth, wordWorth, baseWorth, tells };
+    return {
+      ...span,
+      hits: ownHits,
+      fact,
+      factWorth,
+      wordWorth,
+      baseWorth,
+      tells,
+      isSignature: isSigned,
+    };
   }
 
   for (const part of worthReading(
@@ -179,6 +192,10 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       opening ??= whole;
       const own = within(partFacts, whole);
       const span = substanceOf(message, whole, own, read++ < TOP_PIECES);
+      isSigned ||=
+        pieces.some(({ fact }) => fact) &&
+        !span &&
+        isSignOff(body.slice(whole.start, whole.end), message.from.name);
       const ownHits = span ? within(partHits, span) : [];
       if (span && (!isSmallPrint || ownHits.length > 0)) pieces.push(weighed(span, own, ownHits));
     }
