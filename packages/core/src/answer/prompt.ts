@@ -81,8 +81,10 @@ ${offer.map((mail, index) => fenceMail(mail, excerpts[index] ?? '')).join('\n\n'
 Today is ${dayText(now)}.${period}
 <question>${oneLine(search.text)}</question>
 
-Answer briefly in ${language}, in one or two plain sentences without links. Give the date, time, place and amount where the mail states them, and add nothing that it does not state. If the mail does not hold the answer, reply only: ${notFound}
-After an answer, add a last line that starts with "Sources:" and lists the id of each mail you used.`;
+The question may be only keywords. Choose the mail that fits it best and still holds. Then answer in ${language}, in one or two plain sentences, and copy its dates, times, amounts and numbers exactly. If no mail is about it, the answer is: ${notFound}
+Reply in this form:
+Sources: (the id of that mail)
+Answer: (the answer)`;
 }
 
 /** Shrinks the excerpts until the prompt fits the window, and further to `maxExcerptTokens`. */
