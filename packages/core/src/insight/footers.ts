@@ -1,8 +1,7 @@
 import type { Span } from '../model';
 import { lineAround } from '../text/lines';
-import type { Quoting } from '../text/quoting';
 import type { Cue } from './cues/find-cues';
-import { isWithin, passageOf, sentenceAround, type Passage } from './passage';
+import { overlaps, sentenceAround, type Passage } from './passage';
 
 /** A phone number, a street number, a day or a sum: people ask for these, wherever they stand. */
 const FIGURE = /\d/;
@@ -56,8 +55,8 @@ function boilerplateOf({ text, plain, cues }: Passage): Span[] {
   return spans;
 }
 
-/** `footersOf`, for a body that is already read. */
-export function footersIn(body: Passage, quoted: Span[]): Span[] {
+/** Boilerplate, in order. It never overlaps quoted text, and depends on nothing but the body. */
+export function footersOf(body: Passage, quoted: Span[]): Span[] {
   const { plain } = body;
   const footers: Span[] = [];
   let content = 0;
@@ -72,13 +71,11 @@ export function footersIn(body: Passage, quoted: Span[]): Span[] {
       (isOneParagraph || !/[.。?!]\s/.test(between))
     );
   };
-  const touchesQuote = (start: number, end: number): boolean =>
-    isWithin(quoted, start) || quoted.some((quote) => quote.start >= start && quote.start < end);
 
   for (const span of boilerplateOf(body)) {
-    if (touchesQuote(span.start, span.end)) continue;
+    if (overlaps(quoted, span.start, span.end)) continue;
     const last = footers[footers.length - 1];
-    if (last && fills(last.end, span.start) && !touchesQuote(last.end, span.start)) {
+    if (last && fills(last.end, span.start) && !overlaps(quoted, last.end, span.start)) {
       last.end = span.end;
     } else {
       content += span.start - (last?.end ?? 0);
@@ -91,9 +88,4 @@ export function footersIn(body: Passage, quoted: Span[]): Span[] {
     if (end > last.end && fills(last.end, end)) last.end = end;
   }
   return footers;
-}
-
-/** Boilerplate, in order. It never overlaps quoted text, and depends on nothing but the body. */
-export function footersOf(body: string, { quoted }: Quoting): Span[] {
-  return footersIn(passageOf(body), quoted);
 }

@@ -14,14 +14,19 @@ export function passageOf(text: string): Passage {
   return { text, plain, cues: findCues(plain) };
 }
 
-export function isWithin(spans: readonly Span[], offset: number): boolean {
+/** Whether any of the ordered spans overlaps the one from `start` to `end`. */
+export function overlaps(spans: readonly Span[], start: number, end: number): boolean {
   let low = 0;
   for (let high = spans.length; low < high;) {
     const middle = (low + high) >> 1;
-    if (spans[middle]!.end <= offset) low = middle + 1;
+    if (spans[middle]!.end <= start) low = middle + 1;
     else high = middle;
   }
-  return low < spans.length && spans[low]!.start <= offset;
+  return low < spans.length && spans[low]!.start < end;
+}
+
+export function isWithin(spans: readonly Span[], offset: number): boolean {
+  return overlaps(spans, offset, offset + 1);
 }
 
 const LONGEST_REACH = 400;

@@ -19,6 +19,7 @@ function expectMarked(marked: string, spansOf: (insight: Insight) => Span[]): vo
 const FACTS: Record<Exclude<FactKind, 'day'>, string[]> = {
   amount: [
     'Total «$1,204.50», of which «£12» and «45,00 €» are fees',
+    'Kettle 1 «$35.00»',
     'That is «USD 30», or «28 euros»',
     'ご請求金額は«６，２７９円»、敷金は«13万6000円»、会費は«三千円»、送料«¥550»です',
     'Room 1204, 3.50 metres, C:\\2027\\notes',
@@ -29,7 +30,7 @@ const FACTS: Record<Exclude<FactKind, 'day'>, string[]> = {
     '«482913» is your Acme code', 'Enter this code to sign in:\n\n«482 913»\n', 'Use the code below. It lasts ten minutes.\n\n«771204»\n',
     'The gate code is now «7042».', 'Wifi password: «Otter-1984!»', 'The password is "«bluegate»"', 'Coach E, seat «42»', 'Seat: «21A»',
     'Use code «FALL30» at checkout', 'Your flight «BJ 1182» leaves soon', 'Member ID: «W2201-88»',
-    '■予約番号　«ＹＭ７８１５３０»', '【お問い合わせ伝票番号】«4410-2291-8830»', '認証コードは以下の通りです。\n\n«118245»', '暗証番号は「«1357»」です', 'ご注文«KM-902817»の商品', '座席：«8号車12番E席»',
+    '■予約番号　«ＹＭ７８１５３０»', '【お問い合わせ伝票番号】«4410-2291-8830»', '認証コードは以下の通りです。\n\n«118245»', '暗証番号は「«1357»」です', 'ご注文«KM-902817»の商品', 'のぞみ7号 «8号車12番E席»',
     'In order to pay 2027 fees, order 3 copies. In case 100 people come, book 2000 seats.',
     'Your password is incorrect. Reset your password: https://a.example/r', 'Zip code 97211. Dress code: SMART', '予約10月15日、郵便番号 810-0001', 'Order 12/03/2027',
   ],
@@ -50,6 +51,12 @@ describe.each(Object.entries(FACTS))('a fact of the kind %s', (kind, texts) => {
   it.each(texts)('%s', (text) =>
     expectMarked(text, ({ facts }) => facts.filter((fact) => fact.kind === kind)),
   );
+});
+
+it('finds a bare code under a subject that announces one', () => {
+  const bodyText = 'Hello,\nuse 895474 within 10 minutes. Card ending 4417.';
+  const { codes } = readInsight(mailContent({ subject: 'Your passcode', bodyText }), 'en-US');
+  expect(codes).toMatchObject([{ value: '895474', use: 'oneTime' }]);
 });
 
 it('gives two spellings of one thing the same value', () => {

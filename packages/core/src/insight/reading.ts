@@ -1,7 +1,8 @@
 import type { DayFact, Fact, MailContent, Span } from '../model';
 import type { Cue } from './cues/find-cues';
+import { namesOneTimeCode } from './facts/codes';
 import { findTextFacts, type CodeFact } from './facts/text-facts';
-import { footersIn } from './footers';
+import { footersOf } from './footers';
 import { isWithin, passageOf, type Passage } from './passage';
 
 /** A mail with all that was found in its text. */
@@ -23,9 +24,14 @@ export interface Reading {
 export function readingOf(mail: MailContent, quoted: Span[], days: DayFact[]): Reading {
   const subject = passageOf(mail.subject);
   const body = passageOf(mail.bodyText);
-  const footers = footersIn(body, quoted);
-  const inSubject = findTextFacts(subject, 'subject', []);
-  const inBody = findTextFacts(body, 'body', quoted);
+  const footers = footersOf(body, quoted);
+  const inSubject = findTextFacts(subject, 'subject', [], false);
+  const inBody = findTextFacts(
+    body,
+    'body',
+    quoted,
+    inSubject.codes.length === 0 && namesOneTimeCode(subject),
+  );
   return {
     mail,
     subject,

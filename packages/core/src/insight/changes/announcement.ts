@@ -13,6 +13,8 @@ export interface Announcement extends Span {
   kind: ChangeKind;
   /** In plain form. */
   words: string;
+  /** What it says is changed, where that is a thing with a name and so may be another than the plan. */
+  about: string;
 }
 
 const MOST_CUES = 24;
@@ -21,7 +23,7 @@ const REACH = 56;
 
 /** Terms, offers and questions speak of changes that have not happened. */
 const SUPPOSED_BEFORE =
-  /\b(?:if|unless|whether|should (?:you|we|it|the|there|your)|in (?:case|the event)|(?:may|might|could|can|cannot|can't|would)(?: not| also| only| still)? (?:be|have|need|get)|(?:once|when|until) (?:you|it|an?|your)|any (?:\w+ ?){1,2}$|free $|subject to|right to|wish|in order to|how to|thinking)\b[^;]*$|^\W*(?:need|want)\b/;
+  /\b(?:if|unless|whether|should (?:you|we|it|the|there|your)|in (?:case|the event)|(?:may|might|could|can|cannot|can't|would)(?: not| also| only| still)? (?:be|have|need|get)|(?:once|when|until) (?:you|it|an?|your)|any (?:\w+ ?){1,2}$|free $|subject to|right to|wish|in order to|how to|thinking)\b[^;]*$|\b(?:may|might|could) $|^\W*(?:need|want)\b/;
 const DENIED_BEFORE =
   /(?:\b(?:not|no|never|nothing|without|non|free)|n't)[ -](?:(?:has|have|been|be|being|is|yet|else|to|need) ){0,3}$/;
 const SUPPOSED_AFTER =
@@ -40,10 +42,6 @@ const NO_CHANGE =
 const SEQUELS: [RegExp, RegExp][] = [
   [/^(?:cancel+ed|changed|amended|modified)$/, /^(?! until)/],
   [/\S off$/, /^(?! (?:to|on|work|school|sick|for|at|the|by|until)\b)/],
-  [
-    /^there/,
-    /^ (?:[a-z]+ )?(?:school|class|lesson|practice|training|session|meeting|rehearsal|game|match|club|collection|service|swimming)/,
-  ],
   [/^cancel+ation$/, /^ (?:of|confirm|is confirm|has been|number|notice)/],
 ];
 
@@ -58,8 +56,19 @@ const NOW_AS_CHANGE =
 const NEW_AS_CHANGE =
   /new (?!balance|charges?|statement|bill|invoice|message|order|booking|appointment|year|york|sign|device)(?:(?:[a-z'-]+ ?){1,4}(?::|\b(?:is|of|will be)\b)|(?:[a-z-]+ )?(?:code|\w*lock|keypad|password|number|address))/y;
 
-const isChangeKind = (kind: CueKind): kind is ChangeKind =>
-  kind === 'hint' || kind === 'move' || kind === 'cancel' || kind === 'correct';
+const KINDS: Partial<Record<CueKind, ChangeKind>> = {
+  hint: 'hint',
+  move: 'move',
+  correct: 'correct',
+  cancel: 'cancel',
+  decline: 'cancel',
+};
+/** "Unpaid orders will be cancelled" is a rule, unless it names a day. */
+const TO_COME = /\b(?:will|to|'ll) (?:\w+ )?be $/;
+const CLAUSE_START = /^.*(?:[,;:]|\b(?:so|but|and|because|as)\b)/;
+const THE_PLAN = new RegExp(
+  `\\b(?:i|we|it|that|this|you)\\b|\\b(?:the|our|your) ${PLANNED_THING.source}|[^\\0-~]`,
+);
 
 function isAsserted(cue: Cue, field: Fact['field'], before: string, after: string): boolean {
   const { phrase } = cue;
@@ -78,10 +87,26 @@ function isAsserted(cue: Cue, field: Fact['field'], before: string, after: strin
 }
 
 /** Whether a cue has near it what could have changed. It is cheap, and most cues end here. */
-function hasObject({ facts }: Reading, field: Fact['field'], plain: string, cue: Cue): boolean {
+function hasObject(
+  { mail, facts }: Reading,
+  field: Fact['field'],
+  plain: string,
+  cue: Cue,
+): boolean {
   const { kind, phrase, start, end } = cue;
   if (phrase === 'now' && !holdsAt(NOW_AS_CHANGE, plain, start)) return false;
   if (phrase === 'new' && !holdsAt(NEW_AS_CHANGE, plain, start)) return false;
+  if (kind === 'decline' || phrase.startsWith('no ')) {
+    const reach = phrase >= '\u3000' ? REACH / 2 : 8;
+    const hasDay = facts.some(
+      (fact) =>
+        fact.kind === 'day' &&
+        fact.field === field &&
+        fact.start < end + reach &&
+        fact.end > start - reach,
+    );
+    return hasDay && (kind !== 'decline' || mail.to.length + mail.cc.length === 1);
+  }
   if (kind !== 'hint' && (field === 'subject' || SPEAKS_OF_PLANS.test(phrase))) return true;
   const isNear = (fact: Fact): boolean =>
     fact.start < end + REACH &&
@@ -104,14 +129,22 @@ export function announcementsOf(reading: Reading): Announcement[] {
     const { text, plain } = reading[field];
     let tried = 0;
     for (const cue of field === 'body' ? reading.ownCues : reading.subject.cues) {
-      const { kind } = cue;
-      if (!isChangeKind(kind) || (field === 'subject' && isReplyOrForward(reading.mail))) continue;
+      const kind = KINDS[cue.kind];
+      if (!kind || (field === 'subject' && isReplyOrForward(reading.mail))) continue;
       if (++tried > MOST_CUES) break;
       if (!hasObject(reading, field, plain, cue)) continue;
       const { start, end } = sentenceAround(text, cue.start);
-      if (isAsserted(cue, field, plain.slice(start, cue.start), plain.slice(cue.end, end))) {
-        found.push({ field, kind, start, end, words: plain.slice(start, end) });
-      }
+      const before = plain.slice(start, cue.start);
+      // "I can't make Friday, how about Monday?" declines all the same.
+      const after = cue.kind === 'decline' ? '' : plain.slice(cue.end, end);
+      if (!isAsserted(cue, field, before, after)) continue;
+      const clause = before.replace(/\n/g, ' ').replace(CLAUSE_START, '');
+      const about = THE_PLAN.test(clause) ? '' : clause;
+      const announcement = { field, kind, start, end, words: plain.slice(start, end), about };
+      const namesDay = (): boolean =>
+        cue.phrase !== 'refunded' &&
+        reading.facts.some((fact) => fact.kind === 'day' && covers(announcement, fact));
+      if (kind !== 'cancel' || !TO_COME.test(before) || namesDay()) found.push(announcement);
     }
   }
   return found;

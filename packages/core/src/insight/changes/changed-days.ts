@@ -1,9 +1,16 @@
 import { addDays } from '../../dates/days';
 import type { DayFact } from '../../model';
 import { covers } from './announcement';
-import { agree, Comparison, DEADLINE, distanceBetween, type Plan } from './comparison';
+import {
+  agree,
+  Comparison,
+  DEADLINE,
+  distanceBetween,
+  isLaterOnWeekday,
+  type Plan,
+} from './comparison';
 import type { Earlier, Statement } from './statement';
-import { sharedCount } from './topic';
+import { sharedCount, topicOf } from './topic';
 
 export interface ChangedPlans {
   /** No longer on, as written. */
@@ -21,6 +28,7 @@ const LONGEST_PLAN_MS = 21 * 86_400_000;
 const REACH = 240;
 
 const DELIVERY = /deliver|arriv|expected|estimated|届け|配達|到着/;
+const FIELD = /^[^a-z\u3040-\u9fff]*(?:new |新しい)?([^\d\n:】]{2,24})[:】]/;
 const ONE_LEG = /flight|train|outbound|outward|return|\bleg\b|便|往路|復路/;
 const VENUE = /venue|location|\broom\b|場所|会場|教室/;
 const PUT_OFF = /postpon|resched|delay|延期|順延|遅[れ延]/;
@@ -28,13 +36,20 @@ const PROPOSAL =
   /how about|what about|are you free|shall we|would .{0,40}(?:work|suit)|(?:work|suit|ok|good)(?:s| for you| you)?\?|でどう|はどう|いかが|[空あ]いて/;
 const QUESTION = /\?|でしょうか|ですか|ますか/;
 
+const fieldOf = (words: string): string | undefined => FIELD.exec(words)?.[1];
 const isShort = ({ from, to }: DayFact): boolean =>
   Date.parse(to) - Date.parse(from) <= LONGEST_PLAN_MS;
 
 /** "Tuesday's lesson is cancelled." */
 function named(comparison: Comparison): Plan[] {
-  const { dropped, open, stated } = comparison;
+  const { later, dropped, open, stated } = comparison;
   return dropped.flatMap((gone) => {
+    if (later.isBareWeekday(gone) && !open.some(({ day }) => day.from === gone.from)) {
+      return comparison.best(
+        open.filter(({ day, tie }) => tie === 'thread' && isLaterOnWeekday(day, gone)),
+        gone,
+      );
+    }
     const onIt = open.filter(
       ({ day }) => day.from === gone.from || (isShort(gone) && day.from === gone.to),
     );
@@ -103,7 +118,16 @@ function guess(comparison: Comparison, fresh?: DayFact): Plan[] {
     const { statement, day, tie } = plan;
     if (day.from === fresh?.from) return false;
     if (tie === 'party') return isSurelyAbout(comparison, plan);
-    return !statement.isList || statement.bookings.length > 0 || comparison.kinship(plan) > 0;
+    if (statement.isList && statement.bookings.length === 0) return comparison.kinship(plan) > 0;
+    // "Bob's flight was delayed" does not put off the dinner.
+    return (
+      fresh !== undefined ||
+      tie === 'reference' ||
+      comparison.later.insight.announcements.some(({ about }) => {
+        const topic = topicOf(about);
+        return topic.size === 0 || sharedCount(topic, statement.opening) > 0;
+      })
+    );
   };
   const [first, ...others] = comparison.ranked(comparison.open.filter(fits), fresh);
   if (!first) return [];
@@ -131,7 +155,7 @@ function unnamed(comparison: Comparison): Plan[] {
   return (later.says('cancel') || isPutOff) && dropped.length === 0 ? guess(comparison) : [];
 }
 
-/** Within one booking: check-out for check-out, return for return. */
+/** Within one booking, a field with another day is a change: check-out for check-out, return for return. */
 function relabelled(comparison: Comparison): Plan[] {
   const { later, stated, plans, open } = comparison;
   const booked = open.filter(({ tie }) => tie === 'reference');
@@ -139,8 +163,15 @@ function relabelled(comparison: Comparison): Plan[] {
   return stated.flatMap((fresh) => {
     if (plans.some(({ day, tie }) => tie !== 'party' && day.from === fresh.from)) return [];
     const label = later.labelOf(fresh);
-    const isAlike = ({ statement, day }: Plan): boolean =>
-      2 * sharedCount(label, statement.labelOf(day)) > label.size;
+    const words = later.wordsAround(fresh);
+    const field = fieldOf(words);
+    if (!later.says('move', 'correct') && (!field || DEADLINE.test(words))) return [];
+    const isAlike = ({ statement, day }: Plan): boolean => {
+      const other = fieldOf(statement.wordsAround(day));
+      return field && other
+        ? field === other
+        : 2 * sharedCount(label, statement.labelOf(day)) > label.size;
+    };
     return comparison.best(booked.filter(isAlike), fresh);
   });
 }
@@ -159,22 +190,15 @@ function redelivered({ later, stated, open }: Comparison): Plan[] {
   );
 }
 
-/** Nor does a reply that settles on another day than the one proposed, or declines one for another. */
+/** Nor does a reply that settles on another day than the one proposed. */
 function resettled(comparison: Comparison): Plan[] {
-  const { later, stated, open, isBetweenTwo } = comparison;
+  const { later, stated, open } = comparison;
   const [fresh] = stated;
   if (!fresh || !later.isBrief || stated.some(({ from }) => from !== fresh.from)) return [];
   const replaced = open.filter(({ statement, day, tie }) => {
     if (tie !== 'thread' || statement.isList || distanceBetween(day, fresh) > LONGEST_PLAN_MS)
       return false;
     if (statement.plans.some(({ from }) => from === fresh.from)) return false;
-    if (
-      isBetweenTwo &&
-      later.days.some(
-        ({ from, role }) => role === 'record' && from === day.from && from > later.day,
-      )
-    )
-      return true;
     const answer = later.wordsAround(fresh);
     const isAnswer =
       !QUESTION.test(answer) &&
@@ -252,9 +276,9 @@ export function changedPlans(later: Statement, earlier: Earlier[]): ChangedPlans
   const struck = [...named(comparison), ...retimed(comparison), ...redelivered(comparison)];
   if (later.insight.announcements.length > 0) {
     if (struck.length === 0) struck.push(...unnamed(comparison));
-    if (later.says('move', 'correct')) struck.push(...relabelled(comparison));
     struck.push(...cancelledWhole(comparison, struck));
   }
+  struck.push(...relabelled(comparison));
   if (struck.length === 0) struck.push(...resettled(comparison));
   return { struck, altered: struck.length > 0 ? [] : altered(comparison) };
 }

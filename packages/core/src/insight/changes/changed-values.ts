@@ -12,6 +12,9 @@ const MOST_VALUES = 8;
 /** A sum that is paid again and again, unlike the total of one bill. */
 const RATE =
   /monthly|\b(?:per|an?) (?:month|year|week)|\/mo|\brent\b|premium|\bfees?\b|月額|会費|月謝|家賃|賃料|保険料/;
+/** Unlike a signature's, or a restaurant's. */
+const OWN_CONTACT =
+  /(?:^|\b(?:my|our|new) )(?:address|mobile|number)\b(?!:)|新住所|新居|引っ?越|[私の]住所|携帯番号/;
 const REFUND = /refund|返金|払い?戻/;
 /** A second price this near to the first is another offer for the same thing. */
 const NEAR_RATIO = 1.25;
@@ -92,6 +95,11 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
       const other = nameOf(statement, rival);
       const shared = sharedCount(name, other);
       if (tie !== 'party') return shared > 0 || (isCorrected && rivals.length === 1);
+      if (fresh.kind === 'place' || fresh.kind === 'phone') {
+        const isOwn = (side: Statement, fact: TextFact): boolean =>
+          OWN_CONTACT.test(`${side.insight.subject.plain}\n${side.wordsAround(fact)}`);
+        if (isOwn(later, fresh) && isOwn(statement, rival)) return true;
+      }
       const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
       if (fresh.kind === 'code' || isCorrected)
         return shared > 0 && (fresh.kind === 'code' || isSameMatter);

@@ -16,6 +16,7 @@ const FORMER_BEFORE =
 const FORMER_AFTER = /^ ?(?:→|->|⇒|ではなく|じゃなく)/;
 /** 10時から14時に変更 names two starts, not a start and an end. */
 const FROM_TO = /から(?=[^。\n]{0,4}\d[^。\n]{0,10}[にへ](?:変|繰|ず|な|改|値))/g;
+const STANDS_IN = /(?:in place of|instead of|rather than|replaces) \D{0,32}$/;
 const CLOSURE = /休診|休講|休館/;
 const MOST_DAYS = 24;
 
@@ -31,10 +32,28 @@ export function agree(a: DayFact, b: DayFact): boolean {
   return a.from === b.from && (a.time === null || b.time === null || a.time === b.time);
 }
 
+export function isLaterOnWeekday(day: DayFact, weekday: DayFact): boolean {
+  const gap = Date.parse(day.from) - Date.parse(weekday.from);
+  return gap >= 0 && gap % (7 * 86_400_000) === 0;
+}
+
 export function distanceBetween(a: DayFact, b: DayFact): number {
   const momentOf = ({ from, time }: DayFact): number =>
     Date.parse(`${from}T${time ?? '12:00'}:00Z`);
   return Math.abs(momentOf(a) - momentOf(b));
+}
+
+/** The only day of a sentence that calls something off, or one that another stands in for. */
+function isGivenUp(later: Statement, day: DayFact): boolean {
+  const { announcements, [day.field]: passage } = later.insight;
+  if (day.to <= later.day) return false;
+  return announcements.some((each) => {
+    if (!covers(each, day)) return false;
+    if (each.kind !== 'cancel') return STANDS_IN.test(passage.plain.slice(each.start, day.start));
+    const [first] = later.days.filter((other) => covers(each, other));
+    const isNew = day.role === 'plan' && later.days.some(({ role }) => role === 'dropped');
+    return first === day && !isNew && !DEADLINE.test(each.words);
+  });
 }
 
 /** One later mail held against the plans before it: which it repeats, and which it is about. */
@@ -66,23 +85,10 @@ export class Comparison {
     }
     this.isFromPerson = roleOf(mail.from.address.toLowerCase()) === 'person';
     this.isBetweenTwo = this.isFromPerson && mail.to.length + mail.cc.length === 1;
-    const isCalledOff = (day: DayFact): boolean =>
-      announcements.some(
-        (each) =>
-          each.kind === 'cancel' &&
-          covers(each, day) &&
-          !DEADLINE.test(each.words) &&
-          !later.says('move') &&
-          later.days.every((other) => !covers(each, other) || other.from === day.from),
-      );
     const own = later.days
       .filter(({ quoted }) => !quoted)
       .slice(0, 4 * MOST_DAYS)
-      .map((day): DayFact =>
-        day.role === 'plan' && day.from > later.day && isCalledOff(day)
-          ? { ...day, role: 'dropped' }
-          : day,
-      );
+      .map((day): DayFact => (isGivenUp(later, day) ? { ...day, role: 'dropped' } : day));
     this.dropped = own.filter(({ role }) => role === 'dropped').slice(0, MOST_DAYS);
     const [freshTime] = this.freshTimes;
     this.stated = own
@@ -110,11 +116,11 @@ export class Comparison {
           each.start > named.start &&
           this.stated.some((it) => covers(each, it) && it.from !== named.from),
       );
-    const isGivenUp =
+    const isHourGone =
       day.time !== null &&
       (this.formerTimes.includes(day.time) ||
         this.dropped.some((each) => each.time !== null && agree(each, day)));
-    return !isGivenUp && same.some((named) => this.later.isList || !isExcuse(named));
+    return !isHourGone && same.some((named) => this.later.isList || !isExcuse(named));
   }
 
   /** How many words a plan shares with what the change is about. */

@@ -3,7 +3,7 @@ import { dayOf } from '../../dates/days';
 import type { DayFact, Fact } from '../../model';
 import { changedPlans, repeatedDeliveries } from './changed-days';
 import { changedValues } from './changed-values';
-import type { Plan } from './comparison';
+import { isLaterOnWeekday, type Plan } from './comparison';
 import type { Earlier, Statement } from './statement';
 
 /** What a later mail does to one earlier mail. */
@@ -79,13 +79,10 @@ function echoes(struck: Plan[], earlier: Earlier[]): Plan[] {
   if (proposed.length === 0) return [];
   return earlier.flatMap(({ statement, tie }) =>
     statement.plans.flatMap((day) => {
-      const isBare =
-        tie === 'thread' &&
-        !/\d/.test(statement.insight[day.field].plain.slice(day.start, day.end));
+      const isBare = tie === 'thread' && statement.isBareWeekday(day);
       const isEcho = (plan: Plan): boolean =>
         plan.statement.insight.mail.receivedAt < statement.insight.mail.receivedAt &&
-        plan.day.from >= day.from &&
-        dayjs(plan.day.from).day() === dayjs(day.from).day();
+        isLaterOnWeekday(plan.day, day);
       return isBare && proposed.some(isEcho) ? [{ statement, tie, day }] : [];
     }),
   );

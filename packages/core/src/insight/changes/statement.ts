@@ -2,7 +2,7 @@ import { dayOf } from '../../dates/days';
 import { plainForm } from '../../dates/plain-form';
 import { findTimes } from '../../dates/times';
 import type { Day, DayFact, Fact } from '../../model';
-import { lineAfter, lineBefore } from '../../text/lines';
+import { lineBefore } from '../../text/lines';
 import type { ChangeKind } from '../cues/cue-kinds';
 import { isWithin, sentenceAround } from '../passage';
 import type { Insight } from '../read-insight';
@@ -15,21 +15,20 @@ export type Tie = (typeof TIES)[number];
 
 /** A mail with more days than this lists several things; one with fewer is about one thing. */
 const MOST_DAYS_OF_ONE_THING = 3;
+const HOUR_REACH = 80;
 const OPENING_LENGTH = 500;
 /** A longer text is a report or a bulletin, whose words prove less. */
 const LONGEST_BRIEF = 1000;
 
-/** An itinerary gives a day its own line, and the hour on the next. */
+/** An itinerary gives a day its own line, and the hour on one just below. */
 function timed({ body }: Insight, day: DayFact, next?: DayFact): DayFact {
   if (day.time !== null || day.field !== 'body' || day.line.end - day.end > 8) return day;
-  const below = lineAfter(body.plain, day.line);
-  if (!below || (next && next.start < below.end)) return day;
-  return {
-    ...day,
-    time:
-      findTimes(body.plain.slice(below.start, Math.min(below.end, below.start + 120)))[0]?.time ??
-      null,
-  };
+  const end = Math.min(
+    next?.field === 'body' ? next.line.start : Infinity,
+    day.line.end + HOUR_REACH,
+  );
+  const [below = ''] = body.plain.slice(day.line.end, end).split('\n\n');
+  return { ...day, time: findTimes(below)[0]?.time ?? null };
 }
 
 /** A mail as one side of a comparison. Topics are dear, so each is worked out on first use. */
@@ -85,6 +84,11 @@ export class Statement {
   /** Whether a day was still to come when this mail was written. */
   isAhead({ to, time }: DayFact): boolean {
     return to > this.day || (to === this.day && (time === null || time.slice(0, 2) > this.hour));
+  }
+
+  /** "Saturday", which in a reply may mean one that is weeks ahead. */
+  isBareWeekday({ field, start, end }: DayFact): boolean {
+    return /^(?:on )?[a-z]+day$|^.曜日?$/.test(this.insight[field].plain.slice(start, end));
   }
 
   private topic(key: Fact | string, read: () => string): Topic {

@@ -16,6 +16,8 @@ export type CueKind =
   /** A code may follow. */
   | 'codeLabel'
   | 'placeLabel'
+  /** The writer cannot come, which cancels a plan between two. */
+  | 'decline'
   | ChangeKind;
 
 /** A `hint` is a word such as "now", which tells of a change only beside a fact. */

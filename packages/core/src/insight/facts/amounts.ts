@@ -98,6 +98,7 @@ export function findMoney(plain: string, limit: number): Amount[] {
   CURRENCY.lastIndex = 0;
   for (let tries = 0, sign; tries < limit && (sign = CURRENCY.exec(plain)); tries++) {
     const { index } = sign;
+    CURRENCY.lastIndex = index + 1;
     // Only a Japanese keyboard means yen by a backslash.
     if (plain[index] === '\\' && !hasUnspaced(plain.slice(Math.max(0, index - 40), index + 40)))
       continue;

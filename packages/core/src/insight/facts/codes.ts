@@ -29,7 +29,7 @@ const USES: [CodeUse | null, RegExp][] = [
   ],
   [
     'offer',
-    /(?:promo\w*|discount|coupon|voucher|offer|referral|with|クーポン|キャンペーン|割引|招待|紹介) ?(?:code|コード|番号)$/,
+    /(?:promo\w*|discount|coupon|voucher|offer|referral|with|クーポン|キャンペーン|割引|招待|紹介) ?(?:code|コード|番号)$|(?:voucher|coupon)$/,
   ],
   [
     'oneTime',
@@ -63,7 +63,7 @@ const GAP = new RegExp(
 const TOKEN =
   /(?:[a-z]{2,3} (?=\d{2,}\b))?[a-z\d]{1,30}(?:[-/][a-z\d]{1,20}){0,5}(?:(?<=\b\d{3,4})(?: \d{3,4}\b){1,5})?#?(?![a-z\d@%]|[.,:]\d|\.[a-z])/y;
 const SEAT =
-  /(?:\d{1,2}号車 ?)?(?:[a-z]{1,2}[-列]?)?\d{1,3}(?:番? ?[a-k](?![a-z]))?[番席]?(?![a-z\d%]|[.,:]\d)/y;
+  /(?:\d{1,2}号車 ?|(?:stalls|circle|balcony|row [a-z\d]{1,2},?) )?(?:[a-z]{1,2}[-列]?)?\d{1,3}(?:番? ?[a-k](?![a-z]))?[番席]?(?![a-z\d%]|[.,:]\d)/y;
 const SECRET = /[!-~]{3,63}[a-z\d!#$%&*@]/y;
 const COUNTED =
   / ?(?:[年月日時円件名個点桁]|(?:days|hours|minutes|items|points|people|miles|digits?)\b)/y;
@@ -122,6 +122,33 @@ function spanApart({ plain }: Passage, label: Cue): Span | null {
   return { start, end: start + below[1]!.length };
 }
 
+/** 8号車12番E席 has its label in the middle. */
+function seatInCarriage(plain: string, { phrase, start }: Cue): Span | null {
+  if (phrase !== '号車') return null;
+  const from = start - /\d{0,2}$/.exec(plain.slice(Math.max(0, start - 2), start))![0].length;
+  const seat = from < start ? matchAt(SEAT, plain, from)?.[0] : null;
+  return seat?.includes(phrase) ? { start: from, end: from + seat.length } : null;
+}
+
+const ONE_TIME_SUBJECT =
+  /passcode|\botp\b|(?:verif|one.time|security|log.?in|sign.?in|authenticat|your).{0,16}(?:code|\bpin)\b|ワンタイム|(?:認証|確認)(?:コード|番号)/;
+const BARE_CODE =
+  /(?<![\w$£€¥#/:.,-]|ending (?:in )?)(?:\d{6,8}|(?!19|20)\d{4,5})(?![\w%/円年-]|[.,:]\d)/;
+const BARE_CODE_REACH = 300;
+
+export function namesOneTimeCode({ plain }: Passage): boolean {
+  return ONE_TIME_SUBJECT.test(plain);
+}
+
+/** Under a subject such as "Your sign-in code", the code needs no label. */
+export function bareCode(plain: string): Code[] {
+  const match = BARE_CODE.exec(plain.slice(0, BARE_CODE_REACH + 10));
+  if (!match || match.index > BARE_CODE_REACH) return [];
+  return [
+    { start: match.index, end: match.index + match[0].length, value: match[0], use: 'oneTime' },
+  ];
+}
+
 /** Codes and references, each known by its label. In order, and never overlapping. */
 export function findCodes(passage: Passage, limit: number): Code[] {
   const { text, plain, cues } = passage;
@@ -129,9 +156,11 @@ export function findCodes(passage: Passage, limit: number): Code[] {
   for (const label of cues) {
     if (label.kind !== 'codeLabel') continue;
     const span =
+      seatInCarriage(plain, label) ??
       (holdsAt(CODE_MAY_FOLLOW, plain, label.end) || NAMES_CODE.test(label.phrase)
         ? spanAfter(passage, label)
-        : null) ?? spanApart(passage, label);
+        : null) ??
+      spanApart(passage, label);
     if (!span || span.start < (codes[codes.length - 1]?.end ?? 0)) continue;
     const words = plain
       .slice(Math.max(0, label.start - LABEL_REACH), label.end)
@@ -139,7 +168,7 @@ export function findCodes(passage: Passage, limit: number): Code[] {
     const [use] = USES.find(([, pattern]) => pattern.test(words)) ?? ['other' as const];
     if (
       use === null ||
-      (use === 'other' && /^(?:no|number|id)$/.test(label.phrase) && span.end - span.start < 5)
+      (use === 'other' && /^(?:no|number|id)$/.test(label.phrase) && span.end - span.start < 4)
     )
       continue;
     const value = NAMES_SECRET.test(label.phrase)

@@ -7,7 +7,7 @@ export interface Found extends Span {
 
 /** Seven digits or more, as phone numbers are grouped anywhere. */
 const DIGIT_GROUPS =
-  /[+(\d](?<![\w.,/=#$£€¥+-].)(?:[\d()]|[ .-](?=[\d(])){6,22}\d(?![\w@%/]|[.,:-]\d)/g;
+  /[+(\d](?<![\w.,/=#$£€¥+-].)(?:\d|[()](?![()])|[ .-](?=[\d(])){6,22}\d(?![\w@%/]|[.,:-]\d)/g;
 const PHONE_SHAPES = new RegExp(
   `^(?:${[
     '\\+\\d.{7,}',

@@ -14,7 +14,7 @@ const TOWN = `${NAME}(?: ${NAME}){0,2}`;
 const NOT_A_NAME =
   '(?![AP]M |(?:Jan|Febr)uary|March|April|May|June|July|August|(?:Septem|Octo|Novem|Decem)ber)';
 const STREET_ADDRESS = new RegExp(
-  `\\d(?<![\\w:.,$£].)\\d{0,4}[A-Za-z]?(?:[/-]\\d{1,4})? ${NOT_A_NAME}(?:(?:${NAME}|\\d{1,3}(?:st|nd|rd|th)) ){1,3}(?:${WAYS})\\b(?: [NS][EW]\\b)?${UNIT}` +
+  `\\d(?<![\\w:.,$£].)\\d{0,4}[A-Za-z]?(?:[/-]\\d{1,4})? ${NOT_A_NAME}(?:(?:Route|Highway) \\d{1,3}|(?:(?:${NAME}|\\d{1,3}(?:st|nd|rd|th)) ){1,3}(?:${WAYS}))\\b(?: [NS][EW]\\b)?${UNIT}` +
     `(?:\\.?(?:(?:, |,?\\n)${TOWN}){0,2}(?:,? |,?\\n)${POSTCODE}|, ${TOWN}(?=[.\\n]|$))?`,
   'g',
 );
@@ -26,7 +26,7 @@ const BLOCK_NUMBER = new RegExp(
 );
 /** Groups: what parts a label from its place, and the place. */
 const LABELLED =
-  /((?: {0,8}[:】\]]|(?<=[^\0-~])(?: |は、?(?=[^\n。]{2,30}です)))\s{0,4})([^\n。]{2,100}?)(?= *(?:\n|$|。|です|\. [a-z]{3}| https?:))/y;
+  /((?: {0,8}[:】\]]|(?<=[^\0-~])(?: (?=[^\n。]{2,40}(?:\n|$))|は、?(?=[^\n。]{2,30}です)))\s{0,4})([^\n。]{2,100}?)(?= *(?:\n|$|。|です|\. [a-z]{3}| https?:))/y;
 const NO_PLACE = /@|https?:|^\W*(?:\d+\.\d+\.|tb[acd]\b|未定)|:$/;
 const NO_PLACE_LABEL = /(?:e-?mail|\bip|web|mac|first|second|third|\bin|takes?) $/;
 

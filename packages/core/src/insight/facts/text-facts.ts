@@ -1,7 +1,7 @@
 import type { Span, TextFact } from '../../model';
 import { isWithin, type Passage } from '../passage';
 import { findMoney } from './amounts';
-import { findCodes, type CodeUse } from './codes';
+import { bareCode, findCodes, type CodeUse } from './codes';
 import { findLinks, findPhones, type Found } from './contacts';
 import { findPlaces } from './places';
 
@@ -17,6 +17,7 @@ export function findTextFacts(
   passage: Passage,
   field: TextFact['field'],
   quoted: Span[],
+  bringsCode: boolean,
 ): { facts: TextFact[]; codes: CodeFact[] } {
   const { text, plain } = passage;
   const facts: TextFact[] = [];
@@ -34,6 +35,7 @@ export function findTextFacts(
     add('amount', { start, end, value: `${value} ${currency}` });
   }
   const found = findCodes(passage, MOST.code);
+  if (bringsCode && !found.some(({ use }) => use === 'oneTime')) found.unshift(...bareCode(plain));
   const addCodes = (areLabelledWell: boolean): void => {
     for (const code of found) {
       const fact = (code.use !== 'other') === areLabelledWell && add('code', code);

@@ -46,6 +46,21 @@ const DINNER = `${ANN} | Dinner | Dinner at ours on Friday 12 March at 7pm. Brin
 const YOYAKU = `${CLINIC} | ご予約のお知らせ | 3月16日(火) 10:00に定期検診のご予約を承りました。`;
 const OTAYORI = `${SCHOOL} | 3月の行事 | 3月9日(火) 避難訓練\n3月12日(金) 遠足\n3月17日(水) 授業参観\n3月24日(水) 修了式`;
 const GOHAN = `${ANN} | ごはん | 3月12日(金)19時に駅前の焼き鳥屋を予約したよ。`;
+const HOTELS = 'stay@hotels.example';
+const COACH = 'coach.dan@post.example';
+const TABLES = 'book@table.example';
+const HOTEL = `${HOTELS} | Your reservation at Harbour View | Confirmation number: 88412907\nCheck-in: Friday, April 9, 2027\nCheck-out: Sunday, April 11, 2027\nTotal: $412.00\nFree cancellation until April 7.`;
+const GAMES = `${COACH} | U10 schedule | Sat 6 March 9:00 v Rovers\nSat 13 March 10:30 v United\nSat 20 March 9:00 v City\nSat 27 March 11:00 v Town`;
+const TABLE = `${TABLES} | Table booked at Luca | Party of 4, Saturday 13 March at 7:30pm.`;
+const GIG =
+  'tickets@gigs.example | Your tickets: The Larks | Order 55012983\nThe Larks, Town Hall\nFri 23 April 2027, 8pm\nTotal £64.00';
+const REPAIR = 'joe@plumb.example | Boiler | I can come Thursday 11 March at 9am to do the boiler.';
+const KOJI =
+  'info@hikari.example | 工事日確定のお知らせ | 開通工事の日程が決まりました。\n工事日：3月15日(月) 午前';
+const YADO =
+  'info@yado.example | 予約完了 | 予約番号：RY204811\nチェックイン：2027年4月10日(土)\nチェックアウト：2027年4月11日(日)\n料金：32,000円';
+const RESSUN =
+  'sensei@post.example | 3月のレッスン | 3月のレッスンは10日(水)、17日(水)、24日(水)の16時からです。';
 
 /** `0>1 03-16`: mail 0 is changed by mail 1, and its 16 March is struck. */
 type Case = [expected: string, ...mails: string[]];
@@ -97,6 +112,34 @@ const CHANGES: Case[] = [
   ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | 子どもが熱を出したので、今回はキャンセルさせて。ごめんね。`],
   ['0>1', GOHAN, `${ANN} | Re: ごはん | やっぱり19時半にしよう！`],
   ['0>1', 'info@kanri.example | ごみ置き場 | ごみ置き場の暗証番号は1357です。', 'info@kanri.example | お知らせ | ごみ置き場の暗証番号を2468に変更しました。'],
+  ['0>1 04-09,04-11,04-07', HOTEL, `${HOTELS} | Reservation canceled | We've canceled your stay at Harbour View. Confirmation number: 88412907\nCheck-in: Friday, April 9, 2027\nCheck-out: Sunday, April 11, 2027`],
+  ['0>1 04-09,04-11', HOTEL, `${HOTELS} | Your dates have been updated | Confirmation number: 88412907\nCheck-in: Friday, April 16, 2027\nCheck-out: Sunday, April 18, 2027\nTotal: $430.00`],
+  ['0>1 04-11', HOTEL, `${HOTELS} | Your reservation at Harbour View | We've added the extra night you asked for.\nConfirmation number: 88412907\nCheck-in: Friday, April 9, 2027\nCheck-out: Monday, April 12, 2027\nTotal: $618.00`],
+  ['0>1 03-13', GAMES, `${COACH} | United game | United have asked to switch, so we play them Sunday 14 March at 10:30 rather than Saturday 13 March.`],
+  ['0>1 03-20', GAMES, `${COACH} | Re: U10 schedule | Kick-off on 20 March is now 11:15.`],
+  ['0>1 03-13', TABLE, `${TABLES} | Your booking at Luca has been modified | Party of 6, Saturday 13 March at 8:15pm.`],
+  ['0>1 03-13', TABLE, `${TABLES} | Sorry to see you go | You've canceled your table at Luca on March 13.`],
+  ['0>1 04-23', GIG, 'tickets@gigs.example | Important information about The Larks | The show originally scheduled for 23 April will now take place on 2 July 2027. Your tickets remain valid.'],
+  ['0>1 04-23', GIG, 'tickets@gigs.example | Event update: The Larks | We regret that this event has been postponed. A new date will be announced.'],
+  ['0>1', GIG, 'tickets@gigs.example | Venue change: The Larks | The concert on 23 April has moved to the Corn Exchange.'],
+  ['0>1 03-11', REPAIR, "joe@plumb.example | Re: Boiler | Part hasn't come in. Won't be able to do Thursday, will be with you Monday 15th at 9."],
+  ['0>1 03-11', REPAIR, "joe@plumb.example | running behind | Sorry, going to have to bump the boiler job to Friday 12 March."],
+  ['0>1 03-11', REPAIR, "me | Re: Boiler | Thursday's no good I'm afraid. Any chance of the week after?", "joe@plumb.example | Re: Boiler | No worries, 18 March at 9am then."],
+  ['0>1 03-16', VISIT, `${CLINIC} | Your appointment | Your appointment with the hygienist has been re-scheduled for 23/03/2027 at 10:00.`],
+  ['0>1 03-16', VISIT, `${CLINIC} | Appointment confirmed | You are booked with the hygienist on Friday 19 March at 12:00. This is in place of your appointment on 16 March.`],
+  ['0>1 03-16', VISIT, `${CLINIC} | We need to reschedule | The hygienist is unavailable on 16 March. Please call to choose a new time.`],
+  ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | Argh, I meant Saturday 13th!`],
+  ['0>1 03-09', ORDER, `${SHOP} | Good news | Order A-583920 is arriving early, on 5 March.`],
+  ['0>1', `${ANN} | Address | We're at 14 Elm Road, Derby.`, `${ANN} | We've moved | Our new address is 3 Kiln Lane, Belper.`],
+  ['0>1', `${ANN} | Number | My mobile is 07700 900123.`, `${ANN} | New phone | My new number is 07700 900456.`],
+  ['0>1 03-15', KOJI, 'info@hikari.example | 工事日変更のご連絡 | ご依頼により、工事日を下記のとおり承りました。\n工事日：3月22日(月) 午後'],
+  ['0>1 04-10,04-11', YADO, 'info@yado.example | 予約取消のお知らせ | 以下の予約は取り消されました。\n予約番号：RY204811\nチェックイン：2027年4月10日(土)'],
+  ['0>1 04-10,04-11', YADO, 'info@yado.example | 予約変更完了 | 予約番号：RY204811\nチェックイン：2027年4月17日(土)\nチェックアウト：2027年4月18日(日)'],
+  ['0>1 03-17', RESSUN, 'sensei@post.example | Re: 3月のレッスン | 申し訳ありません、3月17日はお休みとさせてください。振替は3月31日です。'],
+  ['0>1 03-17', RESSUN, 'sensei@post.example | 来週の件 | 3月17日のレッスンですが、都合がつかなくなったため3月18日(木)にお願いできますでしょうか。'],
+  ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | お店の都合で3月19日(金)になりました！時間は同じです。`],
+  ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | ごめん、行けなくなっちゃった。また今度にしよう。`],
+  ['0>1 03-12', OTAYORI, `${SCHOOL} | 遠足延期のお知らせ | 天候不良が予想されるため、12日の遠足を延期いたします。新しい日程は後日お知らせします。`],
 ];
 
 // prettier-ignore
@@ -133,6 +176,27 @@ const NO_CHANGES: string[][] = [
   [OTAYORI, `${SCHOOL} | 授業参観について | 授業参観の日程に変更はありません。`],
   [GOHAN, `${ANN} | Re: ごはん | 10分くらい遅れるかも。先に始めてて！`],
   [`${SHOP} | 2月分ご請求 | ご請求金額 5,400円\n口座振替日 3月26日`, `${SHOP} | 3月分ご請求 | ご請求金額 6,100円\n口座振替日 4月26日`],
+  [HOTEL, `${HOTELS} | Your stay is coming up | Confirmation number: 88412907. Check-in: April 9 from 3 PM. Plans changed? Modify or cancel online.`],
+  [HOTEL, `${HOTELS} | Your reservation at Pine Lodge | Confirmation number: 77120045\nCheck-in: May 7, 2027\nThis booking is non-refundable and cannot be cancelled or changed.`],
+  [HOTEL, `${HOTELS} | We've updated our terms | Our terms have changed and apply to reservations from April 1.`],
+  [HOTEL, `${HOTELS} | Payment received | Confirmation number: 88412907. Your deposit will be refunded after check-out.`],
+  [GAMES, `${COACH} | Training | Training has moved to Wednesday 10 March this week.`],
+  [GAMES, `${COACH} | Re: U10 schedule | We have also added a friendly on 3 April at 10:00.`],
+  [TABLE, `${TABLES} | Table booked at Saffron | Party of 2, Saturday 13 March at 12:30pm.`],
+  [GIG, 'tickets@gigs.example | Event cancelled: Comedy Night | Comedy Night on 30 April is cancelled. Tickets will be refunded.'],
+  [GIG, 'tickets@gigs.example | Your tickets are now available | Order 55012983. Doors open at 7pm on 23 April.'],
+  [REPAIR, "me | Re: Boiler | Great. I've changed my shift so I'll be in."],
+  [REPAIR, "joe@plumb.example | Re: Boiler | Another customer cancelled so I have all morning. See you then."],
+  [VISIT, `${CLINIC} | We have moved to online forms | Please fill in your form by 14 March, before your appointment.`],
+  [VISIT, `${CLINIC} | Cancellation list | A slot has opened on 9 March after a cancellation. Reply to take it.`],
+  [ORDER, `${SHOP} | Your order is on its way | Order A-583920 has shipped. Return it by 8 April to be refunded.`],
+  [ORDER, `${SHOP} | Order A-583920: payment method updated | We have changed the card on your order.`],
+  [DINNER, `${ANN} | Re: Dinner | Bob's flight was delayed yesterday but he'll be there.`],
+  [YADO, 'info@yado.example | ご宿泊のご案内 | 予約番号：RY204811\n4月10日のお越しをお待ちしております。\nキャンセル料は3日前から発生します。ご予約の変更はマイページから。'],
+  [KOJI, 'info@hikari.example | 料金改定のお知らせ | 4月1日より月額料金を改定いたします。'],
+  [OTAYORI, `${SCHOOL} | 部活動について | 3月12日(金)の部活動は中止します。`],
+  [RESSUN, 'sensei@post.example | 発表会 | 発表会は5月9日(日)になりました。'],
+  [VISIT, `${CLINIC} | Snow | We may have to cancel on 16 March.`],
 ];
 
 describe('a later mail', () => {
