@@ -1,12 +1,14 @@
 import { tokenize } from '../../text/tokenize';
 
+export const CALENDAR_NAMES =
+  '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?';
+
 /** Words that any mail about any plan has, and so say nothing of which one is meant. */
 const EMPTY_WORDS = new RegExp(
   [
     '(?:https?://|www\\.)\\S+|\\d+(?:st|nd|rd|th|[ap]m)?',
     `\\b(?:${[
-      '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?s?',
-      'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?',
+      CALENDAR_NAMES,
       'today|tomorrow|tonight|morning|afternoon|weeks?|days?|dates?|times?|year|next|last|[ap]m',
       'cancel\\w*|resched\\w+|postpon\\w+|mov(?:e|ed|ing)|chang\\w+|delay\\w*|updat\\w+|amend\\w+|correct\\w*|confirm\\w*|remind\\w+',
       'new|now|instead|off|back|put|not|no|will|can|just|also|all|out|up|get|got|see|let|know|need|make|due|still|one|some|more|before|after|until|because',

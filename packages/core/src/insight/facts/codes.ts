@@ -25,7 +25,11 @@ export interface Code extends Span {
 const USES: [CodeUse | null, RegExp][] = [
   [
     null,
-    /(?:phone|\btel|mobile|cell|fax|contact|free|emergency|post|postal|zip|area|dress|source|error|status|company|vat|charity|registered|wales|scotland|message|content|bug|\bin|電話|携帯|郵便|fax)\W?(?:number|no|code|id|order|case|番号)$/,
+    /(?:phone|\btel|mobile|cell|fax|contact|free|emergency|post|postal|zip|area|dress|source|error|status|company|vat|charity|registered|wales|scotland|message|content|bug|\bin|電話|携帯|郵便)\W?(?:number|no|code|id|order|case|番号)$/,
+  ],
+  [
+    'booking',
+    /(?:order|booking|reservation|tracking) (?:number|no|id|ref|reference)$|(?:注文|予約|伝票)番号$/,
   ],
   [
     'offer',
@@ -37,7 +41,7 @@ const USES: [CodeUse | null, RegExp][] = [
   ],
   [
     'access',
-    /(?:\bgate|door|lock|entry|access|alarm|keypad|key ?safe|lockbox|garage|wi-?fi|network|wireless)[^.。]{0,12}$|pass(?:word|phrase|code)$|\bpin$|combination$|パスワード|暗証|解錠|ロック|キー|鍵/,
+    /\b(?:gate|door|(?:pad|un)?lock|entry|access|alarm|keypad|key ?safe|garage|wi-?fi|network|wireless)[^.。]{0,12}$|pass(?:word|phrase|code)$|\bpin$|combination$|パスワード|暗証|解錠|ロック|キー|鍵/,
   ],
   [
     'account',
@@ -73,40 +77,64 @@ const BEFORE_LABEL =
   /(?<=\b(\d{4,8})( (?:is|as) (?:your|the) [^\n.]{0,40}| ?[がは]あなたの[^\n。]{0,20}))/y;
 const NAMES_CODE = /code$|^pin$|^otp$|コード|番号/;
 const NAMES_SECRET = /^pass(?:word|phrase)|^key$|パスワード|キー/;
-/** Cheap, since most labels are ordinary words with no code near. */
-const CODE_MAY_FOLLOW = /[^\n\d:=]{0,64}[\d:=\n]|[^\n]{0,60}\b(?:is|to) /y;
+/** Ordinals, times, "30-day" and dates. */
+const ORDINARY = /^(?:\d+(?:st|nd|rd|th|[ap]m|s|-[a-z]{3,}.*)|\d\d?[-/]\d\d?(?:[-/]\d+)?)$/;
+/** After a bare noun, as in "order 200" or "policy 2027", these are counts and years. */
+const ROUND = /^(?:(?:19|20)\d\d(?:[-/]\d+)?|\d{3}|\d+00)$/;
 
-function spanAfter({ text, plain }: Passage, label: Cue): Span | null {
-  const [gap, tie] = matchAt(GAP, plain, label.end)!;
-  const start = label.end + gap.length;
-  const spanOf = (written: string): Span => ({ start, end: start + written.length });
-  if (!tie && gap.includes('\n') && !/^[\]】 ]*\s+$/.test(gap)) return null;
-  if (NAMES_SECRET.test(label.phrase)) {
-    const secret = matchAt(SECRET, plain, start)?.[0];
-    if (!secret || /^https?:/.test(secret) || (!tie && label.phrase === 'key')) return null;
-    const isMarked =
-      /["'「『]$/.test(gap) ||
-      (tie === ':' && !gap.includes('\n') && holdsAt(/ *(?:\n|$)/y, plain, start + secret.length));
-    const isOdd = /\d|[a-z][A-Z]|\w-\w+-\w/.test(text.slice(start, start + secret.length));
-    return isOdd || (isMarked && label.phrase !== 'key') ? spanOf(secret) : null;
-  }
+/** Where a label's code would start, with what stands between them. */
+interface Slot {
+  label: Cue;
+  start: number;
+  gap: string;
+  /** The words or sign that tie the two, such as "is". */
+  tie: string | undefined;
+}
+
+/** A password can be any word, so it must look odd or be set apart. */
+function secretAt({ text, plain }: Passage, { label, start, gap, tie }: Slot): string | null {
+  const secret = matchAt(SECRET, plain, start)?.[0];
+  const isKey = label.phrase === 'key';
+  if (!secret || /^https?:/.test(secret) || (isKey && !tie)) return null;
+  const end = start + secret.length;
+  const isOdd = /\d|[a-z][A-Z]|\w-\w+-\w/.test(text.slice(start, end));
+  const isField = tie === ':' && !gap.includes('\n') && holdsAt(/ *(?:\n|$)/y, plain, end);
+  return isOdd || (!isKey && (isField || /["'「『]$/.test(gap))) ? secret : null;
+}
+
+function tokenAt({ text, plain }: Passage, { label, start, tie }: Slot): string | null {
   const isSeat = /^seat|座席/.test(label.phrase);
   const token = matchAt(isSeat ? SEAT : TOKEN, plain, start)?.[0];
   if (!token || holdsAt(COUNTED, plain, start + token.length)) return null;
-  if (isSeat) return spanOf(token);
+  if (isSeat) return token;
   const written = text.slice(start, start + token.length);
-  if (/^[a-z]{2,3} /i.test(written) && !/^[A-Z]+ /.test(written)) return null;
   if (!/\d/.test(token)) {
+    // Airlines use letters alone; a heading in capitals is not one of theirs.
+    if (!/^[A-Z]{5,12}$/.test(written)) return null;
     const isShouted = !/[a-z]|[^\0-~]/.test(text.slice(Math.max(0, label.start - 8), label.end));
-    const isNamed = tie !== undefined || /code|ref|locator/.test(label.phrase);
-    return isNamed && !isShouted && /^[A-Z]{5,12}$/.test(written) ? spanOf(token) : null;
+    return !isShouted && (tie || /code|ref|locator/.test(label.phrase)) ? token : null;
   }
-  const isLoose = tie === undefined && !/code|pin|番号|コード|flight|便/.test(label.phrase);
-  const isOrdinary =
-    /^(?:\d+(?:st|nd|rd|th|[ap]m|s|-[a-z]{3,}.*)|\d\d?[-/]\d\d?(?:[-/]\d+)?)$/.test(token);
-  if (isOrdinary || (isLoose && /^(?:(?:19|20)\d\d(?:[-/]\d+)?|\d{3}|\d+00)$/.test(token)))
-    return null;
-  return token.length >= 3 ? spanOf(token) : null;
+  const startsWithWord = /^[a-z]{2,3} /i.test(written) && !/^[A-Z]+ /.test(written);
+  const isLoose = !tie && !/code|pin|番号|コード|flight|便/.test(label.phrase);
+  return token.length < 3 ||
+    startsWithWord ||
+    ORDINARY.test(token) ||
+    (isLoose && ROUND.test(token))
+    ? null
+    : token;
+}
+
+function spanAfter(passage: Passage, label: Cue): Span | null {
+  const [gap, tie] = matchAt(GAP, passage.plain, label.end)!;
+  if (!tie && gap.includes('\n') && !/^[\]】 ]*\s+$/.test(gap)) return null;
+  const start = label.end + gap.length;
+  const code = (NAMES_SECRET.test(label.phrase) ? secretAt : tokenAt)(passage, {
+    label,
+    start,
+    gap,
+    tie,
+  });
+  return code ? { start, end: start + code.length } : null;
 }
 
 function spanApart({ plain }: Passage, label: Cue): Span | null {
@@ -156,11 +184,7 @@ export function findCodes(passage: Passage, limit: number): Code[] {
   for (const label of cues) {
     if (label.kind !== 'codeLabel') continue;
     const span =
-      seatInCarriage(plain, label) ??
-      (holdsAt(CODE_MAY_FOLLOW, plain, label.end) || NAMES_CODE.test(label.phrase)
-        ? spanAfter(passage, label)
-        : null) ??
-      spanApart(passage, label);
+      seatInCarriage(plain, label) ?? spanAfter(passage, label) ?? spanApart(passage, label);
     if (!span || span.start < (codes[codes.length - 1]?.end ?? 0)) continue;
     const words = plain
       .slice(Math.max(0, label.start - LABEL_REACH), label.end)
