@@ -23,7 +23,7 @@ const REACH = 56;
 
 /** Terms, offers and questions speak of changes that have not happened. */
 const SUPPOSED_BEFORE =
-  /\b(?:if|unless|whether|should (?:you|we|it|the|there|your)|in (?:case|the event)|(?:may|might|could|can|cannot|can't|would)(?: not| also| only| still)? (?:be|have|need|get)|(?:once|when|until) (?:you|it|an?|your)|any (?:\w+ ?){1,2}$|free $|subject to|right to|wish|in order to|how to|thinking)\b[^;]*$|\b(?:may|might|could) $|^\W*(?:need|want)\b/;
+  /\b(?:if|unless|whether|should (?:you|we|it|the|there|your)|in (?:case|the event)|(?:may|might|could|can|cannot|can't|would)(?: not| also| only| still)? (?:be|have|need|get)|(?:once|when|until) (?:you|it|an?|your)|any (?:\w+ ?){1,2}$|free $|subject to|right to|wish|in order to|how to|thinking)\b[^;]*$|\b(?:(?:i|we) may|might|could) $|^\W*(?:need|want)\b/;
 const DENIED_BEFORE =
   /(?:\b(?:not|no|never|nothing|without|non|free)|n't)[ -](?:(?:has|have|been|be|being|is|yet|else|to|need) ){0,3}$/;
 const SUPPOSED_AFTER =

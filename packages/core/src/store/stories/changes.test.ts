@@ -94,6 +94,7 @@ const CHANGES: Case[] = [
   ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | We've all got flu, so I'm going to have to cancel. Sorry!`],
   ['0>1 03-12', DINNER, `${ANN} | sorry!! | Dinner's off, the oven has died.`],
   ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | Pushing it to Friday 19 March, something came up.`],
+  ['0>1 03-11', REPAIR, "joe@plumb.example | Re: Boiler | It will be 7 May now."],
   ['0>1', DINNER, `${ANN} | Re: Dinner | Make it 8pm, I'm working late.`],
   ['0>2 03-11', `${ANN} | Catch up | How about Thursday 11 March at 1pm?`, 'me | Re: Catch up | I am away that week.', `${ANN} | Re: Catch up | No problem, see you on Tuesday 16 March at 1pm.`],
   ['0>1', `${ANN} | Getting in | The door code is 4471.`, `${ANN} | Door | I've changed the door code to 9023.`],
