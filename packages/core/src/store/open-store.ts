@@ -1,4 +1,4 @@
-import type { Database } from '../ports';
+import type { Database, SqlValue } from '../ports';
 import { LAST_SERIAL } from './message-reads';
 import { MAILBOXES } from './migrations/001-mailboxes';
 import { MESSAGES } from './migrations/002-messages';
@@ -84,9 +84,9 @@ export async function openStore(database: Database, locale = 'en-US'): Promise<S
     ...queued,
     locale,
     upkeep,
-    query(text, params) {
+    query<Row>(text: string, params?: readonly SqlValue[]) {
       upkeep.giveWay();
-      return queued.query(text, params);
+      return queued.query<Row>(text, params).finally(upkeep.giveWay);
     },
     erase: () => upkeep.halt(erase),
     close: () => upkeep.halt(queued.close),

@@ -12,7 +12,7 @@ import {
 /** A search is several queries, and the next keystroke follows soon. */
 const QUIET_MS = 100;
 /** An import queries all the time, and must not hold upkeep back for good. */
-const MAX_WAIT_MS = 1000;
+const MAX_WAIT_MS = 2000;
 /** How long a deletion keeps its caller waiting for the last trace to go. */
 const PATIENCE_MS = 3000;
 
