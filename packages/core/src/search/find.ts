@@ -21,7 +21,7 @@ export interface Found extends Omit<SearchResult, 'schedule'> {
 export type Finder = (request: SearchRequest, now: Date) => Promise<Found>;
 
 /** A mail with less of the question than this share of the best one's is about something else. */
-const ON_TOPIC_COVERAGE = 0.5;
+const ON_TOPIC_APTNESS = 0.5;
 /** Each costs a scan of every text on the screen. */
 const MAX_MARKED_WORDINGS = 12;
 
@@ -93,7 +93,7 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
     const today = dayOf(now);
     const scores = scoreMail(question, evidence, words, today);
     const { withWords, rangeOnly } = listOf(scores, question, catalogue, today, request);
-    const { matching, coverage } = scores;
+    const { matching, aptness } = scores;
 
     const { kind, range, rangeMeans, filters, people } = question;
     const meant = words.filter((word) => !word.hint);
@@ -112,8 +112,8 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
       rangeOnly: rangeOnly.length,
       nothingInRange: range !== null && meant.length > 0 && !scores.fitsRange,
       onTopic() {
-        const least = ON_TOPIC_COVERAGE * (coverage[withWords[0] ?? 0] ?? 0);
-        return meant.length > 0 ? new Set(matching.filter((it) => coverage[it]! > least)) : null;
+        const least = ON_TOPIC_APTNESS * (aptness[withWords[0] ?? 0] ?? 0);
+        return meant.length > 0 ? new Set(matching.filter((it) => aptness[it]! > least)) : null;
       },
     };
   };

@@ -19,6 +19,7 @@ export const FACT_KINDS_SHIFT = 6;
 export interface Catalogue {
   count: number;
   oldCount: number;
+  promotionCount: number;
   /** Bits of `TRAIT`; 0 for no mail. */
   traits: Int32Array;
   /** Seconds since 1970. */
@@ -67,7 +68,7 @@ function emptyCatalogue(size: number): Catalogue {
   const column = (): Int32Array => new Int32Array(size);
   return {
     count: 0,
-    oldCount: 0,
+    oldCount: 0, promotionCount: 0,
     traits: column(),
     arrival: new Uint32Array(size),
     textLength: column(),
@@ -87,15 +88,16 @@ function withPage(before: Catalogue, page: Page): Catalogue {
     column.set(before[name]);
     for (let index = 0; index < serials.length; index++) column[serials[index]!] = values[index]!;
   }
-  let { count, oldCount } = before;
-  const { present, hasOldTerms } = TRAIT;
+  let { count, oldCount, promotionCount } = before;
+  const { present, hasOldTerms, promotion } = TRAIT;
   for (let index = 0; index < serials.length; index++) {
     const was = before.traits[serials[index]!] ?? 0;
     const is = after.traits[serials[index]!]!;
     count += (is & present) - (was & present);
     oldCount += ((is & hasOldTerms) - (was & hasOldTerms)) / hasOldTerms;
+ promotionCount += ((is & promotion) - (was & promotion)) / promotion;
   }
-  return { ...after, count, oldCount };
+  return { ...after, count, oldCount, promotionCount };
 }
 
 /**

@@ -62,7 +62,7 @@ const ASKING = new RegExp(
 );
 
 const OFFER =
-  /\b(?:coupons?|discounts?|promos?|promotions|vouchers?|bargains?|clearance|newsletters?|black friday|cyber monday|deals|(?:any|good|best|special) deal|(?:on|any|\w+er|spring|autumn|fall|flash) sales?|sales? (?:at|on|ends?)|(?<!\bjob )offers(?= *\??$| +(?:from|on|at)\b)|special offer|(?:sale|deal|offer) code)\b|(?:%|percent) off\b|^\W*(?:\w+ +)?sale\W*$|クーポン|セール(?!ス)|割引|値引|キャンペーン|特典|特売|お得|バーゲン|メルマガ|優待|半額|%オフ|%off/;
+  /\b(?:coupons?|discounts?|promos?|promotions|vouchers?|bargains?|clearance|black friday|cyber monday|deals|(?:any|good|best|special) deal|(?:on|any|\w+er|spring|autumn|fall|flash) sales?|sales? (?:at|on|ends?)|(?<!\bjob )offers(?= *\??$| +(?:from|on|at)\b)|special offer|(?:sale|deal|offer) code)\b|(?:%|percent) off\b|^\W*(?:\w+ +)?sale\W*$|クーポン|セール(?!ス)|割引|値引|キャンペーン|特典|特売|お得|バーゲン|メルマガ|優待|半額|%オフ|%off/;
 
 /** Words for a kind of file, and the extensions that they mean. */
 const FILE_KINDS: [RegExp, string][] = [

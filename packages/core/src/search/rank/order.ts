@@ -46,46 +46,32 @@ function preference(pick: TimePick | null, catalogue: Catalogue, today: Day): Co
 
 /**
  * The best `limit` mails. Those of one story that match about as well count as tied, so the one that
- * is meant takes the place of the story's best. A time word chooses in that way among all mail.
+ * is meant takes the place of the story's best. The very first is chosen in that way among all mail.
  */
 export function bestFirst(
-  scores: Scores,
+  { matching, score, aptness, style }: Scores,
   { pick, wroteIt }: Question,
   catalogue: Catalogue,
   today: Day,
   limit: number,
 ): number[] {
-  const { matching, score, coverage, isByText } = scores;
-  const { story, changedBy, traits } = catalogue;
+  const { story, traits } = catalogue;
   const listed = topBy(matching, score, catalogue, limit);
-  if (listed.length === 0 || !(isByText || pick)) return listed;
+  if (listed.length === 0 || !(style || pick)) return listed;
+  const { tieInStory, tieInAll, tieForTimeWord } = WEIGHTS[style ?? 'short'];
   const prefers = preference(pick, catalogue, today);
 
-  function meantAmong(mails: readonly number[], best: number, tie: typeof WEIGHTS.tie): number {
-    const [leastScore, leastCoverage] = [score[best]! * tie.score, coverage[best]! * tie.coverage];
+  function meantAmong(mails: readonly number[], best: number, tie: typeof tieInAll): number {
+    const [leastScore, leastAptness] = [score[best]! * tie.score, aptness[best]! * tie.aptness];
     // A reply of the owner's is no news, and an advert is no next appointment.
-    const unlike = (wroteIt ? 0 : TRAIT.own) | TRAIT.promotion;
+    const unlike = ((wroteIt ? 0 : TRAIT.own) | TRAIT.promotion) & ~traits[best]!;
     let meant = best;
     for (let index = 0; index < mails.length; index++) {
       const serial = mails[index]!;
-      if (score[serial]! < leastScore || coverage[serial]! < leastCoverage) continue;
-      if (traits[serial]! & unlike & ~traits[best]!) continue;
-      if (prefers(serial, meant) < 0) meant = serial;
+      if (score[serial]! < leastScore || aptness[serial]! < leastAptness) continue;
+      if (!(traits[serial]! & unlike) && prefers(serial, meant) < 0) meant = serial;
     }
     return meant;
-  }
-
-  /** A change often repeats few of the words: "Sorry, make that Friday". */
-  function latestChange(serial: number): number {
-    let change = serial;
-    const seen = new Set([serial]);
-    for (let next = changedBy[serial]!; next && !seen.has(next); next = changedBy[next]!) {
-      seen.add(next);
-      if (isMatching.has(next) && coverage[next]! >= coverage[serial]! * WEIGHTS.changeCoverage) {
-        change = next;
-      }
-    }
-    return change;
   }
 
   const members = new Map(listed.map((serial): [number, number[]] => [story[serial]!, []]));
@@ -95,15 +81,17 @@ export function bestFirst(
     const serial = matching[index]!;
     if (isListedStory[story[serial]!]) members.get(story[serial]!)!.push(serial);
   }
-  const isMatching = new Set([...members.values()].flat());
 
-  const leading = (meant: number): number => (pick === 'first' ? meant : latestChange(meant));
-  const order = new Set(pick ? [leading(meantAmong(matching, listed[0]!, WEIGHTS.pickTie))] : []);
+  const order = new Set<number>();
   for (const serial of listed) {
-    const mails = members.get(story[serial]!);
-    if (mails && isByText) order.add(leading(meantAmong(mails, serial, WEIGHTS.tie)));
+    const mails = members.get(story[serial]!) ?? [];
     members.delete(story[serial]!);
-    order.add(serial);
+    const leader = meantAmong(mails, serial, tieInStory);
+    if (order.size === 0) {
+      const first = meantAmong(matching, serial, pick ? tieForTimeWord : tieInAll);
+      if (prefers(first, leader) < 0) order.add(first);
+    }
+    order.add(leader).add(serial);
   }
   return [...order].slice(0, limit);
 }

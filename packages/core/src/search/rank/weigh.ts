@@ -20,8 +20,10 @@ export interface WeighedWord extends FoundWord {
 }
 
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */
-function rarity({ serials }: Profile, { count }: Catalogue): number {
-  return Math.log(1 + (count - serials.length + 0.5) / (serials.length + 0.5));
+function rarity({ serials, promotions }: Profile, { count, promotionCount }: Catalogue): number {
+  const discount = 1 - WEIGHTS.promotionInRarity;
+  const [holding, all] = [serials.length - discount * promotions, count - discount * promotionCount];
+  return Math.log(1 + (all - holding + 0.5) / (holding + 0.5));
 }
 
 function measure(
@@ -56,8 +58,8 @@ function weighWord(word: FoundWord, catalogue: Catalogue): WeighedWord {
     const worth = word.weight * share * WEIGHTS.wording[kind] * Math.min(ceiling, rarity);
     return { ...wording, profile, worth, covers: share * WEIGHTS.covering[kind] };
   });
-  const best = Math.max(0, ...wordings.map(({ worth }) => worth));
-  const importance = word.hint || best === 0 ? 0 : best + word.weight * WEIGHTS.anyWord;
+  const worths = wordings.map(({ worth, matches }) => worth / (matches.length * shareOfPair(matches.length)));
+  const importance = word.hint || worths.length === 0 ? 0 : Math.max(...worths) + word.weight * WEIGHTS.anyWord;
   return { ...word, wordings, importance };
 }
 

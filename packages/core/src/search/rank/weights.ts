@@ -42,23 +42,17 @@ export const WEIGHTS = {
     related: 0.6,
   },
   coveringQuoted: 0.85,
-  /** The score is multiplied by the share of the question covered, to this power. */
-  coverage: { short: 1.5, long: 0.5 },
-  /** A question with more words than this is long. */
-  shortQuestion: 4,
-  /** What a word counts for in that share beside its worth, so that a common one counts too. */
+  /** What a word counts for in the question beside its rarity, so that a common one counts too. */
   anyWord: 3,
+  /** What a promotion counts for in a word's rarity. Adverts repeat the words of everyday life. */
+  promotionInRarity: 1,
 
   /** Factors for what a mail is, given what was asked. */
-  promotion: 0.35,
-  promotionAskedFor: 1,
+  promotion: { askedFor: 1, alone: 0.7, crowding: 0.8 },
   ownMail: 0.8,
-  ownMailAskedFor: 2.5,
-  hasFactAskedFor: 1.15,
+  ownMailAskedFor: 5,
+  hasFactAskedFor: { short: 1.3, long: 1.1 },
   hasFileAskedFor: 1.6,
-  namedPerson: { from: 1.6, to: 1.6, any: 1.15 },
-  changed: 0.9,
-  stillAhead: 1.15,
 
   /** How well a mail fits the range: 1 for the spec's mention, which earns `rangeBonus`. */
   fit: { namesDay: 1, arrived: 0.6, periodInSubject: 1.2, periodInText: 0.3 },
@@ -66,10 +60,34 @@ export const WEIGHTS = {
   /** The score also grows by this share of the fit, so that the range counts in any mailbox. */
   rangeFactor: 0.6,
 
-  /** A mail ties with its story's best if it has these shares of its coverage and its score. */
-  tie: { coverage: 0.95, score: 0.5 },
-  /** The same, among all mail, for "next", "latest" and "first". */
-  pickTie: { coverage: 0.95, score: 0.6 },
-  /** The share of a changed mail's coverage with which its change goes before it. */
-  changeCoverage: 0.5,
+  /** A question with more words than this is long. */
+  shortQuestion: 4,
+  short: {
+    /** The score is multiplied by the share of the question covered, to this power. */
+    coveragePower: 1.5,
+    namedPerson: { from: 1.6, to: 1.6, any: 1.15 },
+    /** Factors for mail whose plans are ahead, are over, or have been changed. */
+    stillAhead: 1.2,
+    over: 1,
+    changed: 0.9,
+    /** The share of a changed mail's score that its change has at least. */
+    inherited: 1,
+    /** A mail ties with a better one if it has these shares of its aptness and its score. */
+    tieInStory: { aptness: 0.85, score: 0.5 },
+    tieInAll: { aptness: 0.9, score: 0.9 },
+    tieForTimeWord: { aptness: 0.85, score: 0.5 },
+  },
+  long: {
+    coveragePower: 0.5,
+    namedPerson: { from: 1.1, to: 1.1, any: 1 },
+    stillAhead: 1.05,
+    over: 1,
+    changed: 1,
+    inherited: 0.5,
+    tieInStory: { aptness: 0.99, score: 0.9 },
+    tieInAll: { aptness: 1, score: 1 },
+    tieForTimeWord: { aptness: 0.99, score: 0.9 },
+  },
+  /** Unless a day is asked for, a change needs this share of the changed mail's aptness. */
+  changeAptness: 0.5,
 };
