@@ -68,7 +68,8 @@ function emptyCatalogue(size: number): Catalogue {
   const column = (): Int32Array => new Int32Array(size);
   return {
     count: 0,
-    oldCount: 0, promotionCount: 0,
+    oldCount: 0,
+    promotionCount: 0,
     traits: column(),
     arrival: new Uint32Array(size),
     textLength: column(),
@@ -95,7 +96,7 @@ function withPage(before: Catalogue, page: Page): Catalogue {
     const is = after.traits[serials[index]!]!;
     count += (is & present) - (was & present);
     oldCount += ((is & hasOldTerms) - (was & hasOldTerms)) / hasOldTerms;
- promotionCount += ((is & promotion) - (was & promotion)) / promotion;
+    promotionCount += ((is & promotion) - (was & promotion)) / promotion;
   }
   return { ...after, count, oldCount, promotionCount };
 }

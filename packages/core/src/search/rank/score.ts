@@ -73,7 +73,9 @@ function rangeFit(
 function styleOf({ people }: Question, words: readonly WeighedWord[]): QuestionStyle | null {
   const named = people.filter(({ role }) => role !== 'any');
   const isName = (term: string): boolean =>
-    named.some(({ terms, name }) => terms.includes(term) || (hasUnspaced(term) && name.includes(term)));
+    named.some(
+      ({ terms, name }) => terms.includes(term) || (hasUnspaced(term) && name.includes(term)),
+    );
   const telling = words.filter((word) => !word.hint);
   if (telling.every((word) => word.terms.every(isName))) return null;
   const length = telling.reduce((sum, { weight }) => sum + weight, 0);
@@ -192,7 +194,8 @@ export function scoreMail(
     if (own & promotion) factor *= forPromotion;
     if (looksAhead) {
       if (changedBy[serial]) factor *= changed;
-      else if (plansUntil[serial]) factor *= plansUntil[serial]! >= firstDayAhead ? stillAhead : over;
+      else if (plansUntil[serial])
+        factor *= plansUntil[serial]! >= firstDayAhead ? stillAhead : over;
     }
     score[serial] = value * factor;
   }
@@ -203,7 +206,8 @@ export function scoreMail(
   );
   for (const serial of rangeOnly) {
     const own = traits[serial]!;
-    score[serial] = traitFactor(own, question, null) * (own & promotion ? WEIGHTS.promotion.alone : 1);
+    score[serial] =
+      traitFactor(own, question, null) * (own & promotion ? WEIGHTS.promotion.alone : 1);
   }
   const scores = { matching, score, aptness, rangeOnly, fitsRange, style };
   if (looksAhead && !allowed && !range) addChanges(scores, question, catalogue);

@@ -22,7 +22,10 @@ export interface WeighedWord extends FoundWord {
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */
 function rarity({ serials, promotions }: Profile, { count, promotionCount }: Catalogue): number {
   const discount = 1 - WEIGHTS.promotionInRarity;
-  const [holding, all] = [serials.length - discount * promotions, count - discount * promotionCount];
+  const [holding, all] = [
+    serials.length - discount * promotions,
+    count - discount * promotionCount,
+  ];
   return Math.log(1 + (all - holding + 0.5) / (holding + 0.5));
 }
 
@@ -58,8 +61,11 @@ function weighWord(word: FoundWord, catalogue: Catalogue): WeighedWord {
     const worth = word.weight * share * WEIGHTS.wording[kind] * Math.min(ceiling, rarity);
     return { ...wording, profile, worth, covers: share * WEIGHTS.covering[kind] };
   });
-  const worths = wordings.map(({ worth, matches }) => worth / (matches.length * shareOfPair(matches.length)));
-  const importance = word.hint || worths.length === 0 ? 0 : Math.max(...worths) + word.weight * WEIGHTS.anyWord;
+  const worths = wordings.map(
+    ({ worth, matches }) => worth / (matches.length * shareOfPair(matches.length)),
+  );
+  const importance =
+    word.hint || worths.length === 0 ? 0 : Math.max(...worths) + word.weight * WEIGHTS.anyWord;
   return { ...word, wordings, importance };
 }
 

@@ -1,13 +1,13 @@
 /** Every weight of the ranking. docs/search.md gives the reasons. */
 export const WEIGHTS = {
   /** What one use of a term counts for, by where it stands. */
-  field: { subject: 3, sender: 2, recipients: 1, body: 1, quoted: 0.9, footer: 0, files: 1 },
+  field: { subject: 3, sender: 2, recipients: 0.3, body: 1, quoted: 0.9, footer: 0, files: 1 },
   /** The share of a match's worth that comes from being there at all, however long the mail. */
   presence: 0.5,
   /** BM25's k1: how soon repeats stop counting. */
-  saturation: 0.6,
+  saturation: 1,
   /** A use in the text counts for 1 in a short mail, and for half in one this much longer. */
-  halvingLength: 1000,
+  halvingLength: 700,
   /** Enough to list a mail that has a word only in its footer, after all others. */
   footerOnly: 0.001,
 
@@ -16,9 +16,9 @@ export const WEIGHTS = {
     typed: 1,
     correction: 0.7,
     completion: 1,
-    synonym: 0.6,
-    translation: 0.5,
-    related: 0.35,
+    synonym: 0.75,
+    translation: 0.6,
+    related: 0.55,
   },
   /** For a longer form of a word that the mail also has as typed, and for a second guess. */
   unlikelyStandIn: 0.4,
@@ -26,7 +26,7 @@ export const WEIGHTS = {
   furtherWording: 0.1,
 
   /** Two words earn this share of the lesser one's worth again, by how they stand. */
-  neighbours: 0.6,
+  neighbours: 1,
   sameSentence: 0.3,
   /** Terms between two words, in a script with spaces and in one without. */
   neighbourGap: { spaced: 1, unspaced: 5 },
@@ -39,16 +39,16 @@ export const WEIGHTS = {
     completion: 1,
     synonym: 0.9,
     translation: 0.9,
-    related: 0.6,
+    related: 0.75,
   },
-  coveringQuoted: 0.85,
+  coveringQuoted: 0.95,
   /** What a word counts for in the question beside its rarity, so that a common one counts too. */
   anyWord: 3,
   /** What a promotion counts for in a word's rarity. Adverts repeat the words of everyday life. */
-  promotionInRarity: 1,
+  promotionInRarity: 0.25,
 
   /** Factors for what a mail is, given what was asked. */
-  promotion: { askedFor: 1, alone: 0.7, crowding: 0.8 },
+  promotion: { askedFor: 1, alone: 0.6, crowding: 1 },
   ownMail: 0.8,
   ownMailAskedFor: 5,
   hasFactAskedFor: { short: 1.3, long: 1.1 },
@@ -74,7 +74,7 @@ export const WEIGHTS = {
     inherited: 1,
     /** A mail ties with a better one if it has these shares of its aptness and its score. */
     tieInStory: { aptness: 0.85, score: 0.5 },
-    tieInAll: { aptness: 0.9, score: 0.9 },
+    tieInAll: { aptness: 0.9, score: 0.8 },
     tieForTimeWord: { aptness: 0.85, score: 0.5 },
   },
   long: {
@@ -89,5 +89,5 @@ export const WEIGHTS = {
     tieForTimeWord: { aptness: 0.99, score: 0.9 },
   },
   /** Unless a day is asked for, a change needs this share of the changed mail's aptness. */
-  changeAptness: 0.5,
+  changeAptness: 0.7,
 };
