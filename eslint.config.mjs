@@ -4,6 +4,50 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'apps/mobile/phone-tests/**'];
+const CORE = 'packages/core/src';
+
+// A folder imports only from those before it in its list.
+const CORE_ORDER = [
+  'text',
+  'dates',
+  'mail',
+  'imap',
+  'insight',
+  'store',
+  'sync',
+  'mailboxes',
+  'search',
+  'schedule',
+  'settings',
+  'answer',
+  'sample',
+];
+const SEARCH_ORDER = ['lexicon', 'question', 'retrieve', 'rank', 'present'];
+const FEATURE_ORDER = ['refresh', 'mailbox-setup', 'search', 'message', 'settings', 'startup'];
+const APP_ORDER = ['store', 'shared', 'services', 'components', ...FEATURE_ORDER];
+
+const UP = '(\\.\\./)+';
+const FACADE = '(archive|index|internals)';
+const PORTABLE = {
+  regex: '^(node:|react|expo|@expo|@mailsearch/)',
+  message: 'The core runs on phones, in browsers and in Node.',
+};
+const THROUGH_THE_FACADE = {
+  regex: '^@mailsearch/core/(?!ports$)|/packages/core/',
+  message: 'Enter the core through `@mailsearch/core`.',
+};
+
+const outOfOrder = (regex) => ({ regex, message: 'That comes later in the order of folders.' });
+const after = (order, name) => `(${order.slice(order.indexOf(name) + 1).join('|')})`;
+const rulesOfCore = (name) => [
+  PORTABLE,
+  outOfOrder(`^${UP}(${after(CORE_ORDER, name)}/|${FACADE}$)`),
+];
+const restrict = (files, patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
 
 export default typescript.config(
   {
@@ -49,23 +93,22 @@ export default typescript.config(
       ],
     },
   },
-  {
-    files: ['packages/core/src/**/*.ts'],
-    ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(node:|react|expo|@expo|@mailsearch/)',
-              message: 'The core runs on phones, in browsers and in Node.',
-            },
-          ],
-        },
-      ],
-    },
-  },
+  restrict(`${CORE}/*.ts`, [PORTABLE, outOfOrder(`^\\./([^/]+/|${FACADE}$)`)]),
+  restrict(`${CORE}/{archive,index,internals}.ts`, [PORTABLE]),
+  ...CORE_ORDER.map((name) => restrict(`${CORE}/${name}/**/*.ts`, rulesOfCore(name))),
+  ...SEARCH_ORDER.map((name) =>
+    restrict(`${CORE}/search/${name}/**/*.ts`, [
+      ...rulesOfCore('search'),
+      outOfOrder(`^${UP}(${after(SEARCH_ORDER, name)}/|(find|mail-search)$)`),
+    ]),
+  ),
+  restrict('{apps/mobile/{app,modules},tools/driver}/**/*.{ts,tsx}', [THROUGH_THE_FACADE]),
+  ...APP_ORDER.map((name) =>
+    restrict(`apps/mobile/src/{,features/}${name}/**/*.{ts,tsx}`, [
+      THROUGH_THE_FACADE,
+      outOfOrder(`^(@/|${UP})(features/)?${after(APP_ORDER, name)}/`),
+    ]),
+  ),
   { files: ['apps/mobile/{app,src}/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
   {
     files: TESTS,

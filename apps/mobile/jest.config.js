@@ -28,6 +28,7 @@ function project(platform) {
     resolver: '<rootDir>/phone-tests/support/resolver.js',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      '^@mailsearch/testkit/(.*)$': '<rootDir>/../../packages/testkit/src/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

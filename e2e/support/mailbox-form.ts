@@ -1,4 +1,4 @@
-import type { ImapAccount } from '@mailsearch/core/imap/imap-source';
+import type { ImapAccount } from '@mailsearch/core/internals';
 import { expect, type Page } from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) =>

@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { readRawMail } from '@mailsearch/core/mail/read-raw-mail';
-import type { MailContent } from '@mailsearch/core/model';
+import type { MailContent } from '@mailsearch/core';
+import { readRawMail } from '@mailsearch/core/internals';
 import { mailContent } from '@mailsearch/testkit/mail-index';
 
 export interface LabelledQuestion {

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { findDates } from '@mailsearch/core/dates/find-dates';
+import { findDates } from '@mailsearch/core/internals';
 import { readJsonLines } from './data-sets';
 
 interface Label {

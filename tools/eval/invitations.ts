@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DayRange } from '@mailsearch/core';
-import { readRawMail } from '@mailsearch/core/mail/read-raw-mail';
-import { scheduleFor } from '@mailsearch/core/schedule/schedule';
+import { readRawMail, scheduleFor } from '@mailsearch/core/internals';
 import { openMailIndex } from '@mailsearch/testkit/mail-index';
 
 interface Expected extends DayRange {

@@ -1,4 +1,4 @@
-import { STOP_WORDS } from '@mailsearch/core/text/stop-words';
+import { STOP_WORDS } from '@mailsearch/core/internals';
 import Sqlite from 'better-sqlite3';
 
 export interface PlainMessage {

@@ -1,7 +1,4 @@
-import { findDates } from '@mailsearch/core/dates/find-dates';
-import { readRawMail } from '@mailsearch/core/mail/read-raw-mail';
-import { readQuestion } from '@mailsearch/core/search/question/question';
-import { tokenize } from '@mailsearch/core/text/tokenize';
+import { findDates, readQuestion, readRawMail, tokenize } from '@mailsearch/core/internals';
 
 export interface Samples {
   /** Each message's bytes, a character for each. */

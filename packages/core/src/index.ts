@@ -34,4 +34,3 @@ export { dayOf } from './dates/days';
 export type { Story } from './store/browse';
 export { foldResults, type Fold } from './search/present/folds';
 export { markMessage } from './search/present/marks';
-export { guardSocket } from './socket-guard';

@@ -1,11 +1,13 @@
 // The browser preview loads this file too, so it imports nothing from Node.
 import type { Message } from '@mailsearch/core';
-import { readInsight } from '@mailsearch/core/insight/read-insight';
-import { BLANK_MAIL } from '@mailsearch/core/mail/blank-mail';
-import { focusOn } from '@mailsearch/core/search/question/focus-on';
-import { snippetOf } from '@mailsearch/core/search/present/snippet';
-import { readQuestion } from '@mailsearch/core/search/question/question';
-import { lineAround } from '@mailsearch/core/text/lines';
+import {
+  BLANK_MAIL,
+  focusOn,
+  lineAround,
+  readInsight,
+  readQuestion,
+  snippetOf,
+} from '@mailsearch/core/internals';
 
 const MAX_QUOTE_LENGTH = 240;
 const MAIL = /<mail id="(\w+)">\n([^]*?)\n\n([^<]*)\n<\/mail>/g;

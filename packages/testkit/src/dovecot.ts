@@ -1,4 +1,4 @@
-import type { ImapAccount } from '@mailsearch/core/imap/imap-source';
+import type { ImapAccount } from '@mailsearch/core/internals';
 import type { OpenSocket } from '@mailsearch/core/ports';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';

@@ -1,4 +1,4 @@
-import type { MimePart } from '@mailsearch/core/mail/mime-part';
+import type { MimePart } from '@mailsearch/core/internals';
 
 /** Writes an IMAP string. All text here has one character per byte. */
 export type WriteString = (text: string) => string;

@@ -1,5 +1,4 @@
-import { encodeFolderName } from '@mailsearch/core/imap/folder-name';
-import { describeRawMail } from '@mailsearch/core/mail/raw-structure';
+import { describeRawMail, encodeFolderName } from '@mailsearch/core/internals';
 import type { FakeFaults } from './fake-imap-faults';
 import { asLiteral, asQuoted, formatInternalDate, formatStructure } from './fake-imap-format';
 import type { DatedMail } from './test-mailbox';

@@ -1,4 +1,4 @@
-import type { ImapAccount } from '@mailsearch/core/imap/imap-source';
+import type { ImapAccount } from '@mailsearch/core/internals';
 import { SocketError, type OpenSocket } from '@mailsearch/core/ports';
 import { testCertificates, type ServerCertificate } from './certificates';
 import { serveFakeConnection } from './fake-imap-connection';

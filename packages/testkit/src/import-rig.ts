@@ -1,5 +1,5 @@
 import type { Archive, Database, ImportEvent, MailboxSettings, Ports } from '@mailsearch/core';
-import type { ImapAccount } from '@mailsearch/core/imap/imap-source';
+import type { ImapAccount } from '@mailsearch/core/internals';
 import { composeMail } from './compose-mail';
 import { createMemorySecrets, type MemorySecrets } from './memory-secrets';
 import { openNodeDatabase } from './node-database';

@@ -1,12 +1,16 @@
-import { personOf } from '@mailsearch/core';
-import { BLANK_MAIL } from '@mailsearch/core/mail/blank-mail';
-import type { MailContent } from '@mailsearch/core/model';
-import { scheduleFor } from '@mailsearch/core/schedule/schedule';
-import { createMailSearch, type MailSearch } from '@mailsearch/core/search/mail-search';
-import { ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from '@mailsearch/core/store/mailboxes';
-import { insertMessages, prepareMessages } from '@mailsearch/core/store/messages';
-import { openStore } from '@mailsearch/core/store/open-store';
-import type { Store } from '@mailsearch/core/store/store';
+import { personOf, type MailContent } from '@mailsearch/core';
+import {
+  BLANK_MAIL,
+  createMailSearch,
+  ensureUnsyncedMailbox,
+  insertMessages,
+  LOCAL_MAILBOX_ID,
+  openStore,
+  prepareMessages,
+  scheduleFor,
+  type MailSearch,
+  type Store,
+} from '@mailsearch/core/internals';
 import { openNodeDatabase } from './node-database';
 
 export interface MailIndex {

@@ -1,4 +1,4 @@
-import { createImapSource } from '@mailsearch/core/imap/client';
+import { createImapSource } from '@mailsearch/core/internals';
 import dns from 'node:dns';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { testCertificates } from './certificates';

@@ -1,5 +1,4 @@
-import type { OpenSocket, SocketFailure } from '@mailsearch/core/ports';
-import { guardSocket } from '@mailsearch/core/socket-guard';
+import { guardSocket, type OpenSocket, type SocketFailure } from '@mailsearch/core/ports';
 import net from 'node:net';
 import tls from 'node:tls';
 

@@ -1,16 +1,21 @@
 import type { MailContent, SearchRequest } from '@mailsearch/core';
-import { createFinder, type Found } from '@mailsearch/core/search/find';
 import {
   COMMON_USES,
+  createFinder,
+  derive,
   FIELD_GROUPS,
+  FIELD_SHIFT,
+  FIELDS,
+  ONE_TERM,
+  readMessages,
+  readSummaries,
+  type Field,
+  type Found,
   type IndexReader,
   type Lookup,
   type Postings,
-} from '@mailsearch/core/search/retrieve/index-reader';
-import { derive } from '@mailsearch/core/store/derive';
-import { readMessages, readSummaries } from '@mailsearch/core/store/message-reads';
-import { FIELD_SHIFT, FIELDS, ONE_TERM, type Field } from '@mailsearch/core/store/postings';
-import type { Store } from '@mailsearch/core/store/store';
+  type Store,
+} from '@mailsearch/core/internals';
 
 interface ScannedMail {
   serial: number;

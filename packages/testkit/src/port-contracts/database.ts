@@ -1,6 +1,5 @@
+import { isStorageFull, openStore, queueDatabase } from '@mailsearch/core/internals';
 import type { Database } from '@mailsearch/core/ports';
-import { openStore } from '@mailsearch/core/store/open-store';
-import { queueDatabase, isStorageFull } from '@mailsearch/core/store/store';
 import assert from 'node:assert/strict';
 import { assertSame, type Contract } from './contract';
 

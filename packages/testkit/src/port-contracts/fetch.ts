@@ -1,4 +1,4 @@
-import { createServerClient } from '@mailsearch/core/settings/server-client';
+import { createServerClient } from '@mailsearch/core/internals';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
