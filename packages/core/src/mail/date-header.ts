@@ -16,14 +16,14 @@ const YEAR_FIRST = /(\d{4})[/-](\d{1,2})[/-](\d{1,2})/;
 const TIME =
   /(\d{1,2}):(\d{1,2})(?::(\d{1,2})(?:\.\d+)?)? *([ap]m\b)? *(?:(?:gmt|utc)? *([+-])(\d{1,2}?):?(\d\d)\b|\(?([a-z]+))?/;
 
-export interface WrittenDate {
+export interface HeaderDate {
   moment: Date;
   /** Minutes east of UTC; null if it names no known zone, and then it is read as UTC. */
   offset: number | null;
 }
 
 /** Reads a Date header or INTERNALDATE, which Hermes's `Date` cannot. */
-export function parseDateHeader(header: string): WrittenDate | null {
+export function parseDateHeader(header: string): HeaderDate | null {
   const text = header.slice(0, MAX_LENGTH).toLowerCase();
   const [year = 0, month = 0, day = 0] = readDay(text);
   if (month < 1 || month > 12) return null;

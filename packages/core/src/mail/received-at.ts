@@ -7,7 +7,7 @@ export function isUnset(date: Date): boolean {
 }
 
 /** What the importer knows of a message's arrival. */
-export interface Arrival {
+export interface Receipt {
   now: Date;
   /** A time at which the message was not yet in its folder, if it is known to be newly delivered. */
   deliveredAfter?: string | null;
@@ -21,7 +21,7 @@ export interface Arrival {
 export function chooseReceivedAt(
   internalDate: string | null,
   sent: Date | undefined,
-  { now, deliveredAfter }: Arrival,
+  { now, deliveredAfter }: Receipt,
 ): string {
   if (internalDate === null) return (sent ?? now).toISOString();
   if (!sent || isUnset(sent)) return internalDate;

@@ -8,7 +8,7 @@ import { MAX_MESSAGE_BYTES } from './limits';
 import { charsetOf, isForwarded, type MimePart, type SectionRequest } from './mime-part';
 import { readPartText } from './part-text';
 import { partHeaderSection, textSection, type DescribedOutline } from './plan';
-import { chooseReceivedAt, type Arrival } from './received-at';
+import { chooseReceivedAt, type Receipt } from './received-at';
 import { cutToLimit } from './stored-text';
 import { isStub } from './stub-text';
 import { findLock } from './text-lock';
@@ -52,7 +52,7 @@ export class SectionReader {
   }
 
   /** `fallbacks` is what `findFallbacks` gave. */
-  async readContent(fallbacks: MimePart[], arrival: Arrival): Promise<MailContent> {
+  async readContent(fallbacks: MimePart[], arrival: Receipt): Promise<MailContent> {
     const { outline, layout } = this;
     const header = readHeader(this.fetched.get(HEADER_SECTION)?.bytes ?? NOTHING, this.charset);
     const sent = parseDateHeader(header.date);

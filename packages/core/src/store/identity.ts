@@ -36,7 +36,7 @@ export interface Identified {
   fingerprint: number;
 }
 
-export interface HeldMail {
+export interface Original {
   serial: number;
   /** When it arrived. */
   time: number;
@@ -44,7 +44,7 @@ export interface HeldMail {
   readBySchema3: boolean;
 }
 
-interface HeldRow extends Omit<HeldMail, 'readBySchema3'> {
+interface HeldRow extends Omit<Original, 'readBySchema3'> {
   index: number;
   readBySchema3: number;
 }
@@ -81,7 +81,7 @@ const LOOKALIKE = `serial IN (SELECT serial FROM (
   WHERE header IS NULL AND received_at = arrival AND +message_id_header IS NULL
   LIMIT ${MAX_LOOKALIKES}) WHERE read_by_schema_3)`;
 
-function toHeld(row: HeldRow): HeldMail {
+function toHeld(row: HeldRow): Original {
   return { ...row, readBySchema3: row.readBySchema3 === 1 };
 }
 
@@ -90,10 +90,10 @@ export async function findSame(
   sql: Sql,
   mails: readonly Identified[],
   atSameTime = false,
-): Promise<HeldMail[][]> {
+): Promise<Original[][]> {
   const same = `message_id_header IS header AND fingerprint = print
     AND (+received_at = arrival OR (header NOT NULL AND ${!atSameTime}))`;
-  const found = mails.map((): HeldMail[] => []);
+  const found = mails.map((): Original[] => []);
   for (const row of await lookUp(sql, mails, same)) found[row.index]?.push(toHeld(row));
   return found;
 }
@@ -127,14 +127,14 @@ export async function findReadAnew(
   sql: Sql,
   mails: readonly Identified[],
   taken: ReadonlySet<number | undefined>,
-): Promise<(HeldMail | undefined)[]> {
+): Promise<(Original | undefined)[]> {
   if (mails.length === 0) return [];
   const rows = (await lookUp(sql, mails, LOOKALIKE)).filter(({ serial }) => !taken.has(serial));
   const unclaimed = await readContents(
     sql,
     rows.map(({ serial }) => serial),
   );
-  const found = mails.map((): HeldMail | undefined => undefined);
+  const found = mails.map((): Original | undefined => undefined);
   for (const row of rows) {
     const held = unclaimed.get(row.serial);
     if (found[row.index] || !held || !isReadAnew(held, mails[row.index]!.content)) continue;

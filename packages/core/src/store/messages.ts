@@ -12,7 +12,7 @@ import {
   type DerivedMail,
   type NumberedMail,
 } from './derive';
-import { findReadAnew, findSame, fingerprintOf, type HeldMail, type Identified } from './identity';
+import { findReadAnew, findSame, fingerprintOf, type Original, type Identified } from './identity';
 import { insertRows } from './insert-rows';
 import { LAST_SERIAL, readContents } from './message-reads';
 import { addPlaces, LISTED, type NewPlace } from './places';
@@ -138,7 +138,7 @@ export async function rewriteMails(
 async function findHeld(
   sql: Sql,
   messages: readonly Identified[],
-): Promise<(HeldMail | undefined)[]> {
+): Promise<(Original | undefined)[]> {
   const same = (await findSame(sql, messages)).map(([first]) => first);
   const taken = new Set(same.map((held) => held?.serial));
   const others = messages.filter((_message, index) => !same[index]);
@@ -166,7 +166,7 @@ async function insertMails(sql: Sql, mails: readonly NewMail[]): Promise<void> {
 async function placeMessages(
   sql: Sql,
   messages: readonly PreparedMessage[],
-  held: readonly (HeldMail | undefined)[],
+  held: readonly (Original | undefined)[],
 ): Promise<StoredMessage[]> {
   const [last] = await sql.query<{ serial: number }>(`SELECT ${LAST_SERIAL} AS serial`);
   const added: NewMail[] = [];

@@ -69,7 +69,7 @@ function asText(value: unknown): string {
 }
 
 /** Every time in the properties of this name. A period gives its start. */
-export function timesOf([, properties]: Component, name: string): CalendarTime[] {
+export function readTimes([, properties]: Component, name: string): CalendarTime[] {
   return properties
     .filter((property) => property[0] === name)
     .flatMap(([, { tzid }, , ...values]) => values.flatMap((it) => readTime(it, tzid) ?? []));

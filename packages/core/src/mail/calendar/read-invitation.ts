@@ -8,7 +8,7 @@ import {
   DAY_MS,
   parseCalendar,
   textOf,
-  timesOf,
+  readTimes,
   type Component,
   type Ical,
 } from './components';
@@ -72,7 +72,7 @@ export async function readInvitation(
     const head = joined([titleLine, timeLine, place && `${wording.where}: ${place}`], '\n');
     if (heads.length === 0 && timeLine) {
       const start = titleLine ? titleLine.length + 1 : 0;
-      const [occurrence] = timesOf(event, 'recurrence-id');
+      const [occurrence] = readTimes(event, 'recurrence-id');
       invitation = {
         uid: toLine(textOf(event, 'uid')),
         sequence: Number(textOf(event, 'sequence')) || 0,
@@ -105,7 +105,7 @@ function groupEvents(calendar: Component): { event: Component; edits: Component[
 
 /** In milliseconds; 0 where the event gives none that can be true. */
 function durationOf(ical: Ical, event: Component, momentOf: MomentOf): number {
-  const [start, end] = ['dtstart', 'dtend'].map((name) => timesOf(event, name)[0]);
+  const [start, end] = ['dtstart', 'dtend'].map((name) => readTimes(event, name)[0]);
   const written = textOf(event, 'duration');
   let ms = 0;
   if (start && end) ms = placeTime(end, momentOf).ms - placeTime(start, momentOf).ms;

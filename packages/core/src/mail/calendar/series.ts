@@ -1,5 +1,5 @@
 import { MAX_STARTS } from '../limits';
-import { DAY_MS, textOf, timesOf, type CalendarTime, type Component } from './components';
+import { DAY_MS, textOf, readTimes, type CalendarTime, type Component } from './components';
 import { ruleOf, type Repeat, type Rule } from './repetition';
 import type { MomentOf } from './zones';
 
@@ -39,7 +39,7 @@ export function expandSeries(
   mailTime: number,
   { repeat, momentOf }: { repeat: Repeat; momentOf: MomentOf },
 ): Series {
-  const [first] = timesOf(event, 'dtstart');
+  const [first] = readTimes(event, 'dtstart');
   if (!first) return { starts: [], rule: null, isWhole: true };
   // A time without a zone among zoned ones is on the event's clock.
   const place = (time: CalendarTime): EventTime =>
@@ -48,7 +48,7 @@ export function expandSeries(
   const to = Math.max(mailTime, first.clock) + KEPT_AFTER_MS;
   const listed = (components: Component[], name: string): CalendarTime[] =>
     components
-      .flatMap((it) => timesOf(it, name))
+      .flatMap((it) => readTimes(it, name))
       .filter(({ clock }) => clock >= from - DAY_MS && clock <= to + DAY_MS)
       .slice(0, MAX_STARTS);
 

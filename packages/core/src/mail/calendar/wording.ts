@@ -5,7 +5,7 @@ import type { Rule } from './repetition';
 import type { EventTime, Series } from './series';
 
 /** The words around an invitation's own, in the language of its mail. */
-export interface Wording {
+export interface Phrasebook {
   cancelled: string;
   when: string;
   where: string;
@@ -15,7 +15,7 @@ export interface Wording {
 }
 
 const ENGLISH_UNITS = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month', YEARLY: 'year' };
-const ENGLISH: Wording = {
+const ENGLISH: Phrasebook = {
   cancelled: 'Cancelled',
   when: 'When',
   where: 'Where',
@@ -34,7 +34,7 @@ const JAPANESE_UNITS = {
   MONTHLY: ['毎月', 'か月'],
   YEARLY: ['毎年', '年'],
 };
-const JAPANESE: Wording = {
+const JAPANESE: Phrasebook = {
   cancelled: 'キャンセル',
   when: '日時',
   where: '場所',
@@ -48,7 +48,7 @@ const JAPANESE: Wording = {
 
 const JAPANESE_LETTER = new RegExp(`[${HIRAGANA}${KATAKANA}${HAN}]`);
 
-export function wordingFor(text: string): Wording {
+export function wordingFor(text: string): Phrasebook {
   return JAPANESE_LETTER.test(text) ? JAPANESE : ENGLISH;
 }
 
@@ -56,7 +56,7 @@ export function wordingFor(text: string): Wording {
 export function describeTimes(
   { starts, rule, isWhole }: Series,
   duration: number,
-  wording: Wording,
+  wording: Phrasebook,
 ): string {
   const [first] = starts;
   const last = starts[starts.length - 1];

@@ -3,7 +3,7 @@ import {
   childrenOf,
   DAY_MS,
   textOf,
-  timesOf,
+  readTimes,
   type CalendarTime,
   type ClockTime,
   type Component,
@@ -51,10 +51,10 @@ const MAX_OBSERVANCES = 200;
 /** Only the years asked for are worked out. ical.js would walk Outlook's rules from 1601. */
 function definedZone([, , components]: Component, repeat: Repeat): Offsets | null {
   const observances = components.slice(-MAX_OBSERVANCES).flatMap((component) => {
-    const [start] = timesOf(component, 'dtstart');
+    const [start] = readTimes(component, 'dtstart');
     const offset = readOffset(textOf(component, 'tzoffsetto'));
     if (!start || offset === null) return [];
-    const dates = timesOf(component, 'rdate').slice(-MAX_OBSERVANCES);
+    const dates = readTimes(component, 'rdate').slice(-MAX_OBSERVANCES);
     const clocks = [start, ...dates].map(({ clock }) => clock);
     return { start: start.clock, clocks, offset, rule: ruleOf(component) };
   });
