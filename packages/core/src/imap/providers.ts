@@ -11,8 +11,11 @@ export interface Provider {
   host: string;
   /** The forms of the address that it takes as a user name, in the order to try. */
   userNames?: readonly ('address' | 'localPart')[];
-  /** A password that it generates, which holds no space; or IMAP turned on in its settings. */
-  needs?: 'appPassword' | 'imapSwitch';
+  /**
+   * A password that it generates, which holds no space; IMAP turned on in its settings; or a user
+   * name and password that it issues for mail apps.
+   */
+  needs?: 'appPassword' | 'imapSwitch' | 'issuedLogin';
   /** With its own page for doing that. */
   guide?: { id: GuideId; url: string };
 }
@@ -20,6 +23,11 @@ export interface Provider {
 /** `name.com`, `name.fr`, `name.co.uk` and `name.com.au`. */
 function inAnyCountry(name: string): RegExp {
   return new RegExp(`^${name}\\.(?:com|(?:com?\\.)?[a-z]{2})$`);
+}
+
+/** The domain, and those that members get under it, such as `blue.ocn.ne.jp`. */
+function withSubdomains(domain: string): RegExp {
+  return new RegExp(`(?:^|\\.)${domain.replace(/\./g, '\\.')}$`);
 }
 
 /** The first that has the domain counts. */
@@ -132,6 +140,17 @@ const PROVIDERS: readonly Provider[] = [
     domains: ['i.softbank.jp'],
     host: 'imap.softbank.jp',
     userNames: ['localPart', 'address'],
+  },
+  { name: 'SoftBank', domains: ['softbank.ne.jp'], host: 'imap.softbank.ne.jp' },
+  { name: 'docomo', domains: ['docomo.ne.jp'], host: 'imap.spmode.ne.jp', needs: 'issuedLogin' },
+  { name: 'OCN', domains: [withSubdomains('ocn.ne.jp')], host: 'imap.ocn.ne.jp' },
+  { name: 'BIGLOBE', domains: [withSubdomains('biglobe.ne.jp')], host: 'mail.biglobe.ne.jp' },
+  { name: '@nifty', domains: ['nifty.com'], host: 'imap.nifty.com', needs: 'imapSwitch' },
+  {
+    name: 'So-net',
+    domains: [withSubdomains('so-net.ne.jp')],
+    host: 'imap.so-net.ne.jp',
+    needs: 'imapSwitch',
   },
   {
     name: 'mopera U',

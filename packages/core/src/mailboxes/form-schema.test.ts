@@ -167,6 +167,12 @@ describe('presets', () => {
     ['fastmail.fm', 'imap.fastmail.com'],
     ['btinternet.com', 'mail.btinternet.com'],
     ['i.softbank.jp', 'imap.softbank.jp'],
+    ['docomo.ne.jp', 'imap.spmode.ne.jp'],
+    ['ocn.ne.jp', 'imap.ocn.ne.jp'],
+    ['blue.ocn.ne.jp', 'imap.ocn.ne.jp'],
+    ['mua.biglobe.ne.jp', 'mail.biglobe.ne.jp'],
+    ['notocn.ne.jp', undefined],
+    ['ocn-ne.jp', undefined],
     ['yahoo.jp', undefined],
     ['yahoo.ne.jp', undefined],
     ['yahoo.example.com', undefined],
@@ -218,6 +224,7 @@ it.each([
   [{ email: 'owner@icloud.com', userName: 'owner' }, 'appPassword'],
   [{ email: 'owner@yahoo.co.jp' }, 'imapSwitch'],
   [{ host: 'imap.gmail.com' }, 'appPassword'],
+  [{ email: 'owner@docomo.ne.jp', userName: 'id' }, 'issuedLogin'],
   [{ email: 'owner@comcast.net' }, 'providerRules'],
 ])('explains a refused login with %j as %s', (changes, hint) => {
   expect(loginHint(clean(changes))).toBe(hint);

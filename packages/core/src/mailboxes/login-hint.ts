@@ -9,6 +9,7 @@ export type LoginHint =
   | 'userNameNeeded'
   | 'appPassword'
   | 'imapSwitch'
+  | 'issuedLogin'
   | 'providerRules';
 
 export type TriedLogin = Pick<MailboxSettings, 'email' | 'host'> & {
@@ -20,6 +21,7 @@ export type TriedLogin = Pick<MailboxSettings, 'email' | 'host'> & {
 export function loginHint({ email, host, userName, password = '' }: TriedLogin): LoginHint {
   const provider = providerOf(email, host);
   if (password !== password.trim()) return 'spaceInPassword';
+  if (provider?.needs === 'issuedLogin') return 'issuedLogin';
   const isUsualName =
     provider?.userNames?.includes('localPart') && email.startsWith(`${userName}@`);
   if (userName && userName !== email && !isUsualName) {

@@ -51,7 +51,7 @@ export function AddMailboxScreen(): ReactElement {
     }
     form.setAddress(address);
     form.api.clearErrors();
-    focus.setServerOpen(!form.hostIsPreset);
+    focus.setServerOpen(!form.serverIsComplete);
     setStep('password');
   }
 

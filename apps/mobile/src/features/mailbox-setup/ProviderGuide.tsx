@@ -18,7 +18,7 @@ const STEPS = ['first', 'second', 'third'] as const;
 export function ProviderGuide({ provider }: { provider: Provider | null }): ReactElement {
   const { t } = useTranslation();
   if (!provider?.guide) {
-    const note = provider?.needs === 'imapSwitch' ? 'imapSwitch' : 'unknown';
+    const note = provider?.needs && provider.needs !== 'appPassword' ? provider.needs : 'unknown';
     return (
       <Banner icon={KeyRound} message={t(`providers.${note}`, { provider: provider?.name })} />
     );

@@ -17,9 +17,9 @@ export interface FieldFocus {
   show(place: Place): void;
 }
 
-export function useFieldFocus({ api, hostIsPreset }: MailboxForm): FieldFocus {
+export function useFieldFocus({ api, serverIsComplete }: MailboxForm): FieldFocus {
   const scrollRef = useRef<ScrollView>(null);
-  const [serverOpen, setServerOpen] = useState(!hostIsPreset);
+  const [serverOpen, setServerOpen] = useState(!serverIsComplete);
   const [target, setTarget] = useState<FieldFocus['target']>(null);
   const { setFocus } = api;
 

@@ -33,6 +33,8 @@ export interface MailboxForm {
   host: string;
   provider: Provider | null;
   hostIsPreset: boolean;
+  /** Whether a preset leaves nothing to type under Server and folders. */
+  serverIsComplete: boolean;
   isGmail: boolean;
   hasChanges: boolean;
   /** A folder's name that is typed but not yet a chip. */
@@ -69,6 +71,8 @@ export function useMailboxForm(edited?: StoredMailbox): MailboxForm {
   const byDomain = useRef(new Map<string, MailboxFormValues>());
   const email = cleanAddress(values.email);
   const { host } = cleanHost(values.host);
+  const provider = providerOf(email, host);
+  const hostIsPreset = host === providerOf(email)?.host;
   const choice: FolderChoice = {
     folders: values.folders,
     isGmail: isGmail({ email, host }),
@@ -91,8 +95,9 @@ export function useMailboxForm(edited?: StoredMailbox): MailboxForm {
     api,
     values,
     host,
-    provider: providerOf(email, host),
-    hostIsPreset: host === providerOf(email)?.host,
+    provider,
+    hostIsPreset,
+    serverIsComplete: hostIsPreset && provider?.needs !== 'issuedLogin',
     isGmail: choice.isGmail,
     hasChanges: api.formState.isDirty || folderDraft !== '',
     folderDraft,

@@ -67,6 +67,8 @@ const loginHint: Record<LoginHint, string> = {
   appPassword: '{{provider}} needs an app password, not your usual one. Check the address too.',
   imapSwitch:
     '{{provider}} also refuses the right password while IMAP access is off. Turn it on in your mail settings on the web.',
+  issuedLogin:
+    '{{provider}} takes only the IMAP user name and password from its mail settings. The user name goes under Server and folders.',
   providerRules:
     'Check the password and the address. {{provider}} may need a password made for mail apps, or access for them turned on.',
 };

@@ -5,6 +5,8 @@ export const providers = {
     'Some providers need an app password: one made just for this app, in your account’s security settings. If yours has none, use your usual password.',
   imapSwitch:
     'First turn on IMAP access in your {{provider}} settings on the web. Some plans have none.',
+  issuedLogin:
+    'First get an IMAP user name and password from your {{provider}} mail settings. Enter the password above, and the user name below.',
   cannotOpen: 'The page did not open. You can find it at {{url}}',
   gmail: {
     title: 'Get an app password from Google',

@@ -69,6 +69,8 @@ const loginHint: typeof english.loginHint = {
     '{{provider}}では、普段のパスワードではなくアプリパスワードが必要です。アドレスもお確かめください。',
   imapSwitch:
     '{{provider}}は、IMAPが無効のままだと正しいパスワードも受け付けません。ウェブ版のメールの設定でIMAPを有効にしてください。',
+  issuedLogin:
+    '{{provider}}では、メール設定に表示されるIMAP用のIDとパスワードを使います。IDは「サーバーとフォルダ」のユーザー名に入力してください。',
   providerRules:
     'パスワードとアドレスをお確かめください。{{provider}}では、メールアプリ用のパスワードや利用の許可が必要な場合があります。',
 };

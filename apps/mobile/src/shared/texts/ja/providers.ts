@@ -7,6 +7,8 @@ export const providers: typeof english = {
     'プロバイダによっては、アカウントのセキュリティ設定で作るアプリ専用のパスワードが必要です。その仕組みがなければ、普段のパスワードを入力してください。',
   imapSwitch:
     '先に、ウェブ版の{{provider}}の設定でIMAPを有効にしてください。プランによっては使えません。',
+  issuedLogin:
+    '先に、{{provider}}のメール設定でIMAP用のIDとパスワードを確認してください。パスワードは上の欄に、IDは下のユーザー名に入力します。',
   cannotOpen: 'ページを開けませんでした。{{url}} をご覧ください。',
   gmail: {
     title: 'Googleでアプリパスワードを作る',
