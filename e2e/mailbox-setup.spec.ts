@@ -13,6 +13,7 @@ for (const prefix of ['', 'INBOX.']) {
     test.use({ folderPrefix: prefix });
     test.beforeEach(({ dovecot }) => {
       dovecot.deliver([mailAbout('canoe')]);
+      dovecot.deliver([], { folder: `${prefix}Sent` });
       dovecot.deliver([mailAbout('teapot')], { folder: `${prefix}Sent Messages` });
       dovecot.deliver([mailAbout('lantern')], { folder: `${prefix}Archive` });
     });
@@ -142,10 +143,24 @@ test('the offer says when a folder is missing, and can be closed for good', asyn
 }) => {
   await addMailbox(page, fakeImap.account);
   await button(page, 'Add Archive').click();
-  await expect(page.getByText('The server has none under the usual names')).toBeVisible();
+  await expect(page.getByText('The server has none under the usual names')).toContainText(
+    /The server said: “.*Unknown mailbox/,
+  );
   await expect(button(page, 'Add Archive')).toHaveCount(0);
   await button(page.getByTestId('folder-offer'), 'Close').click();
   await expect(page.getByTestId('folder-offer')).toHaveCount(0);
+});
+
+test("docomo's form asks for the user name that it issues", async ({ page, network }) => {
+  const docomo = createFakeImap({ userName: 'id12345', folders: { INBOX: [mailAbout('canoe')] } });
+  network.hosts['imap.spmode.ne.jp'] = docomo.openSocket;
+  await enterAddress(page, 'kai@docomo.ne.jp');
+  await field(page, 'App password').fill(docomo.login.password);
+  await button(page, 'Import mail').click();
+  await expect(page.getByRole('alert')).toContainText('docomo takes only the IMAP user name');
+  await field(page, 'User name (optional)').fill('id12345');
+  await button(page, 'Import mail').click();
+  await expectFound(page, 'canoe');
 });
 
 test('a sheet takes no tap while it opens', async ({ page, fakeImap }) => {

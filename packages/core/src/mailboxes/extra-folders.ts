@@ -5,6 +5,9 @@ import { cleanFolders } from './clean-input';
 export const EXTRA_FOLDERS = ['sent', 'archive'] as const;
 export type ExtraFolder = (typeof EXTRA_FOLDERS)[number];
 
+/** What a tap adds. Saving turns it into the server's own name. */
+export const EXTRA_NAMES: Record<ExtraFolder, string> = { sent: 'Sent', archive: 'Archive' };
+
 const ROLES: Record<ExtraFolder, (FolderRole | null)[]> = {
   sent: ['sent'],
   archive: ['archive', 'allMail'],
@@ -29,14 +32,13 @@ export function hasExtra(choice: Omit<FolderChoice, 'holdsInbox'>, extra: ExtraF
 }
 
 /**
- * Adds a name that saving turns into the server's own. All Mail takes the place of an inbox that
- * was never imported, which saves downloading it twice. Imported mail is never given up for it.
+ * All Mail takes the place of an inbox that was never imported, which saves downloading it twice.
+ * Imported mail is never given up for it.
  */
 export function withExtra(choice: FolderChoice, extra: ExtraFolder): string[] {
   const { folders, isGmail, holdsInbox } = choice;
   if (hasExtra(choice, extra)) return folders;
-  if (extra === 'sent') return [...folders, 'Sent'];
-  if (!isGmail) return [...folders, 'Archive'];
+  if (extra === 'sent' || !isGmail) return [...folders, EXTRA_NAMES[extra]];
   return [...folders.filter((folder) => holdsInbox || folder !== INBOX), 'All Mail'];
 }
 

@@ -52,6 +52,19 @@ it('takes an exact name as it is, and otherwise prefers a folder that holds mail
   ]);
 });
 
+it.each([
+  ['Sent', { Sent: [], 'Sent Items': [], 'Sent Messages': MAIL }, ['Sent', 'Sent Messages']],
+  ['Archive', { Archive: [], アーカイブ: MAIL }, ['Archive', 'アーカイブ']],
+  ['Sent', { Sent: [], 'Sent Items': [] }, ['Sent']],
+  ['Sent', { Sent: MAIL, 'Sent Items': MAIL }, ['Sent']],
+  ['Sent Items', { Sent: MAIL, 'Sent Items': [] }, ['Sent Items']],
+])(
+  'adds the folder in use only to an empty one that a tap names (%#)',
+  async (typed, folders, names) => {
+    expect((await find([typed], folders)).names).toEqual(names);
+  },
+);
+
 it('keeps to the folder that a name meant before, and names it once', async () => {
   const folders = { 'INBOX.Sent': MAIL, 'INBOX.Sent Messages': MAIL };
   const held = ['INBOX.Sent Messages'];
@@ -61,6 +74,12 @@ it('keeps to the folder that a name meant before, and names it once', async () =
 it("prefers Gmail's own folder to a label that a mail program left", async () => {
   const folders = { 'Sent Messages': MAIL, '[Gmail]/Enviados': MAIL };
   expect((await find(['Sent'], folders, { isGmail: true })).names).toEqual(['[Gmail]/Enviados']);
+  const labels = { ...folders, Sent: MAIL, Archive: [], '[Gmail]/All Mail': MAIL };
+  expect((await find(['Sent', 'Archive'], labels, { isGmail: true })).names).toEqual([
+    'Sent',
+    '[Gmail]/Enviados',
+    'Archive',
+  ]);
 });
 
 it('never takes a main folder for one inside another, and says how the server refused', async () => {

@@ -5,8 +5,10 @@ import {
   INBOX_PREFIXES,
   mainFolderRole,
   withPrefixes,
+  type FolderRole,
 } from '../folder-roles';
 import { ImapError, type FolderState, type ImapSource } from '../imap/imap-source';
+import { EXTRA_FOLDERS, EXTRA_NAMES } from './extra-folders';
 
 /** Each name that is tried costs a round trip; this ends the guessing at a long list of wrong ones. */
 export const MAX_GUESSES = 300;
@@ -26,6 +28,11 @@ export interface FoundFolders {
   refusal: ImapError | null;
 }
 
+interface Sought {
+  inUse?: string;
+  empty?: string;
+}
+
 /** As typed, then in the other usual letter cases and widths. */
 function spellings(typed: string): string[] {
   const narrow = typed.normalize('NFKC');
@@ -39,6 +46,10 @@ function spellings(typed: string): string[] {
 function interleave(lists: readonly string[][]): string[] {
   const length = Math.max(...lists.map((list) => list.length));
   return Array.from({ length }, (_, rank) => lists.flatMap((list) => list[rank] ?? [])).flat();
+}
+
+function gmailNames(role: FolderRole): string[] {
+  return GMAIL_PREFIXES.flatMap((prefix) => withPrefixes(FOLDER_NAMES[role].gmail, [prefix]));
 }
 
 /** What the server may call the folder that a mail app shows as `typed`, the likeliest first. */
@@ -55,11 +66,21 @@ function guesses(typed: string, isGmail: boolean): string[] {
 
   const common = withPrefixes(FOLDER_NAMES[role].common, ['', ...INBOX_PREFIXES]);
   // Gmail archives to All Mail.
-  const { gmail } = FOLDER_NAMES[role === 'archive' ? 'allMail' : role];
-  const gmails = GMAIL_PREFIXES.flatMap((prefix) => withPrefixes(gmail, [prefix]));
+  const gmails = gmailNames(role === 'archive' ? 'allMail' : role);
   // Other mail programs leave labels such as Sent Messages behind on Gmail.
   if (isGmail) return [...gmails, ...common, ...own];
   return [...own.slice(0, 3), ...interleave([common, gmails]), ...own];
+}
+
+/**
+ * Where the mail may be although the name that a tap adds does open: servers come with a Sent that
+ * the owner's mail app passes over, and on Gmail it is only a label.
+ */
+function rivals(typed: string, state: FolderState, isGmail: boolean): readonly string[] {
+  const role = EXTRA_FOLDERS.find((extra) => EXTRA_NAMES[extra] === typed);
+  if (!role) return [];
+  if (isGmail) return gmailNames(role);
+  return state.messageCount === 0 ? FOLDER_NAMES[role].common : [];
 }
 
 /** Opens a folder, or gives the server's refusal to. Only the end of the session is thrown. */
@@ -83,34 +104,41 @@ export async function findFolders(
   const found: FoundFolders = { names: [], missing: [], refusal: null };
   let guessesLeft = MAX_GUESSES;
 
-  /** A server often has an empty Sent beside the one in use, so one with mail is preferred. */
-  async function guess(name: string): Promise<string | undefined> {
-    const others = [...new Set(guesses(name, isGmail))].filter((other) => other !== name);
+  /** The first of the other names that holds mail, or else the first that opens. */
+  async function seek(name: string, names: readonly string[]): Promise<Sought> {
+    const others = [...new Set(names)].filter((other) => other !== name);
     // The same typed name must keep meaning the same folder.
     const known = others.find((other) => held.includes(other) || other === INBOX);
-    if (known) return known;
+    if (known) return { inUse: known };
     let empty: string | undefined;
     for (const other of others) {
       if (guessesLeft-- <= 0) break;
       const state = await tryFolder(source, other);
       if (state instanceof ImapError) continue;
-      if (state.messageCount > 0) return other;
+      if (state.messageCount > 0) return { inUse: other };
       empty ??= other;
     }
-    return empty;
+    return { empty };
   }
 
-  for (const name of typed) {
-    const answer = held.includes(name) ? null : await tryFolder(source, name);
-    const refusal = answer instanceof ImapError ? answer : null;
-    // A folder that is only busy does exist, and no other may stand in for it.
-    const isMissing = refusal?.code === 'folderMissing';
-    const onServer = isMissing ? await guess(name) : undefined;
-    if (onServer === undefined) {
-      if (isMissing) found.missing.push(name);
-      found.refusal ??= refusal;
+  async function namesOf(name: string): Promise<string[]> {
+    if (held.includes(name)) return [name];
+    const answer = await tryFolder(source, name);
+    if (!(answer instanceof ImapError)) {
+      const { inUse } = await seek(name, rivals(name, answer, isGmail));
+      return inUse ? [name, inUse] : [name];
     }
-    if (!found.names.includes(onServer ?? name)) found.names.push(onServer ?? name);
+    // A folder that is only busy does exist, and no other may stand in for it.
+    if (answer.code === 'folderMissing') {
+      const { inUse, empty } = await seek(name, guesses(name, isGmail));
+      const onServer = inUse ?? empty;
+      if (onServer) return [onServer];
+      found.missing.push(name);
+    }
+    found.refusal ??= answer;
+    return [name];
   }
-  return found;
+
+  for (const name of typed) found.names.push(...(await namesOf(name)));
+  return { ...found, names: [...new Set(found.names)] };
 }
