@@ -15,9 +15,8 @@ const [HOME, WORK] = ['ann@home.example', 'ann@work.example'];
 const PASSWORD = 'k7Qx-v2Lm';
 const hostOf = (address: string) => `imap.${address.split('@')[1]}`;
 
-const test = base.extend<{ dovecot: Dovecot; prefix: string }>({
-  prefix: ['', { option: true }],
-  dovecot: async ({ network, prefix }, use) => {
+const test = base.extend<{ dovecot: Dovecot }>({
+  dovecot: async ({ network, folderPrefix: prefix }, use) => {
     const dovecot = await startDovecot({ users: { [HOME]: PASSWORD, [WORK]: PASSWORD }, prefix });
     for (const userName of [HOME, WORK]) {
       dovecot.deliver([mail({ subject: `Welcome, ${userName}` })], { userName });
@@ -100,7 +99,7 @@ test('an outage has one banner, which names a single mailbox and goes by itself'
 
 for (const prefix of ['', 'INBOX.'])
   test.describe(`with the prefix "${prefix}"`, () => {
-    test.use({ prefix });
+    test.use({ folderPrefix: prefix });
     const folder = `${prefix}Archive`;
 
     test('only mail that arrived is new, and its mark lasts until it is opened', async ({
@@ -137,6 +136,31 @@ for (const prefix of ['', 'INBOX.'])
       await expect(holdings(page)).toContainText('15 messages');
     });
   });
+
+test('mail that a search left out is said to be missing, and comes with the next pull', async ({
+  page,
+  dovecot,
+  network,
+}) => {
+  await page.goto('/');
+  await add(page, HOME, 1);
+  dovecot.deliver(notes(100));
+  network.hosts[hostOf(HOME)] = (_address, listener) =>
+    dovecot.openSocket(dovecot.account, {
+      onEnd: listener.onEnd,
+      onData(bytes) {
+        const text = Buffer.from(bytes).toString('latin1');
+        listener.onData(Buffer.from(text.replace(/^\* SEARCH[ \d]*/gm, '* SEARCH'), 'latin1'));
+      },
+    });
+  await pullDown(page);
+  await said(page, 'Some mail could not be imported');
+
+  connect(network, dovecot, HOME);
+  await pullDown(page);
+  await expect(holdings(page)).toContainText('101 messages');
+  await expect(banner(page)).toBeHidden();
+});
 
 test('refused passwords wait for the owner, who puts them right one at a time', async ({
   page,

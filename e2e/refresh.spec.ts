@@ -181,7 +181,7 @@ test('a refused login links to Edit Mailbox, and a busy server does not', async 
   await openWithNotes(page, fakeImap);
   fakeImap.faults = { loginReply: 'NO [UNAVAILABLE] Try later' };
   await pullDown(page);
-  await expect(banner(page)).toContainText('The mail server is busy');
+  await expect(banner(page)).toContainText(/The mail server is busy.*said: “.*Try later”/s);
   await expect(button(page, 'Edit Mailbox')).toBeHidden();
 
   fakeImap.faults = { loginReply: 'NO [AUTHENTICATIONFAILED] Invalid credentials' };
@@ -203,8 +203,11 @@ test('a missing folder is named, and a skipped message is counted and tried agai
     onCommand: (command) =>
       command.startsWith('EXAMINE') ? { reply: 'NO [NONEXISTENT] Gone' } : undefined,
   };
+  await page.clock.setSystemTime(new Date(WEDNESDAY).getTime() + 2.5 * 86_400_000);
   await pullDown(page);
-  await expect(banner(page)).toContainText('INBOX: The server has no such folder');
+  await expect(banner(page)).toContainText(/INBOX: The server has no such folder.*said: “.*Gone”/s);
+  await page.reload();
+  await expect(holdings(page)).toContainText('updated 2 days ago');
 
   fakeImap.faults = { vanishedUids: fakeImap.deliver([mail({ subject: 'Peas' })]) };
   await pullDown(page);

@@ -23,6 +23,7 @@ it('hides a password that crosses the length limit', () => {
 
 it('keeps other words, without control characters', () => {
   expect(present('[ALERT] App\x1b password needed ', 'apple')).toBe('[ALERT] App  password needed');
+  expect(present('No such: Tax (0.001 + 0.000 secs).', 'apple')).toBe('No such: Tax.');
   expect(present('No', '')).toBe('No');
   expect(present('', 'secret')).toBeNull();
 });

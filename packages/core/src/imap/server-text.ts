@@ -7,6 +7,8 @@ const HIDDEN = '•••';
 const TELLING_LENGTH = 6;
 // eslint-disable-next-line no-control-regex
 const CONTROLS = /[\0-\x1f\x7f]+/g;
+/** Dovecot ends its replies with the time that they took: `(0.001 + 0.000 secs)`. */
+const TIMING = / \([\d.+ ]+ secs\)/;
 
 /** How many of the password's characters `text` spells from `start` on, escaped or not. */
 function echoAt(text: string, start: number, password: string): { matched: number; end: number } {
@@ -37,5 +39,5 @@ export function presentServerText(bytes: string, password: string): string | nul
   // Enough that an echo which starts in the kept text is seen whole.
   const start = bytes.slice(0, 4 * IMAP_LIMITS.serverTextLength + 2 * IMAP_LIMITS.fieldBytes);
   const text = withoutPassword(utf8toStringLoose(latin1fromString(start)), password);
-  return text.replace(CONTROLS, ' ').trim() || null;
+  return text.replace(CONTROLS, ' ').replace(TIMING, '').trim() || null;
 }

@@ -11,7 +11,7 @@ import { notify } from '@/shared/notify';
 import { rereadLists } from '@/shared/query-client';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { EXTRA_ICONS } from './ServerSection';
-import { noteFailure } from './failure-note';
+import { noteFailure, withServerWords } from './failure-note';
 
 /** After an INBOX-only import, offers Sent and Archive until the owner answers. */
 export function FolderOffer(): ReactElement | null {
@@ -40,7 +40,7 @@ function Offer({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
         title: t('mailbox.offer.failed'),
         description:
           error instanceof MailboxError && error.code === 'folderMissing'
-            ? t('mailbox.offer.missing')
+            ? withServerWords(t, t('mailbox.offer.missing'), error.serverText)
             : noteFailure(t, error, mailbox).message,
       }),
     onSettled: () => void rereadLists(),

@@ -49,6 +49,11 @@ function likelyCause(
   return lacksAllMail ? t('mailbox.folders.allMailHidden') : null;
 }
 
+/** A sentence about a failure, and under it the server's own words, if it gave any. */
+export function withServerWords(t: TFunction, text: string, words: string | null): string {
+  return words ? `${text}\n${t('mailbox.serverSaid', { words })}` : text;
+}
+
 /** What to tell the owner about a failed login or save, and where. */
 export function noteFailure(t: TFunction, error: unknown, tried: TriedLogin): FailureNote {
   const failure = error instanceof MailboxError ? error : new MailboxError('unexpected');
@@ -60,7 +65,7 @@ export function noteFailure(t: TFunction, error: unknown, tried: TriedLogin): Fa
       names: failure.names.map((name) => t('mailbox.quoted', { name })).join(', '),
     }),
     likelyCause(t, failure, tried),
-    failure.serverText && t('mailbox.serverSaid', { words: failure.serverText }),
   ];
-  return { field: FIELDS[code] ?? 'root', message: lines.filter(Boolean).join('\n') };
+  const message = withServerWords(t, lines.filter(Boolean).join('\n'), failure.serverText);
+  return { field: FIELDS[code] ?? 'root', message };
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
+import { withServerWords } from '@/features/mailbox-setup/failure-note';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { useImportState } from '@/store/import-state';
 import {
@@ -53,7 +54,9 @@ export function ProblemBanners(): ReactElement {
 function OutageBanner({ problems, isTotal }: Outage): ReactElement {
   const { t } = useTranslation();
   const names = problems.map(({ email }) => email).join(t('refresh.comma'));
-  const causes = [...new Set(problems.map(({ code }) => t(`problem.${code}`)))];
+  const causes = new Set(
+    problems.map(({ code, serverText }) => withServerWords(t, t(`problem.${code}`), serverText)),
+  );
   return (
     <Banner
       tone="warning"
@@ -84,8 +87,8 @@ function TroubleBanner({
       onDismiss={isLockedOut ? undefined : () => dismiss(mailboxId)}
       testID="problem-banner"
     >
-      {problems.map(({ folder, code }) => {
-        const cause = t(`problem.${code}`);
+      {problems.map(({ folder, code, serverText }) => {
+        const cause = withServerWords(t, t(`problem.${code}`), serverText);
         return (
           <Text key={`${folder}/${code}`} variant="small">
             {folder ? t('refresh.inFolder', { folder, cause }) : cause}
