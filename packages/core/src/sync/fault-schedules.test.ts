@@ -30,6 +30,7 @@ const event = fc.record({
     'renumber',
     'drop',
     'pull',
+    'resume',
     'stop',
     'remove',
   ),
@@ -70,6 +71,8 @@ async function createWorld(isCapped) {
   /** Mail that the phone held when its server lost it, and that nothing has cleared since. */
   const kept = new Set();
   const vanished = new Set();
+  /** Mail that the mailbox has held without a mark. */
+  const old = new Set();
   let delivered = 0;
   let statementsLeft = Infinity;
   let onKill;
@@ -117,6 +120,7 @@ async function createWorld(isCapped) {
   async function addIfMissing() {
     setFaults({});
     if ((await app.count('mailbox')) > 0) return;
+    old.clear();
     const host = isCapped ? CAPPED_HOST : server.account.host;
     server.faults.onCommand = (command) => (command.includes('SEARCH') ? 'drop' : undefined);
     await (
@@ -181,6 +185,7 @@ async function createWorld(isCapped) {
       },
       drop: () => undefined,
       pull: () => started.push(app.importer.refresh()),
+      resume: () => started.push(app.importer.resume('unfinished')),
       stop: () => started.push(app.importer.stop()),
       remove() {
         kept.clear();
@@ -218,6 +223,16 @@ async function createWorld(isCapped) {
     await app.leaveRoom(100_000);
     expect(report?.problems.map(({ code }) => code) ?? []).not.toContain('unexpected');
     expect((await app.mailboxes.list()).map(({ status }) => status)).not.toContain('syncing');
+    await expectOldMailUnmarked();
+    if (report?.problems.length === 0 && !report.stopped) expect(report.waiting).toBe(0);
+  }
+
+  async function expectOldMailUnmarked() {
+    const mails = await disk.query(
+      'SELECT subject, serial IN new_mark AS isMarked FROM mail WHERE serial NOT IN leaving',
+    );
+    expect(mails.filter(({ subject, isMarked }) => isMarked && old.has(subject))).toEqual([]);
+    for (const { subject, isMarked } of mails) if (!isMarked) old.add(subject);
   }
 
   const takeOffer = (id) => app.importer.answerOlderMail(id, true).then(() => id);
@@ -269,7 +284,7 @@ async function expectEachMessageOnce({ server, disk, vanished, kept, isCapped, a
 }
 
 it(
-  `loses, doubles and orphans nothing in ${SCHEDULES} fault schedules`,
+  `loses, doubles and orphans nothing, and calls no old mail new, in ${SCHEDULES} fault schedules`,
   { timeout: SCHEDULES * 3000 },
   () =>
     fc.assert(
