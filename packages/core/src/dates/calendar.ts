@@ -83,9 +83,9 @@ export function dayInMonth(
 }
 
 /** "The 20th": the next one, or the last one in a sentence about the past. */
-export function dayOfMonth(day: number, context: DateContext, span: Span): DateMeaning | null {
+export function dayOfMonth(day: number, context: DateContext, isPast: boolean): DateMeaning | null {
   const days = candidatesFor({ day }, context.today);
-  const serial = speaksOfThePast(context, span)
+  const serial = isPast
     ? days.filter((candidate) => candidate <= context.today).pop()
     : days.find((candidate) => candidate >= context.today);
   if (serial === undefined) return null;

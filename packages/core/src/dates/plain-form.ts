@@ -2,6 +2,7 @@ const VARIANTS =
   /[\t\u00a0\u0130\u2002-\u200a\u2010-\u2015\u2019\u202f\u2212\u3000\u301c\uff01-\uff5e]/g;
 /** Answered without a scan for most English mail, which is stored a byte a character. */
 const BEYOND_LATIN = /[\u0100-\uffff]/;
+export const JAPANESE = /[\u3041-\u9fff]/;
 const FULL_WIDTH_SHIFT = 0xfee0;
 
 function plainOf(variant: string): string {

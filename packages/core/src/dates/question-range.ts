@@ -1,10 +1,14 @@
-import type { DayRange, Span } from '../model';
+import dayjs from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat.js';
+import type { Day, DayRange, Span } from '../model';
 import { INVISIBLE } from '../text/characters';
 import { weekdayInWeek } from './calendar';
 import type { DateContext, DateMatch } from './date-match';
-import { dayOfSerial, type Serial } from './days';
+import { dayOf, dayOfSerial, type Serial } from './days';
 import { contextOf, readDates } from './read-dates';
 import { holds, shows, widenedBy } from './signs';
+
+dayjs.extend(customParseFormat);
 
 export interface QuestionRange {
   range: DayRange;
@@ -71,4 +75,16 @@ export function readRange(question: string, now: Date, locale?: string): Questio
     spans: spans.map((span) => restore(span, question)),
     isName: ranges.length === 0,
   };
+}
+
+const DIGIT_FORMATS = ['YYYY-M-D', 'YYYY-M', 'YYYY', 'YYYYMMDD'];
+
+/** The first day of a text that is all date, as in `after:2026/10`. Null for any other text. */
+export function firstDayOf(text: string, now: Date, locale?: string): Day | null {
+  const digits = text.replace(/[-/.年月](?:0(?=[1-9]))?/g, '-').replace(/[-日]$/, '');
+  const date = dayjs(digits, DIGIT_FORMATS, true);
+  if (date.isValid()) return dayOf(date.toDate());
+  const when = readRange(text, now, locale);
+  const isWhole = when?.spans[0]?.start === 0 && when.spans[0].end === text.length;
+  return isWhole ? when.range.from : null;
 }

@@ -18,7 +18,7 @@ import { dropLookAlikes } from './passes/look-alikes';
 import { applyNextOrLast } from './passes/next-or-last';
 import { joinSpans } from './passes/spans';
 import { joinWeekdays } from './passes/weekdays';
-import { plainForm } from './plain-form';
+import { JAPANESE, plainForm } from './plain-form';
 
 const NUMERIC = [...DIGIT_FORMS, ...ENGLISH_NUMERIC, ERA_DATE];
 const ENGLISH_WORDS = [ENGLISH_NAMED_DAYS, ...ENGLISH_RELATIVE_DAYS];
@@ -43,7 +43,6 @@ const PASSES: Pass[] = [
   dropFiguresOfSpeech,
 ];
 
-const JAPANESE = /[\u3041-\u9fff]/;
 const MINUTE_MS = 60_000;
 
 /** What is known of a text besides its words. */

@@ -25,6 +25,13 @@ export interface TimedDate extends PlacedDate {
 /** `moved` only drops a day if the mail goes on to give another. */
 type Verdict = DayRole | 'moved';
 
+/** These only count where no condition or question goes with them. */
+const CHANGES: [SignName, Verdict][] = [
+  ['declined', 'record'],
+  ['cancelled', 'dropped'],
+  ['movedAway', 'moved'],
+];
+
 /** Whether a date on the mail's own day tells of something that has happened. */
 function isOver({ match, line, time }: TimedDate, context: DateContext): boolean {
   if (time) {
@@ -64,8 +71,7 @@ function changeOf({ match, line }: TimedDate, room: Span, context: DateContext):
   const says = (name: SignName): boolean =>
     shows(name, own, { start: match.start - start, end: match.end - start });
   if (says('former')) return 'dropped';
-  if (says('declined')) return 'record';
-  const verdict = says('cancelled') ? 'dropped' : says('movedAway') ? 'moved' : null;
+  const verdict = CHANGES.find(([name]) => says(name))?.[1];
   return verdict && !shows('condition', context, match) ? verdict : null;
 }
 

@@ -78,8 +78,12 @@ export type SignName =
   | 'evening'
   /** A party or a concert, which is not at seven in the morning. */
   | 'eveningEvent'
+  /** A flight or a shift, which may well be at six in the morning. */
+  | 'earlyStart'
   /** The start of a line that gives the time of a date on another line. */
   | 'timeLabel'
+  /** moved from 2pm to 4pm */
+  | 'newTime'
   /** Between the two ends of a range of times. */
   | 'timeRangeJoint'
   // Its role

@@ -1,16 +1,22 @@
 import type { Span } from '../model';
 import type { DateContext, DateMatch } from './date-match';
-import { holds } from './signs';
+import { holds, shows } from './signs';
 import { timesIn, type FoundTime } from './times';
 
-const REACH_AFTER = 80;
-const REACH_BEFORE = 30;
+/** How far a time may stand from its date on their line, in characters. */
+const REACH = 80;
+/** What a field's line holds beside its date. */
+const LABEL_LENGTH = 30;
 /** How far a "Time:" line may stand from its date's line, in characters. */
 const FIELD_REACH = 120;
+/** The length of " at ". */
+const CLOSE = 4;
 const LONGEST_LIST_JOINT = 8;
-const HINT = /\d(?:[:.]\d| ?[ap]\.?m| o'?c| in the| at n| toni)|at \d|noon|mid[dn]|[時午]/;
 const JOINT_BEFORE = /^[ ,]{0,2}(?:(?:[a-z]{1,3}t|utc) )?(?:on )?$/;
-const SENTENCE_END = /[!?。]|[a-z]{3}\. /;
+/** A sentence that opens with a time goes on from the date before it. */
+const ENDS_BEFORE_TIME = /[!?。](?! ?$)|[a-z]{3}\. /;
+/** From a time's last two characters on, as the dot of "p.m." ends nothing. */
+const ENDS_BEFORE_DATE = /[!?。]|[a-z]{3}\. |^(?!\.m)..\. (?!on |$)/;
 const NO_WORDS = /^[^a-z\d\u3041-\u9fff]*$/;
 
 /** A date, with its line. */
@@ -19,13 +25,14 @@ export interface PlacedDate {
   line: Span;
 }
 
-/** "3-5pm" is one time that starts at three. */
+/** "3-5pm" is one time that starts at three, and "moved from 3pm to 5pm" is five. */
 function timeRangesIn(context: DateContext, start: number, end: number): FoundTime[] {
-  if (end - start < 2 || !HINT.test(context.text.slice(start, end))) return [];
+  if (end - start < 2) return [];
   const ranges: FoundTime[] = [];
   for (const time of timesIn(context, { start, end })) {
     const last = ranges[ranges.length - 1];
-    if (last && holds('timeRangeJoint', context, last.end, time.start)) last.end = time.end;
+    if (last && shows('newTime', context, time)) ranges[ranges.length - 1] = time;
+    else if (last && holds('timeRangeJoint', context, last.end, time.start)) last.end = time.end;
     else ranges.push(time);
   }
   return ranges;
@@ -39,21 +46,19 @@ function timeBeside(
 ): FoundTime | null {
   const { text } = context;
   const { start, end } = match;
-  const from = Math.max(room.start, line.start, start - REACH_BEFORE);
-  const before = timeRangesIn(context, from, start).pop();
   // A span starts at the time inside it: "Oct 9 at 5pm to Oct 11 at 9am".
   const inside = match.to > match.from ? timeRangesIn(context, start, end)[0] : undefined;
-  const after =
-    inside ?? timeRangesIn(context, end, Math.min(room.end, line.end, end + REACH_AFTER))[0];
-  const isClose = after !== undefined && after.start - end <= 4;
-  if (before && !isClose && JOINT_BEFORE.test(text.slice(before.end, start))) return before;
-  if (after && !SENTENCE_END.test(text.slice(end, after.start))) {
-    const isNextDates =
-      !isClose && room.end < line.end && text.slice(after.end, room.end) === ' on ';
+  const after = inside ?? timeRangesIn(context, end, Math.min(room.end, line.end, end + REACH))[0];
+  if (after && after.start - end <= CLOSE) return after;
+  const from = Math.max(room.start, line.start, start - REACH);
+  const before = timeRangesIn(context, from, start).pop();
+  if (before && JOINT_BEFORE.test(text.slice(before.end, start))) return before;
+  if (after && !ENDS_BEFORE_TIME.test(text.slice(end, after.start))) {
+    const isNextDates = room.end < line.end && text.slice(after.end, room.end) === ' on ';
     if (!isNextDates) return after;
   }
   const isFirstInLine = room.start <= line.start;
-  return before && isFirstInLine && !SENTENCE_END.test(text.slice(before.end, start))
+  return before && isFirstInLine && !ENDS_BEFORE_DATE.test(text.slice(before.end - 2, start))
     ? before
     : null;
 }
@@ -66,7 +71,7 @@ function timeBelow(
 ): FoundTime | null {
   const { text } = context;
   // A date in the middle of prose has no fields.
-  if (room.end <= line.end || line.end - match.end > REACH_BEFORE) return null;
+  if (room.end <= line.end || line.end - match.end > LABEL_LENGTH) return null;
   const [time] = timeRangesIn(context, line.end, Math.min(room.end, line.end + FIELD_REACH));
   if (!time) return null;
   const start = text.lastIndexOf('\n', time.start) + 1;
@@ -91,11 +96,11 @@ function timeAbove(
   const { text } = context;
   if (
     line.start < 2 ||
-    !/: *$/.test(text.slice(line.start, Math.min(match.start, line.start + REACH_BEFORE)))
+    !/: *$/.test(text.slice(line.start, Math.min(match.start, line.start + LABEL_LENGTH)))
   )
     return null;
   const start = text.lastIndexOf('\n', line.start - 2) + 1;
-  if (start < room.start || line.start - start > REACH_AFTER) return null;
+  if (start < room.start || line.start - start > REACH) return null;
   const [time] = timeRangesIn(context, start, line.start);
   return time && holds('timeLabel', context, start, time.start) ? time : null;
 }
@@ -121,12 +126,20 @@ export function timesOf(dates: readonly PlacedDate[], context: DateContext): (Fo
       timeBelow(date, room, context) ??
       timeAbove(date, room, context);
     claimed = Math.max(date.match.end, time?.end ?? 0);
-    return time;
+    // "By midnight on Friday" is that day's end, and not its start.
+    const endsTheDay = time && (time.time >= '24' || context.text.startsWith('midn', time.start));
+    return endsTheDay ? { ...time, time: '23:59' } : time;
   });
   // In "October 6, 8 and 10 at 4pm" the time is each day's.
   for (let index = dates.length - 2; index >= 0; index--) {
     const next = times[index + 1];
     if (next && !times[index] && isListedWithNext(dates, index, context)) times[index] = next;
   }
-  return times;
+  // A subject's time is that of its day wherever the body gives none.
+  const day = dates[0]?.match;
+  const [announced] = times;
+  if (!day || !announced || announced.end > context.subjectEnd) return times;
+  return times.map(
+    (time, index) => time ?? (dates[index]?.match.from === day.from ? announced : null),
+  );
 }

@@ -102,6 +102,19 @@ test.each([
   ['Party Saturday at 10', '10-03 10:00'],
   ['Breakfast on Friday at 7:30', '10-02 07:30'],
   ['金曜の飲み会は7時から', '10-02 19:00'],
+  ['See you Sat at half seven for dinner', '10-03 19:30'],
+  ['Table booked for Saturday at 7:30', '10-03 19:30'],
+  ['Soccer practice Tuesday at 6:00', '10-06 18:00'],
+  ['Your flight leaves October 12 at 6:45', '10-12 06:45'],
+  ['Shall we say Friday around 6?', '10-02 18:00'],
+  ['Game Sat 10/10 @ 4 vs Hawks', '10-10 16:00'],
+  ['Pay by midnight on October 9.', '10-09 23:59'],
+  ['You see Dr Patel at 10:40am at the Riverside Surgery on Wednesday 14 October.', '10-14 10:40'],
+  ['We close at 5pm. See you on 14 October.', '10-14'],
+  ['Your visit on Oct 14 has moved from 2pm to 4pm.', '10-14 16:00'],
+  ['It has moved to Oct 14 from 2pm to 4pm.', '10-14 14:00'],
+  ['10月14日の面談は14時から16時に変更になりました。', '10-14 16:00'],
+  ['運動会は10月10日(土)です。8時45分に開会します。', '10-10 08:45'],
   ['10/9 7:30 出発 18:00 夕食', '10-09 07:30'],
 ])('%j is on %s', (body, expected) => expect(days(body)).toBe(expected));
 
@@ -120,6 +133,12 @@ test.each([
 });
 
 describe('the subject', () => {
+  test('lends its time to the same day in the body', () => {
+    expect(
+      days('Bring a rug on October 9. Reply by October 5.', { subject: 'Picnic Oct 9 at noon' }),
+    ).toBe('10-09 12:00, 10-09 12:00, 10-05');
+  });
+
   test('gives a day that the body lacks', () => {
     expect(factsOf('See you there.', { subject: 'Picnic on Oct 9 at noon' })).toMatchObject([
       {
@@ -196,6 +215,7 @@ test.each([
   'How are you today?',
   'Have a great Friday!',
   'Enjoy your Sunday.',
+  'Hope your Monday is going well',
   "Hope you're well today.",
   '本日はありがとうございました',
   '今日は寒いですね',
@@ -221,6 +241,10 @@ describe('roles', () => {
     'The fair has been postponed until October 9.',
     'We moved the meeting to Friday.',
     'The train leaves today at 16:32.',
+    'Need to cancel your Oct 14 visit? Call us.',
+    'If you cannot attend on 14 October, please call.',
+    'Old Town walking tour: October 14',
+    '10月27日(火)に口座振替となります。',
     '本日お届け予定です',
     'キャンセルは10月9日までにお願いします',
     '10月9日の遠足は雨天の場合中止となります',
@@ -252,6 +276,10 @@ describe('roles', () => {
     'I am sorry to tell you that I have to cancel my interview with you\nscheduled on Oct 9th.',
     'The Friday talk has to be cancelled.',
     'October 9: Choir (cancelled)',
+    'Cancelled: Yoga on Oct 14 at 6pm',
+    'Netball is off this Saturday due to the heat.',
+    'We are unable to run the class on 14 October.',
+    '10月14日の便は欠航となりました。',
     'The concert on October 9 is postponed.',
     '10月9日の公演は中止となりました。',
     '10月9日のご予約を取り消しました。',
@@ -276,11 +304,16 @@ describe('roles', () => {
     '10月3日のご予約を変更しました。\n日時：10月10日',
     '【変更前】\n日時：10月3日\n【変更後】\n日時：10月10日',
     '10月3日ではなく10月10日です',
+    'Game on Oct 10 rained out; makeup on Oct 17.',
+    '土曜のランチ、日曜に変更でお願い！',
   ])('%j: dropped, then a plan', (body) => expect(roles(body)).toBe('dropped plan'));
 
   test.each([
     ['October 6 and 8 are cancelled.', '', 'dropped dropped'],
     ['Can we push Friday to Saturday?', '', 'plan plan'],
+    ['面談を14日から21日にずらせますか？', '', 'plan plan'],
+    ['10月10日は遠足ですが、17日の参観は体育館に変更します', '', 'plan plan'],
+    ['We are back on October 15.', 'Choir cancelled', 'plan'],
     ['The play is on Oct 9 and we moved the rehearsal to Oct 8.', '', 'plan plan'],
     ['Your stay: Oct 9 → Oct 11', '', 'plan plan'],
     ['運動会は10月3日です。雨天の場合は10月4日に延期します。', '', 'plan plan'],

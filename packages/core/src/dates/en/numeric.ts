@@ -1,5 +1,5 @@
 import { behind, holdsAt } from '../../text/sticky';
-import { dayInMonth, dayOfMonth } from '../calendar';
+import { dayInMonth, dayOfMonth, speaksOfThePast } from '../calendar';
 import { withDoubt } from '../date-match';
 import { form, ROW_START, type Form } from '../form';
 import { eitherOrder, FIRST_NUMBER, SHORT_PAIR } from '../numeric';
@@ -30,7 +30,7 @@ export const ENGLISH_NUMERIC: Form[] = [
     `(?:st|nd|rd|th)\\b(?!-[a-z]|(?<!${WEEKDAY} \\w{3,4})\\s{1,2}(?!(?:${NOT_A_NOUN})\\b)[a-z])`,
     ([article, first], context, span) => {
       if (!article && !holdsAt(LEADS_TO_A_DAY, context.text, span.start)) return null;
-      const meaning = dayOfMonth(Number(first), context, span);
+      const meaning = dayOfMonth(Number(first), context, speaksOfThePast(context, span));
       return meaning && withDoubt(meaning, true);
     },
   ),

@@ -15,7 +15,7 @@ import {
 } from './words';
 import { form, ROW_START, wordCues, type Family, type Form } from '../form';
 
-const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week)s? (from|after|before|(?<=\\ba week )on) |\\b(?:the )?day (after|before) )?`;
+const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week|fortnight)s? (from |after |before |(?<=(?:\\ba week|fortnight|two weeks) )(?<!(?:for|every) \\w{1,3} \\w{4,9} )(?:on |(?=to)))|\\b(?:the )?day (after|before) )?`;
 
 /** A day that may be counted from, as in "a week from Friday" or "the day after tomorrow". */
 function countable(before: string, fromCue: string, read: Form['read']): Form {
@@ -23,9 +23,9 @@ function countable(before: string, fromCue: string, read: Form['read']): Form {
     const [count = '1', unit, direction, neighbour] = groups;
     const meaning = read(groups.slice(4), context, span);
     const way = direction ?? neighbour;
-    if (!meaning || !way) return meaning;
-    const days = numberOf(count) * (unit === 'week' ? 7 : 1);
-    return oneDay('relative', meaning.from + (way === 'before' ? -days : days));
+    if (!meaning || way === undefined) return meaning;
+    const days = numberOf(count) * (unit === 'fortnight' ? 14 : unit === 'week' ? 7 : 1);
+    return oneDay('relative', meaning.from + (way.startsWith('before') ? -days : days));
   });
 }
 
@@ -50,14 +50,15 @@ function readWeekday(
   context: DateContext,
   span: Span,
 ): DateMeaning {
-  const [weekBefore, shift, name = '', weekAfter] = groups;
+  const [weekBefore, shift, name = '', weekAfter, weekLater] = groups;
   const weekday = weekdayNamed(name);
   const week = weekBefore ?? weekAfter;
   if (week) return oneDay('relative', weekdayInWeek(weekday, shiftOf(week), context.today));
   if (shift) return oneDay('relative', shiftedWeekday(shift, weekday, context, span));
+  if (weekLater) return oneDay('relative', nextWeekday(weekday, context.today) + 7);
   const doubtful = context.isQuestion
     ? /^(?:sun|sat|wed|mon)/.test(name) && name.length < 5
-    : name.length < 6;
+    : name.length < 4;
   const day = nextWeekday(weekday, context.today);
   return { kind: 'weekday', from: day, to: day, doubtful };
 }
@@ -82,7 +83,7 @@ const AT_WEEKDAY: Family = {
     ),
     countable(
       `(?:\\b(${SHIFT}) week(?:'s|,)? (?:on )?|\\b(${SHIFT}) )?`,
-      `(${WEEKDAY})(?:,? (?:of )?(?:the )?(${SHIFT}) week\\b)?`,
+      `(${WEEKDAY})(?:,? (?:of )?(?:the )?(${SHIFT}) week\\b|( week)(?=[.,!?]| at |$))?`,
       readWeekday,
     ),
   ],

@@ -1,26 +1,30 @@
 import type { Signs } from '../sign-names';
-import { MOVE_VERB, upTo } from './words';
+import { MOVE_VERB, SENTENCE, upTo } from './words';
 
-const CANCELLED = '(?:cancell?ed|called off|postponed|scrapped)';
+const CANCELLED = '(?:cancell?ed|called off|postponed|scrapped|(?:rained|washed) o(?:ut|ff))';
 const HAS_BEEN =
   "(?:\\b(?:is|are|was|were|has|have|(?:had|has|have) to be)|'s)(?: (?:now|been|being|also|\\w{3,12}ly)){0,3}";
 /** The rest of the date's own clause. */
 const ITS_CLAUSE = upTo(60, 'if|unless|but|and|as|so|because|since|when|after');
 const NOW = 'now(?: be| takes? place)?(?: on)?';
-const OLD = '(?:old|original|previous|former|cancell?ed)';
+const OLD =
+  '(?:old(?=:| (?:\\w{1,12} )?(?:date|time|day|slot|appoint|booking|sched|flight))|original|previous|former|cancell?ed)';
 
 export const ENGLISH_ROLE_SIGNS: Signs = {
   change: {
     words: (
-      'cancel|postpon|called off|call off|s off|re off|scrapp|mov|delay|resched|rearrang|put back|pushed back|forward|' +
+      'cancel|postpon|called off|call off|s off|re off|scrapp|ed out|ined off|mov|delay|resched|rearrang|put back|pushed back|forward|' +
       "instead|rather|in place|longer|original|previous|former|old |was|were |had been|not |n't |unable|no good|cant "
     ).split('|'),
   },
   condition: {
     before: [
-      '\\b(?:if|unless|should you|in case|in the event|otherwise|(?:can|could|shall|should) (?:we|i))\\b[^.!?\\n]{0,100}',
+      `\\b(?:if|unless|should you|in case|in the event|otherwise|(?:can|could|shall|should) (?:we|i))\\b${SENTENCE}{0,100}`,
     ],
-    after: ['[^.!?\\n]{0,80}\\b(?:if|unless|in case|in the event)\\b(?! (?:that|you|this))'],
+    after: [
+      `${SENTENCE}{0,80}\\b(?:if|unless|in case|in the event)\\b(?! (?:that|you|this))`,
+      '(?: [a-z]{1,12}){0,2}\\?',
+    ],
   },
   former: {
     before: [
@@ -34,15 +38,17 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
   },
   cancelled: {
     before: [
-      `(?:(?:\\b(?:have|has|had|we|i)|'ve)(?: \\w{1,12})? ${CANCELLED}|\\b(?:(?:had|have|has|having|need|going|decided) to|must) (?:cancel|postpone|call off)|\\b(?:cancell?ing|postponing|cancell?ation of))\\b` +
+      `(?:(?:\\b(?:have|has|had|we|i)|'ve)(?: \\w{1,12})? ${CANCELLED}|\\b(?:(?:had|have|has|having|need|going|decided) to|must) (?:cancel|postpone|call off)|\\b(?:cancell?ing|postponing|(?<!free )cancell?ation of|unable to (?:run|hold|host))|(?:^|\\n)\\W{0,3}${CANCELLED}(?= ?[:\\]*-]))\\b` +
         upTo(60, 'until|till|to|refund|but|and|so|as|by|before|new|next|effective|because'),
       `${HAS_BEEN} ${CANCELLED} (?:on |for )?`,
+      `(?:(?<!\\b(?:be|not|if))(?: ${CANCELLED})|(?<=(?:ing|ball|game|match|class|lesson|practice|party) )is off) (?=to(?:day|night|morrow)|this |next )`,
+      "\\bwe (?:will not|won't) be (?:meeting|running|holding)(?: [a-z]{1,12}){0,3} ",
     ],
     after: [
       `${ITS_CLAUSE}${HAS_BEEN} (?:${CANCELLED}|off(?= ?[.,!;\\r\\n]| - | ?$| (?:because|due|as)\\b)|no longer (?:going|happening|on\\b))`,
-      `${ITS_CLAUSE}\\b(?:will not|won't|will no longer) (?:go ahead|take place|be (?:going ahead|taking place|held))`,
+      `${ITS_CLAUSE}\\b(?:will not|won't|will no longer) (?:go ahead|take place|be (?:going ahead|taking place|held|running))`,
       `${upTo(40, 'if|unless|be|not|until')}[:(-] ?${CANCELLED}\\b`,
-      `(?:'s)?(?: [a-z]{1,12}){0,2} ${CANCELLED}(?<!(?:be|if|unless|not) \\w{1,9})\\W{0,2}(?:\\n|$)`,
+      `(?:'s)?(?: [a-z]{1,12}){0,2} ${CANCELLED}(?<!(?:be|been|if|unless|not) \\w{1,9})(?:;|\\W{0,2}(?:\\n|$))`,
     ],
   },
   movedAway: {
@@ -76,7 +82,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
       '\\b(?:as of|as at|dated|(?:receipt|summary|statement|report|digest) (?:for|from)):? ',
       '\\b(?:[a-z]{2,12}ed(?<!scheduled|expected|estimated|planned|booked|confirmed|reserved|invited|closed|moved|eed|required|delayed|arranged|excited)|made|sent|paid|taken)\\b' +
         upTo(40, 'and|for|to|by|until|will|is|are|arriv\\w{1,3}') +
-        "(?<!(?:\\b(?:will|be|being|is|are|get|gets)|'ll)\\b[^.!?\\n]{0,50})",
+        "(?<!(?:\\b(?:will|would|be|being|is|are|get|gets)|'ll|'d)\\b[^.!?\\n]{0,50})",
     ],
     after: [",? (?:i|we|you)(?:'ve| have)? [a-z]{2,12}ed(?<!eed)\\b"],
   },
@@ -95,10 +101,10 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
   },
   stands: {
     before: [
-      '\\b(?:until|till|through|by|before|refund\\w{0,2}|new|next|instead|rebook\\w{0,2}|resum\\w{1,3}|still|now|see you|make-?up|ends?)\\b[^.!?\\n]{0,40}',
+      "\\b(?:until|till|through|by|before|refund\\w{0,2}|new|next|instead|rebook\\w{0,2}|resum\\w{1,3}|still|now|see you|make-?up|ends?|back|arrives?|rest of|(?:i|we)'ll)\\b[^.!?\\n]{0,40}",
     ],
     after: [
-      '[^.!?\\n]{0,40}\\b(?:instead|still|as planned|as usual|unchanged|go(?:es|ing)? ahead)\\b',
+      `${SENTENCE}{0,40}\\b(?:instead|still|as planned|as usual|unchanged|go(?:es|ing)? ahead)\\b`,
     ],
   },
 };

@@ -1,12 +1,31 @@
 import type { Signs } from '../sign-names';
-import { BILL, CLAUSE, MONTH, MOVE_VERB, PLANS, TIME_OF_DAY, upTo, WEEKDAY } from './words';
+import {
+  BILL,
+  CLAUSE,
+  MONTH,
+  MOVE_VERB,
+  PLANS,
+  TIME_OF_DAY,
+  SENTENCE,
+  upTo,
+  WEEKDAY,
+} from './words';
 
 /** The rest of a clause, unless it has a word that leads up to a date. */
-const THEN = '(?:(?!\\b(?:on|by|from|until|due|before|of)\\b)[^.!?\\n\\d]){0,40}';
+const THEN = '(?:(?!\\b(?:on|by|from|until|due|before|of)\\b)[^.!?\\n\\d\\u3001-\\u9fff]){0,40}';
 const PAST_VERB =
-  'was|were|had|did|went|came|saw|met|said|told|spoke|got|took|sent|left|paid|bought|spent|' +
-  '(?:announc|arriv|call|happen|report|discuss|mention|receiv|talk|visit|attend|miss|order)ed|' +
+  'was|were|had|did|went|came|saw|met|spoke|got|took|sent|left|paid|bought|spent|' +
+  '(?:announc|arriv|call|happen|report|discuss|receiv|talk|visit|attend|miss|order|enjoy|lov)ed|held|' +
   'thanks for|thank you for';
+/** From here on, the verb before it no longer tells the date's tense. */
+const NEW_CLAUSE =
+  '\\b(?:and (?!\\w{3,6}day)|but |so (?!much)|about |expected |(?:start|arriv|begin|open)(?:e?s|n?ing) )';
+const GLAD_TO_HAVE_MET =
+  '(?:lovely|great|good|nice|pleasure) (?:to (?:see|meet|talk|chat|catch up)|seeing|meeting (?:you|with)|talking|chatting|catching up)';
+/** Wording that looks ahead, even after a verb in the past: "I bought tickets for Saturday". */
+const LOOKS_AHEAD =
+  'will|would|can|could|should|be|is|are|due|if|going|(?<!for )coming|hoping|wondering|thinking|planning|' +
+  '(?:wants?|needs?|(?:agree|offer)(?:ed|ing)|promised) to|booking|reserving|tickets? (?:for|to)|a table';
 const SALES_VERB =
   'order|buy|shop|call|join|subscribe|sign ?up|register|enrol+|apply|book|reserve|download|install|' +
   'try|get|start|visit|contact|donate|give|save|upgrade|switch|renew|claim|act|enter|discover|' +
@@ -19,9 +38,9 @@ const PITCH =
 const KIND_WORD =
   '(?:great|good|nice|lovely|wonderful|fantastic|happy|fun|relaxing|blessed|beautiful|fabulous|brilliant|restful|awesome)';
 /** Up to another time, which has its own part of the day. */
-const SAME_EVENT = '(?:(?!\\d:\\d|\\d ?[ap]m)[^.!?\\n]){0,60}';
+const SAME_EVENT = `(?:(?!\\d:\\d|\\d ?[ap]m)${SENTENCE}){0,60}`;
 const EVENING =
-  '\\b(?:(?:to)?night|evening|afternoon|dinner|supper|drinks|cocktails|happy hour|pub|after work)\\b';
+  '\\b(?:(?:to)?night|evening|afternoon|arvo|dinner|supper|drinks|cocktails|happy hour|pub|after work)\\b';
 const MORNING = '\\b(?:morning|breakfast|brunch|dawn|sunrise|overnight)\\b';
 
 export const ENGLISH_SIGNS: Signs = {
@@ -74,8 +93,14 @@ export const ENGLISH_SIGNS: Signs = {
   owned: { before: ['(?:^|\\n)\\W{0,4}', '\\b(?:the|our|your|my|all) '] },
   standsAlone: { before: ['(?:^|\\n)[ >*-]{0,4}', '\\b(?:is|be|do|about) '] },
   anyDate: {
-    before: ['\\b(?:on|by|until|till|til|before|after|due|since) (?!sun (?!at |and |or )[a-z])'],
-    after: [',? {0,2}(?:at \\d|(?:from |@ ?)?\\d{1,2}(?::\\d\\d|(?:\\.\\d\\d)? ?[ap]m))'],
+    before: [
+      '\\b(?:on|by|until|till|til|before|after|due|since|see (?:you|ya|u)|on for|(?:how|what) about) (?!sun (?!at |and |or )[a-z])',
+      "(?:\\b(?:is|for|from|do|out|back|home|away|free|(?:arriv|leav)(?:es?|ing))|'s) (?=the \\d)",
+    ],
+    after: [
+      ',? {0,2}(?:at \\d|(?:from |@ ?)?\\d{1,2}(?::\\d\\d|(?:\\.\\d\\d)? ?[ap]m))',
+      '(?<=[a-z]) (?:morning|afternoon|arvo|evening|night)\\b',
+    ],
   },
   numericDate: {
     before: [
@@ -126,28 +151,33 @@ export const ENGLISH_SIGNS: Signs = {
       "\\bhow(?: is| was|'s) your ",
       `\\b(?:hav(?:e|ing)|had|wish(?:ing)? you(?: all)?) an? (?:very |really )?${KIND_WORD} (?:(?:day|rest of (?:your|the)) )?(?!\\w{1,9} at \\d)`,
       '\\b(?:beautiful|lovely|gorgeous|glorious) (?:day|weather) ',
-      '\\benjoy(?:ing)? (?:the rest of )?your ',
+      '\\b(?:enjoy(?:ing)? (?:the rest of )?|hope (?:that )?)your (?=[a-z]{6,9}(?: is| has| was|[.,!]|\\s*$|\\n| (?:morning|afternoon|evening|night)))',
+      '\\b(?:(?:so|very|really|bit) (?:hot|cold|warm|chilly|sunny|wet|windy)(?: here)?|thinking of you) (?=today)',
       "\\bhope (?:that )?(?:you(?:'re| are)|all is|all's|everyone(?:'s| is)|this finds you) (?:all )?(?:doing |feeling |keeping )?(?:well|ok|okay|good|better) ",
       "\\b(?:(?:can|may) (?:i|we) help(?: you)?|thank (?:god|goodness) it's) ",
     ],
   },
   past: {
-    before: [`\\b(?:${PAST_VERB})\\b${CLAUSE}{0,50}`, '\\bsince (?:the )?'],
+    before: [
+      `\\b(?:${PAST_VERB}|${GLAD_TO_HAVE_MET})\\b(?!(?<='ve had|s had|have had) to )(?:(?!${NEW_CLAUSE})${CLAUSE}){0,50}`,
+      '\\b(?:said|told|mentioned)(?: (?:to )?(?:me|us|you|him|her|them))?(?: on)? ',
+      '\\bsince (?:the )?',
+    ],
     after: ["(?:'s)?(?: \\w{1,12})? (?:was|were|went)\\b"],
   },
   future: {
     before: [
-      `(?:\\b(?:will|would|can|could|should|is|are|due|if|going|coming|hoping|wondering|thinking|planning)|'ll|'d|'ve got)\\b${CLAUSE}{0,50}`,
-      '\\b(?:to|for|until|till|by|before) (?:this |the )?',
+      `(?:\\b(?:${LOOKS_AHEAD})|'ll|'d|'ve got)\\b${CLAUSE}{0,50}`,
+      "(?:\\b(?:to|(?<!thanks |thank you )for|until|till|by|before)|'s on) (?:this |the )?",
     ],
-    after: [' (?:works|suits|is|will|would)\\b'],
+    after: ['(?: (?:morning|afternoon|evening|night))? (?:works|suits|is|will|would|off)\\b'],
   },
   next: { before: ['\\bnext '] },
   last: { before: ['\\blast '] },
   bill: { within: [`\\b${BILL}\\b`] },
   asksPast: {
     within: [
-      `\\b(?:${PAST_VERB})\\b(?<!'ve got|have \\w{1,4} got)`,
+      `\\b(?:${PAST_VERB}|said|told|mentioned)\\b(?<!'ve got|have \\w{1,4} got)`,
       '\\b(?:e-?)?(?:mails?|messages)\\b',
       `\\bfrom ${MONTH}\\W{0,3}$`,
     ],
@@ -167,7 +197,12 @@ export const ENGLISH_SIGNS: Signs = {
     ],
   },
   between: { before: ['\\bbetween (?:the )?'] },
-  moveNotSpan: { before: [`\\b${MOVE_VERB}\\b[^.\\n]{0,90}\\bto\\s{1,3}`] },
+  moveNotSpan: {
+    before: [
+      `\\b${MOVE_VERB}\\b[^.\\n]{0,90}\\bto\\s{1,3}`,
+      '\\bpostpon[^.\\n]{0,90}\\buntil\\s{1,3}',
+    ],
+  },
   morning: {
     before: [`${MORNING}${upTo(30, 'then|and')}`],
     after: [` (?:\\w{1,9} ){0,2}${MORNING}`],
@@ -180,13 +215,22 @@ export const ENGLISH_SIGNS: Signs = {
   eveningEvent: {
     within: [
       EVENING,
-      '\\b(?:party|concert|gig|movie|film|theat(?:re|er)|barbecue|bbq|restaurant|book club)\\b',
+      '\\b(?:party|concert|gig|movie|film|theat(?:re|er)|barbecue|bbq|restaurant|book club|' +
+        'table|reservation for \\w{1,5}|meal|pizza|curry|cinema|show|recital|quiz|choir|rehearsal|pt[ao]|babysit\\w{0,4})\\b',
+    ],
+  },
+  earlyStart: {
+    within: [
+      '\\b(?:fl(?:y|ies|ights?)|airport|train|coach|bus|ferry|taxi|depart|leav|arriv|board|set off|wake|alarm|shift|gym|run|swim|bins?\\b|open)',
     ],
   },
   timeLabel: {
     within: [
       '^\\W{0,4}(?:[a-z]{1,12} ){0,2}(?:time|when|start|begin|depart|leav|arriv|slot|window|doors|kick|pick|drop|check-?in|from|between|at\\b)[^\\d.!?]{0,30}$',
     ],
+  },
+  newTime: {
+    before: [`\\b${MOVE_VERB} (?:from [\\d:.]{1,5} ?(?:[ap]m)? )?to |\\bnow (?:at )?|→ ?`],
   },
   timeRangeJoint: { within: ['^ ?(?:[-~]|to|and|until|till) ?$'] },
   since: { before: ['\\bsince '] },

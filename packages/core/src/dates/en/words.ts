@@ -24,11 +24,13 @@ export const MOVE_VERB =
   'extended|delayed|put back|brought forward)';
 /** What may stand between a date and the word that joins it to the next. */
 export const TIME_OF_DAY = '(?:,? ?(?:at |from )?\\d{1,2}(?:[:.]\\d\\d ?(?:[ap]m)?| ?[ap]m))?';
-export const CLAUSE = '[^.,;!?\\n]';
+/** English wording says nothing across Japanese text, and stopping there spares the search. */
+export const SENTENCE = '[^.!?\\n\\u3001-\\u9fff]';
+export const CLAUSE = '[^.,;!?\\n\\u3001-\\u9fff]';
 
 /** Up to `length` characters of one sentence, with none of the `words`. */
 export function upTo(length: number, words: string): string {
-  return `(?:(?!\\b(?:${words})\\b)[^.;!?\\n]){0,${length}}`;
+  return `(?:(?!\\b(?:${words})\\b)[^.;!?\\n\\u3001-\\u9fff]){0,${length}}`;
 }
 
 export function monthOf(name = ''): number {

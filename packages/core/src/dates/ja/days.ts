@@ -4,11 +4,13 @@ import {
   dayOfMonth,
   dayOnWeekday,
   nextWeekday,
+  speaksOfThePast,
   weekdayInWeek,
   writtenDay,
 } from '../calendar';
 import { JAPANESE_COUNT, KANJI_NUMERAL, numberOf } from '../numbers';
 import { oneDay, withDoubt, type DateContext } from '../date-match';
+import { partsOf, serialOf } from '../days';
 import { form, patternCues, ROW_START, wordCues, type Family, type Form } from '../form';
 import {
   ERA,
@@ -31,7 +33,7 @@ const KANA_ENDS =
   '(?![ぁ-んー](?<![のはもにがで])(?<!(?=から|まで|よ[ろてる]|くる|きた|なに|とどい|って|と[あき]).))';
 /** A day of the month, and not a count of days (3日間, 3日に1回, 最大3日まで). */
 const USED_AS_A_DAY = ahead(
-  ' ?(?:まで|迄|から|より|[はの](?![間う])|に(?![\\d一]{1,2}[回度]|わた|渡|つき)|午[前後]|\\d{1,2}[時:]|締|必着|$)',
+  ' ?(?:まで|迄|から|より|[はの](?![間う])|に(?![\\d一]{1,2}[回度]|わた|渡|つき)|午[前後]|\\d{1,2}[時:]|が?(?:締|期限)|必着|って|を予定|で(?:お願|どう|いかが)|(?<=(?:^|[\\n。])\\d\\d日)、|$)',
 );
 const COUNTED = behind(
   '(?:[毎各翌同ヶかカケヵ箇]月の?|[毎約第年週泊~-]|最[大長短低]|あと|残り|生後|通常|[\\d][.,]|から|より) ?',
@@ -59,12 +61,12 @@ function kana(words: string, daysAhead: number): Form {
 }
 
 const AT_MONTH: Family = {
-  cues: wordCues(['月'], `月の? {0,2}(?:\\d|${KANJI_NUMERAL})`),
+  cues: wordCues(['月'], `月の? {0,2}(?:[\\d末]|${KANJI_NUMERAL})`),
   forms: [
     // 10月9日, 令和8年10月9日, 十月九日, 10月9〜11日
     form(
       `(?:${JAPANESE_YEAR})?${WHOLE_NUMBER}`,
-      `月の? {0,2}(${JAPANESE_COUNT})(?: ?[日号](?![間分])|(?=\\([${WEEKDAY_KANJI}]|[~・、,-]\\d{1,2}日))`,
+      `月の? {0,2}(${JAPANESE_COUNT})(?: ?[日号](?![間分])|(?=\\([${WEEKDAY_KANJI}]|(?:[~・、,-]\\d{1,2}){1,6}日))`,
       (groups, context) => {
         const [month, day] = groups.slice(3).map((group) => numberOf(group));
         return writtenDay(
@@ -72,6 +74,24 @@ const AT_MONTH: Family = {
           { year: japaneseYear(groups, context), month, day: day ?? 0 },
           context,
         );
+      },
+    ),
+    // 10月末まで, 今月末日. In a question, the end of a month is its last days.
+    form(
+      `(?:(${JAPANESE_SHIFT})|(?:${JAPANESE_YEAR})?${WHOLE_NUMBER})`,
+      '月末(?:日|(?=まで|迄|[がを]?(?:締|期限)))',
+      ([shift, ...groups], context) => {
+        const written = {
+          year: japaneseYear(groups, context),
+          month: numberOf(groups[3]),
+          day: 28,
+        };
+        const late = shift
+          ? dayInMonth(japaneseShiftOf(shift), written.day, context)
+          : writtenDay('named', written, context);
+        if (!late || context.isQuestion) return null;
+        const { year, month } = partsOf(late.from);
+        return oneDay(late.kind, serialOf(year, month + 1, 0));
       },
     ),
     // 来月20日
@@ -176,12 +196,16 @@ const AT_DAY: Family = {
     ),
     // 20日(金), 20日までに
     form(`(?<!月の? ?)${WHOLE_NUMBER}`, '日(?![間分目後前以程ほ])', ([day = ''], context, span) => {
-      const meaning = dayOfMonth(numberOf(day), context, span);
       // 1日 and 一日 mostly mean "a day".
       const doubtful =
         numberOf(day) === 1 ||
         !holdsAt(USED_AS_A_DAY, context.text, span.end) ||
         holdsAt(COUNTED, context.text, span.start);
+      const meaning = dayOfMonth(
+        numberOf(day),
+        context,
+        !doubtful && speaksOfThePast(context, span),
+      );
       return meaning && withDoubt(meaning, doubtful);
     }),
   ],

@@ -9,12 +9,13 @@ function partNamed(word: string): PartOfDay {
   return /午前|朝|am/.test(word) ? 'am' : 'pm';
 }
 
-/** 午後3時半, 夜8:00, PM3:00, 正午 */
+/** 午後3時半, 夜8:00, PM3:00, 18-20時, 正午 */
 export const JAPANESE_CLOCK: ClockForm = {
+  hint: /[時午]|[朝昼方夜晩m]の? ?\d/g,
   pattern: new RegExp(
     '(?:(午前|午後|朝|昼|夕方|深夜|夜|晩|(?<![\\da-z] ?)[ap]m)の? ?)?' +
       `(?<![\\d$£€¥]|\\d[:.,/]|${KANJI_NUMERAL})(${NUMBER})` +
-      `(?::(\\d\\d)(?!\\d)| ?時(?![間代期点的])(?:(半)|(${NUMBER})分)?)|正午`,
+      `(?::(\\d\\d)(?!\\d)| ?時(?![間代期点的])(?:(半)|(${NUMBER})分)?|(?=[~-]\\d\\d?時(?!間)))|正午`,
     'g',
   ),
   read: ([words, part, hours, minutes, half, countedMinutes]) => {

@@ -1,4 +1,4 @@
-import { matchAt } from '../../text/sticky';
+import { ahead, holdsAt, matchAt } from '../../text/sticky';
 import { candidatesFor, nextWeekday } from '../calendar';
 import {
   joinNeighbours,
@@ -9,6 +9,7 @@ import {
   type Pass,
 } from '../date-match';
 import { weekdayOf, type Serial } from '../days';
+import { WEEKDAY } from '../en/words';
 import { LASTING } from '../ja/days';
 import { MAX_SPAN_DAYS } from '../limits';
 import { numberOf } from '../numbers';
@@ -17,6 +18,8 @@ import { holds, shows } from '../signs';
 const LONGEST_JOINT = 28;
 /** "Oct 12 - Oct 9" is two dates with a dash between them, and not most of a year. */
 const LONGEST_WITHOUT_YEAR = 300;
+const DAY_BEFORE_MONTH = /\d(?:st|nd|rd|th)? (?:of )?[a-z]{3}/;
+const STARTS_WITH_WEEKDAY = ahead(WEEKDAY);
 
 function hasFullDate({ written }: DateMatch): boolean {
   return written?.year !== undefined && written.month !== undefined;
@@ -31,6 +34,17 @@ function withYearOf(second: DateMatch, first: DateMatch): DateMatch {
   const isYearBefore = written.month > (second.written?.month ?? written.month);
   const [day] = candidatesFor({ ...written, year: isYearBefore ? year - 1 : year }, first.from);
   return movedTo(first, day);
+}
+
+/** In "Fri 18 - Sun 20 December" so is the month. */
+function withMonthOf(second: DateMatch, first: DateMatch, { text }: DateContext): DateMatch {
+  const distance = (second.written?.day ?? 0) - (first.written?.day ?? Infinity);
+  if (first.kind !== 'dayOfMonth' || second.kind !== 'named' || distance < 1) return first;
+  if (!DAY_BEFORE_MONTH.test(text.slice(second.start, second.end))) return first;
+  const day = second.from - distance;
+  const fitsWeekday =
+    !holdsAt(STARTS_WITH_WEEKDAY, text, first.start) || weekdayOf(day) === weekdayOf(first.from);
+  return fitsWeekday ? { ...movedTo(first, day), kind: 'named', doubtful: false } : first;
 }
 
 /** The first day from `first` on that fits what `second` says. */
@@ -58,9 +72,10 @@ function join(left: DateMatch, right: DateMatch, context: DateContext): DateMatc
   // In "next Tuesday or Wednesday" both are next week's.
   const lacksWeek =
     left.kind === 'relative' && right.kind === 'weekday' && isList && !right.doubtful;
-  if (!isSpan && !lacksMonth && !lacksWeek) return null;
+  const dated = withMonthOf(right, left, context);
+  if (!isSpan && !lacksMonth && !lacksWeek) return dated === left ? null : [dated, right];
 
-  const first = withYearOf(right, left);
+  const first = withYearOf(right, dated);
   const day = dayAfter(first, right);
   if (day === undefined) return [first, right];
   const second = movedTo(right, day);

@@ -1,5 +1,4 @@
-import { dayOf } from '../../dates/days';
-import { readRange } from '../../dates/question-range';
+import { firstDayOf } from '../../dates/question-range';
 import type { Day } from '../../model';
 import { withoutInvisible } from '../../text/characters';
 import { compatibilityForm } from '../../text/normalize';
@@ -28,7 +27,6 @@ const TOKENS = new RegExp(
   'gi',
 );
 const STARTS_AS_WORD = new RegExp(`^(?![\\dー])[${SPACED}${UNSPACED}ｦ-ﾝ]`, 'i');
-const NUMERIC_DAY = /^(\d{4})(?:[-/.年](\d\d?)月?(?:[-/.]?(\d\d?)日?)?|(\d\d)(\d\d))?[-/.年]?$/;
 const WIDTH_DISTANCE = '！'.charCodeAt(0) - '!'.charCodeAt(0);
 
 /** Unlike NFKC this keeps every offset, which a filter's `source` needs. */
@@ -36,22 +34,6 @@ function narrowed(text: string): string {
   return text
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - WIDTH_DISTANCE))
     .replace(/\s/g, ' ');
-}
-
-/** A month or a year stands for its first day. */
-function firstDayOf(value: string, now: Date, locale: string): Day | null {
-  const numeric = NUMERIC_DAY.exec(value);
-  if (numeric) {
-    const [month, day] = [numeric[2] ?? numeric[4], numeric[3] ?? numeric[5]].map((digits) =>
-      (digits ?? '1').padStart(2, '0'),
-    );
-    const written = `${numeric[1]}-${month}-${day}`;
-    const date = new Date(Number(numeric[1]), Number(month) - 1, Number(day));
-    return dayOf(date) === written ? written : null;
-  }
-  const when = readRange(value, now, locale);
-  const isWhole = when?.spans[0]?.start === 0 && when.spans[0].end === value.length;
-  return isWhole ? when.range.from : null;
 }
 
 function filterOf(operator: Operator, text: string, readDay: () => Day): Filter | null {
