@@ -1,4 +1,4 @@
-import { folderRole } from '../folder-roles';
+import { folderRole, type FolderRole } from '../folder-roles';
 import type { MessagePlace } from '../model';
 import type { SqlValue } from '../ports';
 import { insertRows } from './insert-rows';
@@ -9,6 +9,12 @@ export const LISTED = '(SELECT value FROM json_each(?))';
 
 /** A mail that is being stored has no detail yet, and is linked after its places are added. */
 const IS_LINKED = 'EXISTS (SELECT 1 FROM mail_detail WHERE mail_detail.serial = mail.serial)';
+
+/** Only the roles that bear on a mail's standing, so that an upgrade passes over the inbox. */
+function placeRole(folder: string): FolderRole | null {
+  const role = folderRole(folder);
+  return role === 'sent' || role === 'junk' || role === 'trash' ? role : null;
+}
 
 /**
  * Sets `is_own` and `is_discarded` anew on the mail that meets `condition`. Its story depends on
@@ -39,7 +45,7 @@ export async function addPlaces(sql: Sql, places: readonly NewPlace[]): Promise<
     sql,
     'place (mailbox_id, folder, uid, serial, position, role)',
     places.map(({ place: { mailboxId, folder, uid }, serial, position }) => {
-      return [mailboxId, folder, uid, serial, position, folderRole(folder)];
+      return [mailboxId, folder, uid, serial, position, placeRole(folder)];
     }),
   );
   await updateStanding(sql, `serial IN ${LISTED}`, [JSON.stringify(places.map((it) => it.serial))]);
@@ -54,9 +60,9 @@ export function reviewAddresses(sql: Sql, addresses: readonly string[]): Promise
 /** For places that were copied from schema 3, which knew no roles and no own mail. */
 export async function reviewAllPlaces(sql: Sql): Promise<void> {
   const folders = await sql.query<{ mailbox_id: string; name: string }>('SELECT * FROM folder');
-  for (const { mailbox_id: mailboxId, name } of folders.filter((it) => folderRole(it.name))) {
+  for (const { mailbox_id: mailboxId, name } of folders.filter((it) => placeRole(it.name))) {
     const here = 'mailbox_id = ? AND folder = ?';
-    await sql.query(`UPDATE place SET role = ? WHERE ${here}`, [folderRole(name), mailboxId, name]);
+    await sql.query(`UPDATE place SET role = ? WHERE ${here}`, [placeRole(name), mailboxId, name]);
     await updateStanding(sql, `serial IN (SELECT serial FROM place WHERE ${here})`, [
       mailboxId,
       name,

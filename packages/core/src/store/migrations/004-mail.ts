@@ -38,7 +38,7 @@ CREATE TABLE place (
   uid INTEGER NOT NULL,
   serial INTEGER NOT NULL,
   position INTEGER NOT NULL, -- the lowest is the mail's first place
-  role TEXT, -- of the folder
+  role TEXT, -- of the folder, if that is sent, junk or trash
   to_complete INTEGER NOT NULL DEFAULT 0, -- the server may have what schema 3 did not keep
   PRIMARY KEY (mailbox_id, folder, uid)
 ) STRICT, WITHOUT ROWID;
