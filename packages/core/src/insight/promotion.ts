@@ -1,4 +1,5 @@
 import { memoize } from '../text/memoize';
+import { ahead, behind, holdsAt } from '../text/sticky';
 import type { CueKind } from './cues/cue-kinds';
 import type { Cue } from './cues/find-cues';
 import type { CodeUse } from './facts/codes';
@@ -33,6 +34,12 @@ const SIGNS = {
   attachment: -3,
   bill: -2,
   institution: -3,
+  /** A price that is held out, not charged. */
+  lure: 2,
+  /** "Your seat", "Your price": a subject about something that the reader has. */
+  yours: -1,
+  /** An hour to keep, before any word of an offer. */
+  appointment: -3,
 };
 /** One passing mention of a bill is not enough. */
 const SURE_NOTICE = -4;
@@ -40,6 +47,62 @@ const LIST_TAG = /^\[(?!pr\]|ad\])[\w.-]+\]/i;
 const INSTITUTION =
   /\.(?:edu|gov|mil|(?:edu|gov|sch|nhs|ac|ed|go|lg)\.[a-z]{2})$|\.k12\.|\b(?:school|elementary|primary|council|library|church|parish|scouts|pta)\b|[小中]学校|高校|保育園|幼稚園|自治会|役所|図書館/;
 const isInstitution = memoize((sender) => INSTITUTION.test(sender.toLowerCase()), 10_000);
+
+/** By how many it has of: a subject that asks or exclaims, a call to action, a price, a word of selling. */
+const MANNER = [0, 0, 2, 3, 4];
+const PRICE_CHANGE = ahead(' to [$£€\\d]|から.{1,12}に');
+const LURE_BEFORE = behind(
+  '\\b(?:(?<!down |up )from|just|only|up to|save|get|worth|starts? at) (?:an extra )?',
+  '(?:最大|実質|なんと|わずか|通常|たった)(?:で|価格)?',
+);
+const LURE_AFTER = ahead(
+  ' (?:off|down|credit|back|bonus)\\b',
+  '(?:~|から|引|分|相当|以上で|お値引|おトク)',
+);
+/** A sentence that opens with an order, and no "please". */
+const CALL_TO_ACTION =
+  /(?:^|\n|[.!?] )(?:get|grab|book|shop|buy|order|try|join|switch|compare|claim|come|discover|explore|enjoy|save|start|stock up|treat|apply|earn|enter|meet) [a-z$£€\d]|ご予約は|お申し?込みは|お試しください|お求め/;
+const OPENING_LENGTH = 400;
+
+const ABOUT_YOURS = /^your (?!next|first)(?!.*(?:waiting|\?))/;
+
+/** What adverts have in common, whatever they sell. Each sign alone is common in other mail. */
+function mannerPoints({ subject, body, facts, codes, ownCues }: Reading): number {
+  const isTitled = subject.cues.some(sells);
+  const offerAt = ownCues.find(({ kind }) => kind === 'offer')?.start ?? 0;
+  let hasLure = false;
+  let isPriced = false;
+  let isNotice = codes.length > 0 || subject.cues.some(informs) || ownCues.some(informs);
+  for (const fact of facts) {
+    if (fact.start > OPENING_LENGTH) break;
+    if (fact.kind === 'day' && fact.time !== null) {
+      if (!isTitled && fact.start < offerAt) return SIGNS.appointment;
+      isNotice = true;
+    }
+    if (fact.kind !== 'amount') continue;
+    const { plain } = fact.field === 'body' ? body : subject;
+    isPriced = true;
+    if (holdsAt(PRICE_CHANGE, plain, fact.end)) isNotice = true;
+    else
+      hasLure ||= holdsAt(LURE_AFTER, plain, fact.end) || holdsAt(LURE_BEFORE, plain, fact.start);
+  }
+  if (!isTitled && ABOUT_YOURS.test(subject.plain)) return hasLure ? 0 : SIGNS.yours;
+  const signs =
+    Number(/[?!]|か$/.test(subject.plain)) +
+    Number(CALL_TO_ACTION.test(body.plain.slice(0, OPENING_LENGTH))) +
+    Number(isPriced) +
+    Number(isTitled || ownCues.some(sells));
+  return (hasLure ? SIGNS.lure : 0) + (isNotice ? 0 : MANNER[signs]!);
+}
+
+const sells = ({ kind }: Cue): boolean => kind === 'offer' || kind === 'pitch';
+const informs = ({ kind }: Cue): boolean => kind === 'notice' || kind === 'community';
+
+/** `pizza@pizzahouse.example` is a firm's address, though it names no office. */
+function isBrand(address: string): boolean {
+  const at = address.lastIndexOf('@');
+  return at > 3 && address.includes(address.slice(0, at), at);
+}
 
 function wordingPoints({ subject, ownCues }: Reading): number {
   const sums: Partial<Record<CueKind, number>> = {};
@@ -68,7 +131,8 @@ function wordingPoints({ subject, ownCues }: Reading): number {
 export function promotionPoints(reading: Reading): number {
   const { mail, body, facts, codes, footers } = reading;
   const { bulkHeaders, from } = mail;
-  const role = roleOf(from.address.toLowerCase());
+  const address = from.address.toLowerCase();
+  const role = roleOf(address);
   const isBulk =
     'list-unsubscribe' in bulkHeaders ||
     /bulk/i.test(bulkHeaders['precedence'] ?? '') ||
@@ -77,12 +141,15 @@ export function promotionPoints(reading: Reading): number {
   const isDiscussion =
     /mailto/i.test(bulkHeaders['list-post'] ?? '') ||
     (role === 'person' && LIST_TAG.test(mail.subject));
+  const isPersonal = !isBulk && role === 'person' && !isBrand(address);
   const isBill = isPeriodic(reading) && facts.some(({ kind }) => kind === 'amount');
   return Math.floor(
     wordingPoints(reading) +
+      (isPersonal ? SIGNS.personal : 0) +
+      (isPersonal || role === 'service' ? 0 : mannerPoints(reading)) +
       SENDER[role] +
       Math.min(0, ...codes.map((code) => CODE[code.use])) +
-      (isBulk ? SIGNS.bulk : role === 'person' ? SIGNS.personal : 0) +
+      (isBulk ? SIGNS.bulk : 0) +
       (isDiscussion || mail.invitation || isReplyOrForward(mail) ? SIGNS.conversation : 0) +
       (isBill ? SIGNS.bill : 0) +
       (mail.attachmentNames.length > 0 ? SIGNS.attachment : 0) +

@@ -155,7 +155,9 @@ function addParties({ insight, sender, parties, lastPlan, dropsDay, add }: Beari
   const planDays = lastPlan
     ? Math.ceil((Date.parse(lastPlan) - Date.parse(mail.receivedAt)) / DAY_MS) + 2
     : 0;
-  const mayMove = dropsDay || announcements.some(({ kind }) => kind !== 'hint' || lastPlan !== '');
+  const mayMove =
+    dropsDay ||
+    announcements.some(({ kind, words }) => kind !== 'hint' || lastPlan !== '' || /\d/.test(words));
   const announced = announcedValues(insight);
   const held = standingValues(insight, facts).filter(({ quoted }) => !quoted);
   for (const party of parties) {
@@ -170,7 +172,9 @@ function addParties({ insight, sender, parties, lastPlan, dropsDay, add }: Beari
     }
   }
   // A teacher may call off what the school's office announced.
-  if (mayMove && parties[0] === sender) add('plans', organisationOf(sender), 0, true);
+  if (parties[0] !== sender) return;
+  if (mayMove) add('plans', organisationOf(sender), 0, true);
+  for (const { kind } of announced) add('values', `${kind} ${organisationOf(sender)}`, 0, true);
 }
 
 /** What ties a mail to others. It depends on nothing but the mail, and on whether the owner wrote it. */

@@ -7,7 +7,8 @@ import {
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { MailContent } from '../model';
-import { LOCAL_MAILBOX_ID } from './mailboxes';
+import { deleteMailbox, ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from './mailboxes';
+import { insertMessages, prepareMessages } from './messages';
 import { deleteMessages } from './places';
 
 const OWNER = 'me@home.example';
@@ -200,6 +201,33 @@ describe('linking', () => {
     );
   });
 
+  it('gives the same across two mailboxes, newest first, and keeps what is left when one is deleted', async () => {
+    const whole = await link(HOUSEHOLD);
+    const received = HOUSEHOLD.filter(({ from }) => from.address !== OWNER);
+    await fc.assert(
+      fc.asyncProperty(fc.subarray(received), fc.subarray(received), async (moved, copied) => {
+        const index = await openMailIndex('en-GB');
+        const { store } = index;
+        await ensureUnsyncedMailbox(store, 'sample');
+        const kept = HOUSEHOLD.filter((each) => !moved.includes(each));
+        for (const [uid, content] of [...HOUSEHOLD].reverse().entries()) {
+          if (moved.includes(content) || copied.includes(content)) {
+            const place = { mailboxId: 'sample', folder: 'INBOX', uid: uid + 1 };
+            const prepared = await prepareMessages(store, [{ place, content }]);
+            await store.transaction((sql) => insertMessages(sql, prepared));
+          }
+          if (kept.includes(content)) await add(index, [content]);
+        }
+        expect(await linked(index)).toEqual(whole);
+
+        await store.transaction((sql) => deleteMailbox(sql, 'sample'));
+        await store.upkeep.finish();
+        expect(await linked(index)).toEqual(await link(kept));
+      }),
+      { seed: 14, numRuns: 10 },
+    );
+  });
+
   it('gives the same when mail is derived again', async () => {
     const index = await openMailIndex('en-GB');
     await add(index, HOUSEHOLD);
@@ -295,6 +323,11 @@ describe('promotions', () => {
       'See what they said.',
       { bulkHeaders: LIST },
     ],
+    [true, 'hello@smile.example', 'Time for a visit?', 'A check-up for just $59. Book online.'],
+    [true, 'info@tabi.example', '春の温泉旅', '箱根1泊2食9,800円～。お早めにご予約ください。'],
+    [false, 'info@club.example', 'Quiz night!', 'Join us on 12 March at 7:30pm. Teams pay £3.'],
+    [false, 'info@net.example', 'Our prices', 'Your plan goes from £28 to £31 a month.'],
+    [false, 'hello@smile.example', 'Tuesday', 'See you Tuesday at 2pm. Whitening is 20% off!'],
     [true, 'info@mise.example', '週末のお知らせ', '今だけ全品半額！クーポンもあります。'],
     [
       false,

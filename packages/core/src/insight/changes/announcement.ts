@@ -4,7 +4,7 @@ import { holdsAt } from '../../text/sticky';
 import type { ChangeKind, CueKind } from '../cues/cue-kinds';
 import type { Cue } from '../cues/find-cues';
 import { isReplyOrForward } from '../envelope';
-import { sentenceAround } from '../passage';
+import { isWithin, sentenceAround } from '../passage';
 import type { Reading } from '../reading';
 
 /** A sentence which says that something has changed. */
@@ -20,6 +20,21 @@ export interface Announcement extends Span {
 const MOST_CUES = 24;
 /** How far from its cue the fact or the thing that changed may stand. */
 const REACH = 56;
+/** How far after an excuse its new day, hour or sum may stand. */
+const EXCUSE_REACH = 200;
+
+/** What comes beside a plan, and not in its place. */
+export const SIDE_MATTER =
+  /\b(?:also|as well|too\W*$|another \W|extra|added|second|afterwards|rsvp|pick.?up|doors|boarding|opens|arrive (?:by|early))|そのあと|その後|ちなみに|それと|追加|予備日は|開場|受付時間|までに/;
+/** A sum that is paid again and again, unlike the total of one bill. */
+export const RATE =
+  /monthly|\b(?:per|an?) (?:month|year|week)|\/mo|\brent\b|premium|\bfees?\b|月額|会費|月謝|家賃|賃料|保険料/;
+const LATE_ANSWER =
+  /\b(?:slow|late|delay\w*)\b.{0,16}(?:repl|respon|getting)|\b(?:the|my) delay\W*$|so long|sorry (?:for the wait|to hear|about your|(?:i|we) missed)|返[事信]|連絡が遅/;
+
+/** When the writer is away is the excuse itself, and no new day. */
+const ABSENCE =
+  /\b(?:(?:is|am|are|be|'m) (?:away|out|busy|back)|return on)\b(?!.*\b(?:so|but|instead)\b)/;
 
 /** Terms, offers and questions speak of changes that have not happened. */
 const SUPPOSED_BEFORE =
@@ -40,14 +55,14 @@ const NO_CHANGE =
   /(?:\b(?:password|email|settings|preferences)\b.{0,24}(?:changed|updated)|口座振替|パスワード.{0,8}変更|\b(?:kids|children|we|they|you|he|she) ?(?:is|are|'s) off)$/;
 /** What must follow a cue that has other meanings. */
 const SEQUELS: [RegExp, RegExp][] = [
-  [/^(?:cancel+ed|changed|amended|modified)$/, /^(?! until)/],
+  [/^(?:cancel+ed|changed|amended|modified)$/, /^(?! until| [a-z]+s (?:cost|are|will|incur|may))/],
   [/\S off$/, /^(?! (?:to|on|work|school|sick|for|at|the|by|until)\b)/],
   [/^cancel+ation$/, /^ (?:of|confirm|is confirm|has been|number|notice)/],
 ];
 
 /** Verbs that tell of a changed plan wherever they stand. Files, people and laws are moved and changed too. */
 const SPEAKS_OF_PLANS =
-  /cancel|call|resched|postpon|rebook|retimed|rearrang|refund|rained|ahead|place|plan|date|time|venue|location|late$|off$|ignore|disregard|replaces|^[^a-z]/;
+  /cancel|call|resched|postpon|rebook|retimed|rearrang|refund|rained|ahead|place|^w(?:ill not|on't)|fulfil|skip|^count|plan|date|time|venue|location|late$|off$|ignore|disregard|replaces|^[^a-z]/;
 const PLANNED_THING =
   /\b(?:appointment|booking|reservation|order|delivery|package|parcel|shipment|flight|train|itinerary|ticket|visit|meeting|interview|call|class|lesson|session|practice|training|game|match|party|dinner|lunch|event|trip|stay|time|date|venue|room|deadline|code|address|number|price|quote|invoice)s?\b/;
 const NOW_AS_CHANGE =
@@ -95,8 +110,10 @@ function hasObject(
 ): boolean {
   const { kind, phrase, start, end } = cue;
   if (phrase === 'now' && !holdsAt(NOW_AS_CHANGE, plain, start)) return false;
+  // On a bill it is the day of the debit.
+  if (phrase === '振替' && facts.some((fact) => fact.kind === 'amount')) return false;
   if (phrase === 'new' && !holdsAt(NEW_AS_CHANGE, plain, start)) return false;
-  if (kind === 'decline' || phrase.startsWith('no ')) {
+  if (kind === 'decline' || /^no (?!longer)/.test(phrase)) {
     const reach = phrase >= '\u3000' ? REACH / 2 : 8;
     const hasDay = facts.some(
       (fact) =>
@@ -122,6 +139,57 @@ function hasObject(
   );
 }
 
+function hintAt({ body }: Reading, offset: number): Announcement {
+  const { start, end } = sentenceAround(body.text, offset);
+  return {
+    field: 'body',
+    kind: 'hint',
+    start,
+    end,
+    words: body.plain.slice(start, end),
+    about: '',
+  };
+}
+
+/** People seldom write "moved". They say sorry, or why, and then name the new day, hour or sum. */
+function afterExcuse(reading: Reading): Announcement[] {
+  const { mail, subject, body, ownCues, facts, quoted, footers } = reading;
+  const isSetback = ({ kind }: Cue): boolean => kind === 'setback';
+  const isTitled = subject.cues.some(isSetback) && !isReplyOrForward(mail);
+  const from = isTitled ? 0 : ownCues.find(isSetback)?.start;
+  if (from === undefined || from > EXCUSE_REACH) return [];
+  const excuse = hintAt(reading, from);
+  if (LATE_ANSWER.test(excuse.words)) return [];
+  const end = from + EXCUSE_REACH;
+  const offsets = findTimes(body.plain.slice(from, end)).map(({ start }) => from + start);
+  for (const fact of facts) {
+    const isNews = fact.kind === 'day' ? fact.role === 'plan' : fact.kind === 'amount';
+    if (isNews && fact.field === 'body' && fact.start >= from && fact.start < end)
+      offsets.push(fact.start);
+  }
+  return offsets
+    .filter((offset) => !isWithin(quoted, offset) && !isWithin(footers, offset))
+    .map((offset) => hintAt(reading, offset))
+    .filter(
+      ({ start, words }, index, all) =>
+        all.findIndex((each) => each.start === start) === index &&
+        !SIDE_MATTER.test(words) &&
+        !ABSENCE.test(words) &&
+        !/^\W*(?:if|should)\b|場合|際は/.test(words),
+    );
+}
+
+/** "Starting in May, your plan is $44 a month." It covers the sum alone, as the day is no plan's. */
+function newRates(reading: Reading): Announcement[] {
+  const cue = reading.ownCues.find(({ kind }) => kind === 'since');
+  if (!cue) return [];
+  const sentence = hintAt(reading, cue.start);
+  if (!RATE.test(sentence.words)) return [];
+  return reading.facts
+    .filter((fact) => fact.kind === 'amount' && covers(sentence, fact))
+    .map(({ start, end }) => ({ ...sentence, start, end }));
+}
+
 /** What the writer's own words announce. A reply's subject counts for nothing, being another's. */
 export function announcementsOf(reading: Reading): Announcement[] {
   const found: Announcement[] = [];
@@ -144,10 +212,12 @@ export function announcementsOf(reading: Reading): Announcement[] {
       const namesDay = (): boolean =>
         cue.phrase !== 'refunded' &&
         reading.facts.some((fact) => fact.kind === 'day' && covers(announcement, fact));
+      if (kind === 'hint' && SIDE_MATTER.test(announcement.words)) continue;
       if (kind !== 'cancel' || !TO_COME.test(before) || namesDay()) found.push(announcement);
     }
   }
-  return found;
+  const isCalledOff = found.some(({ kind }) => kind === 'cancel');
+  return found.concat(isCalledOff ? [] : afterExcuse(reading), newRates(reading));
 }
 
 /** Whether a fact stands in the sentence, or within `reach` after it. A subject reaches into the body. */

@@ -1,14 +1,9 @@
 import { addDays } from '../../dates/days';
+import { findTimes } from '../../dates/times';
 import type { DayFact } from '../../model';
-import { covers } from './announcement';
-import {
-  agree,
-  Comparison,
-  DEADLINE,
-  distanceBetween,
-  isLaterOnWeekday,
-  type Plan,
-} from './comparison';
+import { isPeriodic, isReply } from '../envelope';
+import { covers, SIDE_MATTER } from './announcement';
+import { agree, Comparison, DEADLINE, distanceBetween, type Plan } from './comparison';
 import type { Earlier, Statement } from './statement';
 import { sharedCount, topicOf } from './topic';
 
@@ -26,6 +21,8 @@ const MOST_PLANS = 120;
 const LONGEST_PLAN_MS = 21 * 86_400_000;
 /** How far after an announcement its new day may stand. */
 const REACH = 240;
+/** A booking gives its hours before its terms. */
+const BOOKING_LENGTH = 2000;
 
 const DELIVERY = /deliver|arriv|expected|estimated|届け|配達|到着/;
 const FIELD = /^[^a-z\u3040-\u9fff]*(?:new |新しい)?([^\d\n:】]{2,24})[:】]/;
@@ -34,22 +31,19 @@ const VENUE = /venue|location|\broom\b|場所|会場|教室/;
 const PUT_OFF = /postpon|resched|delay|延期|順延|遅[れ延]/;
 const PROPOSAL =
   /how about|what about|are you free|shall we|would .{0,40}(?:work|suit)|(?:work|suit|ok|good)(?:s| for you| you)?\?|でどう|はどう|いかが|[空あ]いて/;
-const QUESTION = /\?|でしょうか|ですか|ますか/;
+const DUE = /\b(?:by|rsvp|due|deadline)\b|まで|期限|締/;
+const UNSETTLED =
+  /\?|\b(?:if|or|may be|might|maybe|could|would)\b|でしょうか|ですか|ますか|場合|かも/;
 
 const fieldOf = (words: string): string | undefined => FIELD.exec(words)?.[1];
+const onlyHints = (later: Statement): boolean => !later.says('move', 'correct', 'cancel');
 const isShort = ({ from, to }: DayFact): boolean =>
   Date.parse(to) - Date.parse(from) <= LONGEST_PLAN_MS;
 
 /** "Tuesday's lesson is cancelled." */
 function named(comparison: Comparison): Plan[] {
-  const { later, dropped, open, stated } = comparison;
+  const { dropped, open, stated } = comparison;
   return dropped.flatMap((gone) => {
-    if (later.isBareWeekday(gone) && !open.some(({ day }) => day.from === gone.from)) {
-      return comparison.best(
-        open.filter(({ day, tie }) => tie === 'thread' && isLaterOnWeekday(day, gone)),
-        gone,
-      );
-    }
     const onIt = open.filter(
       ({ day }) => day.from === gone.from || (isShort(gone) && day.from === gone.to),
     );
@@ -72,7 +66,8 @@ function announcedDays({ later, stated }: Comparison): DayFact[] {
   const isOneThing = !later.isList || later.bookings.length > 0;
   return stated.filter((day) =>
     later.insight.announcements.some((each) => {
-      if (covers(each, day)) return true;
+      if (covers(each, day))
+        return each.kind !== 'hint' || day.time !== null || day.from > later.day;
       if (each.kind === 'hint' || each.kind === 'cancel') return false;
       return isOneThing
         ? covers(each, day, REACH)
@@ -83,7 +78,7 @@ function announcedDays({ later, stated }: Comparison): DayFact[] {
 
 /** "Your train on 3 June now leaves at 07:45." */
 function retimed(comparison: Comparison): Plan[] {
-  const { plans, open } = comparison;
+  const { later, plans, open } = comparison;
   return announcedDays(comparison).flatMap((fresh) => {
     const isKnown = plans.some(
       ({ day, tie }) => tie !== 'party' && day.time !== null && agree(day, fresh),
@@ -91,8 +86,40 @@ function retimed(comparison: Comparison): Plan[] {
     if (fresh.time === null || isKnown) return [];
     const onIt = open.filter(({ day }) => day.from === fresh.from && day.time !== null);
     return comparison.best(
-      onIt.filter((plan) => comparison.isMeant(plan, fresh)),
+      onIt.filter(
+        (plan) =>
+          comparison.isMeant(plan, fresh) &&
+          (plan.tie !== 'party' || !onlyHints(later) || !isReply(later.insight.mail)),
+      ),
       fresh,
+    );
+  });
+}
+
+/** Nor does one plan at an hour that neither mail shares with the other. */
+function silentlyRetimed(comparison: Comparison): Plan[] {
+  const { later, stated, open } = comparison;
+  const names = ({ insight }: Statement, { time }: DayFact): boolean =>
+    findTimes(insight.body.plain.slice(0, BOOKING_LENGTH)).some((each) => each.time === time);
+  const isMain = (statement: Statement, day: DayFact): boolean => {
+    const words = day.time === null ? null : statement.wordsAround(day);
+    return (
+      words !== null && ![SIDE_MATTER, DUE, DELIVERY, UNSETTLED].some((sign) => sign.test(words))
+    );
+  };
+  return open.filter((plan) => {
+    const { statement, tie, day } = plan;
+    return (
+      (tie === 'reference' || (tie === 'thread' && statement.plans.length === 1)) &&
+      isMain(statement, day) &&
+      stated.some(
+        (fresh) =>
+          fresh.from === day.from &&
+          isMain(later, fresh) &&
+          !names(later, day) &&
+          !names(statement, fresh) &&
+          comparison.staysOn(plan, fresh),
+      )
     );
   });
 }
@@ -101,7 +128,10 @@ function retimed(comparison: Comparison): Plan[] {
 function isSurelyAbout(comparison: Comparison, plan: Plan): boolean {
   const { later, dropped, isFromPerson } = comparison;
   const { statement, day } = plan;
-  if (dropped.length > 0 || !later.says('move', 'correct', 'cancel')) return false;
+  if (dropped.length > 0) return false;
+  // A reply's hints are about its own thread.
+  const mayHint = later.isBrief && !statement.isList && !isReply(later.insight.mail);
+  if (!mayHint && onlyHints(later)) return false;
   const label = statement.labelOf(day);
   if (statement.isList) return 2 * comparison.kinship(plan) >= Math.max(1, label.size);
   const { subject } = statement;
@@ -117,6 +147,13 @@ function guess(comparison: Comparison, fresh?: DayFact): Plan[] {
   const fits = (plan: Plan): boolean => {
     const { statement, day, tie } = plan;
     if (day.from === fresh?.from) return false;
+    if (fresh && onlyHints(comparison.later) && !comparison.staysOn(plan, fresh)) return false;
+    // A day by which to answer replaces no meeting.
+    if (fresh && DUE.test(comparison.later.wordsAround(fresh))) {
+      const words = statement.wordsAround(day);
+      const isMoved = comparison.later.says('move');
+      if (!isMoved && !DUE.test(words) && !DELIVERY.test(words)) return false;
+    }
     if (tie === 'party') return isSurelyAbout(comparison, plan);
     if (statement.isList && statement.bookings.length === 0) return comparison.kinship(plan) > 0;
     // "Bob's flight was delayed" does not put off the dinner.
@@ -147,9 +184,10 @@ function unnamed(comparison: Comparison): Plan[] {
   const announced = announcedDays(comparison).filter(
     (day) => isShort(day) && !(later.says('cancel') && DEADLINE.test(later.wordsAround(day))),
   );
-  const fresh = announced.find(
-    (day) => !plans.some((plan) => plan.day.from === day.from && comparison.isMeant(plan, day)),
-  );
+  const onDay = (day: DayFact): Plan[] => plans.filter((plan) => plan.day.from === day.from);
+  const fresh =
+    announced.find((day) => onDay(day).length === 0) ??
+    announced.find((day) => !onDay(day).some((plan) => comparison.isMeant(plan, day)));
   if (fresh) return guess(comparison, fresh);
   const isPutOff = stated.length + freshTimes.length === 0 && PUT_OFF.test(later.announced);
   return (later.says('cancel') || isPutOff) && dropped.length === 0 ? guess(comparison) : [];
@@ -190,21 +228,28 @@ function redelivered({ later, stated, open }: Comparison): Plan[] {
   );
 }
 
-/** Nor does a reply that settles on another day than the one proposed. */
+/** Nor does a reply or a notice that gives another day, and speaks of nothing else. */
 function resettled(comparison: Comparison): Plan[] {
   const { later, stated, open } = comparison;
   const [fresh] = stated;
   if (!fresh || !later.isBrief || stated.some(({ from }) => from !== fresh.from)) return [];
-  const replaced = open.filter(({ statement, day, tie }) => {
-    if (tie !== 'thread' || statement.isList || distanceBetween(day, fresh) > LONGEST_PLAN_MS)
+  if (isPeriodic(later.insight)) return [];
+  const replaced = open.filter((plan) => {
+    const { statement, day, tie } = plan;
+    if (tie === 'party' || statement.isList || distanceBetween(day, fresh) > LONGEST_PLAN_MS)
       return false;
     if (statement.plans.some(({ from }) => from === fresh.from)) return false;
     const answer = later.wordsAround(fresh);
     const isAnswer =
-      !QUESTION.test(answer) &&
+      !UNSETTLED.test(answer) &&
+      !SIDE_MATTER.test(answer) &&
       !DEADLINE.test(answer) &&
       (fresh.time !== null || day.time === null);
-    return isAnswer && PROPOSAL.test(statement.wordsAround(day));
+    if (!isAnswer) return false;
+    const words = statement.wordsAround(day);
+    if (tie === 'thread' && PROPOSAL.test(words)) return true;
+    const isOnly = statement.isBrief && statement.plans.every(({ from }) => from === day.from);
+    return isOnly && day.time !== null && !DUE.test(words) && comparison.staysOn(plan, fresh);
   });
   return replaced.flatMap((plan) => comparison.withRepeats(plan));
 }
@@ -222,7 +267,7 @@ function cancelledWhole({ later, dropped, open }: Comparison, struck: Plan[]): P
 
 /** "Make it 8 instead." "Same time, but in room 2." */
 function altered(comparison: Comparison): Plan[] {
-  const { later, stated, freshTimes } = comparison;
+  const { later, stated, freshTimes, freshTimeAt } = comparison;
   const places = later.facts.filter(({ kind }) => kind === 'place');
   const isElsewhere = later.insight.announcements.some(
     (each) =>
@@ -234,6 +279,8 @@ function altered(comparison: Comparison): Plan[] {
   const plans = comparison.plans.filter((plan) => {
     const { statement, day, tie } = plan;
     if (!isElsewhere && (day.time === null || freshTimes.includes(day.time))) return false;
+    const isAside = freshTimeAt && onlyHints(later) && !comparison.staysOn(plan, freshTimeAt);
+    if (!isElsewhere && isAside) return false;
     const isNamed = stated.some((each) => agree(each, day)) && comparison.kinship(plan) > 0;
     return (
       isNamed ||
@@ -279,6 +326,6 @@ export function changedPlans(later: Statement, earlier: Earlier[]): ChangedPlans
     struck.push(...cancelledWhole(comparison, struck));
   }
   struck.push(...relabelled(comparison));
-  if (struck.length === 0) struck.push(...resettled(comparison));
+  if (struck.length === 0) struck.push(...resettled(comparison), ...silentlyRetimed(comparison));
   return { struck, altered: struck.length > 0 ? [] : altered(comparison) };
 }

@@ -1,7 +1,7 @@
 import type { Fact, TextFact } from '../../model';
 import { isPeriodic } from '../envelope';
 import type { Insight } from '../read-insight';
-import { covers } from './announcement';
+import { covers, RATE, SIDE_MATTER } from './announcement';
 import { isFormer } from './comparison';
 import type { Earlier, Statement } from './statement';
 import { sharedCount, topicOf, type Topic } from './topic';
@@ -9,15 +9,17 @@ import { sharedCount, topicOf, type Topic } from './topic';
 /** The value often comes in the sentence after the one that announces it. */
 const REACH = 120;
 const MOST_VALUES = 8;
-/** A sum that is paid again and again, unlike the total of one bill. */
-const RATE =
-  /monthly|\b(?:per|an?) (?:month|year|week)|\/mo|\brent\b|premium|\bfees?\b|月額|会費|月謝|家賃|賃料|保険料/;
 /** Unlike a signature's, or a restaurant's. */
 const OWN_CONTACT =
   /(?:^|\b(?:my|our|new) )(?:address|mobile|number)\b(?!:)|新住所|新居|引っ?越|[私の]住所|携帯番号/;
 const REFUND = /refund|返金|払い?戻/;
 /** A second price this near to the first is another offer for the same thing. */
-const NEAR_RATIO = 1.25;
+const NEAR_RATIO = { unannounced: 1.25, announced: 2 };
+
+function isNear(a: TextFact, b: TextFact, limit: number): boolean {
+  const ratio = parseFloat(a.value) / parseFloat(b.value);
+  return a.kind === 'amount' && ratio < limit && ratio > 1 / limit;
+}
 
 /** Values that hold until they are changed: a price, a door code, an address, a phone number. */
 export function standingValues({ codes }: Insight, facts: Fact[]): TextFact[] {
@@ -31,8 +33,11 @@ export function standingValues({ codes }: Insight, facts: Fact[]): TextFact[] {
 /** The values that a mail gives in place of others, names as given up, or pays back. */
 export function announcedValues(insight: Insight): TextFact[] {
   const { announcements, facts } = insight;
-  if (announcements.length === 0) return [];
+  const opens = insight.codes.filter(({ use }) => use === 'access');
+  if (announcements.length + opens.length === 0) return [];
+  // A door has one code, so another needs no word of change.
   const isAnnounced = (fact: TextFact): boolean =>
+    opens.some(({ value }) => value === fact.value) ||
     announcements.some((each) => {
       if (each.kind === 'cancel' && !(fact.kind === 'amount' && REFUND.test(each.words)))
         return false;
@@ -94,16 +99,23 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
       const name = nameOf(later, fresh);
       const other = nameOf(statement, rival);
       const shared = sharedCount(name, other);
-      if (tie !== 'party') return shared > 0 || (isCorrected && rivals.length === 1);
+      if (insight.announcements.length === 0)
+        return shared > 0 && shared === Math.min(name.size, other.size);
+      if (tie !== 'party') {
+        const isOffer =
+          (tie === 'thread' || later.says('move')) && isNear(fresh, rival, NEAR_RATIO.announced);
+        return shared > 0 || (rivals.length === 1 && (isCorrected || isOffer));
+      }
       if (fresh.kind === 'place' || fresh.kind === 'phone') {
         const isOwn = (side: Statement, fact: TextFact): boolean =>
           OWN_CONTACT.test(`${side.insight.subject.plain}\n${side.wordsAround(fact)}`);
         if (isOwn(later, fresh) && isOwn(statement, rival)) return true;
       }
       const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
-      if (fresh.kind === 'code' || isCorrected)
-        return shared > 0 && (fresh.kind === 'code' || isSameMatter);
-      if (isRate && RATE.test(later.wordsAround(fresh))) return shared > 0;
+      if (fresh.kind === 'code') return shared > 0;
+      if (isCorrected) return isSameMatter ? shared > 0 : sharedCount(later.focus, other) > 0;
+      if (isRate && RATE.test(later.wordsAround(fresh)))
+        return shared > 0 || isNear(fresh, rival, NEAR_RATIO.unannounced);
       return (
         isSameMatter && later.isBrief && shared >= 2 && 2 * shared > Math.min(name.size, other.size)
       );
@@ -136,12 +148,10 @@ function renegotiated(later: Statement, earlier: Earlier[]): Statement[] {
   const offers = valuesOf(later, 'amount');
   const [offer] = offers;
   if (!offer || offers.length > 2 || !later.isBrief || isPeriodic(later.insight)) return [];
-  const isNear = ({ value }: TextFact): boolean => {
-    const ratio = parseFloat(value) / parseFloat(offer.value);
-    return ratio < NEAR_RATIO && ratio > 1 / NEAR_RATIO;
-  };
+  if (SIDE_MATTER.test(later.wordsAround(offer))) return [];
+  const isRival = (sum: TextFact): boolean => isNear(sum, offer, NEAR_RATIO.unannounced);
   const rivals = earlier.filter(({ statement, tie }) => {
-    const near = tie === 'thread' ? valuesOf(statement, 'amount').filter(isNear) : [];
+    const near = tie === 'thread' ? valuesOf(statement, 'amount').filter(isRival) : [];
     return (
       near.length > 0 && !near.some(({ value }) => offers.some((each) => each.value === value))
     );

@@ -1,9 +1,10 @@
 import { findTimes } from '../../dates/times';
-import type { DayFact } from '../../model';
+import type { DayFact, Fact } from '../../model';
 import { roleOf } from '../envelope';
+import { sentenceAround } from '../passage';
 import { covers } from './announcement';
 import type { Earlier, Statement } from './statement';
-import { sharedCount } from './topic';
+import { matterAt, sharedCount } from './topic';
 
 /** One day that an earlier mail plans. */
 export interface Plan extends Earlier {
@@ -12,12 +13,12 @@ export interface Plan extends Earlier {
 
 export const DEADLINE = /\b(?:by|until|before|refund\w*|rsvp)\b|まで|返金|期限|締/;
 const FORMER_BEFORE =
-  /(?:\b(?:was|not|instead of|rather than|originally|previously|(?<!\bnow |\bbe |\bis )from)|(?:original|previous|old|current)\w*(?: \w+){1,2}|変更前|改定前|現行|旧|誤)\W{0,3}(?:at )?$/;
+  /(?:\b(?:was|not|instead of|rather than|originally|previously|(?<!\bnow |\bbe |\bis )from)|\b(?:original|previous|old|current)\w*(?: \w+){1,2}|変更前|改定前|現行|旧|誤)\W{0,3}(?:at )?$/;
 const FORMER_AFTER = /^ ?(?:→|->|⇒|ではなく|じゃなく)/;
 /** 10時から14時に変更 names two starts, not a start and an end. */
 const FROM_TO = /から(?=[^。\n]{0,4}\d[^。\n]{0,10}[にへ](?:変|繰|ず|な|改|値))/g;
 const STANDS_IN = /(?:in place of|instead of|rather than|replaces) \D{0,32}$/;
-const CLOSURE = /休診|休講|休館/;
+const CLOSURE = /休診|休講|休館|運休|欠航/;
 const MOST_DAYS = 24;
 
 /** "From 3pm", "£28 → £30": the hour or value between the two texts is the one given up. */
@@ -61,6 +62,8 @@ export class Comparison {
   /** The hours that its announcements give up, and those that they set. */
   readonly formerTimes: string[] = [];
   readonly freshTimes: string[] = [];
+  /** Where the first of the hours that it sets stands. */
+  readonly freshTimeAt?: Pick<Fact, 'field' | 'start'>;
   readonly stated: DayFact[];
   readonly dropped: DayFact[];
   /** The plans that it does not repeat. */
@@ -81,6 +84,8 @@ export class Comparison {
           ? this.formerTimes
           : this.freshTimes;
         times.push(time);
+        if (times === this.freshTimes)
+          this.freshTimeAt ??= { field: announcement.field, start: announcement.start + start };
       }
     }
     this.isFromPerson = roleOf(mail.from.address.toLowerCase()) === 'person';
@@ -88,7 +93,8 @@ export class Comparison {
     const own = later.days
       .filter(({ quoted }) => !quoted)
       .slice(0, 4 * MOST_DAYS)
-      .map((day): DayFact => (isGivenUp(later, day) ? { ...day, role: 'dropped' } : day));
+      .map((day): DayFact => (isGivenUp(later, day) ? { ...day, role: 'dropped' } : day))
+      .map((day) => this.inThread(day));
     this.dropped = own.filter(({ role }) => role === 'dropped').slice(0, MOST_DAYS);
     const [freshTime] = this.freshTimes;
     this.stated = own
@@ -102,19 +108,33 @@ export class Comparison {
     this.open = plans.filter(({ day }) => !this.repeats(day));
   }
 
+  /** "Saturday", in a thread about a Saturday some weeks ahead, is that one. */
+  private inThread(day: DayFact): DayFact {
+    if (!this.later.isBareWeekday(day) || this.plans.some((plan) => plan.day.from === day.from))
+      return day;
+    const meant = this.plans.find(
+      (plan) => plan.tie === 'thread' && isLaterOnWeekday(plan.day, day),
+    )?.day.from;
+    return meant ? { ...day, from: meant, to: meant } : day;
+  }
+
   private repeats(day: DayFact): boolean {
     const same = this.stated.filter(({ from }) => from === day.from);
     const timed = same.filter(({ time }) => time !== null);
     if (timed.length > 0) return timed.some((each) => agree(each, day));
     // "I have to work on Friday, so we moved it to Tuesday" does not keep Friday.
     const isExcuse = (named: DayFact): boolean =>
-      named.field === 'body' &&
       this.later.insight.announcements.some(
         (each) =>
-          each.kind === 'move' &&
+          each.kind !== 'cancel' &&
           each.field === 'body' &&
-          each.start > named.start &&
-          this.stated.some((it) => covers(each, it) && it.from !== named.from),
+          this.stated.some(
+            (it) =>
+              covers(each, it) &&
+              it.from !== named.from &&
+              (named.field === 'subject' || it.start > named.start) &&
+              !this.plans.some((plan) => plan.day.from === it.from),
+          ),
       );
     const isHourGone =
       day.time !== null &&
@@ -128,6 +148,18 @@ export class Comparison {
     const { focus } = this.later;
     const label = sharedCount(focus, statement.labelOf(day));
     return statement.isList ? label : Math.max(label, sharedCount(focus, statement.opening));
+  }
+
+  /**
+   * Whether the later mail's clause at a day or hour is still about a plan, by bringing up little
+   * that the plan's mail did not. "The dinner is at 8" is, and "the taxi is at 8" is not.
+   */
+  staysOn({ statement, day }: Plan, { field, start }: Pick<Fact, 'field' | 'start'>): boolean {
+    const { text, plain } = this.later.insight[field];
+    const matter = [...matterAt(plain, sentenceAround(text, start), start)];
+    const label = statement.labelOf(day);
+    const known = matter.filter((term) => label.has(term) || statement.opening.has(term));
+    return matter.length === 0 || 2 * known.length > matter.length;
   }
 
   private likeness({ statement, day, tie }: Plan, named?: DayFact): number {
@@ -162,7 +194,11 @@ export class Comparison {
     return (
       isSameHour ||
       (named.role === 'dropped' &&
-        (this.isBetweenTwo || CLOSURE.test(this.later.announced) || this.later.focus.size === 0))
+        (this.isBetweenTwo ||
+          (this.later.isBrief &&
+            sharedCount(this.later.opening, plan.statement.labelOf(plan.day)) > 1) ||
+          CLOSURE.test(this.later.announced) ||
+          this.later.focus.size === 0))
     );
   }
 

@@ -21,6 +21,9 @@ export interface Change {
 /** A reference that more mails share names the customer, not one booking. */
 const MOST_MAILS_OF_A_BOOKING = 8;
 
+/** A booking that takes another's place has a reference of its own. */
+const REBOOKED = /rebooked|exchanged|replace[ds]|取り直し/;
+
 const valueOf = (fact: Fact): string =>
   fact.kind === 'day' ? `${fact.from} ${fact.time}` : fact.value;
 const cancels = (statement: Statement): boolean => statement.says('cancel');
@@ -95,8 +98,10 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
 
   const isAccount =
     candidates.filter(({ tie }) => tie === 'reference').length > MOST_MAILS_OF_A_BOOKING;
+  const isRebooked = REBOOKED.test(later.announced);
   const isOtherBooking = ({ bookings, insight }: Statement): boolean =>
-    (bookings.length > 0 &&
+    (!isRebooked &&
+      bookings.length > 0 &&
       later.bookings.length > 0 &&
       !bookings.some((code) => later.bookings.includes(code))) ||
     (insight.mail.invitation !== null && later.insight.mail.invitation !== null);

@@ -18,6 +18,10 @@ export type CueKind =
   | 'placeLabel'
   /** The writer cannot come, which cancels a plan between two. */
   | 'decline'
+  /** An apology or an excuse. A day, an hour or a sum just after it is likely to replace another. */
+  | 'setback'
+  /** Says from when a price holds. */
+  | 'since'
   | ChangeKind;
 
 /** A `hint` is a word such as "now", which tells of a change only beside a fact. */

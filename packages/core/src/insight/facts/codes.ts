@@ -112,7 +112,12 @@ function tokenAt({ text, plain }: Passage, { label, start, tie }: Slot): string 
     // Airlines use letters alone; a heading in capitals is not one of theirs.
     if (!/^[A-Z]{5,12}$/.test(written)) return null;
     const isShouted = !/[a-z]|[^\0-~]/.test(text.slice(Math.max(0, label.start - 8), label.end));
-    return !isShouted && (tie || /code|ref|locator/.test(label.phrase)) ? token : null;
+    return !isShouted &&
+      (tie ||
+        /code|ref|locator/.test(label.phrase) ||
+        (label.phrase === 'booking' && written.length === 6))
+      ? token
+      : null;
   }
   const startsWithWord = /^[a-z]{2,3} /i.test(written) && !/^[A-Z]+ /.test(written);
   const isLoose = !tie && !/code|pin|番号|コード|flight|便/.test(label.phrase);

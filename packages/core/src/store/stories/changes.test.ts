@@ -141,6 +141,23 @@ const CHANGES: Case[] = [
   ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | お店の都合で3月19日(金)になりました！時間は同じです。`],
   ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | ごめん、行けなくなっちゃった。また今度にしよう。`],
   ['0>1 03-12', OTAYORI, `${SCHOOL} | 遠足延期のお知らせ | 天候不良が予想されるため、12日の遠足を延期いたします。新しい日程は後日お知らせします。`],
+  // An excuse, and then another day, hour or sum.
+  ['0>1 03-16', VISIT, `${CLINIC} | Apologies | The hygienist is on a course, so we've put you down for Thursday 25 March at 14:30.`],
+  ['0>1 03-11', REPAIR, 'joe@plumb.example | Re: Boiler | Ugh, something has come up. Monday 15 March ok?'],
+  ['0>1', DINNER, `${ANN} | Re: Dinner | We have a clash. Shall we say 8pm on the same day?`],
+  ['0>1', `${SCHOOL} | Zoo trip | The zoo trip costs £18.`, `${SCHOOL} | Zoo trip - apologies | The cost of the zoo trip is £14, not £18.`],
+  ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | ごめん、金曜日仕事入っちゃった。14日(日)でもいい？`],
+  ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | 金曜は雨っぽいから、13日(土)にしない？`],
+  // No word of change, but the same matter.
+  ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | The oven is broken, so dinner is on Friday 19 March at 7pm.`],
+  ['0>1 03-06', `${SHOP} | Your slot | Order 88120455\nSaturday 6 March, 9:00`, `${SHOP} | Your slot | Order 88120455\nSunday 7 March, 18:00`],
+  ['0>1 04-09', `${AIR} | ご予約内容 | 予約番号：482913\n4月9日(金) 羽田 8:00発`, `${AIR} | お知らせ | 予約番号：482913\n4月9日(金) 羽田 8:35発となります。`],
+  ['0>1', `${SCHOOL} | Getting in | The front door code is 5512.`, `${SCHOOL} | Monday | From Monday the front door code will be 8067.`],
+  ['0>1', 'info@gym.example | Welcome | Your plan is $39 per month.', 'info@gym.example | Membership | Starting May 1, your plan will be $44 per month.'],
+  ['0>1', 'info@juku.example | ご案内 | 月謝は8,800円です。', 'info@juku.example | 新年度について | 4月より月謝を9,900円とさせていただきます。'],
+  ['0>1 04-23', GIG, "tickets@gigs.example | Your ticket exchange | We've exchanged your tickets for The Larks.\nOrder 55019911\nThe Larks, Sat 24 April 2027, 8pm"],
+  ['0>1 03-09', ORDER, `${SHOP} | Your refund | We've issued a refund of £35.00 for order A-583920.`],
+  ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | Only three of us are left, so let's skip this one.`],
 ];
 
 // prettier-ignore
@@ -197,6 +214,19 @@ const NO_CHANGES: string[][] = [
   [KOJI, 'info@hikari.example | 料金改定のお知らせ | 4月1日より月額料金を改定いたします。'],
   [OTAYORI, `${SCHOOL} | 部活動について | 3月12日(金)の部活動は中止します。`],
   [RESSUN, 'sensei@post.example | 発表会 | 発表会は5月9日(日)になりました。'],
+  [VISIT, `${CLINIC} | Appointment confirmed | Sorry for the wait. You are booked with the hygienist on 30 March at 10:00.`],
+  [VISIT, `${CLINIC} | Your visit | Leo is booked on 25 March at 14:30. To reschedule, call us. Missed or cancelled visits cost £50.`],
+  [DINNER, "me | Re: Dinner | Sorry, I'll have to leave by 11pm."],
+  [DINNER, `${ANN} | Re: Dinner | Unfortunately Dave is missing it, he's in Leeds until 15 March.`],
+  [DINNER, `${ANN} | Re: Dinner | The taxi home is on Saturday 13 March at 1am.`],
+  [`${ANN} | Catch up | How about Thursday 11 March at 1pm?`, 'me | Re: Catch up | Thursday works, see you at 1pm.'],
+  [FLIGHT, `${AIR} | Get ready to fly | Booking QX7PLM\nBag drop closes on 10 April at 07:25.`],
+  [`${ANN} | Roof | The roof comes to £2,400.`, `${ANN} | Re: Roof | The gutters would be another £2,100.`],
+  [`${SCHOOL} | Getting in | The front door code is 5512.`, `${SCHOOL} | Bikes | The shed door code is 8067.`],
+  ['info@gym.example | Welcome | Your plan is $39 per month.', 'info@gym.example | Lockers | Starting May 1, a locker will be $5 per month.'],
+  [GOHAN, `${ANN} | Re: ごはん | 残念ながら佐藤さんは欠席です。二次会は21時から。`],
+  [GOHAN, `${ANN} | Re: ごはん | そのあと21時から映画にしよう。`],
+  [`${SHOP} | 2月のガス料金 | ガス料金は5,400円です。振替日は3月10日です。`, `${SHOP} | 3月のガス料金 | ガス料金は5,900円です。振替日は4月12日です。`],
   [VISIT, `${CLINIC} | Snow | We may have to cancel on 16 March.`],
 ];
 
