@@ -32,19 +32,19 @@ const REFUSAL =
 const NOUN = '(?:e-?mail|mail|message|メール)';
 const SHORT_ID = `(?:(?:the )?${NOUN} ?)?m\\d{1,3}(?![\\w@/]|[-.]\\w)`;
 const NAMED_ID = `(?:${SHORT_ID}|${NOUN} ?\\d(?!\\d))`;
-const listOf = (id: string): string => `${id}(?:(?:[ ,、・]|and|と){1,4}${id}){0,9}`;
+const BULLET = '\\n(?:[-*•・]|\\d\\.)? ?';
+const listOf = (id: string): string => `${id}(?:(?:[ ,、・"]|and|と){1,4}${id}){0,9}`;
 const LABEL = '(?:sources?(?: ids?)?|出典) ?:';
-const AFTER_SENTENCE = '(?<=[\\n.!?。] ?)';
+const CITED = listOf(`(?:${NAMED_ID}|\\d(?!\\d|\\. m)|none|なし)`);
 
-/** The line that the prompt asks for, whatever it holds, and a list below it. */
-const LAST_LINE = new RegExp(
-  `${AFTER_SENTENCE}(?!source:(?![^]*\\bm\\d\\b))(?!(?<!\\n)(?:出典|source:))${LABEL}(?:(?![.。] ?[^\\s\\d]).)*` +
-    `(?:\\n(?:[-*•・]|(?:\\d\\. )?m\\d\\b).*)*$`,
+/** The line that the prompt asks for, whatever it holds, or a later one that starts with an id. */
+const SOURCES_LINE = new RegExp(
+  `^${LABEL}.*?\\n?(?=(?:answer|回答|答え) ?:)|\\n${LABEL} ?${SHORT_ID}[^.。\\n]*$`,
   'g',
 );
-/** Anywhere else, and in the singular, a label counts only before ids. */
+/** Anywhere else, a label counts only at a sentence's start and before nothing but ids. */
 const LABELLED = new RegExp(
-  `(?: ?(?:^|${AFTER_SENTENCE}|\\()${LABEL} ?${listOf(`(?:${NAMED_ID}|\\d(?!\\d))`)}| ${LABEL} ?${listOf(SHORT_ID)})` +
+  ` ?(?:^|(?<=[\\n.!?。] ?)|\\()${LABEL}(?: ?[["]{0,2}${CITED}["\\]]{0,2}|(?:${BULLET}${CITED})+)` +
     `(?:\\)|[.。](?!\\d)|(?=$|\\n))`,
   'g',
 );
@@ -125,7 +125,7 @@ function takeIds(reply: string, offer: readonly OfferedText[]): { text: string; 
     text = (kept + text.slice(position)).trim();
   }
 
-  take(LAST_LINE, () => '');
+  take(SOURCES_LINE, () => '');
   take(LABELLED, () => '');
   take(BRACKETED, (ids) => (ids.endsWith(')') && isInMail(ids) ? null : ''));
   take(IN_SENTENCE, (ids, before, after) => {
