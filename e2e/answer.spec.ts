@@ -62,7 +62,9 @@ test.describe('with a model', () => {
     await ask(page, 'How much is the parking fee?');
     await expect(page.getByTestId('answer-card')).toContainText('The monthly fee is $185');
     await page.getByTestId('source-chip').click();
-    await expect(page.getByTestId('current-match')).toContainText('$185');
+    const match = page.getByTestId('current-match');
+    await expect(match).toBeInViewport();
+    expect(await match.evaluate((word) => word.nextSibling.textContent)).toMatch(/^ is \$185/);
   });
 
   test('only a submit asks, and a new question takes the answer away', async ({ page }) => {
