@@ -17,7 +17,7 @@ export const settings = {
     unchecked: 'Turn on to see whether this phone can',
     notSupported: 'Unavailable: this device has no on-device AI',
     unreachable:
-      "Unavailable: this app cannot reach the phone's AI. It does not work with Gemini Nano v4 yet",
+      'Unavailable: the app cannot reach an AI on this phone. It cannot use Gemini Nano v4 yet',
     byServer: 'Your server answers while Server integration is on',
     turnedOff: "Unavailable: turn on AI in the phone's settings",
     downloading: 'Unavailable until the model has downloaded',
