@@ -98,8 +98,9 @@ export function bareId(messageIdHeader: string | null): string {
   return messageIdHeader?.slice(1, -1) ?? '';
 }
 
-/** Ignores case, width and spaces. */
+/** Ignores case, width, spaces and the kind of wave dash. */
 export function holdsFact(text: string, fact: string): boolean {
-  const plain = (each: string): string => each.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const plain = (each: string): string =>
+    each.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(/〜/g, '~');
   return plain(text).includes(plain(fact));
 }
