@@ -1,7 +1,8 @@
 import { composeMail } from '@mailsearch/testkit/compose-mail';
 import { hamMessages } from '@mailsearch/testkit/ham';
+import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { readSamples } from './read-samples';
+import { readSamples, recording } from './read-samples';
 import { HAS_HERMES_VM, readSamplesOnHermes } from './run-on-hermes';
 
 /** Invented sentences: charset, text, and its bytes in base64. */
@@ -62,6 +63,8 @@ END:VCALENDAR`;
 const binary = (bytes) => Buffer.from(bytes).toString('latin1');
 
 const samples = {
+  now: '2025-10-08T03:00:00Z',
+  locale: 'en-GB',
   mails: [
     ...LEGACY_TEXTS.map(legacyMail),
     INVITATION,
@@ -80,36 +83,50 @@ const samples = {
   questions: [
     "tomorrow's plans",
     'What did Tanaka say about the parking contract next week?',
+    'When is my next dentst appointment?',
+    'how much is the parking fee -from:nobody after:2025/9/1',
+    '"razor" colour of the latest linux kern',
+    'choir has:attachment',
+    '次の歯医者はいつ？',
     '今週の予定',
     '１０月９日のﾁｭｳｼｬｼﾞｮｳの料金はいくら？',
   ],
 };
 
 describe.runIf(HAS_HERMES_VM)('on the Hermes VM', () => {
-  let onHermes;
+  let onNode, onHermes;
+  const replyTo = (question) => onHermes.replies.find(({ text }) => text === question);
   beforeAll(async () => {
-    onHermes = await readSamplesOnHermes(samples);
+    const calls = [];
+    onNode = await readSamples(samples, recording(openNodeDatabase(), calls));
+    onHermes = await readSamplesOnHermes(samples, calls);
   });
 
-  test('mail, dates, terms and questions are read as on Node', async () => {
-    expect(onHermes).toEqual(JSON.parse(JSON.stringify(await readSamples(samples))));
+  test('mail is read, stored, ranked and marked as on Node', () => {
+    expect(onHermes).toEqual(JSON.parse(JSON.stringify(onNode)));
   });
 
   test.each(LEGACY_TEXTS.map((row, index) => [row[0], row[1], index]))(
     '%s is decoded',
     (_, text, index) => {
-      expect(onHermes.messages[index]).toMatchObject({ subject: text, bodyText: text });
+      expect(onHermes.contents[index]).toMatchObject({ subject: text, bodyText: text });
     },
   );
 
   test('an invitation repeats in its own zone', () => {
-    expect(onHermes.messages[LEGACY_TEXTS.length].invitation.starts).toEqual([
+    expect(onHermes.contents[LEGACY_TEXTS.length].invitation.starts).toEqual([
       '2025-10-13T18:00:00.000Z',
       '2025-10-27T19:00:00.000Z',
     ]);
   });
 
   test('a Japanese date and its time are found', () => {
-    expect(onHermes.messages[0].dates).toMatchObject([{ from: '2025-10-09', time: '14:00' }]);
+    expect(replyTo('今週の予定').schedule).toContainEqual(
+      expect.objectContaining({ date: '2025-10-09', time: '14:00', subject: LEGACY_TEXTS[0][1] }),
+    );
+  });
+
+  test('a misspelt question finds its mail', () => {
+    expect(replyTo('When is my next dentst appointment?').results[0].subject).toMatch(/dentist/i);
   });
 });

@@ -5,7 +5,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { APP, ROOT } from '../build/paths';
-import type { Samples } from './read-samples';
+import type { Call, Samples } from './read-samples';
 
 const TOOLS = join(ROOT, 'tools');
 const VM_FOLDERS: Record<string, string> = {
@@ -21,6 +21,7 @@ export const HAS_HERMES_VM = VM_FOLDER !== undefined;
 const PRELUDE = `
   import { TextDecoder } from ${JSON.stringify(join(APP, 'node_modules/expo/src/winter/TextDecoder.ts'))};
   globalThis.TextDecoder = TextDecoder;
+  globalThis.performance = { now: Date.now };
   globalThis.Blob = function () {
     throw new Error('Blobs cannot be made from bytes');
   };
@@ -51,15 +52,15 @@ async function bundle(contents: string): Promise<string> {
   return lowered?.code ?? '';
 }
 
-/** Runs `readSamples` on the Hermes VM. */
-export async function readSamplesOnHermes(samples: Samples): Promise<unknown> {
+/** Runs `readSamples` on the Hermes VM. A failure gives its stack. */
+export async function readSamplesOnHermes(samples: Samples, calls: Call[]): Promise<unknown> {
   const program = await bundle(`
-    import { readSamples } from './read-samples';
-    readSamples(SAMPLES).then(JSON.stringify, (error) => JSON.stringify(error.stack)).then(print);
+    import { readSamples, replaying } from './read-samples';
+    readSamples(SAMPLES, replaying(CALLS)).then(JSON.stringify, (error) => JSON.stringify(error.stack)).then(print);
   `);
   const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
   const script = join(folder, 'script.js');
-  const input = `var SAMPLES = ${JSON.stringify(samples)};`;
+  const input = `var SAMPLES = ${JSON.stringify(samples)}, CALLS = ${JSON.stringify(calls)};`;
   writeFileSync(script, [input, await bundle(PRELUDE), program].join('\n'));
   try {
     const vm = join(TOOLS, `node_modules/hermes-engine-cli/${VM_FOLDER}/hermes`);
