@@ -1,4 +1,4 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -7,6 +7,11 @@ import { LOOPBACK } from './loopback';
 // Debian keeps the server in /usr/sbin, which only root has on its path.
 const PATH = `${process.env.PATH}:/usr/sbin`;
 const POLL_MS = 20;
+
+/** Such as `2.4.1 (7d8c0e5759)`. */
+export function dovecotVersion(): string {
+  return execFileSync('dovecot', ['--version'], { env: { PATH }, encoding: 'utf8' }).trim();
+}
 
 async function isListening(port: number): Promise<boolean> {
   const socket = net.connect(port, LOOPBACK);

@@ -73,7 +73,7 @@ function loggedCommands(folder: string): string[] {
     .map((line) => line.replace(/^\S+ \S+ /, ''));
 }
 
-/** Starts Debian's Dovecot on a free loopback port, with TLS, from a private folder. */
+/** Starts Dovecot 2.3 or 2.4 on a free loopback port, with TLS, from a private folder. */
 export async function startDovecot({
   users = { [TEST_LOGIN.userName]: TEST_LOGIN.password },
   certificate,
