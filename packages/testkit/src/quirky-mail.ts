@@ -183,6 +183,11 @@ export const QUIRKY_MAIL: QuirkyMail[] = [
     '会議.pdf',
   ),
   named('an ISO-2022-JP name', "filename*=iso-2022-jp''%1B$B2q5D%1B%28B.pdf", '会議.pdf'),
+  named(
+    'an ISO-2022-JP name continued inside its kanji',
+    "filename*0*=iso-2022-jp''%1B$B2q;\n filename*1*=5D%1B%28B.pdf",
+    '会議.pdf',
+  ),
   named('an ASCII stand-in', `filename="__.pdf"; filename*=utf-8''%E4%BC%9A.pdf`, '会.pdf'),
   named('a name in encoded words', 'filename="=?utf-8?B?5Lya?=\n =?utf-8?Q?=2Epdf?="', '会.pdf'),
   named('a raw UTF-8 name', utf8('filename="会議 ①.pdf"'), '会議 ①.pdf'),

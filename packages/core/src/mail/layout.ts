@@ -55,7 +55,7 @@ function collect(part: MimePart, isBody: boolean, layout: MailLayout): void {
     layout.unread.push(part);
     if (!isNamed(part)) return;
     layout.files.push(part);
-    if (!isBody && mayHaveCutName(part)) layout.doubtfulFiles.push(part);
+    if (!isBody && mayBeMisnamed(part)) layout.doubtfulFiles.push(part);
     // A message that is attached as a file gives the names of its own files, and nothing else.
     for (const child of part.children) {
       collect(child, true, { ...layout, blocks: [], calendars: [], unread: [] });
@@ -90,10 +90,14 @@ function isInlineMessage(part: MimePart): boolean {
   return part.disposition !== 'attachment' || !isNamed(part);
 }
 
-/** Some mailers leave a name unquoted, and a server then reports only its first word. */
-function mayHaveCutName({ parameters, dispositionParameters }: MimePart): boolean {
+/**
+ * Of an unquoted name, a server reports only the first word. Dovecot 2.4 decodes RFC 2231 names
+ * itself, but piece by piece, and prefers an ASCII stand-in that comes first.
+ */
+function mayBeMisnamed({ parameters, dispositionParameters }: MimePart): boolean {
   const name = dispositionParameters.filename ?? parameters.name ?? '';
-  return /^[^\s=]+$/.test(name) && !/\.\w{1,5}$/.test(name);
+  const mayBeCut = /^[^\s=]+$/.test(name) && !/\.\w{1,5}$/.test(name);
+  return mayBeCut || /[^ -~]|%[\dA-F]{2}|[_?]{2}|[_?]\./i.test(name);
 }
 
 /** IMAP cannot carry NUL, so a server garbles UTF-16 that has no transfer encoding. */
