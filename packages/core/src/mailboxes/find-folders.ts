@@ -8,6 +8,7 @@ import {
   type FolderRole,
 } from '../folder-roles';
 import { ImapError, type FolderState, type ImapSource } from '../imap/imap-source';
+import { compatibilityForm } from '../text/normalize';
 import { EXTRA_FOLDERS, EXTRA_NAMES } from './extra-folders';
 
 /** Each name that is tried costs a round trip; this ends the guessing at a long list of wrong ones. */
@@ -35,7 +36,7 @@ interface Sought {
 
 /** As typed, then in the other usual letter cases and widths. */
 function spellings(typed: string): string[] {
-  const narrow = typed.normalize('NFKC');
+  const narrow = compatibilityForm(typed);
   const lower = narrow.toLowerCase();
   const upper = (text: string): string => text.toUpperCase();
   const cased = [lower.replace(/(?:^|[ ./])./g, upper), lower.replace(/(?:^|[./])./g, upper)];

@@ -1,4 +1,5 @@
 import type { MessageSummary, Person } from '../model';
+import { compatibilityForm } from '../text/normalize';
 import { placeOf } from './message-id';
 import { readSummaries } from './message-reads';
 import type { Sql } from './store';
@@ -11,7 +12,7 @@ export function readSenders(sql: Sql, text: string, limit: number): Promise<Pers
        AND instr(lower(sender_name) || ' ' || sender_address, lower(?)) > 0
      GROUP BY sender_address
      ORDER BY sum(NOT promotion) DESC, count(*) DESC, sender_address LIMIT ?`,
-    [text.normalize('NFKC'), limit],
+    [compatibilityForm(text), limit],
   );
 }
 
