@@ -9,6 +9,7 @@ import { readMessages } from '../message-reads';
 import { LISTED } from '../places';
 import type { Sql } from '../store';
 import type { Pair } from './grouping';
+import { keepRecent, recentStatements } from './recent-statements';
 
 /**
  * A mail is compared with the latest few that are still open among the last ones before it under
@@ -93,6 +94,7 @@ async function readStatements(
   known: ReadonlyMap<number, Insight>,
 ): Promise<Map<number, Statement>> {
   const statements = new Map<number, Statement>();
+  const recent = recentStatements(sql);
   const missing: number[] = [];
   for (const serial of new Set(
     lookers.flatMap(({ serial, candidates }) => [serial, ...candidates.keys()]),
@@ -106,9 +108,13 @@ async function readStatements(
     `SELECT value AS serial, ${shownIdOf('wanted.value')} AS id FROM json_each(?) AS wanted`,
     [JSON.stringify(missing)],
   );
-  const serials = new Map(
-    ids.flatMap(({ serial, id }) => (id === null ? [] : [[id, serial] as const])),
-  );
+  const serials = new Map<string, number>();
+  for (const { serial, id } of ids) {
+    if (id === null) continue;
+    const statement = recent.get(serial);
+    if (statement) statements.set(serial, statement);
+    else serials.set(id, serial);
+  }
   for (const message of await readMessages(sql, [...serials.keys()])) {
     const serial = serials.get(message.id)!;
     statements.set(serial, new Statement(serial, rereadInsight(message)));
@@ -175,10 +181,13 @@ export async function updateChanges(
   fresh: ReadonlyMap<number, Insight>,
   unlinked: number[],
 ): Promise<{ made: Pair[]; lost: Pair[] }> {
+  const recent = recentStatements(sql);
+  for (const serial of [...fresh.keys(), ...unlinked]) recent.delete(serial);
   const lookers = moments.length > 0 ? await findLookers(sql, moments, new Set(fresh.keys())) : [];
   if (lookers.length + unlinked.length === 0) return { made: [], lost: [] };
   const statements = await readStatements(sql, lookers, fresh);
   const rows = lookers.flatMap((looker) => changeRows(looker, statements));
+  keepRecent(recent, statements);
 
   const former = await sql.query<{ serial: number; changer: number }>(
     `DELETE FROM change WHERE changed_by IN ${LISTED} OR serial IN ${LISTED}
