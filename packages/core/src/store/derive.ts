@@ -123,17 +123,18 @@ async function insertFacts(sql: Sql, mails: readonly NumberedMail[]): Promise<vo
 function detailRow({ serial, content, insight }: NumberedMail): SqlValue[] {
   const { cc, inReplyTo, references, bulkHeaders, sentOffset, textCut, locked, invitation } =
     content;
-  const headers = {
-    cc,
-    inReplyTo,
-    references,
-    bulkHeaders,
-    sentOffset,
-    textCut,
-    locked,
-    invitation,
-  };
-  return [serial, ...[headers, insight.quoted, insight.footers].map((it) => JSON.stringify(it))];
+  // JSON leaves out what is undefined, and a field that is left out is read as blank.
+  const headers = JSON.stringify({
+    cc: cc.length > 0 ? cc : undefined,
+    inReplyTo: inReplyTo ?? undefined,
+    references: references.length > 0 ? references : undefined,
+    bulkHeaders: Object.keys(bulkHeaders).length > 0 ? bulkHeaders : undefined,
+    sentOffset: sentOffset ?? undefined,
+    textCut: textCut === content.truncated ? undefined : textCut,
+    locked: locked ?? undefined,
+    invitation: invitation ?? undefined,
+  });
+  return [serial, headers, JSON.stringify(insight.quoted), JSON.stringify(insight.footers)];
 }
 
 /** For mail whose row, body and places are written. */

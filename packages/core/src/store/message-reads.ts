@@ -118,7 +118,7 @@ function toContent(row: ContentRow): MailContent {
   const truncated = row.truncated === 1;
   return {
     ...BLANK_MAIL,
-    // Schema 3 did not say whether a cut reached the text.
+    // Unless the detail says otherwise, which schema 3 could not.
     textCut: truncated,
     ...(JSON.parse(row.headers ?? '{}') as Partial<MailContent>),
     ...toHead(row),
