@@ -140,3 +140,36 @@ it('indexes anew the few mails that outlive a large deletion', async () => {
   await store.upkeep.finish();
   await expectOnlyKept(store, files, 5);
 });
+
+it('takes mail out of a long story in steps that a nearly full disk allows', async () => {
+  const database = openNodeDatabase();
+  const rowsWritten = async () => (await database.query('SELECT total_changes() AS n'))[0].n;
+  let [room, before] = [Infinity, 0];
+  const store = await openStore({
+    ...database,
+    async exec(script) {
+      if (script === 'BEGIN IMMEDIATE') before = await rowsWritten();
+      if (script === 'COMMIT' && (await rowsWritten()) - before > room) {
+        throw new Error('database or disk is full');
+      }
+      await database.exec(script);
+    },
+  });
+  for (const id of ['local', 'sample']) await ensureUnsyncedMailbox(store, id);
+  const arrivals = Array.from({ length: 400 }, (_, uid) => ({
+    place: { mailboxId: uid % 2 ? 'local' : 'sample', folder: 'INBOX', uid },
+    content: mailContent({
+      messageIdHeader: `<${uid}@example.com>`,
+      references: ['<a@example.com>'],
+    }),
+  }));
+  const messages = await prepareMessages(store, arrivals);
+  await store.transaction((sql) => insertMessages(sql, messages));
+  await remove(store);
+  room = 100;
+  await store.upkeep.finish();
+  expect(store.upkeep.progress()).toBeNull();
+  expect(await store.query('SELECT count(story) AS n FROM mail GROUP BY story')).toEqual([
+    { n: 200 },
+  ]);
+});

@@ -1,6 +1,6 @@
 export const STORIES = `
 ALTER TABLE mail ADD COLUMN promotion INTEGER NOT NULL DEFAULT 0;
-ALTER TABLE mail ADD COLUMN story INTEGER; -- the lowest serial of its story; NULL when alone
+ALTER TABLE mail ADD COLUMN story INTEGER; -- the serial of its story's first mail, which may be gone; NULL when alone
 ALTER TABLE mail ADD COLUMN changed_by INTEGER; -- the serial of the first mail that changes it
 ALTER TABLE fact ADD COLUMN changed_by INTEGER;
 CREATE INDEX mail_by_story ON mail (story) WHERE story IS NOT NULL;

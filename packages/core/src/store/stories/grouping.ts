@@ -85,21 +85,55 @@ export async function joinStories(sql: Sql, pairs: Pair[]): Promise<void> {
   );
 }
 
-/** Works out anew the stories of mails that lost a tie, since those may fall apart. */
+/** The largest part of a story whose first mail is gone keeps its name, and so is not rewritten. */
+function inheritNames(
+  members: readonly { serial: number; story: number }[],
+  joined: ReadonlyMap<number, number>,
+): Map<number, number> {
+  const present = new Set(members.map(({ serial }) => serial));
+  const sizes = new Map<number, number>();
+  const heirs = new Map<number, number>();
+  for (const { serial, story } of members) {
+    const part = joined.get(serial);
+    if (part === undefined || present.has(story)) continue;
+    sizes.set(part, (sizes.get(part) ?? 0) + 1);
+    if (sizes.get(part)! >= sizes.get(heirs.get(story) ?? part)!) heirs.set(story, part);
+  }
+  const names = new Map([...heirs].map(([story, part]) => [part, story]));
+  return new Map([...joined].map(([serial, part]) => [serial, names.get(part) ?? part]));
+}
+
+/**
+ * Works out anew the stories of mails that lost a tie, since those may fall apart. Deleted mails
+ * step out a few at a time and their story waits for the last, so that no step needs much room.
+ */
 export async function regroupStories(sql: Sql, serials: number[]): Promise<void> {
   if (serials.length === 0) return;
+  const listed = [JSON.stringify(serials)];
+  const stories = await sql.query<{ story: number }>(
+    `SELECT DISTINCT story FROM mail WHERE serial IN ${LISTED} AND +story IS NOT NULL`,
+    listed,
+  );
+  if (stories.length === 0) return;
+  await sql.query(
+    `UPDATE mail SET story = NULL WHERE serial IN ${LISTED} AND +serial IN leaving`,
+    listed,
+  );
   const rows = await sql.query<{
     serial: number;
     story: number;
     keys: string | null;
     changers: string;
   }>(
-    `SELECT serial, story, iif(serial IN leaving, NULL, keys) AS keys,
+    `SELECT serial, story, keys,
        (SELECT json_group_array(changed_by) FROM change
         WHERE change.serial = mail.serial AND changed_by NOT IN leaving) AS changers
      FROM mail LEFT JOIN link USING (serial)
-     WHERE story IN (SELECT story FROM mail WHERE serial IN ${LISTED})`,
-    [JSON.stringify(serials)],
+     WHERE story IN (
+       SELECT value FROM json_each(?) WHERE (
+         SELECT serial FROM mail WHERE story = value AND +serial IN leaving
+         ORDER BY serial DESC LIMIT 1) IS NULL)`,
+    [JSON.stringify(stories.map(({ story }) => story))],
   );
   if (rows.length === 0) return;
   const linked = rows.filter(({ keys }) => keys !== null);
@@ -111,9 +145,10 @@ export async function regroupStories(sql: Sql, serials: number[]): Promise<void>
       (JSON.parse(changers) as number[]).map((changer): Pair => [serial, changer]),
     ),
   ]);
-  const moved = rows.filter(({ serial, story }) => joined.get(serial) !== story);
+  const names = inheritNames(rows, joined);
+  const moved = rows.filter(({ serial, story }) => names.get(serial) !== story);
   await sql.query(
     'UPDATE mail SET story = value ->> 1 FROM json_each(?) WHERE serial = value ->> 0',
-    [JSON.stringify(moved.map(({ serial }) => [serial, joined.get(serial) ?? null]))],
+    [JSON.stringify(moved.map(({ serial }) => [serial, names.get(serial) ?? null]))],
   );
 }

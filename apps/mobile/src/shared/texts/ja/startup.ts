@@ -34,8 +34,8 @@ export const startup: typeof english = {
     failed: '消去できませんでした。端末のロックを解除してからお試しください。',
   },
   upkeep: {
-    rebuilding: '検索を改善しています。このまま検索できます。',
-    rebuildingShare: '検索を改善中（{{percent}}%）。このまま検索できます。',
+    rebuilding: '検索を改善中（検索できます）',
+    rebuildingShare: '検索を改善中 {{percent}}%（検索できます）',
     erasing: '削除したメールの痕跡を消去しています',
     rebuildingPaused: '検索の改善を中断しました。',
     erasingPaused: '削除したメールの痕跡が端末に残っています。',
