@@ -49,6 +49,16 @@ test('a span that began earlier stands under the first day, without its time', a
   ]);
 });
 
+test("a paragraph is kept whole, and quoted by its date's sentence", async () => {
+  const filler = 'The children have settled well. '.repeat(4);
+  const bodyText = `${filler}The fair is on Oct. 8 at 2pm. ${filler}`.trim();
+  const { store } = await indexOf([{ bodyText }, { bodyText: 'Hello. Tea on October 9.' }]);
+  expect(await scheduleFor(store, WEEK)).toMatchObject([
+    { lineText: bodyText, quote: '…The fair is on Oct. 8 at 2pm. …' },
+    { quote: 'Hello. Tea on October 9.' },
+  ]);
+});
+
 test('a subject is a line only for a day that the body does not name', async () => {
   const mails = [
     { subject: 'Picnic Oct 11', bodyText: 'Bring a rug.' },

@@ -1,9 +1,22 @@
+import { sentenceAround } from '../insight/passage';
 import type { DayRange } from '../model';
 import type { LineState, ScheduleLine } from '../search/search-result';
 import { readScheduleRows, type ScheduleRow } from '../store/schedule-rows';
 import type { Sql } from '../store/store';
+import { sliceWhole } from '../text/characters';
 
 const QUOTE_MARKS = /^[\s>＞|]+/;
+/** About five lines on a phone. */
+const LONGEST_WHOLE_LINE = 200;
+
+/** An unwrapped paragraph is one line, and would fill the screen. */
+function quoteOf({ lineText, lineStart, lineEnd, start: dateStart }: ScheduleRow): string {
+  const { length } = lineText;
+  // The longest lines are stored already cut around their date.
+  if (length <= LONGEST_WHOLE_LINE || length !== lineEnd - lineStart) return lineText;
+  const { start, end } = sentenceAround(lineText, dateStart - lineStart);
+  return `${start > 0 ? '…' : ''}${sliceWhole(lineText, start, end)}${end < lineText.trimEnd().length ? ' …' : ''}`;
+}
 
 function wordingOf({ date, lineText }: ScheduleRow): string {
   return `${date} ${lineText.replace(QUOTE_MARKS, '').trimEnd()}`;
@@ -69,6 +82,7 @@ export async function scheduleFor(
       date: row.date,
       time: row.time,
       lineText: row.lineText,
+      quote: quoteOf(row),
       offset: row.field === 'body' ? row.start : null,
       state,
       changedBy: state === 'changed' ? row.changedBy : null,

@@ -66,6 +66,8 @@ export interface ScheduleLine {
   /** `HH:mm`, when the mail gives a time for the day. */
   time: string | null;
   lineText: string;
+  /** What the list shows: the line, or of a paragraph the date's sentence, with … for the rest. */
+  quote: string;
   /** Where the date's words start in the body; null when the line is the subject. */
   offset: number | null;
   state: LineState;

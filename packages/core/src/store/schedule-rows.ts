@@ -8,6 +8,8 @@ export interface ScheduleRow extends Person, Pick<DayFact, 'field' | 'start' | '
   /** The first day of the range that it names. */
   date: Day;
   lineText: string;
+  lineStart: number;
+  lineEnd: number;
   quoted: number;
   serial: number;
   story: number;
@@ -28,6 +30,7 @@ export function readScheduleRows(sql: Sql, range: DayRange): Promise<ScheduleRow
   return sql.query(
     `SELECT max(first_day, ?) AS date, iif(first_day >= ?, fact.time, NULL) AS time,
        field, start, role, quoted, line_text AS lineText,
+       line_start AS lineStart, line_end AS lineEnd,
        serial, coalesce(story, serial) AS story,
        fingerprint || ' ' || coalesce(message_id_header, received_at) AS identity,
        ${shownIdOf('mail.serial')} AS messageId, message_id_header AS messageIdHeader, subject,

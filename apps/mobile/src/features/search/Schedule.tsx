@@ -109,7 +109,7 @@ export function ScheduleEntry({ line, last }: { line: ScheduleLine; last: boolea
           style={struck}
           testID="schedule-quote"
         >
-          {line.lineText}
+          {line.quote}
         </Text>
         <View style={styles.sender}>
           {isPlan && <SourceStar small />}
