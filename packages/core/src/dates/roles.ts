@@ -116,11 +116,15 @@ export function rolesOf(dates: readonly TimedDate[], context: DateContext): DayR
   if (!isCancellation && verdicts.every((verdict) => verdict === 'plan' || verdict === 'record'))
     return verdicts;
 
-  const plans = dates.filter((date, index) => verdicts[index] === 'plan' && isOwnText(date));
+  // A deadline is not the day that something moved to.
+  const newDays = dates.filter(
+    (date, index) =>
+      verdicts[index] === 'plan' && isOwnText(date) && !shows('deadline', context, date.match),
+  );
   const roles = dates.map(({ match }, index): DayRole => {
     const verdict = verdicts[index] ?? 'plan';
     if (verdict !== 'moved') return verdict;
-    return plans.some((plan) => plan.match.from !== match.from) ? 'dropped' : 'plan';
+    return newDays.some((day) => day.match.from !== match.from) ? 'dropped' : 'plan';
   });
   // "October 6 and 8 are cancelled"
   for (let index = dates.length - 2; index >= 0; index--) {

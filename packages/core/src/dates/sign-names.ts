@@ -101,6 +101,8 @@ export type SignName =
   | 'moveVerb'
   /** A word that makes an arrow between two days a move, and not a journey. */
   | 'announcesChange'
+  /** Pay by Friday, 期限: */
+  | 'deadline'
   /** I can't make Friday */
   | 'declined'
   /** Order placed on, ご注文日 */

@@ -18,6 +18,9 @@ const ENDS_BEFORE_TIME = /[!?。](?! ?$)|[a-z]{3}\. /;
 /** From a time's last two characters on, as the dot of "p.m." ends nothing. */
 const ENDS_BEFORE_DATE = /[!?。]|[a-z]{3}\. |^(?!\.m)..\. (?!on |$)/;
 const NO_WORDS = /^[^a-z\d\u3041-\u9fff]*$/;
+/** An itinerary or a programme under its day: "Chicago (ORD) 7:05 AM", "受付 9:00". */
+const ROW_LABEL = /^[^:.!?。,、]{1,24}(?<! (?:at|by|until|on|is) )$/;
+const ROWS_BETWEEN = /^\r?\n(?:[^\n.。]{1,30}\n)?$/;
 
 /** A date, with its line. */
 export interface PlacedDate {
@@ -63,7 +66,7 @@ function timeBeside(
     : null;
 }
 
-/** "Time: 8:00 AM" on a line below, or a time alone right under the date or under such a label. */
+/** "Time: 8:00 AM" on a line below, or a row's time right under the date or under such a label. */
 function timeBelow(
   { match, line }: PlacedDate,
   room: Span,
@@ -79,7 +82,15 @@ function timeBelow(
     room.end < text.length && !text.slice(time.end, room.end).includes('\n');
   if (isOnNextDatesLine) return null;
   if (holds('timeLabel', context, start, time.start)) return time;
-  if (!NO_WORDS.test(text.slice(start, time.start))) return null;
+  const lead = text.slice(start, time.start);
+  if (!NO_WORDS.test(lead)) {
+    const isHeading = line.end - line.start <= LABEL_LENGTH && line.end - match.end <= 1;
+    const isRow =
+      isHeading && ROW_LABEL.test(lead) && ROWS_BETWEEN.test(text.slice(line.end, start));
+    return isRow && !shows('deadline', context, match) && !shows('openingHours', context, time)
+      ? time
+      : null;
+  }
   const above = text.slice(line.end, start).trimEnd();
   const labelStart = line.end + above.lastIndexOf('\n') + 1;
   return above === '' || holds('timeLabel', context, labelStart, line.end + above.length)

@@ -14,7 +14,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
   change: {
     words: (
       'cancel|postpon|called off|call off|s off|re off|scrapp|ed out|ined off|mov|delay|resched|rearrang|put back|pushed back|forward|' +
-      "instead|rather|in place|longer|original|previous|former|old |was|were |had been|not |n't |unable|no good|cant "
+      "instead|rather|in place|longer|original|previous|former|old |was|were |had been|not |n't |unable|replaces|disregard|no good|cant "
     ).split('|'),
   },
   condition: {
@@ -32,6 +32,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
       '\\b(?:originally|previously)(?: \\w{1,12})?(?: on| for)?:? ',
       '\\b(?:was|were|had been) (?:scheduled|booked|planned|set|due|going to be|supposed to be) (?:on|for) (?=[^.\\n]{0,80}\\b(?:but|now)\\b)',
       `\\b${OLD}(?: [a-z-]{1,12}){0,3}(?:: {0,9}|:?\\s{1,4}(?<=\\n)(?:[a-z -]{1,15}: {0,9})?| was (?:on |for )?)`,
+      `\\b(?:this replaces|disregard) (?:your|the|our) ${upTo(30, 'with')}`,
       '\\bwas: {0,9}|\\(was (?:on )?',
       '(?:[,(] ?|\\band )not (?:on )?',
     ],
@@ -46,7 +47,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
     ],
     after: [
       `${ITS_CLAUSE}${HAS_BEEN} (?:${CANCELLED}|off(?= ?[.,!;\\r\\n]| - | ?$| (?:because|due|as)\\b)|no longer (?:going|happening|on\\b))`,
-      `${ITS_CLAUSE}\\b(?:will not|won't|will no longer) (?:go ahead|take place|be (?:going ahead|taking place|held|running))`,
+      `${ITS_CLAUSE}\\b(?:will not|won't|will no longer|can'?t|cannot|can no longer) (?:go ahead|take place|be (?:going ahead|taking place|held|running))`,
       `${upTo(40, 'if|unless|be|not|until')}[:(-] ?${CANCELLED}\\b`,
       `(?:'s)?(?: [a-z]{1,12}){0,2} ${CANCELLED}(?<!(?:be|been|if|unless|not) \\w{1,9})(?:;|\\W{0,2}(?:\\n|$))`,
     ],
@@ -57,7 +58,7 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
       '\\b(?:need|have|has|had|going) to (?:reschedule|rearrange|move) (?:your |our |the )?',
     ],
     after: [
-      `${ITS_CLAUSE}${HAS_BEEN} (?:moved|delayed|rescheduled|rearranged|put back|pushed back|brought forward)\\b(?! (?:\\w{1,9} )?(?:to|from|in|into|by)\\b|\\s{1,2}(?:in|out|on)\\w)`,
+      `${ITS_CLAUSE}${HAS_BEEN} (?:moved|delayed|rescheduled|rearranged|put back|pushed back|brought forward)\\b(?! (?:\\w{1,9} )?(?:to|from|in|into|by|rooms?|venues?)\\b|\\s{1,2}(?:in|out|on)\\w)`,
     ],
   },
   moveJoint: {
@@ -66,14 +67,22 @@ export const ENGLISH_ROLE_SIGNS: Signs = {
     ],
   },
   moveVerb: {
-    before: [`\\b${MOVE_VERB}\\b(?! house| home| in\\b| out)[^.!?]{0,120}`, `\\b${NOW} `],
+    before: [
+      `\\b${MOVE_VERB}\\b(?! house| home| in\\b| out)(?:(?! so )[^.!?]){0,120}`,
+      `\\b${NOW} `,
+    ],
   },
   announcesChange: { within: [`\\b(?:${MOVE_VERB}|new date|correction)\\b`] },
+  deadline: {
+    before: [
+      '\\b(?:(?:pay|reply|respond|rsvp|confirm|return|know)\\b[a-z ]{0,20} (?:by|before)|due|deadline|expires):? ',
+    ],
+  },
   declined: {
     before: [
       "\\b(?:can'?t|cannot|can no longer|(?:won'?t|will not) be able to|unable to) (?:make|do|come|attend|manage)(?: it)?(?: on)? ",
     ],
-    after: [" (?:(?:doesn'?t|does not|won'?t|no longer) (?:work|suit)|(?:is no|isn'?t) good)"],
+    after: [" (?:doesn'?t|does not|won'?t|no longer) (?:work|suit)|(?:(?: is|'s) no| isn'?t) good"],
   },
   done: {
     before: [

@@ -19,7 +19,7 @@ const PAST_VERB =
   'thanks for|thank you for';
 /** From here on, the verb before it no longer tells the date's tense. */
 const NEW_CLAUSE =
-  '\\b(?:and (?!\\w{3,6}day)|but |so (?!much)|about |expected |(?:start|arriv|begin|open)(?:e?s|n?ing) )';
+  '\\b(?:and (?!\\w{3,6}day)|but |so (?!much)|about |expected |delivery |(?:he|she|they) |to (?:say|ask|confirm|check|remind|pick|collect|come|arrive|bring)\\b|(?:start|arriv|begin|open)(?:e?s|n?ing) )';
 const GLAD_TO_HAVE_MET =
   '(?:lovely|great|good|nice|pleasure) (?:to (?:see|meet|talk|chat|catch up)|seeing|meeting (?:you|with)|talking|chatting|catching up)';
 /** Wording that looks ahead, even after a verb in the past: "I bought tickets for Saturday". */
@@ -168,7 +168,7 @@ export const ENGLISH_SIGNS: Signs = {
   future: {
     before: [
       `(?:\\b(?:${LOOKS_AHEAD})|'ll|'d|'ve got)\\b${CLAUSE}{0,50}`,
-      "(?:\\b(?:to|(?<!thanks |thank you )for|until|till|by|before)|'s on) (?:this |the )?",
+      "(?:\\b(?:to|(?<!thanks |thank you )for|until|till|by|before)|'s (?:on|off|shut|closed|open)) (?:this |the )?",
     ],
     after: ['(?: (?:morning|afternoon|evening|night))? (?:works|suits|is|will|would|off)\\b'],
   },
@@ -199,7 +199,7 @@ export const ENGLISH_SIGNS: Signs = {
   between: { before: ['\\bbetween (?:the )?'] },
   moveNotSpan: {
     before: [
-      `\\b${MOVE_VERB}\\b[^.\\n]{0,90}\\bto\\s{1,3}`,
+      `\\b${MOVE_VERB}\\b(?:(?! so )[^.\\n]){0,90}\\bto\\s{1,3}`,
       '\\bpostpon[^.\\n]{0,90}\\buntil\\s{1,3}',
     ],
   },
@@ -221,7 +221,7 @@ export const ENGLISH_SIGNS: Signs = {
   },
   earlyStart: {
     within: [
-      '\\b(?:fl(?:y|ies|ights?)|airport|train|coach|bus|ferry|taxi|depart|leav|arriv|board|set off|wake|alarm|shift|gym|run|swim|bins?\\b|open)',
+      '\\b(?:fl(?:y|ies|ights?)|airport|trains?\\b|bus\\b|ferry|taxi|depart|leav|arriv|board|set off|wake|alarm|shift|bins?\\b|open)',
     ],
   },
   timeLabel: {
