@@ -10,13 +10,6 @@ import { timesOf, type PlacedDate } from './time-of-date';
 
 export type FoundDate = Omit<DayFact, 'kind' | 'field'>;
 
-/** The same length, so that offsets hold. */
-function blankOut(text: string, spans: Span[]): string {
-  let kept = '';
-  for (const { start, end } of spans) kept = (kept + text.slice(kept.length, start)).padEnd(end);
-  return kept + text.slice(kept.length);
-}
-
 /** The days that a mail's text names, in order. Offsets point into the text as given. */
 export function findDates(
   text: string,
@@ -24,7 +17,7 @@ export function findDates(
   { headers, quoted: quotes }: Pick<Quoting, 'headers' | 'quoted'> = quotingOf(text),
   origin?: TextOrigin,
 ): FoundDate[] {
-  const context = contextOf(blankOut(text, headers), sentAt, origin);
+  const context = contextOf(text, sentAt, origin, headers);
   const placed: (PlacedDate & { quoted: boolean })[] = [];
   let line: Span = { start: 0, end: -1 };
   let quote = 0;

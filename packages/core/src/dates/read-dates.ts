@@ -1,3 +1,4 @@
+import type { Span } from '../model';
 import type { DateContext, DateMatch, Pass } from './date-match';
 import { serialOf } from './days';
 import { ENGLISH_NAMED_DAYS } from './en/named-days';
@@ -51,16 +52,32 @@ export interface TextOrigin extends Partial<
 > {
   /** The writer's zone, in minutes east of UTC; the device's by default. */
   offset?: number | null;
+  /** The text in plain form, if that is at hand. */
+  plain?: string;
 }
 
-export function contextOf(original: string, writtenAt: Date, origin: TextOrigin = {}): DateContext {
+/** The same length, so that offsets hold. */
+function blankOut(text: string, spans: Span[]): string {
+  let kept = '';
+  for (const { start, end } of spans) kept = (kept + text.slice(kept.length, start)).padEnd(end);
+  return kept + text.slice(kept.length);
+}
+
+/** Nothing is read in the `skipped` spans. */
+export function contextOf(
+  given: string,
+  writtenAt: Date,
+  origin: TextOrigin = {},
+  skipped: Span[] = [],
+): DateContext {
+  const original = blankOut(given, skipped);
   const offset = origin.offset ?? -writtenAt.getTimezoneOffset();
   const clock = new Date(writtenAt.getTime() + offset * MINUTE_MS);
   const year = clock.getUTCFullYear();
   const month = clock.getUTCMonth() + 1;
   return {
     original,
-    text: plainForm(original),
+    text: blankOut(origin.plain ?? plainForm(given), skipped),
     hasJapanese: JAPANESE.test(original),
     isQuestion: origin.isQuestion ?? false,
     today: serialOf(year, month, clock.getUTCDate()),

@@ -10,6 +10,12 @@ const SUBJECT_END = '\n.\n';
 const REPLY_OR_FORWARD = /^\s*(?:re|fwd?|返信|転送)\s?[:：]/i;
 const LIVES_IN_UTC = /\.(?:uk|ie|pt|is)$/i;
 
+/** A mail's text in plain form, which is costly to make twice. */
+export interface PlainMail {
+  subject: string;
+  body: string;
+}
+
 function shifted({ start, end }: Span, by: number): Span {
   return { start: start + by, end: end + by };
 }
@@ -20,7 +26,12 @@ function writersOffset({ sentOffset, from }: MailContent): number | null {
 }
 
 /** Subject and body are read as one text: each helps to read the other's dates. */
-function writtenDays(mail: MailContent, quoting: Quoting, locale: string): DayFact[] {
+function writtenDays(
+  mail: MailContent,
+  quoting: Quoting,
+  locale: string,
+  plain?: PlainMail,
+): DayFact[] {
   const { subject } = mail;
   const bodyStart = subject.length + SUBJECT_END.length;
   const quoted = quoting.quoted.map((span) => shifted(span, bodyStart));
@@ -31,7 +42,13 @@ function writtenDays(mail: MailContent, quoting: Quoting, locale: string): DayFa
     subject + SUBJECT_END + mail.bodyText,
     new Date(mail.receivedAt),
     { quoted, headers },
-    { subjectEnd: subject.length, offset: writersOffset(mail), sender: mail.from.address, locale },
+    {
+      subjectEnd: subject.length,
+      offset: writersOffset(mail),
+      sender: mail.from.address,
+      locale,
+      plain: plain && plain.subject + SUBJECT_END + plain.body,
+    },
   );
   return dates.map((date) => {
     const isInBody = date.start >= bodyStart;
@@ -75,8 +92,13 @@ function invitedDays({ starts, when, cancelled }: Invitation, written?: DayFact)
 }
 
 /** The days that a mail names, the subject's first, each with what the mail says of it. */
-export function findDays(mail: MailContent, quoting: Quoting, locale: string): DayFact[] {
-  const written = writtenDays(mail, quoting, locale);
+export function findDays(
+  mail: MailContent,
+  quoting: Quoting,
+  locale: string,
+  plain?: PlainMail,
+): DayFact[] {
+  const written = writtenDays(mail, quoting, locale, plain);
   const { invitation } = mail;
   if (!invitation) return written;
   const { when, cancelled } = invitation;

@@ -19,11 +19,13 @@ function insightOf(reading: Reading): Insight {
 
 export function readInsight(mail: MailContent, locale: string): Insight {
   const quoting = quotingOf(mail.bodyText);
-  return insightOf(readingOf(mail, quoting.quoted, findDays(mail, quoting, locale)));
+  return insightOf(
+    readingOf(mail, quoting.quoted, (plain) => findDays(mail, quoting, locale, plain)),
+  );
 }
 
 /** The same for a stored mail, whose days are known. */
 export function rereadInsight(message: Message): Insight {
   const days = message.facts.filter((fact) => fact.kind === 'day');
-  return insightOf(readingOf(message, message.quoted, days));
+  return insightOf(readingOf(message, message.quoted, () => days));
 }

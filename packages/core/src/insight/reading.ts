@@ -1,5 +1,6 @@
 import type { DayFact, Fact, MailContent, Span } from '../model';
 import type { Cue } from './cues/find-cues';
+import type { PlainMail } from './day-facts';
 import { namesOneTimeCode } from './facts/codes';
 import { findTextFacts, type CodeFact } from './facts/text-facts';
 import { footersOf } from './footers';
@@ -20,10 +21,15 @@ export interface Reading {
   ownCues: Cue[];
 }
 
-/** Days are given, because a stored mail has them already and they cost the most to find. */
-export function readingOf(mail: MailContent, quoted: Span[], days: DayFact[]): Reading {
+/** Days are asked for, because a stored mail has them already and they cost the most to find. */
+export function readingOf(
+  mail: MailContent,
+  quoted: Span[],
+  daysOf: (plain: PlainMail) => DayFact[],
+): Reading {
   const subject = passageOf(mail.subject);
   const body = passageOf(mail.bodyText);
+  const days = daysOf({ subject: subject.plain, body: body.plain });
   const footers = footersOf(body, quoted);
   const inSubject = findTextFacts(subject, 'subject', [], false);
   const inBody = findTextFacts(
