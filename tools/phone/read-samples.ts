@@ -1,4 +1,10 @@
-import { foldResults, markMessage, type Database, type MailContent } from '@mailsearch/core';
+import {
+  foldResults,
+  markMessage,
+  sampleMessages,
+  type Database,
+  type MailContent,
+} from '@mailsearch/core';
 import {
   createMailSearch,
   ensureUnsyncedMailbox,
@@ -7,7 +13,6 @@ import {
   openStore,
   prepareMessages,
   readRawMail,
-  sampleMessages,
   scheduleFor,
   type Store,
 } from '@mailsearch/core/internals';

@@ -34,3 +34,4 @@ export { dayOf } from './dates/days';
 export type { Story } from './store/browse';
 export { foldResults, type Fold } from './search/present/folds';
 export { markMessage } from './search/present/marks';
+export { sampleMessages } from './sample/sample-messages';

@@ -9,7 +9,6 @@ export { BLANK_MAIL } from './mail/blank-mail';
 export type { MimePart } from './mail/mime-part';
 export { describeRawMail } from './mail/raw-structure';
 export { readRawMail } from './mail/read-raw-mail';
-export { sampleMessages } from './sample/sample-messages';
 export { scheduleFor } from './schedule/schedule';
 export { createFinder, type Found } from './search/find';
 export { createMailSearch, type MailSearch } from './search/mail-search';
