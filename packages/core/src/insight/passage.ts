@@ -46,7 +46,12 @@ export function sentenceAround(text: string, offset: number): Span {
   let start = 0;
   let end = near.length;
   // Most sentences start on their own line or the one before, so the search starts there.
-  NEXT_END.lastIndex = Math.max(0, near.lastIndexOf('\n\n', at), near.lastIndexOf('.\n', at - 2));
+  NEXT_END.lastIndex = Math.max(
+    0,
+    near.lastIndexOf('\n\n', at),
+    near.lastIndexOf('.\n', at - 2),
+    near.lastIndexOf('。', at - 1),
+  );
   while (NEXT_END.test(near)) {
     const past = NEXT_END.lastIndex;
     if (past <= at) start = past;

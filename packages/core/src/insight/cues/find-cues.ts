@@ -48,9 +48,6 @@ function trieOf(phrases: string[], depth: number): string {
   return branches.length > 1 ? `(?:${branches.join('|')})` : branches[0]!;
 }
 
-const pairAt = (text: string, at: number): number =>
-  ((text.charCodeAt(at) << 14) ^ text.charCodeAt(at + 1)) | 0;
-
 function addCues(cues: Cue[], kinds: CueKind[], phrase: string, start: number): void {
   for (let index = 0; index < kinds.length; index++) {
     cues.push({ kind: kinds[index]!, phrase, start, end: start + phrase.length });
@@ -84,18 +81,37 @@ function englishFinder(): Finder {
   };
 }
 
-/** With hundreds of first characters, a look-up is faster than a pattern. */
+const OPENS = 1;
+const FOLLOWS = 2;
+
+/** Every phrase has two characters or more, so looking at every other character finds them all. */
 function japaneseFinder(): Finder {
   const kinds = kindsByPhrase(JAPANESE_CUES);
-  const byPair = grouped([...kinds.keys()], (phrase) => pairAt(phrase, 0));
-  const opensPhrase = new Uint8Array(0x10000);
-  for (const phrase of kinds.keys()) opensPhrase[phrase.charCodeAt(0)] = 1;
+  const pairOf = (first: number, second: number): number => (first << 14) ^ second;
+  const byPair = grouped([...kinds.keys()], (it) => pairOf(it.charCodeAt(0), it.charCodeAt(1)));
+  const places = new Uint8Array(0x10000);
+  for (const phrase of kinds.keys()) {
+    places[phrase.charCodeAt(0)]! |= OPENS;
+    places[phrase.charCodeAt(1)]! |= FOLLOWS;
+  }
   return (text, shift, cues) => {
-    for (let at = 0, last = text.length - 1; at < last; at++) {
-      const phrases = opensPhrase[text.charCodeAt(at)] && byPair.get(pairAt(text, at));
-      if (!phrases) continue;
-      for (const phrase of phrases) {
+    const addAt = (phrases: string[] | undefined, at: number): void => {
+      for (let index = 0; phrases && index < phrases.length; index++) {
+        const phrase = phrases[index]!;
         if (text.startsWith(phrase, at)) addCues(cues, kinds.get(phrase)!, phrase, at + shift);
+      }
+    };
+    for (let at = 1, count = text.length; at < count; at += 2) {
+      const code = text.charCodeAt(at);
+      const place = places[code]!;
+      if (place === 0) continue;
+      if (place & FOLLOWS) {
+        const before = text.charCodeAt(at - 1);
+        if (places[before]! & OPENS) addAt(byPair.get(pairOf(before, code)), at - 1);
+      }
+      if (place & OPENS && at + 1 < count) {
+        const after = text.charCodeAt(at + 1);
+        if (places[after]! & FOLLOWS) addAt(byPair.get(pairOf(code, after)), at);
       }
     }
   };
