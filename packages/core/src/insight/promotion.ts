@@ -48,11 +48,11 @@ const INSTITUTION =
   /\.(?:edu|gov|mil|(?:edu|gov|sch|nhs|ac|ed|go|lg)\.[a-z]{2})$|\.k12\.|\b(?:school|elementary|primary|council|library|church|parish|scouts|pta)\b|[小中]学校|高校|保育園|幼稚園|自治会|役所|図書館/;
 const isInstitution = memoize((sender) => INSTITUTION.test(sender.toLowerCase()), 10_000);
 
-/** By how many it has of: a subject that asks or exclaims, a call to action, a price, a word of selling. */
-const MANNER = [0, 0, 2, 3, 4];
+/** By how many it has of: a subject that asks or exclaims, a call to action, a price or an offer. */
+const MANNER = { selling: [0, 2, 3, 4], other: [0, 0, 2, 2] };
 const PRICE_CHANGE = ahead(' to [$£€\\d]|から.{1,12}に');
 const LURE_BEFORE = behind(
-  '\\b(?:(?<!down |up )from|just|only|up to|save|get|worth|starts? at) (?:an extra )?',
+  '\\b(?:(?<!down |up )from|just|only|save|get|worth|starts? at) (?:an extra )?',
   '(?:最大|実質|なんと|わずか|通常|たった)(?:で|価格)?',
 );
 const LURE_AFTER = ahead(
@@ -69,14 +69,14 @@ const ABOUT_YOURS = /^your (?!next|first)(?!.*(?:waiting|\?))/;
 /** What adverts have in common, whatever they sell. Each sign alone is common in other mail. */
 function mannerPoints({ subject, body, facts, codes, ownCues }: Reading): number {
   const isTitled = subject.cues.some(sells);
-  const offerAt = ownCues.find(({ kind }) => kind === 'offer')?.start ?? 0;
+  const offerAt = ownCues.find(({ kind }) => kind === 'offer')?.start;
   let hasLure = false;
   let isPriced = false;
   let isNotice = codes.length > 0 || subject.cues.some(informs) || ownCues.some(informs);
   for (const fact of facts) {
     if (fact.start > OPENING_LENGTH) break;
     if (fact.kind === 'day' && fact.time !== null) {
-      if (!isTitled && fact.start < offerAt) return SIGNS.appointment;
+      if (!isTitled && fact.start < (offerAt ?? 0)) return SIGNS.appointment;
       isNotice = true;
     }
     if (fact.kind !== 'amount') continue;
@@ -87,12 +87,13 @@ function mannerPoints({ subject, body, facts, codes, ownCues }: Reading): number
       hasLure ||= holdsAt(LURE_AFTER, plain, fact.end) || holdsAt(LURE_BEFORE, plain, fact.start);
   }
   if (!isTitled && ABOUT_YOURS.test(subject.plain)) return hasLure ? 0 : SIGNS.yours;
+  if (isNotice) return hasLure ? SIGNS.lure : 0;
+  const isSelling = hasLure || isTitled || ownCues.some(sells);
   const signs =
     Number(/[?!]|か$/.test(subject.plain)) +
     Number(CALL_TO_ACTION.test(body.plain.slice(0, OPENING_LENGTH))) +
-    Number(isPriced) +
-    Number(isTitled || ownCues.some(sells));
-  return (hasLure ? SIGNS.lure : 0) + (isNotice ? 0 : MANNER[signs]!);
+    Number(isPriced || offerAt !== undefined);
+  return (hasLure ? SIGNS.lure : 0) + MANNER[isSelling ? 'selling' : 'other'][signs]!;
 }
 
 const sells = ({ kind }: Cue): boolean => kind === 'offer' || kind === 'pitch';

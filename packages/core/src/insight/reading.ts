@@ -51,3 +51,11 @@ export function readingOf(
     ownCues: body.cues.filter(({ start }) => !isWithin(quoted, start) && !isWithin(footers, start)),
   };
 }
+
+/** A longer text is a report or a bulletin, whose words prove less. */
+const LONGEST_BRIEF = 1000;
+
+export function isBrief({ mail, quoted, footers }: Reading): boolean {
+  const hidden = [...quoted, ...footers].reduce((sum, { start, end }) => sum + end - start, 0);
+  return mail.bodyText.length - hidden <= LONGEST_BRIEF;
+}

@@ -5,7 +5,7 @@ import type { ChangeKind, CueKind } from '../cues/cue-kinds';
 import type { Cue } from '../cues/find-cues';
 import { isReplyOrForward } from '../envelope';
 import { isWithin, sentenceAround } from '../passage';
-import type { Reading } from '../reading';
+import { isBrief, type Reading } from '../reading';
 
 /** A sentence which says that something has changed. */
 export interface Announcement extends Span {
@@ -29,6 +29,8 @@ export const SIDE_MATTER =
 /** A sum that is paid again and again, unlike the total of one bill. */
 export const RATE =
   /monthly|\b(?:per|an?) (?:month|year|week)|\/mo|\brent\b|premium|\bfees?\b|月額|会費|月謝|家賃|賃料|保険料/;
+/** In a subject these stand for an excuse. In a body they are too common. */
+const REVISED = /\b(?:updated?|changes?|error)\b|再送|再計算|再案内/;
 const LATE_ANSWER =
   /\b(?:slow|late|delay\w*)\b.{0,16}(?:repl|respon|getting)|\b(?:the|my) delay\W*$|so long|sorry (?:for the wait|to hear|about your|(?:i|we) missed)|返[事信]|連絡が遅/;
 
@@ -155,9 +157,10 @@ function hintAt({ body }: Reading, offset: number): Announcement {
 function afterExcuse(reading: Reading): Announcement[] {
   const { mail, subject, body, ownCues, facts, quoted, footers } = reading;
   const isSetback = ({ kind }: Cue): boolean => kind === 'setback';
-  const isTitled = subject.cues.some(isSetback) && !isReplyOrForward(mail);
+  const isTitled =
+    (subject.cues.some(isSetback) || REVISED.test(subject.plain)) && !isReplyOrForward(mail);
   const from = isTitled ? 0 : ownCues.find(isSetback)?.start;
-  if (from === undefined || from > EXCUSE_REACH) return [];
+  if (from === undefined || from > EXCUSE_REACH || !isBrief(reading)) return [];
   const excuse = hintAt(reading, from);
   if (LATE_ANSWER.test(excuse.words)) return [];
   const end = from + EXCUSE_REACH;

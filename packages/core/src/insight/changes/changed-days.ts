@@ -240,16 +240,15 @@ function resettled(comparison: Comparison): Plan[] {
       return false;
     if (statement.plans.some(({ from }) => from === fresh.from)) return false;
     const answer = later.wordsAround(fresh);
-    const isAnswer =
-      !UNSETTLED.test(answer) &&
-      !SIDE_MATTER.test(answer) &&
-      !DEADLINE.test(answer) &&
-      (fresh.time !== null || day.time === null);
-    if (!isAnswer) return false;
+    if ([UNSETTLED, SIDE_MATTER, DEADLINE].some((sign) => sign.test(answer))) return false;
     const words = statement.wordsAround(day);
-    if (tie === 'thread' && PROPOSAL.test(words)) return true;
+    const isAsExact = fresh.time !== null || day.time === null;
+    if (tie === 'thread' && isAsExact && PROPOSAL.test(words)) return true;
+    // The legs of a trip share a reference, and may be confirmed one by one.
+    if (tie === 'reference' && (ONE_LEG.test(answer) || /depart|発(?!送)/.test(answer)))
+      return false;
     const isOnly = statement.isBrief && statement.plans.every(({ from }) => from === day.from);
-    return isOnly && day.time !== null && !DUE.test(words) && comparison.staysOn(plan, fresh);
+    return isOnly && !DUE.test(words) && comparison.staysOn(plan, fresh);
   });
   return replaced.flatMap((plan) => comparison.withRepeats(plan));
 }

@@ -102,8 +102,9 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
       if (insight.announcements.length === 0)
         return shared > 0 && shared === Math.min(name.size, other.size);
       if (tie !== 'party') {
-        const isOffer =
-          (tie === 'thread' || later.says('move')) && isNear(fresh, rival, NEAR_RATIO.announced);
+        const isSameSum =
+          later.says('move') || (tie === 'thread' && later.matterAt(fresh).length === 0);
+        const isOffer = isSameSum && isNear(fresh, rival, NEAR_RATIO.announced);
         return shared > 0 || (rivals.length === 1 && (isCorrected || isOffer));
       }
       if (fresh.kind === 'place' || fresh.kind === 'phone') {

@@ -1,10 +1,9 @@
 import { findTimes } from '../../dates/times';
 import type { DayFact, Fact } from '../../model';
 import { roleOf } from '../envelope';
-import { sentenceAround } from '../passage';
 import { covers } from './announcement';
 import type { Earlier, Statement } from './statement';
-import { matterAt, sharedCount } from './topic';
+import { sharedCount } from './topic';
 
 /** One day that an earlier mail plans. */
 export interface Plan extends Earlier {
@@ -154,12 +153,15 @@ export class Comparison {
    * Whether the later mail's clause at a day or hour is still about a plan, by bringing up little
    * that the plan's mail did not. "The dinner is at 8" is, and "the taxi is at 8" is not.
    */
-  staysOn({ statement, day }: Plan, { field, start }: Pick<Fact, 'field' | 'start'>): boolean {
-    const { text, plain } = this.later.insight[field];
-    const matter = [...matterAt(plain, sentenceAround(text, start), start)];
+  staysOn({ statement, day }: Plan, at: Pick<Fact, 'field' | 'start'>): boolean {
+    const matter = this.later.matterAt(at);
     const label = statement.labelOf(day);
     const known = matter.filter((term) => label.has(term) || statement.opening.has(term));
-    return matter.length === 0 || 2 * known.length > matter.length;
+    // The last character of a longer Japanese word is a term too, and says nothing more.
+    const others = matter.filter(
+      (term) => term.length > 1 || !matter.some((pair) => pair[1] === term),
+    );
+    return others.length === 0 || 2 * known.length > others.length;
   }
 
   private likeness({ statement, day, tie }: Plan, named?: DayFact): number {

@@ -26,6 +26,8 @@ const REBOOKED = /rebooked|exchanged|replace[ds]|取り直し/;
 
 const valueOf = (fact: Fact): string =>
   fact.kind === 'day' ? `${fact.from} ${fact.time}` : fact.value;
+const differ = (a: string[], b: string[]): boolean =>
+  a.length > 0 && b.length > 0 && !a.some((each) => b.includes(each));
 const cancels = (statement: Statement): boolean => statement.says('cancel');
 
 /** Calendar programs count their versions, so no wording is needed. */
@@ -99,11 +101,9 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
   const isAccount =
     candidates.filter(({ tie }) => tie === 'reference').length > MOST_MAILS_OF_A_BOOKING;
   const isRebooked = REBOOKED.test(later.announced);
-  const isOtherBooking = ({ bookings, insight }: Statement): boolean =>
-    (!isRebooked &&
-      bookings.length > 0 &&
-      later.bookings.length > 0 &&
-      !bookings.some((code) => later.bookings.includes(code))) ||
+  const isOtherBooking = ({ bookings, groups, insight }: Statement): boolean =>
+    (!isRebooked && differ(bookings, later.bookings)) ||
+    differ(groups, later.groups) ||
     (insight.mail.invitation !== null && later.insight.mail.invitation !== null);
   const earlier = candidates
     .filter(

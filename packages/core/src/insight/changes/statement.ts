@@ -6,8 +6,9 @@ import { lineBefore } from '../../text/lines';
 import type { ChangeKind } from '../cues/cue-kinds';
 import { isWithin, sentenceAround } from '../passage';
 import type { Insight } from '../read-insight';
+import { isBrief } from '../reading';
 import { isForward } from '../envelope';
-import { topicOf, type Topic } from './topic';
+import { matterAt, topicOf, type Topic } from './topic';
 
 /** How two mails are known to belong together, the surest first. `party`: only by who wrote. */
 export const TIES = ['invitation', 'reference', 'thread', 'party'] as const;
@@ -15,10 +16,9 @@ export type Tie = (typeof TIES)[number];
 
 /** A mail with more days than this lists several things; one with fewer is about one thing. */
 const MOST_DAYS_OF_ONE_THING = 3;
+const GROUP = /\b(?:(?:year|grade|class|under) \d\d?|u\d\d?)\b|(?<!\d)\d(?:年|歳児|組)/g;
 const HOUR_REACH = 80;
 const OPENING_LENGTH = 500;
-/** A longer text is a report or a bulletin, whose words prove less. */
-const LONGEST_BRIEF = 1000;
 
 /** An itinerary gives a day its own line, and the hour on one just below. */
 function timed({ body }: Insight, day: DayFact, next?: DayFact): DayFact {
@@ -50,16 +50,12 @@ export class Statement {
     readonly serial: number,
     readonly insight: Insight,
   ) {
-    const { mail, facts, quoted, footers, codes, announcements } = insight;
+    const { mail, facts, footers, codes, announcements } = insight;
 
     const received = new Date(mail.receivedAt);
     this.day = dayOf(received);
     this.hour = `${received.getHours()}`.padStart(2, '0');
-    this.isBrief =
-      [...quoted, ...footers].reduce(
-        (length, { start, end }) => length - (end - start),
-        mail.bodyText.length,
-      ) <= LONGEST_BRIEF;
+    this.isBrief = isBrief(insight);
     this.announced = announcements.map(({ words }) => words).join('\n');
     this.facts = facts.filter(
       (fact) =>
@@ -109,6 +105,16 @@ export class Statement {
     const words = plain.slice(sentence.start, sentence.end);
     const above = topicOf(words).size === 0 && lineBefore(plain, sentence);
     return above ? plain.slice(Math.max(above.start, above.end - 200), sentence.end) : words;
+  }
+
+  matterAt({ field, start }: Pick<Fact, 'field' | 'start'>): string[] {
+    const { text, plain } = this.insight[field];
+    return matterAt(plain, sentenceAround(text, start), start);
+  }
+
+  /** The classes or teams that its subject is for, as in "Year 4 assembly". */
+  get groups(): string[] {
+    return this.insight.subject.plain.match(GROUP) ?? [];
   }
 
   labelOf(fact: Fact): Topic {

@@ -1,4 +1,5 @@
 import type { Span } from '../../model';
+import { hasUnspaced } from '../../text/scripts';
 import { tokenize } from '../../text/tokenize';
 
 export const CALENDAR_NAMES =
@@ -22,24 +23,31 @@ const EMPTY_WORDS = new RegExp(
 
 export type Topic = ReadonlySet<string>;
 
+const termsOf = (plain: string): string[] => tokenize(plain.replace(EMPTY_WORDS, ' | '));
+
 /** The telling terms of a text in plain form. */
 export function topicOf(plain: string): Topic {
-  return new Set(tokenize(plain.replace(EMPTY_WORDS, ' | ')).filter((term) => term.length > 1));
+  return new Set(termsOf(plain).filter((term) => term.length > 1));
 }
 
 /** Words for fixing a time, which name no matter of their own. */
 const ARRANGING =
-  /\b(?:ok(?:ay)?|fine|good|great|better|works?|suits?|free|do|say|try|go|com(?:e|ing)|bring|put|down|hold|held|take|place|book(?:ed)?|sign(?:ed)?|start\w*|begin\w*|depart\w*|same|following|later|earlier|about|how|shall|would|could|like|won|don|have|until|when|then|yes|well|possible|to be)\b|開始|集合|出発|実施|開催|予約|調整|設定|大丈夫|予備|都合/g;
+  /\b(?:ok(?:ay)?|fine|good|great|better|works?|suits?|free|do|say|try|go|com(?:e|ing)|bring|put|down|hold|held|take|place|book(?:ed)?|sign(?:ed)?|start\w*|begin\w*|depart\w*|same|following|later|earlier|about|how|shall|would|could|like|won|don|have|until|when|then|yes|well|possible|actually|alright|looking|think|rather|to be)\b|開始|集合|出発|実施|開催|予約|調整|設定|大丈夫|予備|都合|.週間後|[取伺行来願発着便]/g;
 
 /** What the clause at an offset speaks of: "Dave is ill, so *the walk* is on Monday". */
-export function matterAt(plain: string, sentence: Span, offset: number): Topic {
+export function matterAt(plain: string, sentence: Span, offset: number): string[] {
   const before = plain
     .slice(sentence.start, offset)
-    .replace(/^[^]*(?:[;、]|,(?! ?$)|\b(?:so|but|and)\b(?! ?$)|ので|けど)/, '');
-  const after = plain
-    .slice(offset, sentence.end)
-    .replace(/(?:[;、]|, (?!\d|[a-z]+ \d)|\b(?:so|but|as|because)\b)[^]*/, '');
-  return topicOf((before + after).replace(ARRANGING, ' | '));
+    .replace(/^[^]*(?:[;、]|,(?! ?$)|\b(?:so|but|and)\b(?! ?$)|ので|けど|ため|都合で|により)/, '');
+  const rest = plain.slice(offset, sentence.end);
+  // "From 1 April, …" has its matter after the comma.
+  const after = /^(?:from|on|by|after) $/.test(before)
+    ? rest
+    : rest.replace(/(?:[;、]|, (?!\d|[a-z]+ \d)|\b(?:so|but|as|because)\b)[^]*/, '');
+  // A Japanese verb often has one telling character.
+  return termsOf((before + after).replace(ARRANGING, ' | ')).filter(
+    (term) => term.length > 1 || (hasUnspaced(term) && !/[火水木金土半頃]/.test(term)),
+  );
 }
 
 export function sharedCount(a: Topic, b: Topic): number {

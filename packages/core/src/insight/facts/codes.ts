@@ -50,7 +50,7 @@ const USES: [CodeUse | null, RegExp][] = [
   ['invoice', /(?:invoice|receipt|bill|statement|transaction|請求|領収|取引)[^.。]{0,12}$/],
   [
     'booking',
-    /(?:order|booking|reservation|confirmation|confirmed|received|tracking|parcel|shipment|consignment|itinerary|trip|claim|case|ticket|application|request|quote|job|\bref|reference|locator|pnr|注文|予約|受付|確認|申込|申し込み|伝票|追跡|送り状|問い?合わ?せ|照会|整理)\W?(?:number|no|code|id|ref|reference|番号|コード|ナンバー)?$/,
+    /(?:order|booking|reservation|confirmation|confirmed|received|tracking|parcel|shipment|consignment|itinerary|trip|claim|case|ticket|application|request|quote|job|\bref|reference|locator|pnr|注文|予約|受付|確認|申込|申し込み|伝票|追跡|送り状|問い?合わ?せ|照会|整理|預かり)\W?(?:number|no|code|id|ref|reference|番号|コード|ナンバー)?$/,
   ],
 ];
 const LABEL_REACH = 28;

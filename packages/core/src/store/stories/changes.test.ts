@@ -148,6 +148,9 @@ const CHANGES: Case[] = [
   ['0>1', `${SCHOOL} | Zoo trip | The zoo trip costs £18.`, `${SCHOOL} | Zoo trip - apologies | The cost of the zoo trip is £14, not £18.`],
   ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | ごめん、金曜日仕事入っちゃった。14日(日)でもいい？`],
   ['0>1 03-12', GOHAN, `${ANN} | Re: ごはん | 金曜は雨っぽいから、13日(土)にしない？`],
+  ['0>1 03-16', VISIT, `${CLINIC} | Change of appointment time | We have booked you in with the hygienist for 1 April at 10:10.`],
+  ['0>1', GOHAN, `${ANN} | Re: ごはん | さっきの時間、勘違いしてた。18時からです。`],
+  ['0>1 03-11', REPAIR, "joe@plumb.example | Re: Boiler | The part is on a boat. So it's Thursday 18 March."],
   // No word of change, but the same matter.
   ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | The oven is broken, so dinner is on Friday 19 March at 7pm.`],
   ['0>1 03-06', `${SHOP} | Your slot | Order 88120455\nSaturday 6 March, 9:00`, `${SHOP} | Your slot | Order 88120455\nSunday 7 March, 18:00`],
@@ -227,6 +230,9 @@ const NO_CHANGES: string[][] = [
   [GOHAN, `${ANN} | Re: ごはん | 残念ながら佐藤さんは欠席です。二次会は21時から。`],
   [GOHAN, `${ANN} | Re: ごはん | そのあと21時から映画にしよう。`],
   [`${SHOP} | 2月のガス料金 | ガス料金は5,400円です。振替日は3月10日です。`, `${SHOP} | 3月のガス料金 | ガス料金は5,900円です。振替日は4月12日です。`],
+  [`${SCHOOL} | Year 4 assembly | The assembly is on 18 March at 9:15.`, `${SCHOOL} | Year 2 assembly moved | The assembly has moved to 26 March at 9:15.`],
+  [`${ANN} | Quote | The bathroom is £6,200.`, `${ANN} | Re: Quote | Sorry, forgot to say the deposit is £3,500.`],
+  [GOHAN, 'me | Re: ごはん | 了解。3月13日(土)の15時に帰るね。'],
   [VISIT, `${CLINIC} | Snow | We may have to cancel on 16 March.`],
 ];
 
