@@ -44,6 +44,7 @@ const SIGNS = {
 /** One passing mention of a bill is not enough. */
 const SURE_NOTICE = -4;
 const LIST_TAG = /^\[(?!pr\]|ad\])[\w.-]+\]/i;
+const LIST_MANAGER = /^owner-|-(?:owner|request)@/;
 const INSTITUTION =
   /\.(?:edu|gov|mil|(?:edu|gov|sch|nhs|ac|ed|go|lg)\.[a-z]{2})$|\.k12\.|\b(?:school|elementary|primary|council|library|church|parish|scouts|pta)\b|[小中]学校|高校|保育園|幼稚園|自治会|役所|図書館/;
 const isInstitution = memoize((sender) => INSTITUTION.test(sender.toLowerCase()), 10_000);
@@ -141,6 +142,7 @@ export function promotionPoints(reading: Reading): number {
       body.cues.some((cue) => cue.kind === 'optOut' || cue.phrase === 'unsubscribe'));
   const isDiscussion =
     /mailto/i.test(bulkHeaders['list-post'] ?? '') ||
+    LIST_MANAGER.test(address) ||
     (role === 'person' && LIST_TAG.test(mail.subject));
   const isPersonal = !isBulk && role === 'person' && !isBrand(address);
   const isBill = isPeriodic(reading) && facts.some(({ kind }) => kind === 'amount');

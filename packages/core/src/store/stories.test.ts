@@ -328,6 +328,7 @@ describe('promotions', () => {
     [false, 'info@club.example', 'Quiz night!', 'Join us on 12 March at 7:30pm. Teams pay £3.'],
     [false, 'info@net.example', 'Our prices', 'Your plan goes from £28 to £31 a month.'],
     [false, 'hello@smile.example', 'Tuesday', 'See you Tuesday at 2pm. Whitening is 20% off!'],
+    [false, 'owner-birds@list.example', 'Walks', 'Book now!', { bulkHeaders: LIST }],
     [true, 'info@mise.example', '週末のお知らせ', '今だけ全品半額！クーポンもあります。'],
     [
       false,

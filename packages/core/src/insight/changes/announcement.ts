@@ -46,7 +46,7 @@ const DENIED_BEFORE =
 const SUPPOSED_AFTER =
   /^ (?:polic|fee|charge|terms|cover|insurance|deadline|period|rights?|window|is free|free|with(?:in|out| less)|less than|up to|out\b|(?:my|your|our) minds?|(?:if|unless) (?:it|the|there|we)\b|in (?:case|the event))/;
 const JAPANESE_SUPPOSED =
-  /場合|際[はに、]|とき[はに]|(?<![\d一二三四五六七八九十日])時[はに]|雨天(?:時|中止|順延|は)|荒天[時は]|可能性|ことが(?:あ|ござ)|かも|希望の|なら[、ば]|あれば|ましたら|でしょうか|ですか(?!ら)|ますか(?!ら)/;
+  /場合|際[はに、]|とき[はに]|(?<![\d一二三四五六七八九十日])時[はに]|雨天(?:時|中止|順延|は)|荒天[時は]|可能性|ことが(?:あ|ござ)|かも|希望の|なら[、ば]|あれば|なければ|(?:過ぎる|ない)と|ましたら|でしょうか|ですか(?!ら)|ますか(?!ら)/;
 const JAPANESE_DENIED_AFTER =
   /^[はもが]?(?:ありません|ございません|な[いくし]|でき(?:ま|かね)|しません|いたしません|せず|ません|不可|可能|無料|料|規定|ポリシー|方法|待ち|期限|手数料|口座|額(?!:)|休[日業]|証明|保育|[・/や]|は|の(?:ご連絡は|手続きは|方法))|^て(?:すみ|ごめん|申し訳)/;
 /** 変更, 中止 and their kin are nouns, and tell of a change only with such an ending. */
@@ -54,7 +54,7 @@ const JAPANESE_ENDING =
   /^(?:[にと](?:な[りっる]|させ|いたし|致し|し)|(?:いた|致)?し(?:ま|た|て|、)|され|させ|を(?:承|受|お受|決|行|いた|させ|お願)|(?:手続き?|処理)?[がをの]?(?:完了|決ま|決定|確定|あり|ござ|生じ|発生)|[後前日]|です|だ[よねっそ]|で(?:す|お願)|の(?:お知らせ|ご連絡|ご案内|ため)|とのこと|[。!】]|$|版|内容)/;
 /** Each looks at the text up to the cue's end. */
 const NO_CHANGE =
-  /(?:\b(?:password|email|settings|preferences)\b.{0,24}(?:changed|updated)|口座振替|パスワード.{0,8}変更|\b(?:kids|children|we|they|you|he|she) ?(?:is|are|'s) off)$/;
+  /(?:\b(?:password|card|email|settings|preferences)\b.{0,24}(?:changed|updated)|口座振替|パスワード.{0,8}変更|\b(?:kids|children|we|they|you|he|she) ?(?:is|are|'s) off)$/;
 /** What must follow a cue that has other meanings. */
 const SEQUELS: [RegExp, RegExp][] = [
   [/^(?:cancel+ed|changed|amended|modified)$/, /^(?! until| [a-z]+s (?:cost|are|will|incur|may))/],
@@ -156,7 +156,7 @@ function hintAt({ body }: Reading, offset: number): Announcement {
 /** People seldom write "moved". They say sorry, or why, and then name the new day, hour or sum. */
 function afterExcuse(reading: Reading): Announcement[] {
   const { mail, subject, body, ownCues, facts, quoted, footers } = reading;
-  const isSetback = ({ kind }: Cue): boolean => kind === 'setback';
+  const isSetback = ({ kind }: Cue): boolean => kind === 'setback' || kind === 'correct';
   const isTitled =
     (subject.cues.some(isSetback) || REVISED.test(subject.plain)) && !isReplyOrForward(mail);
   const from = isTitled ? 0 : ownCues.find(isSetback)?.start;

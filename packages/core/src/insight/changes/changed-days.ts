@@ -131,7 +131,7 @@ function isSurelyAbout(comparison: Comparison, plan: Plan): boolean {
   if (dropped.length > 0) return false;
   // A reply's hints are about its own thread.
   const mayHint = later.isBrief && !statement.isList && !isReply(later.insight.mail);
-  if (!mayHint && onlyHints(later)) return false;
+  if (onlyHints(later) && (!mayHint || isPeriodic(statement.insight))) return false;
   const label = statement.labelOf(day);
   if (statement.isList) return 2 * comparison.kinship(plan) >= Math.max(1, label.size);
   const { subject } = statement;

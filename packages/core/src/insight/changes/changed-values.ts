@@ -150,8 +150,12 @@ function renegotiated(later: Statement, earlier: Earlier[]): Statement[] {
   const [offer] = offers;
   if (!offer || offers.length > 2 || !later.isBrief || isPeriodic(later.insight)) return [];
   if (SIDE_MATTER.test(later.wordsAround(offer))) return [];
-  const isRival = (sum: TextFact): boolean => isNear(sum, offer, NEAR_RATIO.unannounced);
+  const matter = later.matterAt(offer);
   const rivals = earlier.filter(({ statement, tie }) => {
+    const isRival = (sum: TextFact): boolean => {
+      const isRestated = matter.length > 0 && matter.every((it) => statement.labelOf(sum).has(it));
+      return isNear(sum, offer, NEAR_RATIO[isRestated ? 'announced' : 'unannounced']);
+    };
     const near = tie === 'thread' ? valuesOf(statement, 'amount').filter(isRival) : [];
     return (
       near.length > 0 && !near.some(({ value }) => offers.some((each) => each.value === value))

@@ -192,7 +192,9 @@ export class Comparison {
   isMeant(plan: Plan, named: DayFact): boolean {
     if (plan.tie !== 'party' || this.kinship(plan) > 0) return true;
     if (plan.statement.isList) return false;
-    const isSameHour = named.time !== null && named.time === plan.day.time;
+    const { time } = plan.day;
+    const isSameHour =
+      time !== null && [named.time, ...this.formerTimes, ...this.freshTimes].includes(time);
     return (
       isSameHour ||
       (named.role === 'dropped' &&

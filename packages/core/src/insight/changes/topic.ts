@@ -46,7 +46,7 @@ export function matterAt(plain: string, sentence: Span, offset: number): string[
     : rest.replace(/(?:[;、]|, (?!\d|[a-z]+ \d)|\b(?:so|but|as|because)\b)[^]*/, '');
   // A Japanese verb often has one telling character.
   return termsOf((before + after).replace(ARRANGING, ' | ')).filter(
-    (term) => term.length > 1 || (hasUnspaced(term) && !/[火水木金土半頃]/.test(term)),
+    (term) => term.length > 1 || (hasUnspaced(term) && !/[月火水木金土半頃回]/.test(term)),
   );
 }
 

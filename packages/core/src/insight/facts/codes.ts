@@ -59,7 +59,7 @@ const OPENING = '[\\s#*"\'「『【\\[(]{0,8}';
 /** Groups: the words that tie a label to its code, if any. */
 const GAP = new RegExp(
   '[ \\]】」)>*.]{0,6}(' +
-    '(?: ?(?:for|to|on|at|of|below)\\b[^\\n.:]{0,48}?)?(?::|\\b(?:is|are|will be|(?:has |was )?(?:been )?changed to)\\b(?: now| still)?:?)' +
+    '(?: ?(?:for|to|on|at|of|below)\\b[^\\n.:]{0,48}?)?(?::|\\b(?:is|are|will be|(?:has |was )?(?:been )?change[ds] to)\\b(?: now| still)?:?)' +
     '|to(?= \\d{4})|[=#]|- |[はがを][、:]?(?:(?:以下|下記|次)の(?:通|とお)りです[。:]?)?' +
     `)?${OPENING}`,
   'y',

@@ -151,7 +151,10 @@ const CHANGES: Case[] = [
   ['0>1 03-16', VISIT, `${CLINIC} | Change of appointment time | We have booked you in with the hygienist for 1 April at 10:10.`],
   ['0>1', GOHAN, `${ANN} | Re: ごはん | さっきの時間、勘違いしてた。18時からです。`],
   ['0>1 03-11', REPAIR, "joe@plumb.example | Re: Boiler | The part is on a boat. So it's Thursday 18 March."],
+  ['0>1', GOHAN, `${ANN} | Re: ごはん | 間違えた！20時だった。`],
   // No word of change, but the same matter.
+  ['0>1', `${ANN} | Tax | Your tax to pay is £1,240.`, `${ANN} | Re: Tax | I have added your pension. The tax to pay is £885.`],
+  ['0>1 03-21', `${ANN} | 墓参り | 3月21日(日)に墓参りに行こう。`, `${ANN} | Re: 墓参り | 墓参りは22日(月)にする。`],
   ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | The oven is broken, so dinner is on Friday 19 March at 7pm.`],
   ['0>1 03-06', `${SHOP} | Your slot | Order 88120455\nSaturday 6 March, 9:00`, `${SHOP} | Your slot | Order 88120455\nSunday 7 March, 18:00`],
   ['0>1 04-09', `${AIR} | ご予約内容 | 予約番号：482913\n4月9日(金) 羽田 8:00発`, `${AIR} | お知らせ | 予約番号：482913\n4月9日(金) 羽田 8:35発となります。`],
@@ -233,6 +236,8 @@ const NO_CHANGES: string[][] = [
   [`${SCHOOL} | Year 4 assembly | The assembly is on 18 March at 9:15.`, `${SCHOOL} | Year 2 assembly moved | The assembly has moved to 26 March at 9:15.`],
   [`${ANN} | Quote | The bathroom is £6,200.`, `${ANN} | Re: Quote | Sorry, forgot to say the deposit is £3,500.`],
   [GOHAN, 'me | Re: ごはん | 了解。3月13日(土)の15時に帰るね。'],
+  [`${SHOP} | Your bill | £64 will be charged on 10 March.`, `${SHOP} | Account update | Your card was changed. Your next bill is on 10 April.`],
+  [YADO, 'info@yado.example | お支払いのお願い | 予約番号：RY204811\n期限を過ぎるとキャンセルとなります。'],
   [VISIT, `${CLINIC} | Snow | We may have to cancel on 16 March.`],
 ];
 
