@@ -66,6 +66,8 @@ describe('Japanese', () => {
     ['さがす', []],
     ['パンダ', []],
     ['電気料金', ['電気', '電気料金', '料金']],
+    ['歯医者代', ['歯医者', '歯医者代']],
+    ['東京都', ['東京都']],
     ['めがね', ['めがね']],
     ['ﾒｶﾞﾈ', ['めがね']],
     ['オペラント', []],
@@ -79,6 +81,27 @@ describe('Japanese', () => {
     expect(senseOf('はいしゃ').same).toContain('歯科');
     expect(senseOf('歯科').same).not.toContain('はいしゃ');
   });
+});
+
+it.each([
+  ['water off', 'supply interruption'],
+  ['wifi password', 'ssid'],
+  ['2fa', 'one time passcode'],
+  ['trainers', 'shoes'],
+  ['shoes', 'boots'],
+  ['cholesterol pills', 'atorvastatin'],
+  ['missed school', 'absence'],
+  ['conf number', 'record locator'],
+  ['liz', 'elizabeth'],
+  ['おかん', '母'],
+  ['水が止まる', '断水'],
+  ['パン代', '料金'],
+  ['車屋', '整備工場'],
+  ['しょくせんき', '食器洗い'],
+  ['ゆふいん', '湯布院'],
+  ['わたなべ', '渡邊'],
+])("leads from the owner's %s to the sender's %s", (owners, senders) => {
+  expect(lookUp(owners).flatMap(({ same, related }) => [...same, ...related])).toContain(senders);
 });
 
 it('covers only what the text holds, whatever the text', () => {
@@ -115,7 +138,9 @@ describe('the table', () => {
   it('searches for no Japanese so short that it lies inside unrelated words', () => {
     const searched = lines.map(parseLine).flatMap(({ same, related }) => [...same, ...related]);
     expect(
-      searched.filter((wording) => wording.length === 1 && !/[犬猫鍵靴]/.test(wording)),
+      searched.filter(
+        (wording) => wording.length === 1 && !/[犬猫鍵靴母父姉兄妹弟妻娘孫薬塾歯傘]/.test(wording),
+      ),
     ).toEqual([]);
   });
 
@@ -123,6 +148,15 @@ describe('the table', () => {
     const searched = lines.map(parseLine).flatMap(({ same, related }) => [...same, ...related]);
     const phrases = searched.filter((wording) => wording.includes(' '));
     expect(phrases.filter((phrase) => tokenize(phrase).length < 2)).toEqual([]);
+  });
+
+  it('searches for no word whose stem is a far commoner word', () => {
+    const common = new Set(tokenize('up list account progress check year month second sat let'));
+    const searched = lines.map(parseLine).flatMap(({ same, related }) => [...same, ...related]);
+    const clashing = searched.filter(
+      (wording) => !common.has(wording) && common.has(tokenize(wording).join(' ')),
+    );
+    expect(clashing).toEqual([]);
   });
 
   it('can reach every entry', () => {

@@ -31,6 +31,8 @@ const FOLDED_KANA = /^[ぁ-ゖー]+$/;
 const PARTICLE_BEFORE = /(?:.[のはがをにでともへや]|から|まで|って|[おご])$/;
 const PARTICLE_AFTER =
   /^(?:[のはがをにでともへや]|から|まで|って|いつ|いくら|だい|だっ|する|し[たて]|さん)/;
+/** A word keeps its sense before these: 歯医者代 is still about the 歯医者. */
+const JOINS_WORDS = /[の代料費屋]/;
 /** Katakana of this length is rarely part of an unrelated word. */
 const DISTINCT_KATAKANA = 4;
 /** A neighbouring entry of this length shows where a kana word ends. */
@@ -119,7 +121,7 @@ function japaneseMatches(written: string, folded: string): Match[] {
     inner.start >= outer.start && inner.end <= outer.end && inner.typed !== outer.typed;
   const spans = (start: number, end: number): boolean =>
     start === end ||
-    (folded[start] === 'の' && spans(start + 1, end)) ||
+    (JOINS_WORDS.test(folded.charAt(start)) && spans(start + 1, end)) ||
     words.some((word) => word.start === start && word.end <= end && spans(word.end, end));
   // 電気料金 is made of 電気 and 料金, but 歯医者 is no kind of 医者.
   return words.filter((inner) =>
