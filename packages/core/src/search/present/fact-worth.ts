@@ -20,11 +20,12 @@ export const OLD_VALUE_WORTH = 0.01;
 
 /** How far before a fact its label is looked for. */
 const LABEL_REACH = 28;
-const TOTAL = /\btotal|\bdue\b|balance|to pay|refund|合計|請求|支払|返金|総額|振込/i;
+const TOTAL =
+  /\btotal|\bdue\b|balance|to pay|refund|\bnet\b|take.home|手取|差引|合計|請求|支払|返金|総額|振込/i;
 const NEW_VALUE =
-  /\b(?:new|now|instead|revised|corrected)\b|\b(?:moved|changed|pushed|rescheduled|postponed|ris\w+|increas\w+)\b.* to\b|変更後|改定後|振替|新しい|[正新][:：]|→/i;
+  /\b(?:new|now|instead|revised|corrected)\b|\b(?:moved|changed|pushed|rescheduled|postponed|ris\w+|increas\w+)\b.* to\b|(?:変更|改定|更新)後|振替|新しい|[正新][:：]|→/i;
 const OLD_VALUE =
-  /\b(?:was|previous|previously|old|originally|original|instead of|(?:up|down) from|rather than|not|last (?:month|year|bill))\b[^,;.]{0,16}$|(?:変更前|改定前|前回|前月|先月|前年|現行|[旧誤])[^、。]{0,8}$/i;
+  /\b(?:was|previous|previously|old|originally|original|current (?:rent|price|rate|fee)|instead of|(?:up|down) from|rather than|not|last (?:month|year|bill))\b[^,;.]{0,16}$|(?:変更前|改定前|前回|前月|先月|前年|現行|現在の(?:賃料|家賃|料金)|[旧誤])[^、。]{0,8}$/i;
 /** Before "to" and another value, as in "from $10 to $12". */
 const GIVES_WAY = /^.{0,12}?(?: to |から|→).{0,12}$/;
 

@@ -7,25 +7,33 @@ import { lengthOfAll, within } from './hits';
 /** Past quote marks, bullets and rules. A minus sign stays with its number. */
 const NEXT_WORD = /[^\s>＞*=_~#|·•・※─-◿★☆＝＊－―-]|[-#](?=[\w$£€¥])/g;
 const ANNOUNCES = /[:：】］]$|^\d{1,2}[.)]$/;
+const LABEL_MARK = /[■□◆◇▼]/;
+const BARE_LABEL = /^[^\s\d０-９:：。]{1,8}$/;
 const UNFINISHED = /[a-z,]$/;
 const NO_LABEL = /[\d０-９,、.!?。！？]|様$/;
+const BARE_NUMBER = /^[\d０-９][\d０-９,.]* ?\S{0,4}$/;
 const LONGEST_LABEL = 36;
 
 export const CLOCK = /[\d０-９](?:[:：][\d０-９]{2}|\s?[ap]\.?m\b|時(?!間))/i;
-export const LABELLED = /^[^:：]{1,24}(?::\s|：)/;
+export const SENTENCE = /[.!?。！？]$/;
+export const LABELLED = /^[^:：]{1,24}(?::\s+|：\s*)(?=\S)|^[^\s\d０-９]{1,8}\u3000+(?=\S)/;
 
 /** Cuts a part of a body into pieces, none of which ends inside a fact. Facts are in order. */
 export function piecesOf(body: string, part: Span, facts: readonly Fact[]): Span[] {
   const textOf = ({ start, end }: Span): string => body.slice(start, end);
   function isLabelOf(label: Span, value: Span): boolean {
     if (label.end - label.start > LONGEST_LABEL) return false;
-    if (ANNOUNCES.test(textOf(label))) return !LABELLED.test(textOf(value));
+    const isMarked = (span: Span): boolean => LABEL_MARK.test(body.charAt(span.start - 1));
+    if (ANNOUNCES.test(textOf(label)) || (isMarked(label) && BARE_LABEL.test(textOf(label))))
+      return !isMarked(value) && !LABELLED.test(textOf(value)) && !ANNOUNCES.test(textOf(value));
     const own = within(facts, value);
     // A day alone on its line heads the times below it.
     const day = within(facts, label).find(({ kind }) => kind === 'day');
     if (day?.start === label.start && day.end === label.end)
       return own.every(({ kind }) => kind !== 'day') && CLOCK.test(textOf(value));
-    const isBare = own[0]?.start === value.start && 2 * lengthOfAll(own) > value.end - value.start;
+    const isBare =
+      (own[0]?.start === value.start && 2 * lengthOfAll(own) > value.end - value.start) ||
+      BARE_NUMBER.test(textOf(value));
     return isBare && !NO_LABEL.test(textOf(label));
   }
 

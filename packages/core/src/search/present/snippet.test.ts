@@ -55,6 +55,12 @@ describe('the fact asked for', () => {
     expect(booking.bodyText.slice(opening.start, opening.end)).toBe('Total: $412.50');
   });
 
+  it('is the match that the message opens on, and not the day that it replaces', () => {
+    const moved = messageOf('Your visit on October 14 has been moved to October 21.');
+    const { opening } = markMessage(moved, focusOf('visit'));
+    expect(moved.bodyText.slice(opening.start, opening.end)).toBe('October 21.');
+  });
+
   it.each([
     [`${PADDING}Amount due\n$58.20\n`, 'Amount due *$58.20*'],
     [`${PADDING}【ご請求金額】\n\n5,820円\n`, '【ご請求金額】 *5,820円*'],
@@ -72,6 +78,45 @@ describe('the fact asked for', () => {
     expect(start(row(messageOf(body), '', 'amount'))).toContain('*$73.10*');
     const endless = messageOf(body.replace(/\.?\n|\. /g, ' '));
     expect(row(endless, 'levy', 'amount')).toContain('levy is *$73.10*');
+  });
+});
+
+describe("the line with the question's words", () => {
+  const ticket = messageOf(
+    'Outward\nFri 14 Nov 2025\nCoach to Avonlea\nDeparts 07:15\n\n' +
+      'Return\nSun 16 Nov 2025\nCoach to Brill\nDeparts 18:30\n\nLuggage: 1 x 20kg\nTotal $59.20',
+  );
+
+  it.each([
+    [ticket, 'luggage', null, /^Luggage: \*1 x 20kg\*/],
+    [ticket, 'avonlea', 'day', /^Outward \*Fri 14 Nov 2025\* · Coach to Avonlea · Departs \*07:15/],
+    [ticket, 'return', 'day', /^Return \*Sun 16 Nov 2025\*.* Departs \*18:30/],
+    [
+      messageOf('Pay: $900\nLeave left is 86.5 hours.'),
+      'leave',
+      'amount',
+      /^Leave left is \*86.5 h/,
+    ],
+    [
+      messageOf('Come on October 9 at 2 PM.\nTea is from 4:30.'),
+      'tea',
+      'day',
+      /^Tea is from \*4:30/,
+    ],
+    [messageOf('10月15日 15:30\n内容：検診\n担当：井上'), '担当', null, /^担当：\*井上\*/],
+  ])('leads, with its value in bold: %#', (message, words, kind, expected) => {
+    expect(row(message, words, kind)).toMatch(expected);
+  });
+
+  it('leaves other lines plain when it answers in words', () => {
+    const note = messageOf('We play on October 11.\nWear the white shirts.');
+    expect(row(note, 'shirts')).toBe('Wear the white shirts. … We play on October 11.');
+  });
+
+  it('lends them to the paragraph that it heads', () => {
+    const body =
+      `PHOTOS\n${PADDING}They are taken on 4 November.\n\n` + 'Term ends on 19 December at 1:30pm.';
+    expect(row(messageOf(body), 'photos', 'day')).toMatch(/^PHOTOS … They are taken on \*4 Nov/);
   });
 });
 
@@ -99,6 +144,13 @@ describe("the sender's own text", () => {
     const polite =
       '森 様\n\nいつもありがとうございます。\n窯の準備ができました。\nよろしくお願いいたします。';
     expect(row(messageOf(polite))).toBe('窯の準備ができました。');
+  });
+
+  it("is shown without the recipient's bare name", () => {
+    const letter = messageOf('Noor: the kiln is ready.', {
+      to: ['Noor Haddad <noor@example.com>'],
+    });
+    expect(row(letter)).toBe('the kiln is ready.');
   });
 
   it('is shown without a signature, unless that is asked for', () => {

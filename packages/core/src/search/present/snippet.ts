@@ -4,7 +4,9 @@ import { hasUnspaced } from '../../text/scripts';
 import type { Focus, Snippet } from '../search-result';
 import { densestStretch } from './closeness';
 import { highlightsOf, lengthOfAll, snippetHits, within } from './hits';
+import { SENTENCE } from './pieces';
 import { factSpans, gainOf, readPieces, type Piece } from './telling';
+import { valueIn } from './value';
 
 export const GAP = ' … ';
 
@@ -25,6 +27,8 @@ interface Cut extends Span {
 }
 
 const isMain = ({ piece }: Cut): boolean => piece.factWorth >= BOLD_WORTH;
+const givesAnswer = (cut: Cut, { asksFor }: Focus): boolean =>
+  isMain(cut) && (!asksFor || cut.piece.fact?.kind === asksFor);
 const lengthOf = ({ start, end }: Span): number => end - start;
 const roomTakenBy = (cuts: readonly Cut[]): number => lengthOfAll(cuts) + cuts.length * GAP.length;
 
@@ -116,29 +120,55 @@ function readingOn(body: string, cuts: Cut[], pieces: readonly Piece[], room: nu
   return all;
 }
 
-/** In the mail's own order, unless that would push the best piece off a row of two lines. */
-function arranged([best, ...others]: Cut[], room: number): Cut[] {
+/**
+ * The best piece leads, and the mail goes on from it. Only what introduces it stands in front, and
+ * never so much as to push it off a row of two lines.
+ */
+function arranged(body: string, [best, ...others]: Cut[], focus: Focus, room: number): Cut[] {
   if (!best) return [];
   // The row's fact comes next, if the best piece has none.
-  const next = isMain(best) ? [] : others.filter(isMain).slice(0, 1);
+  const isComplete =
+    givesAnswer(best, focus) ||
+    (best.piece.answers && (!focus.asksFor || valueIn(body, best.piece, focus.asksFor)));
+  const next = isComplete ? [] : others.filter((cut) => givesAnswer(cut, focus)).slice(0, 1);
   const rest = others.filter((cut) => !next.includes(cut));
+  const introduces = ({ piece }: Cut): boolean =>
+    piece.index < best.piece.index && piece.introduces && (!best.piece.answers || piece.answers);
   let ahead = room * TWO_LINES - (coreOf(best.piece, room).end - best.start) - roomTakenBy(next);
-  const earlier = rest.filter(
-    (cut) => cut.start < best.start && (ahead -= lengthOf(cut) + GAP.length) >= 0,
-  );
-  const inOrder = (cuts: Cut[]): Cut[] => cuts.sort((a, b) => a.start - b.start);
+  const front = rest.filter((cut) => introduces(cut) && (ahead -= lengthOf(cut) + GAP.length) >= 0);
+  const behind = rest.filter((cut) => !front.includes(cut));
+  const above = behind.filter(({ start }) => start < best.start);
+  // A time that is moved down without its day would read as another day's.
+  const keepsItsDay = ({ piece: { day } }: Cut): boolean =>
+    !day || above.some(({ piece }) => piece === day);
   return [
-    ...inOrder(earlier),
-    ...inOrder([best, ...next]),
-    ...inOrder(rest.filter((cut) => !earlier.includes(cut))),
-  ];
+    front,
+    [best, ...next],
+    behind.filter(({ start }) => start > best.start),
+    above.filter(keepsItsDay),
+  ].flatMap((cuts) => cuts.sort((a, b) => a.start - b.start));
 }
 
-/** A line that was wrapped between Japanese characters is joined with no space. */
+/** What is in bold: the answer if the best piece has one, and else the row's main fact. */
+function boldOf(body: string, cuts: readonly Cut[], focus: Focus): Span[] {
+  const [best] = cuts;
+  const value =
+    best?.piece.answers && !givesAnswer(best, focus) && valueIn(body, best.piece, focus.asksFor);
+  if (value) return [value];
+  // Beside a sentence that answers in words, another line's fact in bold would pass for the answer.
+  const isAnswered =
+    best?.piece.answers && !focus.asksFor && SENTENCE.test(body.charAt(best.piece.end - 1));
+  const candidates = isAnswered ? [best] : cuts;
+  const main = candidates.find((cut) => givesAnswer(cut, focus)) ?? candidates.find(isMain);
+  return main ? factSpans(main.piece) : [];
+}
+
+/** A Japanese line that was wrapped, being long or ending in a comma, is joined with no space. */
+const LINE_END =
+  /\n(?<=(?:[^\n]{15}[\u3001-\u9fff]|[、。])\n)(?=[\u3001-\u9fff])|(\s*\n[\s>＞]*|\s+)/g;
+
 function oneLine(text: string): string {
-  return text.replace(/(?<=[\u3001-\u9fff])\n(?=[\u3001-\u9fff])|(\s*\n[\s>＞]*|\s+)/g, (_, gap) =>
-    gap ? ' ' : '',
-  );
+  return text.replace(LINE_END, (_, gap) => (gap ? ' ' : ''));
 }
 
 function jointBetween(body: string, before: Cut | undefined, cut: Cut): string {
@@ -165,11 +195,19 @@ function append(snippet: Snippet, body: string, cut: Cut, bold: readonly Span[])
   }
 }
 
+interface Quotation {
+  snippet: Snippet;
+  /** The best piece, unless nothing sets it apart. */
+  lead: Span | null;
+  /** Where the text in bold starts in the body. */
+  factStart: number | null;
+}
+
 /**
  * What a row shows of a body: the piece that best answers the question, or else holds the mail's
- * main fact, and as many more as fit. `lead` is that piece, unless nothing sets it apart.
+ * main fact, and as many more as fit.
  */
-export function snippetOf(message: Message, focus: Focus): { snippet: Snippet; lead: Span | null } {
+export function snippetOf(message: Message, focus: Focus): Quotation {
   const body = message.bodyText;
   const { own, quoted } = readPieces(message, focus, snippetHits(message, focus));
   const [first] = own.length > 0 ? own : quoted;
@@ -178,20 +216,27 @@ export function snippetOf(message: Message, focus: Focus): { snippet: Snippet; l
   const ownCuts = fill(body, own, focus, quoted.length > 0 ? room / 2 : room);
   const left = room - roomTakenBy(ownCuts);
   const quotedCuts = fill(body, quoted, focus, left);
-  const chosen = [...arranged(ownCuts, room), ...arranged(quotedCuts, left)];
+  const chosen = [
+    ...arranged(body, ownCuts, focus, room),
+    ...arranged(body, quotedCuts, focus, left),
+  ];
   const cuts = readingOn(body, chosen, quotedCuts.length > 0 ? quoted : own, room);
   const [best] = quotedCuts.length > 0 ? quotedCuts : ownCuts;
 
   const snippet: Snippet = { text: '', highlights: [], facts: [] };
-  const main = [...ownCuts, ...quotedCuts].find(isMain);
+  const bold = boldOf(body, [...ownCuts, ...quotedCuts], focus);
   cuts.forEach((cut, index) => {
     snippet.text += jointBetween(body, cuts[index - 1], cut);
     // Another's words must not pass for the sender's.
     if (index > 0 && index === ownCuts.length && quotedCuts.length > 0) snippet.text += '> ';
-    append(snippet, body, cut, main ? factSpans(main.piece) : []);
+    append(snippet, body, cut, bold);
   });
   const last = cuts[cuts.length - 1];
   if (last && last.end < last.piece.end) snippet.text += '…';
   const standsOut = best && (best.piece.fact !== null || best.piece.hits.length > 0);
-  return { snippet, lead: standsOut ? { start: best.start, end: best.end } : null };
+  return {
+    snippet,
+    lead: standsOut ? { start: best.start, end: best.end } : null,
+    factStart: bold[0]?.start ?? null,
+  };
 }

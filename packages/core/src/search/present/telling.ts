@@ -7,7 +7,7 @@ import { densestStretch, type Hit } from './closeness';
 import { greetingLength, isCourtesy, isSignOff } from './courtesies';
 import { factWeigher, OLD_VALUE_WORTH } from './fact-worth';
 import { keysOfSameIdeas, lengthOfAll, termHits, within } from './hits';
-import { CLOCK, LABELLED, piecesOf } from './pieces';
+import { CLOCK, LABELLED, piecesOf, SENTENCE } from './pieces';
 
 /** A mail gives its news early. Further down, only what stands around a match is read. */
 const OPENING_LENGTH = 1500;
@@ -17,34 +17,48 @@ const WORTH = {
   /** Of holding every word of the question that the mail has. */
   words: 4,
   /** The share left to a word of the subject or sender, which says which mail, not which line. */
-  knownWord: 0.2,
-  /** The share of a piece's words that each next piece keeps, as details follow their heading. */
-  carried: 0.4,
+  knownWord: 0.15,
+  /** The share of a heading's words that its details have. */
+  carried: 0.55,
+  /** What is left of that with each next piece, and after a blank line. */
+  nextPiece: 0.85,
+  nextParagraph: 0.4,
+  /** Beside all the words, a bare number or time may be what is asked for. */
+  standIn: 3,
   /** A number that is no known fact: a seat, a dose, a rate. */
   number: 0.3,
   clock: 0.3,
   askedClock: 1.2,
   labelled: 0.15,
   /** A line that is a name: what was ordered, the hotel, the show. */
-  name: 0.4,
+  name: 0.6,
   first: 0.5,
   /** The share left to a kind of fact, or a word, that the row shows already. */
   repeat: 0.35,
   /** Of the kind asked for, the row may not have the one that is meant. */
   askedRepeat: 0.6,
-  /** Holding the time of a day that the row shows. */
+  /** Holding the time of a day that the row shows, or the day of its time. */
   timeOfDay: 1,
+  /** Standing next to a piece that the row shows, so that the two read as one. */
+  neighbour: 0.15,
 };
+/** How far below a day its times may stand. */
+const TIMETABLE_PIECES = 4;
+const ANSWERING_SHARE = 0.45;
 /** A preview line or a title may stand above the greeting. */
 const TOP_PIECES = 3;
 /** Longer than this many times the text above it, what follows a footer is the mail itself. */
 const SMALL_PRINT_RATIO = 2;
 /** Below a sign-off, an address or a number that nobody asked for is worth no more than this. */
 const SIGNATURE_WORTH = 0.6;
+/** A phone number or a link alone tells nothing that was not asked for. */
+const CONTACT_WORTH = 0.2;
 const LONGEST_NAME = 60;
 const NAME =
   /^[A-Z][\w'’&-]*(?: (?:[a-z&]{1,3} )?[A-Z\d][\w'’&-]*){2,}$|^(?=.*[ァ-ー]{4})[^ぁ-ん。：:]+$/;
 const NUMBER = /[\d０-９]/;
+const BLANK_LINE = /\n\s*\n/;
+const YEAR = /\b(?:19|20)\d\d\b/g;
 
 export interface Piece extends Span {
   hits: Hit[];
@@ -56,6 +70,13 @@ export interface Piece extends Span {
   baseWorth: number;
   /** It has a fact that holds, a number, a label, or a word that the subject and sender lack. */
   tells: boolean;
+  /** It has most of what the question says beyond the subject and sender. */
+  answers: boolean;
+  /** It says what the facts below it are about. */
+  introduces: boolean;
+  /** For a time without a day: the piece a little above that gives it. */
+  day: Piece | null;
+  index: number;
   isSignature: boolean;
 }
 
@@ -97,14 +118,22 @@ function worthReading(parts: readonly Span[], hits: readonly Hit[], asked?: Span
 
 /** Each of the question's words that the mail has, with its share of them all. */
 function wordShares(hits: readonly Hit[], known: ReadonlySet<number>): Map<number, number> {
-  const worths = new Map(hits.map(({ key, worth }) => [key, worth]));
-  const total = [...worths.values()].reduce((sum, worth) => sum + worth, 0) || 1;
-  return new Map(
-    [...worths].map(([key, worth]) => [
+  const counts: number[] = [];
+  for (const { key } of hits) counts[key] = (counts[key] ?? 0) + 1;
+  // A word that stands in many lines does little to tell them apart.
+  const worths = new Map(
+    hits.map(({ key, worth }) => [
       key,
-      (worth / total) * (known.has(key) ? WORTH.knownWord : 1),
+      worth * (known.has(key) ? WORTH.knownWord : 1 / Math.sqrt(counts[key]!)),
     ]),
   );
+  const sum = [...worths.values()].reduce((all, worth) => all + worth, 0);
+  // Known words alone do not add up to the whole.
+  const total = hits.reduce(
+    (most, { key, worth }) => Math.max(most, known.has(key) ? worth : 0),
+    sum,
+  );
+  return new Map([...worths].map(([key, worth]) => [key, worth / (total || 1)]));
 }
 
 /** Without its greeting; null if it is only there to be polite, or says the subject again. */
@@ -115,7 +144,7 @@ function substanceOf(
   isNearTop: boolean,
 ): Span | null {
   const written = message.bodyText.slice(piece.start, piece.end);
-  const greeting = isNearTop ? greetingLength(written) : 0;
+  const greeting = isNearTop ? greetingLength(written, message.to) : 0;
   const start = Math.min(piece.start + greeting, facts[0]?.start ?? Infinity);
   const text = written.slice(start - piece.start);
   const isEmpty =
@@ -124,14 +153,33 @@ function substanceOf(
   return isEmpty ? null : { start, end: piece.end };
 }
 
+function isName(text: string): boolean {
+  return text.length <= LONGEST_NAME && NAME.test(text);
+}
+
 function shapeWorth(text: string, hasFact: boolean, { asksFor }: Focus): number {
-  const clock = asksFor === 'day' ? WORTH.askedClock : WORTH.clock;
+  const clock = asksFor === 'day' && !hasFact ? WORTH.askedClock : WORTH.clock;
   return (
     (!hasFact && NUMBER.test(text) ? WORTH.number : 0) +
     (CLOCK.test(text) ? clock : 0) +
     (LABELLED.test(text) ? WORTH.labelled : 0) +
-    (!hasFact && text.length <= LONGEST_NAME && NAME.test(text) ? WORTH.name : 0)
+    (!hasFact && isName(text) ? WORTH.name : 0)
   );
+}
+
+/** Whether a text has a number of the shape asked for, which was not read as a fact. */
+function mayAnswer(text: string, facts: readonly Fact[], { asksFor }: Focus): boolean {
+  if (asksFor === 'day') return CLOCK.test(text);
+  return (
+    (asksFor === 'amount' || asksFor === 'code') &&
+    facts.length === 0 &&
+    NUMBER.test(text.replace(YEAR, ''))
+  );
+}
+
+function dayAbove(pieces: readonly Piece[]): Piece | null {
+  const days = pieces.slice(-TIMETABLE_PIECES).filter(({ fact }) => fact?.kind === 'day');
+  return days[days.length - 1] ?? null;
 }
 
 function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit[]): Piece[] {
@@ -150,6 +198,8 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
   let read = 0;
   let isSigned = false;
   let carried = 0;
+  let lastInherited = 0;
+  let heading: Span | undefined;
 
   function weighed(span: Span, own: Fact[], ownHits: Hit[]): Piece {
     const keys = [...new Set(ownHits.map(({ key }) => key))];
@@ -158,12 +208,34 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     const factWorth = Math.max(0, ...worths);
     const fact = own[worths.indexOf(factWorth)] ?? null;
     const isOld = factWorth === OLD_VALUE_WORTH;
-    const shape = isOld ? 0 : shapeWorth(body.slice(span.start, span.end), fact !== null, focus);
-    const isDetail = !isOld && (isSigned ? factWorth > SIGNATURE_WORTH : shape + factWorth > 0);
-    const tells = isDetail || (!isOld && keys.some((key) => !known.has(key)));
-    const baseWorth = shape + WORTH.first / (1 + pieces.length / 2) + (isDetail ? carried : 0);
-    // A piece with a fact of its own heads nothing.
-    carried = WORTH.carried * (fact ? Math.min(carried, wordWorth) : Math.max(carried, wordWorth));
+    const text = body.slice(span.start, span.end);
+    const shape = isOld ? 0 : shapeWorth(text, fact !== null, focus);
+    const standsIn = !isOld && fact?.kind !== focus.asksFor && mayAnswer(text, own, focus);
+    const last = pieces[pieces.length - 1];
+    const startsParagraph = BLANK_LINE.test(body.slice(last?.end ?? span.start, span.start));
+    if (last?.start !== heading?.start)
+      carried *= startsParagraph ? WORTH.nextParagraph : WORTH.nextPiece;
+    const isDetail =
+      !isOld && (isSigned ? factWorth > SIGNATURE_WORTH : shape > 0 || factWorth > CONTACT_WORTH);
+    const hasNewWords = keys.some((key) => !known.has(key));
+    const tells = isDetail || (!isOld && hasNewWords);
+    const inherited = isDetail ? Math.max(0, carried - wordWorth) : 0;
+    const baseWorth =
+      shape +
+      WORTH.first / (1 + pieces.length / 2) +
+      inherited +
+      (standsIn ? (WORTH.standIn * wordWorth) / WORTH.words : 0);
+    const isSentence = SENTENCE.test(text);
+    // In a timetable, an entry is about the day above it.
+    if (!fact && !isSentence && last?.fact?.kind === 'day' && !startsParagraph)
+      last.baseWorth += Math.max(0, WORTH.carried * wordWorth - lastInherited);
+    lastInherited = inherited;
+    // What has a value of its own heads nothing, but for the day of a timetable.
+    const mayHead = fact ? fact.kind === 'day' && !isSentence : !LABELLED.test(text);
+    if (mayHead && WORTH.carried * wordWorth > carried) {
+      carried = WORTH.carried * wordWorth;
+      heading = span;
+    }
     return {
       ...span,
       hits: ownHits,
@@ -172,6 +244,10 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       wordWorth,
       baseWorth,
       tells,
+      answers: wordWorth >= WORTH.words * ANSWERING_SHARE,
+      introduces: !fact && (hasNewWords || (!focus.asksFor && isName(text))),
+      day: !fact && CLOCK.test(text) ? dayAbove(pieces) : null,
+      index: pieces.length,
       isSignature: isSigned,
     };
   }
@@ -248,10 +324,18 @@ export function gainOf(piece: Piece, chosen: readonly Piece[], { asksFor }: Focu
     chosen.some((other) => other.hits.some((hit) => hit.key === key)),
   );
   const repeat = fact?.kind === asksFor ? WORTH.askedRepeat : WORTH.repeat;
-  const givesTime = chosen.some((other) => within(factSpans(other), piece).length > 0);
+  const lacksTime = (day: Piece): boolean => !chosen.some((other) => other.day === day);
+  const givesTime = chosen.some(
+    (other) =>
+      within(factSpans(other), piece).length > 0 ||
+      other.day === piece ||
+      (other === piece.day && lacksTime(other)),
+  );
+  const isNeighbour = chosen.some(({ index }) => Math.abs(index - piece.index) === 1);
   return (
     piece.baseWorth +
     (givesTime ? WORTH.timeOfDay : 0) +
+    (isNeighbour ? WORTH.neighbour : 0) +
     piece.factWorth * (hasKind ? repeat : 1) +
     piece.wordWorth * (hasWords ? WORTH.repeat : 1)
   );
