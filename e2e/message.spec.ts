@@ -145,6 +145,22 @@ test('a fact opens a sheet, and only that sheet copies or opens it', async ({
   await expect.poll(() => opened).toEqual([address]);
 });
 
+test('a message opens on the day that holds, and not on the one that it replaces', async ({
+  page,
+  fakeImap,
+}) => {
+  const text = `${filler(20)}Your October 15 visit has been moved to October 23.\n${filler(40)}`;
+  fakeImap.deliver([mail({ subject: 'A change to your visit', text })]);
+  await page.goto('/');
+  await addMailbox(page, fakeImap.account);
+  await ask(page, 'when is my visit');
+  await expect(page.getByTestId('result-count')).toBeVisible();
+  await row(page, 'October 23').click();
+
+  await expect(page.getByTestId('current-match')).toHaveText('October 23');
+  await expect(page.getByTestId('current-match')).toBeInViewport();
+});
+
 test('Back keeps the question and the scroll position', async ({ page, fakeImap }) => {
   fakeImap.deliver(notes(40));
   await page.goto('/');

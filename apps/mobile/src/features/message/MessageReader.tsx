@@ -18,7 +18,7 @@ import { Text } from '@/components/Text';
 import { correspondentOf } from '@/shared/correspondent';
 import { size, spacing } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
-import { bodyBlocks } from './body-blocks';
+import { blocksOpeningAt } from './body-blocks';
 import { BodyBlock } from './BodyBlock';
 import { copyText } from './copy-text';
 import { tappableFacts, type TappableFact } from './fact-action';
@@ -50,11 +50,12 @@ export function MessageReader({
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<Span>>(null);
   const body = message.bodyText;
-  const blocks = useMemo(() => bodyBlocks(body), [body]);
   const facts = useMemo(() => tappableFacts(message, 'body'), [message]);
   const [place, setPlace] = useState(() =>
     openingPlace(marks.body, line ?? passage ?? marks.opening),
   );
+  const [opensAt] = useState(marks.body[place.match ?? -1]?.start ?? place.offset ?? 0);
+  const { blocks, first } = useMemo(() => blocksOpeningAt(body, opensAt), [body, opensAt]);
   const [tapped, setTapped] = useState<TappableFact | null>(null);
   const hasMatches = marks.body.length > 0;
 
@@ -103,6 +104,7 @@ export function MessageReader({
       <FlashList
         ref={list}
         data={blocks}
+        initialScrollIndex={first}
         drawDistance={size.drawnAhead}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item, index }) => (
@@ -135,7 +137,7 @@ export function MessageReader({
             {others.length > 0 && <StoryList others={others} onOpen={openOther} />}
           </Column>
         }
-        onLoad={() => show(place)}
+        onLoad={() => first === undefined && show(place)}
         contentContainerStyle={{ paddingBottom: spacing.lg + (hasMatches ? spacing.none : bottom) }}
         tabIndex={0}
         testID="message-body"

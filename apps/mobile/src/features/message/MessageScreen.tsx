@@ -5,9 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { useClearNewMark } from '@/features/refresh/use-new-marks';
 import { goBack } from '@/shared/go-back';
+import { useNoticeable } from '@/shared/use-noticeable';
 import { MessageReader } from './MessageReader';
 import { useOpenedMessage } from './use-opened-message';
 
@@ -16,6 +18,8 @@ export function MessageScreen(): ReactElement {
   const { id = '', offset = '' } = useLocalSearchParams<{ id?: string; offset?: string }>();
   const { data: opened, isError, refetch } = useOpenedMessage(id);
   useClearNewMark(id);
+  const isPending = opened === undefined && !isError;
+  const isSlow = useNoticeable(isPending);
 
   if (opened) {
     const start = Number.parseInt(offset, 10);
@@ -24,6 +28,8 @@ export function MessageScreen(): ReactElement {
       <MessageReader key={`${id}/${opened.message.receivedAt}/${offset}`} {...opened} line={line} />
     );
   }
+  // A header that is drawn for a few milliseconds only delays the message.
+  if (isPending && !isSlow) return <Page />;
   return (
     <Screen title={t('message.title')}>
       {opened === null && (

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { bodyBlocks, depthIn } from './body-blocks';
+import { blocksOpeningAt, bodyBlocks, depthIn } from './body-blocks';
 
 const textsOf = (body) => bodyBlocks(body).map(({ start, end }) => body.slice(start, end));
 
@@ -23,16 +23,17 @@ test('blocks are small, hold every character once and split none', () => {
     .array(run, { maxLength: 8 })
     .map((runs) => `${runs.map(([text, times]) => text.repeat(times)).join('')}.`);
   fc.assert(
-    fc.property(bodies, (body) => {
-      const blocks = bodyBlocks(body);
+    fc.property(bodies, fc.nat(12_000), (body, offset) => {
+      const { blocks, first } = blocksOpeningAt(body, offset);
+      const lead = first === undefined ? 0 : offset - blocks[first].start;
+      expect(lead >= 0 && lead <= 240).toBe(true);
       const joined = blocks.map(
         ({ start, end }, index) =>
           `${start > blocks[index - 1]?.end ? '\n' : ''}${body.slice(start, end)}`,
       );
       expect(joined.join('')).toBe(body);
-      expect(textsOf(body).filter((text) => text.length > 2000 || !text.isWellFormed())).toEqual(
-        [],
-      );
+      expect(joined.filter((text) => !text.isWellFormed())).toEqual([]);
+      expect(textsOf(body).filter((text) => text.length > 2000)).toEqual([]);
     }),
     { seed: 1 },
   );

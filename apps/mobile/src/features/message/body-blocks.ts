@@ -9,11 +9,11 @@ const LONGEST_BLOCK = 2000;
 const BREAK_REACH = 200;
 
 /** Cuts a body into the items of a list. The line break between two blocks is in neither. */
-export function bodyBlocks(body: string): Span[] {
+export function bodyBlocks(body: string, from = 0): Span[] {
   const blocks: Span[] = [];
   let open: Span | null = null;
   let lines = 0;
-  for (let start = 0; start < body.length;) {
+  for (let start = from; start < body.length;) {
     const lineBreak = body.indexOf('\n', start);
     const end = lineBreak < 0 ? body.length : lineBreak;
     if (open && lines < BLOCK_LINES && end - open.start <= BLOCK_LENGTH) {
@@ -32,6 +32,27 @@ export function bodyBlocks(body: string): Span[] {
     start = end + 1;
   }
   return blocks;
+}
+
+/** Further down than this, a place is out of view on any screen that shows the subject. */
+const FAR_DOWN = 2500;
+/** The most that is shown above such a place, which leaves it in view on the smallest screen. */
+const LEAD = { lines: 4, length: 240, inLongLine: 40 };
+
+/**
+ * The blocks of a body that opens at `offset`. Far down, one of them starts just above it, and is
+ * `first`: a list that is drawn from there need not draw its top and scroll.
+ */
+export function blocksOpeningAt(body: string, offset: number): { blocks: Span[]; first?: number } {
+  if (offset < FAR_DOWN || offset >= body.length) return { blocks: bodyBlocks(body) };
+  const reach = offset - LEAD.length;
+  const lines = body.slice(reach, offset).split('\n').slice(1).slice(-LEAD.lines);
+  const start =
+    lines.length > 0
+      ? offset - lines.join('\n').length
+      : breakBefore(body, offset - LEAD.inLongLine);
+  const above = bodyBlocks(body.slice(0, start));
+  return { blocks: [...above, ...bodyBlocks(body, start)], first: above.length };
 }
 
 function breakBefore(body: string, limit: number): number {
