@@ -125,6 +125,11 @@ test('each reading of the question is a chip that takes it back', async ({ page 
   await expect(query(page)).toHaveValue('cake');
   await expect(row(page, 'Birthday dinner')).toBeVisible();
 
+  await ask(page, 'from:maya to:alex subject:dinner after:2025-09-01 before:2025-10-08');
+  await expect(page.getByTestId('operator-chip')).toHaveCount(5);
+  await expectRows(page, ['Birthday dinner']);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+
   await ask(page, 'bookshlef');
   await page.getByText('showing "bookshelf"').click();
   await expect(page.getByText('No mail found')).toBeVisible();

@@ -115,12 +115,41 @@ test('what holds now leads with its fact in bold, and the mail that it changed l
   await button(page, '1 earlier').click();
   await expectAccessible(page);
   await row(page, 'Changed later').click();
-  await expect(page.getByTestId('story-row')).toContainText('has moved');
+  const story = page.getByTestId('story-row');
+  await expect(story).toContainText('has moved');
+  await expect(story.getByTestId('fact')).toHaveText(['10/9', '10:30 AM']);
   await expectAccessible(page);
   await page.getByTestId('changed-banner').getByRole('button').dblclick();
   await expect(page.getByRole('heading', { name: 'has moved' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Your check-up is booked' })).toBeVisible();
+});
+
+test("one sender's promotions fold under one row, below the mail that matters", async ({
+  page,
+  fakeImap,
+}) => {
+  const advert = (percent: number) => {
+    const { raw, internalDate } = mail({
+      from: 'Tyre Barn <offers@tyrebarn.example.com>',
+      subject: `${percent}% off tyres, this weekend only`,
+      text: `Sale! Save ${percent}% on all tyres. Shop now, while stocks last.\n\nUnsubscribe`,
+    });
+    const header = 'List-Unsubscribe: <https://tyrebarn.example.com/stop>\r\n';
+    return { raw: Buffer.concat([Buffer.from(header), raw]), internalDate };
+  };
+  const fitting = { subject: 'Your fitting', text: 'We fit your tyres on October 20 at 9:00 AM.' };
+  fakeImap.deliver([mail(fitting), ...[10, 20, 30].map(advert)]);
+  await page.goto('/');
+  await addMailbox(page, fakeImap.account);
+  await expect(page.getByTestId('holdings')).toContainText('4 messages');
+  await ask(page, 'tyres');
+
+  await expectInOrder(page, /^(result-row|fold)$/, ['Your fitting', '% off', '2 more promotions']);
+  await button(page, '2 more promotions').click();
+  await expect(rows(page)).toHaveCount(4);
+  await button(page, '2 more promotions').click();
+  await expect(rows(page)).toHaveCount(2);
 });
 
 test('loading the sample runs the question that was already typed', async ({ page }) => {

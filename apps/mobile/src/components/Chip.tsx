@@ -43,6 +43,8 @@ export function Chip({
       style={[
         styles.face,
         onPress && styles.tall,
+        Boolean(icon ?? leading) && styles.afterIcon,
+        Boolean(trailing) && styles.beforeIcon,
         tinted && styles.tinted,
         pressed && styles.pressed,
       ]}
@@ -81,7 +83,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.xxs,
     marginVertical: spacing.xxs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxs,
@@ -90,6 +92,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  afterIcon: { paddingStart: spacing.xs },
+  beforeIcon: { paddingEnd: spacing.xs },
   tall: { minHeight: size.chip },
   tinted: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint },
   pressed: { backgroundColor: colors.pressed },

@@ -1,11 +1,11 @@
 import type { MessageSummary } from '@mailsearch/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { correspondentOf } from '@/shared/correspondent';
-import { useDateLabels } from '@/shared/use-date-labels';
+import { SectionTitle } from '@/components/SectionTitle';
+import { ResultRow } from '@/features/search/ResultRow';
+import { spacing } from '@/shared/theme';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 20;
@@ -15,33 +15,29 @@ interface StoryListProps {
   onOpen(id: string): void;
 }
 
-/** The other mails about the same thing, newest first. */
+/** The other mails about the same thing, newest first, each with its main fact. */
 export function StoryList({ others, onOpen }: StoryListProps): ReactElement {
   const { t } = useTranslation();
-  const labels = useDateLabels();
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const describe = (other: MessageSummary): string =>
-    [
-      correspondentOf(t, other),
-      labels.brief(other.receivedAt),
-      other.isSample && t('common.sample'),
-      other.changedBy && t('search.changedLater'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+  const listed = others.slice(0, shown);
   return (
-    <>
-      <RowGroup title={t('message.story')}>
-        {others.slice(0, shown).map((other) => (
-          <Row
+    <View style={styles.story}>
+      <SectionTitle>{t('message.story')}</SectionTitle>
+      <View>
+        {listed.map((other, index) => (
+          <ResultRow
             key={other.serial}
-            title={other.subject || t('search.noSubject')}
-            description={describe(other)}
-            onPress={() => onOpen(other.id)}
+            message={other}
+            focus={null}
+            starred={false}
+            first={index === 0}
+            last={index === listed.length - 1}
+            best={false}
+            onOpen={onOpen}
             testID="story-row"
           />
         ))}
-      </RowGroup>
+      </View>
       {others.length > shown && (
         <Button
           variant="secondary"
@@ -49,6 +45,8 @@ export function StoryList({ others, onOpen }: StoryListProps): ReactElement {
           onPress={() => setShown(shown + MORE_SHOWN)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ story: { gap: spacing.xs, paddingTop: spacing.xs } });

@@ -13,7 +13,7 @@ import { ProblemBanners } from '@/features/refresh/ProblemBanners';
 import { SampleOffer } from '@/features/refresh/SampleOffer';
 import { useRefresh } from '@/features/refresh/use-refresh';
 import { useStanding } from '@/features/refresh/use-standing';
-import { spacing } from '@/shared/theme';
+import { size, spacing } from '@/shared/theme';
 import { timeAgo } from '@/shared/time-ago';
 import { useNow } from '@/shared/use-now';
 import { useImportState } from '@/store/import-state';
@@ -85,6 +85,6 @@ function Holdings({ count }: { count: number }): ReactElement {
 const styles = StyleSheet.create({
   // Never zero high, or the list would hold the next item in place and push a new banner out of view.
   status: { gap: spacing.xs, paddingBottom: spacing.xxs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: -spacing.xs },
-  summary: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', marginEnd: -spacing.xs },
+  summary: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
 });

@@ -1,16 +1,17 @@
 import type { Filter, Span } from '@mailsearch/core';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { size } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import { override, rewriteQuestion } from '@/store/query-run';
 import type { Found } from './list-queries';
@@ -37,9 +38,11 @@ export function QuestionReading({ search }: { search: Found }): ReactElement {
   return (
     <ChipRow>
       {count > 0 && (
-        <Text variant="small" color="secondary" aria-live="polite" testID="result-count">
-          {t('search.results', { count })}
-        </Text>
+        <View style={styles.count}>
+          <Text variant="small" color="secondary" aria-live="polite" testID="result-count">
+            {t('search.results', { count })}
+          </Text>
+        </View>
       )}
       {range && !canDropRange && <Chip icon={CalendarDays} label={range} testID="range-chip" />}
       {range && canDropRange && (
@@ -67,7 +70,6 @@ export function QuestionReading({ search }: { search: Found }): ReactElement {
           source && (
             <UndoChip
               key={index}
-              icon={ListFilter}
               label={describe(filter)}
               onPress={() => remove(source)}
               testID="operator-chip"
@@ -96,7 +98,7 @@ export function QuestionReading({ search }: { search: Found }): ReactElement {
 }
 
 interface UndoChipProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   label: string;
   /** What a tap does, for a screen reader. */
   action?: string;
@@ -116,3 +118,5 @@ function UndoChip({ action, ...chip }: UndoChipProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ count: { minHeight: size.touch, justifyContent: 'center' } });

@@ -26,6 +26,8 @@ interface ResultRowProps extends RowPlace {
   message: MessageSummary;
   focus: Focus | null;
   starred: boolean;
+  onOpen?(id: string): void;
+  testID?: string;
 }
 
 export const ResultRow = memo(function ResultRow({
@@ -35,6 +37,8 @@ export const ResultRow = memo(function ResultRow({
   first,
   last,
   best,
+  onOpen = openMessage,
+  testID = 'result-row',
 }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -66,8 +70,8 @@ export const ResultRow = memo(function ResultRow({
     <Pressable
       role="button"
       aria-label={Platform.OS === 'web' ? undefined : label.filter(Boolean).join(', ')}
-      onPress={() => openMessage(id)}
-      testID="result-row"
+      onPress={() => onOpen(id)}
+      testID={testID}
       style={last && styles.apart}
       {...useRefreshAction()}
     >
