@@ -13,9 +13,10 @@ async function openAnswerer(): Promise<Answerer> {
 }
 
 export async function openPorts(): Promise<Ports> {
+  const [database, answerer] = await Promise.all([openDatabase(), openAnswerer()]);
   return {
-    answerer: await openAnswerer(),
-    database: await openDatabase(),
+    answerer,
+    database,
     openSocket,
     secrets,
     fetch: (input, init) => fetch(input, init),

@@ -51,10 +51,20 @@ function tryOpening(): Promise<Opening> {
   );
 }
 
+let early: Promise<Opening> | null = null;
+
+/** SQLite has a thread of its own, so it can start while the router sets itself up. */
+export function openEarly(): void {
+  early = tryOpening();
+}
+
 /** Opens the archive. A failure changes nothing on disk, so trying again is always safe. */
 export function useOpening(): Opening & { retry(): void; erase(): Promise<void> } {
   const [opening, setOpening] = useState<Opening>({});
-  useEffect(() => void tryOpening().then(setOpening), []);
+  useEffect(() => {
+    void (early ?? tryOpening()).then(setOpening);
+    early = null;
+  }, []);
   const { archive } = opening;
   useEffect(() => {
     const changes = AppState.addEventListener('change', (state) => {

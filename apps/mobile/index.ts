@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { openEarly } from './src/features/startup/use-opening';
+
+openEarly();
