@@ -21,7 +21,7 @@ export const OLD_VALUE_WORTH = 0.01;
 /** How far before a fact its label is looked for. */
 const LABEL_REACH = 28;
 const TOTAL =
-  /\btotal|\bdue\b|balance|to pay|refund|\bnet\b|take.home|手取|差引|合計|請求|支払|返金|総額|振込/i;
+  /\btotal|\bdue\b|balance|to pay|refund(?!able)|\bnet\b|take.home|手取|差引|合計|請求|支払|返金|総額|振込/i;
 const NEW_VALUE =
   /\b(?:new|now|instead|revised|corrected)\b|\b(?:moved|changed|pushed|rescheduled|postponed|ris\w+|increas\w+)\b.* to\b|(?:変更|改定|更新)後|振替|新しい|[正新][:：]|→/i;
 const OLD_VALUE =

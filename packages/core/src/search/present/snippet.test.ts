@@ -73,6 +73,12 @@ describe('the fact asked for', () => {
     expect(row(messageOf(body), 'deposit', 'amount')).toContain('deposit of *$100*');
   });
 
+  it('is told from another in its sentence by the words before it', () => {
+    const letter = messageOf('The fee is $185, and there is a refundable deposit of $100.');
+    expect(row(letter, 'fee', 'amount')).toContain('*$185*');
+    expect(row(letter, 'deposit', 'amount')).toContain('*$100*');
+  });
+
   it('is found far down a long mail, and in one endless line', () => {
     const body = `${PADDING.repeat(900)}The levy is $73.10 this term. ${PADDING.repeat(900)}`;
     expect(start(row(messageOf(body), '', 'amount'))).toContain('*$73.10*');

@@ -201,12 +201,22 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
   let lastInherited = 0;
   let heading: Span | undefined;
 
+  const shareOf = (held: readonly Hit[]): number =>
+    [...new Set(held.map(({ key }) => key))].reduce((sum, key) => sum + (shares.get(key) ?? 0), 0);
+
   function weighed(span: Span, own: Fact[], ownHits: Hit[]): Piece {
-    const keys = [...new Set(ownHits.map(({ key }) => key))];
-    const wordWorth = WORTH.words * keys.reduce((sum, key) => sum + (shares.get(key) ?? 0), 0);
+    const wordWorth = WORTH.words * shareOf(ownHits);
     const worths = own.map((fact, index) => weigh(fact, span.start, own[index + 1]));
-    const factWorth = Math.max(0, ...worths);
-    const fact = own[worths.indexOf(factWorth)] ?? null;
+    // Of a sentence's facts, the one that follows the question's words is meant.
+    const leads = own.map(({ start }, index) => {
+      const label = { start: own[index - 1]?.end ?? span.start, end: start };
+      return worths[index]! > OLD_VALUE_WORTH
+        ? worths[index]! + shareOf(within(ownHits, label))
+        : 0;
+    });
+    const lead = leads.indexOf(Math.max(...leads));
+    const fact = own[lead] ?? null;
+    const factWorth = worths[lead] ?? 0;
     const isOld = factWorth === OLD_VALUE_WORTH;
     const text = body.slice(span.start, span.end);
     const shape = isOld ? 0 : shapeWorth(text, fact !== null, focus);
@@ -217,7 +227,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       carried *= startsParagraph ? WORTH.nextParagraph : WORTH.nextPiece;
     const isDetail =
       !isOld && (isSigned ? factWorth > SIGNATURE_WORTH : shape > 0 || factWorth > CONTACT_WORTH);
-    const hasNewWords = keys.some((key) => !known.has(key));
+    const hasNewWords = ownHits.some(({ key }) => !known.has(key));
     const tells = isDetail || (!isOld && hasNewWords);
     const inherited = isDetail ? Math.max(0, carried - wordWorth) : 0;
     const baseWorth =
