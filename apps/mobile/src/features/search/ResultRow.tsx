@@ -108,6 +108,8 @@ export const ResultRow = memo(function ResultRow({
               color="secondary"
               numberOfLines={best ? BEST_SNIPPET_LINES : SNIPPET_LINES}
               {...snippet}
+              // A gap wraps with what follows it, or a row that is cut there would end in two.
+              text={snippet.text.replaceAll(' … ', ' …\u00a0')}
             />
           </View>
         </CardSlice>

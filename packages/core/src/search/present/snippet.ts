@@ -6,7 +6,7 @@ import { densestStretch } from './closeness';
 import { highlightsOf, lengthOfAll, snippetHits, within } from './hits';
 import { SENTENCE } from './pieces';
 import { factSpans, gainOf, readPieces, type Piece } from './telling';
-import { valueIn } from './value';
+import { answersItself, valueIn } from './value';
 
 export const GAP = ' … ';
 
@@ -127,13 +127,16 @@ function readingOn(body: string, cuts: Cut[], pieces: readonly Piece[], room: nu
 function arranged(body: string, [best, ...others]: Cut[], focus: Focus, room: number): Cut[] {
   if (!best) return [];
   // The row's fact comes next, if the best piece has none.
-  const isComplete =
-    givesAnswer(best, focus) ||
-    (best.piece.answers && (!focus.asksFor || valueIn(body, best.piece, focus.asksFor)));
+  const isComplete = givesAnswer(best, focus) || answersItself(body, best.piece, focus);
   const next = isComplete ? [] : others.filter((cut) => givesAnswer(cut, focus)).slice(0, 1);
   const rest = others.filter((cut) => !next.includes(cut));
-  const introduces = ({ piece }: Cut): boolean =>
-    piece.index < best.piece.index && piece.introduces && (!best.piece.answers || piece.answers);
+  const isProse = ({ piece }: Cut): boolean => SENTENCE.test(body.charAt(piece.end - 1));
+  const leadsIn = (cut: Cut): boolean =>
+    cut.piece.index === best.piece.index - 1 && isProse(cut) && isProse(best) && !focus.asksFor;
+  const introduces = (cut: Cut): boolean =>
+    cut.start < best.start &&
+    (cut.piece.introduces || leadsIn(cut)) &&
+    (!best.piece.answers || cut.piece.answers);
   let ahead = room * TWO_LINES - (coreOf(best.piece, room).end - best.start) - roomTakenBy(next);
   const front = rest.filter((cut) => introduces(cut) && (ahead -= lengthOf(cut) + GAP.length) >= 0);
   const behind = rest.filter((cut) => !front.includes(cut));
@@ -155,10 +158,8 @@ function boldOf(body: string, cuts: readonly Cut[], focus: Focus): Span[] {
   const value =
     best?.piece.answers && !givesAnswer(best, focus) && valueIn(body, best.piece, focus.asksFor);
   if (value) return [value];
-  // Beside a sentence that answers in words, another line's fact in bold would pass for the answer.
-  const isAnswered =
-    best?.piece.answers && !focus.asksFor && SENTENCE.test(body.charAt(best.piece.end - 1));
-  const candidates = isAnswered ? [best] : cuts;
+  // Beside a line with its own numbers, another's fact in bold would pass for the answer.
+  const candidates = best && answersItself(body, best.piece, focus) ? [best] : cuts;
   const main = candidates.find((cut) => givesAnswer(cut, focus)) ?? candidates.find(isMain);
   return main ? factSpans(main.piece) : [];
 }

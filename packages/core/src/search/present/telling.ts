@@ -241,7 +241,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       last.baseWorth += Math.max(0, WORTH.carried * wordWorth - lastInherited);
     lastInherited = inherited;
     // What has a value of its own heads nothing, but for the day of a timetable.
-    const mayHead = fact ? fact.kind === 'day' && !isSentence : !LABELLED.test(text);
+    const mayHead = !LABELLED.test(text) && (!fact || (fact.kind === 'day' && !isSentence));
     if (mayHead && WORTH.carried * wordWorth > carried) {
       carried = WORTH.carried * wordWorth;
       heading = span;

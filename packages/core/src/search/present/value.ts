@@ -1,4 +1,5 @@
 import type { FactKind, Span } from '../../model';
+import type { Focus } from '../search-result';
 import { CLOCK, LABELLED } from './pieces';
 import type { Piece } from './telling';
 
@@ -26,4 +27,11 @@ export function valueIn(body: string, piece: Piece, asksFor: FactKind | null): S
   if (label && text.length - label.length <= LONGEST_VALUE)
     return { start: piece.start + label.length, end: piece.end };
   return numbers.length === 1 && asksFor !== 'place' ? spanOf(numbers[0]) : null;
+}
+
+/** Whether a piece has the question's words and something to say of them, and so needs no other. */
+export function answersItself(body: string, piece: Piece, { asksFor }: Focus): boolean {
+  if (!piece.answers) return false;
+  const hasNumber = body.slice(piece.start, piece.end).search(QUANTITY) >= 0;
+  return (hasNumber && !asksFor) || valueIn(body, piece, asksFor) !== null;
 }
