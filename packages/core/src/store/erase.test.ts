@@ -141,7 +141,13 @@ it('indexes anew the few mails that outlive a large deletion', async () => {
   await expectOnlyKept(store, files, 5);
 });
 
-it('takes mail out of a long story in steps that a nearly full disk allows', async () => {
+it.each([
+  ['a long story', () => ['<all@example.com>']],
+  [
+    'a story that it alone held together',
+    (uid) => [`<${uid % 2 ? uid - (uid % 4) : 'all'}@example.com>`],
+  ],
+])('takes mail out of %s in steps that a nearly full disk allows', async (_story, referencesOf) => {
   const database = openNodeDatabase();
   const rowsWritten = async () => (await database.query('SELECT total_changes() AS n'))[0].n;
   let [room, before] = [Infinity, 0];
@@ -160,7 +166,7 @@ it('takes mail out of a long story in steps that a nearly full disk allows', asy
     place: { mailboxId: uid % 2 ? 'local' : 'sample', folder: 'INBOX', uid },
     content: mailContent({
       messageIdHeader: `<${uid}@example.com>`,
-      references: ['<a@example.com>'],
+      references: referencesOf(uid),
     }),
   }));
   const messages = await prepareMessages(store, arrivals);

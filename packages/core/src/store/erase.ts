@@ -83,8 +83,21 @@ async function blankRows(sql: Sql, serials: number[]): Promise<void> {
   }
 }
 
+/** Parting a story that only deleted mail held together is one write, which may not fit. */
+async function leaveStoriesWhole(sql: Sql, serials: number[]): Promise<void> {
+  await sql.query(`UPDATE mail SET story = NULL WHERE serial IN ${LISTED}`, [
+    JSON.stringify(serials),
+  ]);
+}
+
 async function deleteLeavingRows(database: QueuedDatabase, turn: Turn): Promise<void> {
-  await forLeaving(database, turn, blankRows);
+  try {
+    await forLeaving(database, turn, blankRows);
+  } catch (error) {
+    if (!isStorageFull(error)) throw error;
+    await forLeaving(database, turn, leaveStoriesWhole);
+    await forLeaving(database, turn, blankRows);
+  }
   // The bodies go first, which makes room for the index's notes of what was deleted.
   await forLeaving(database, turn, (sql, serials) => deleteRows(sql, ['mail_body'], serials));
   await forLeaving(database, turn, async (sql, serials) => {
