@@ -41,9 +41,12 @@ async function confirm(name) {
 test('a password and a server secret survive a restart, and go with all local data', async () => {
   const server = await saveAndKill();
   server.deliver([composeMail({ subject: 'Dentist' })]);
-  const restarted = await openArchive(await openPorts());
+  const fetch = jest.fn().mockRejectedValue(new Error('Not sent'));
+  const restarted = await openArchive({ ...(await openPorts()), fetch });
   expect(await restarted.importer.refresh()).toMatchObject({ saved: 1, problems: [] });
-  expect(await restarted.settings.server.endpoint()).toMatchObject({ secret: 'token' });
+  await expect(restarted.settings.server.test({ ...SERVER, secret: '' })).rejects.toThrow();
+  const { headers } = new Request(...fetch.mock.calls[0]);
+  expect(headers.get('authorization')).toBe('Bearer token');
   await restarted.close();
 
   launch();

@@ -5,7 +5,7 @@ import { OnDeviceModel, model } from './on-device-model';
 import { PrivateStorage, backup } from './private-storage';
 import { ExpoSecureStore, keychain } from './secure-store';
 import { ExpoSQLite, sqlite } from './sqlite';
-import { TcpSockets } from './tcp-sockets';
+import { dropSockets, TcpSockets } from './tcp-sockets';
 
 NativeModules.TcpSockets = TcpSockets;
 Object.assign(globalThis.expo.modules, {
@@ -19,3 +19,5 @@ Object.assign(globalThis.expo.modules, {
 afterEach(() => {
   for (const part of [sqlite, keychain, backup, model]) part.reset();
 });
+
+afterAll(dropSockets);

@@ -47,6 +47,11 @@ function open(id, host, port) {
   return tls.connect({ host, port, ca: network.ca, rejectUnauthorized });
 }
 
+/** A socket that closed after the test's end would call into a torn-down React Native. */
+export function dropSockets() {
+  for (const socket of sockets.values()) socket.removeAllListeners('close').destroy();
+}
+
 export const TcpSockets = {
   addListener() {},
   removeListeners() {},
