@@ -89,6 +89,15 @@ it('never takes a main folder for one inside another, and says how the server re
   });
 });
 
+it('does not pass on advice to add a prefix that was tried', async () => {
+  const onCommand = (command) =>
+    command === 'EXAMINE "Tax"'
+      ? { reply: 'NO Nonexistent namespace. Prefix with INBOX.' }
+      : undefined;
+  const { refusal } = await find(['Tax'], {}, { faults: { onCommand } });
+  expect(refusal).toMatchObject({ serverText: expect.stringContaining('Unknown mailbox') });
+});
+
 it('goes on after any refusal of a guess, and never guesses for a busy folder', async () => {
   const refusing = (name) => ({
     faults: {

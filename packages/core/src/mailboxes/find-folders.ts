@@ -14,6 +14,9 @@ import { EXTRA_FOLDERS, EXTRA_NAMES } from './extra-folders';
 /** Each name that is tried costs a round trip; this ends the guessing at a long list of wrong ones. */
 export const MAX_GUESSES = 300;
 
+/** A refusal that only asks for a prefix would mislead, once that prefix has been tried too. */
+const ASKS_FOR_PREFIX = /namespace|prefix/i;
+
 export interface FolderSearch {
   typed: readonly string[];
   /** The server's names that the mailbox has opened before. They are not asked for again. */
@@ -32,6 +35,7 @@ export interface FoundFolders {
 interface Sought {
   inUse?: string;
   empty?: string;
+  refusals?: ImapError[];
 }
 
 /** As typed, then in the other usual letter cases and widths. */
@@ -112,14 +116,15 @@ export async function findFolders(
     const known = others.find((other) => held.includes(other) || other === INBOX);
     if (known) return { inUse: known };
     let empty: string | undefined;
+    const refusals: ImapError[] = [];
     for (const other of others) {
       if (guessesLeft-- <= 0) break;
       const state = await tryFolder(source, other);
-      if (state instanceof ImapError) continue;
-      if (state.messageCount > 0) return { inUse: other };
-      empty ??= other;
+      if (state instanceof ImapError) refusals.push(state);
+      else if (state.messageCount > 0) return { inUse: other };
+      else empty ??= other;
     }
-    return { empty };
+    return { empty, refusals };
   }
 
   async function namesOf(name: string): Promise<string[]> {
@@ -131,10 +136,14 @@ export async function findFolders(
     }
     // A folder that is only busy does exist, and no other may stand in for it.
     if (answer.code === 'folderMissing') {
-      const { inUse, empty } = await seek(name, guesses(name, isGmail));
+      const { inUse, empty, refusals = [] } = await seek(name, guesses(name, isGmail));
       const onServer = inUse ?? empty;
       if (onServer) return [onServer];
       found.missing.push(name);
+      found.refusal ??=
+        [answer, ...refusals].find(
+          ({ code, serverText }) => code === answer.code && !ASKS_FOR_PREFIX.test(serverText ?? ''),
+        ) ?? null;
     }
     found.refusal ??= answer;
     return [name];
