@@ -3,6 +3,7 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { editMailbox, expectFound, keychainItems, mailAbout } from './support/mail';
 import { addMailbox, button, enterAddress, field, fillMailboxForm } from './support/mailbox-form';
+import { pullDown } from './support/touch';
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 
@@ -137,7 +138,7 @@ test("including Gmail's archived mail later asks nothing, and keeps what is impo
   await expect(page.getByTestId('holdings')).toContainText('2 messages');
 });
 
-test('the offer says when a folder is missing, and can be closed for good', async ({
+test('the offer says when a folder is missing, gives way to a problem, and can be closed for good', async ({
   page,
   fakeImap,
 }) => {
@@ -147,6 +148,13 @@ test('the offer says when a folder is missing, and can be closed for good', asyn
     /The server said: “.*Unknown mailbox/,
   );
   await expect(button(page, 'Add Archive')).toHaveCount(0);
+
+  fakeImap.faults = { loginReply: 'NO [UNAVAILABLE] Later' };
+  await pullDown(page);
+  await expect(page.getByTestId('problem-banner')).toBeVisible();
+  await expect(page.getByTestId('folder-offer')).toHaveCount(0);
+  fakeImap.faults = {};
+  await pullDown(page);
   await button(page.getByTestId('folder-offer'), 'Close').click();
   await expect(page.getByTestId('folder-offer')).toHaveCount(0);
 });

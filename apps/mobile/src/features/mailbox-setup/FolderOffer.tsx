@@ -10,18 +10,16 @@ import { useArchive } from '@/shared/archive-context';
 import { notify } from '@/shared/notify';
 import { rereadLists } from '@/shared/query-client';
 import { useMailboxes } from '@/shared/use-mailboxes';
-import { EXTRA_ICONS } from './ServerSection';
 import { noteFailure, withServerWords } from './failure-note';
 
-/** After an INBOX-only import, offers Sent and Archive until the owner answers. */
+/** After an INBOX-only import, offers Sent and Archive until the owner answers. Problems go first. */
 export function FolderOffer(): ReactElement | null {
-  const mailbox = useMailboxes().data?.find(
-    ({ offeredFolders, status, lastSyncAt }) =>
-      offeredFolders.length > 0 &&
-      lastSyncAt !== null &&
-      (status === 'idle' || status === 'syncing'),
+  const mailboxes = useMailboxes().data ?? [];
+  const mailbox = mailboxes.find(
+    ({ offeredFolders, lastSyncAt }) => offeredFolders.length > 0 && lastSyncAt !== null,
   );
-  return mailbox ? <Offer key={mailbox.id} mailbox={mailbox} /> : null;
+  if (!mailbox || mailboxes.some(({ problems }) => problems.length > 0)) return null;
+  return <Offer key={mailbox.id} mailbox={mailbox} />;
 }
 
 function Offer({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
@@ -61,7 +59,6 @@ function Offer({ mailbox }: { mailbox: MailboxOverview }): ReactElement {
             <Chip
               key={extra}
               selected
-              icon={EXTRA_ICONS[extra]}
               label={t(isSought ? 'mailbox.offer.seeking' : `mailbox.offer.${extra}`)}
               onPress={() => isSought || answer.mutate(extra)}
             />

@@ -17,7 +17,7 @@ import { TlsSwitch } from './TlsSwitch';
 import type { FieldFocus } from './use-field-focus';
 import type { MailboxForm } from './use-mailbox-form';
 
-export const EXTRA_ICONS = { sent: Send, archive: Archive };
+const EXTRA_ICONS = { sent: Send, archive: Archive };
 
 interface ServerSectionProps {
   form: MailboxForm;
