@@ -21,6 +21,8 @@ export async function expoExport(outputDir: string, args: string[]): Promise<voi
         ...process.env,
         NODE_ENV: 'production',
         EXPO_OFFLINE: '1',
+        // One bundle, as on a phone: a chunk fetched at its first use would be missing offline.
+        EXPO_NO_BUNDLE_SPLITTING: '1',
         EXPO_NO_TELEMETRY: '1',
         TMPDIR: metroCache,
       },
