@@ -44,7 +44,7 @@ function trieOf(phrases: string[], depth: number): string {
   const branches = [...grouped(longer, (phrase) => phrase[depth])].map(
     ([letter, rest]) => letter + trieOf(rest, depth + 1),
   );
-  if (longer.length < phrases.length) branches.push('\\b');
+  if (longer.length < phrases.length) branches.push(phrases[0]![depth - 2] === ' ' ? '' : '\\b');
   return branches.length > 1 ? `(?:${branches.join('|')})` : branches[0]!;
 }
 
@@ -56,11 +56,11 @@ function addCues(cues: Cue[], kinds: CueKind[], phrase: string, start: number): 
 
 type Finder = (text: string, shift: number, cues: Cue[]) => void;
 
-/** The pattern knows only each phrase's opening: V8 does not optimise one of over 20 KB. */
+/** The pattern knows each phrase's first word and next letter: a larger one is slow to compile. */
 function englishFinder(): Finder {
   const kinds = kindsByPhrase(ENGLISH_CUES);
   const longestFirst = [...kinds.keys()].sort((a, b) => b.length - a.length);
-  const openingOf = (phrase: string): string => /^\S+(?: \S+)?/.exec(phrase)![0];
+  const openingOf = (phrase: string): string => /^\S+(?: \S)?/.exec(phrase)![0];
   const byOpening = grouped(longestFirst, openingOf);
   for (const [opening, phrases] of byOpening) {
     const [word = ''] = opening.split(' ');
