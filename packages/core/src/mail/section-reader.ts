@@ -1,4 +1,4 @@
-import type { MailContent } from '../model';
+import type { MailContent, TextLock } from '../model';
 import { readInvitation, type InvitedMail, type InvitedText } from './calendar/read-invitation';
 import { parseDateHeader } from './date-header';
 import { readFileName } from './file-name';
@@ -11,7 +11,6 @@ import { partHeaderSection, textSection, type DescribedOutline } from './plan';
 import { chooseReceivedAt, type Receipt } from './received-at';
 import { cutToLimit } from './stored-text';
 import { isStub } from './stub-text';
-import { findLock } from './text-lock';
 
 const NOTHING = new Uint8Array();
 
@@ -150,4 +149,18 @@ export class SectionReader {
 
 export function givesWay({ fallback }: TextBlock, preferredText: string): boolean {
   return fallback.length > 0 && isStub(preferredText);
+}
+
+/** What holds the text of a mail, given its text and its other parts. A signature locks nothing. */
+function findLock(bodyText: string, unread: MimePart[]): TextLock | null {
+  if (bodyText.startsWith('-----BEGIN PGP MESSAGE-----')) return 'encrypted';
+  for (const { type, parameters, dispositionParameters } of unread) {
+    const name = (dispositionParameters.filename ?? parameters.name ?? '').toLowerCase();
+    // Beside these, any text only says that the mail is protected.
+    if (type === 'application/pgp-encrypted' || name.endsWith('.rpmsg')) return 'encrypted';
+    if (bodyText) continue;
+    if (type.endsWith('ms-tnef') || name === 'winmail.dat') return 'winmail';
+    if (name === 'smime.p7m' || (type.endsWith('pkcs7-mime') && !name)) return 'smime';
+  }
+  return null;
 }
