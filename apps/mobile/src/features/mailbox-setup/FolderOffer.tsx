@@ -10,7 +10,8 @@ import { useArchive } from '@/shared/archive-context';
 import { notify } from '@/shared/notify';
 import { rereadLists } from '@/shared/query-client';
 import { useMailboxes } from '@/shared/use-mailboxes';
-import { noteFailure, withServerWords } from './failure-note';
+import { withServerWords } from '@/shared/server-words';
+import { noteFailure } from './failure-note';
 
 /** After an INBOX-only import, offers Sent and Archive until the owner answers. Problems go first. */
 export function FolderOffer(): ReactElement | null {

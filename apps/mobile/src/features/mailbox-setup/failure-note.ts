@@ -9,6 +9,7 @@ import {
   type TriedLogin,
 } from '@mailsearch/core';
 import type { TFunction } from 'i18next';
+import { withServerWords } from '@/shared/server-words';
 
 export type FieldName = Exclude<keyof MailboxFormValues, 'tls'>;
 
@@ -47,11 +48,6 @@ function likelyCause(
   const lacksAllMail =
     code === 'folderMissing' && names.some((name) => mainFolderRole(name) === 'allMail');
   return lacksAllMail ? t('mailbox.folders.allMailHidden') : null;
-}
-
-/** A sentence about a failure, and under it the server's own words, if it gave any. */
-export function withServerWords(t: TFunction, text: string, words: string | null): string {
-  return words ? `${text}\n${t('mailbox.serverSaid', { words })}` : text;
 }
 
 /** What to tell the owner about a failed login or save, and where. */

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
-import { withServerWords } from '@/features/mailbox-setup/failure-note';
+import { withServerWords } from '@/shared/server-words';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { useImportState } from '@/store/import-state';
 import {
