@@ -93,6 +93,8 @@ const samples = {
   ],
 };
 
+const COMPILE_TIMEOUT_MS = 600_000;
+
 describe.runIf(HAS_HERMES_VM)('on the Hermes VM', () => {
   let onNode, onHermes;
   const replyTo = (question) => onHermes.replies.find(({ text }) => text === question);
@@ -100,7 +102,7 @@ describe.runIf(HAS_HERMES_VM)('on the Hermes VM', () => {
     const calls = [];
     onNode = await readSamples(samples, recording(openNodeDatabase(), calls));
     onHermes = await readSamplesOnHermes(samples, calls);
-  });
+  }, COMPILE_TIMEOUT_MS);
 
   test('mail is read, stored, ranked and marked as on Node', () => {
     expect(onHermes).toEqual(JSON.parse(JSON.stringify(onNode)));

@@ -1,7 +1,7 @@
 import { transformAsync } from '@babel/core';
-import { build } from 'esbuild';
+import { build, transform, type Plugin } from 'esbuild';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { APP, ROOT } from '../build/paths';
@@ -33,23 +33,50 @@ const PRELUDE = `
   };
 `;
 
-async function bundle(contents: string): Promise<string> {
-  const { outputFiles } = await build({
-    stdin: { contents, resolveDir: join(TOOLS, 'phone') },
-    bundle: true,
-    write: false,
-    platform: 'neutral',
-    format: 'iife',
-    conditions: ['react-native'],
-    mainFields: ['react-native', 'browser', 'module', 'main'],
-  });
-  // This VM has no classes, async arrow functions or block scopes.
-  const lowered = await transformAsync(outputFiles.map((file) => file.text).join(''), {
+/** This VM has no classes, async arrow functions or block scopes. */
+async function lower(source: string): Promise<string> {
+  const lowered = await transformAsync(source, {
     cwd: TOOLS,
     compact: false,
+    sourceType: 'unambiguous',
     presets: [['@babel/preset-env', { modules: false }]],
   });
   return lowered?.code ?? '';
+}
+
+/** File by file, since Babel takes minutes over a whole bundle. */
+const forOldHermes: Plugin = {
+  name: 'for-old-hermes',
+  setup(bundler) {
+    // Of all that the core's entries name, only what is used goes in.
+    bundler.onResolve({ filter: /^\./ }, ({ path, importer, resolveDir }) =>
+      /core\/src\/(?:index|internals)\.ts$/.test(importer)
+        ? { path: join(resolveDir, `${path}.ts`), sideEffects: false }
+        : undefined,
+    );
+    bundler.onLoad({ filter: /\.[cm]?[jt]s$/ }, async ({ path }) => {
+      const source = readFileSync(path, 'utf8');
+      const code = path.endsWith('.ts') ? (await transform(source, { loader: 'ts' })).code : source;
+      return { contents: await lower(code) };
+    });
+  },
+};
+
+async function bundle(source: string): Promise<string> {
+  const { outputFiles } = await build({
+    stdin: { contents: await lower(source), resolveDir: join(TOOLS, 'phone') },
+    bundle: true,
+    write: false,
+    platform: 'neutral',
+    target: 'es5',
+    format: 'iife',
+    conditions: ['react-native'],
+    mainFields: ['react-native', 'browser', 'module', 'main'],
+    // The forms and the HTTP client are not run here.
+    external: ['zod', 'axios'],
+    plugins: [forOldHermes],
+  });
+  return outputFiles.map((file) => file.text).join('');
 }
 
 /** Runs `readSamples` on the Hermes VM. A failure gives its stack. */
