@@ -53,6 +53,7 @@ test('acceptance check 11: offline search', async ({ page, fakeImap, network }) 
   await pullDown(page);
   await expect(page.getByText('Offline, showing imported mail')).toBeVisible();
   await expect(banner(page)).toContainText('Offline');
+  await button(page, '4 earlier').click();
   await expect(rows(page)).toHaveCount(5);
   await expectAccessible(page);
 
