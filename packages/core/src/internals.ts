@@ -16,7 +16,8 @@ export { snippetOf } from './search/present/snippet';
 export { focusOn } from './search/question/focus-on';
 export { readQuestion } from './search/question/question';
 export {
-  COMMON_USES,
+  COMMON_MAILS,
+  postingsOf,
   FIELD_GROUPS,
   type IndexReader,
   type Lookup,

@@ -1,6 +1,7 @@
 import type { MailContent, SearchRequest } from '@mailsearch/core';
 import {
-  COMMON_USES,
+  COMMON_MAILS,
+  postingsOf,
   createFinder,
   derive,
   FIELD_GROUPS,
@@ -44,7 +45,7 @@ function holds({ fields }: ScannedMail, match: string, within: readonly Field[])
 
 function scan(mails: readonly ScannedMail[], { match, optional }: Lookup): Postings {
   const [, term, star] = ONE_TERM.exec(match) ?? [];
-  const uses: Postings = { serials: [], positions: [], hasPositions: true };
+  const uses = { serials: [] as number[], positions: [] as number[] };
   for (const { serial, fields } of term ? mails : []) {
     fields.forEach((text, field) => {
       if (!text.includes(needleOf(term!, star))) return;
@@ -58,18 +59,18 @@ function scan(mails: readonly ScannedMail[], { match, optional }: Lookup): Posti
         });
     });
   }
-  if (term && uses.serials.length < COMMON_USES) return { ...uses, hasPositions: !star };
+  if (term && new Set(uses.serials).size < COMMON_MAILS) return postingsOf(uses, !star);
 
-  const listed: Postings = { serials: [], positions: [], hasPositions: false };
+  const listed: typeof uses = { serials: [], positions: [] };
   const holding = mails.filter((mail) => holds(mail, match, FIELDS));
-  if (optional && (term || holding.length >= COMMON_USES)) return listed;
+  if (optional && holding.length >= COMMON_MAILS) return postingsOf(listed, false);
   for (const group of FIELD_GROUPS) {
     for (const { serial } of holding.filter((mail) => holds(mail, match, group))) {
       listed.serials.push(serial);
       listed.positions.push(FIELDS.indexOf(group[0]!) << FIELD_SHIFT);
     }
   }
-  return listed;
+  return postingsOf(listed, false);
 }
 
 async function scanned(serial: number, mail: MailContent): Promise<ScannedMail> {

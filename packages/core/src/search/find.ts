@@ -12,6 +12,7 @@ import { weighWords, type WeighedWord } from './rank/weigh';
 import { createIndexReader, type IndexReader } from './retrieve/index-reader';
 import { retrieve } from './retrieve/retrieve';
 import { RESULT_LIMIT, type Focus, type SearchRequest, type SearchResult } from './search-result';
+import { WEIGHTS } from './weights';
 
 export interface Found extends Omit<SearchResult, 'schedule'> {
   /** The mail that is about the question's words, or null if it has none. */
@@ -20,8 +21,6 @@ export interface Found extends Omit<SearchResult, 'schedule'> {
 
 export type Finder = (request: SearchRequest, now: Date) => Promise<Found>;
 
-/** A mail with less of the question than this share of the best one's is about something else. */
-const ON_TOPIC_APTNESS = 0.5;
 /** Each costs a scan of every text on the screen. */
 const MAX_MARKED_WORDINGS = 12;
 
@@ -49,7 +48,7 @@ function focusOf(question: Question, words: readonly WeighedWord[], listed: numb
   };
 }
 
-function holdsAny(serials: readonly number[], listed: readonly number[]): boolean {
+function holdsAny(serials: Int32Array, listed: readonly number[]): boolean {
   const wanted = new Set(listed);
   return serials.some(Set.prototype.has, wanted);
 }
@@ -62,6 +61,12 @@ function correctionsOf(words: readonly WeighedWord[]): SearchResult['corrections
   return [...new Map(used.map(({ typed, word }) => [typed, { typed, used: word }])).values()];
 }
 
+/** The contenders that are about the same thing as the best. */
+function onTopic({ contenders, aptness }: Scores): number[] {
+  const best = contenders.reduce((most, serial) => Math.max(most, aptness[serial]!), 0);
+  return contenders.filter((serial) => aptness[serial]! > WEIGHTS.onTopic * best);
+}
+
 function listOf(
   scores: Scores,
   question: Question,
@@ -69,11 +74,11 @@ function listOf(
   today: Day,
   { order, limit = RESULT_LIMIT }: SearchRequest,
 ): { withWords: number[]; rangeOnly: number[] } {
-  const byOrder = (serials: number[], room: number): number[] =>
+  const byOrder = (serials: ArrayLike<number>, room: number): number[] =>
     topBy(serials, order === 'newest' ? catalogue.arrival : scores.score, catalogue, room);
   const withWords =
     order === 'newest'
-      ? byOrder(scores.matching, limit)
+      ? byOrder([...byOrder(scores.matching, limit), ...scores.changes], limit)
       : bestFirst(scores, question, catalogue, today, limit);
   return { withWords, rangeOnly: byOrder(scores.rangeOnly, limit - withWords.length) };
 }
@@ -91,9 +96,11 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
     const evidence = await retrieve(store, reader, catalogue, question);
     const words = weighWords(evidence);
     const today = dayOf(now);
-    const scores = scoreMail(question, evidence, words, today);
+    // A schedule folds each line by its mail's aptness.
+    const scored = question.kind === 'schedule' ? Infinity : (request.limit ?? RESULT_LIMIT);
+    const scores = scoreMail(question, evidence, words, today, scored);
     const { withWords, rangeOnly } = listOf(scores, question, catalogue, today, request);
-    const { matching, aptness } = scores;
+    const { matching, changes, fit } = scores;
 
     const { kind, range, rangeMeans, filters, people } = question;
     const meant = words.filter((word) => !word.hint);
@@ -107,14 +114,12 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
       corrections: correctionsOf(words),
       focus: focusOf(question, words, withWords),
       filters,
-      count: matching.length + scores.rangeOnly.length,
+      count: matching.length + changes.length + scores.rangeOnly.length,
       results: await readSummaries(store, [...withWords, ...rangeOnly]),
       rangeOnly: rangeOnly.length,
-      nothingInRange: range !== null && meant.length > 0 && !scores.fitsRange,
-      onTopic() {
-        const least = ON_TOPIC_APTNESS * (aptness[withWords[0] ?? 0] ?? 0);
-        return meant.length > 0 ? new Set(matching.filter((it) => aptness[it]! > least)) : null;
-      },
+      nothingInRange:
+        range !== null && meant.length > 0 && !onTopic(scores).some((it) => fit?.of(it) ?? true),
+      onTopic: () => (meant.length > 0 ? new Set(onTopic(scores)) : null),
     };
   };
 }

@@ -150,3 +150,19 @@ it('lists what scoring every mail would give, also as mail keeps coming', async 
     propertyRuns(15),
   );
 });
+
+it('lists the same with words that are too common to read by use', async () => {
+  const index = await openMailIndex();
+  const texts = fc.sample(fc.tuple(words(2), words(8)), { numRuns: 2400, seed: 7 });
+  await index.add(
+    texts.map(([subject, text], at) =>
+      mailContent({ messageIdHeader: `m${at}`, subject, bodyText: `Bill 契約 ${text}` }),
+    ),
+  );
+  const scanning = await openScanningSearch(index.store);
+  for (const text of ['bill', 'gate bill', 'when is the rent bill due', '駐車場の契約']) {
+    const [found, scanned] = [await index.search.find(text, NOW), await scanning({ text }, NOW)];
+    expect(ids(found)).toEqual(ids(scanned).slice(0, 50));
+    expect(found.count).toBe(2400);
+  }
+}, 60_000);

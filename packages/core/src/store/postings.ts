@@ -43,8 +43,8 @@ const USES = `json_array(json_group_array(doc),
   json_group_array(offset + CASE col ${FIELD_NUMBER.join(' ')} END))`;
 
 /**
- * For each FTS5 expression, its uses if it is one term with fewer than `limit`. Otherwise how many
- * uses or mails it has, counted up to `limit`.
+ * For each FTS5 expression, its uses if it is one term in fewer than `limit` mails. Otherwise how
+ * many mails have it, counted up to `limit`.
  */
 export async function readUses(
   sql: Sql,
@@ -54,16 +54,14 @@ export async function readUses(
 ): Promise<(Uses | number)[]> {
   if (matches.length === 0) return [];
   const index = `${PREFIX[generation]}term_index`;
-  const usesOrLimit = (condition: string): string => {
-    const rows = `FROM ${PREFIX[generation]}term_instance WHERE ${condition}`;
-    return `iif(EXISTS (SELECT 1 ${rows} LIMIT 1 OFFSET ${limit - 1}), ${limit}, (SELECT ${USES} ${rows}))`;
-  };
+  const mails = `SELECT 1 FROM ${index} WHERE ${index} MATCH phrase LIMIT`;
+  const uses = `SELECT ${USES} FROM ${PREFIX[generation]}term_instance WHERE term`;
   const rows = await sql.query<{ found: string | number }>(
     `SELECT CASE
-       WHEN wanted IS NULL THEN
-         (SELECT count(*) FROM (SELECT 1 FROM ${index} WHERE ${index} MATCH phrase LIMIT ${limit}))
-       WHEN isPrefix THEN ${usesOrLimit('term >= wanted AND term <= wanted || char(0x10ffff)')}
-       ELSE ${usesOrLimit('term = wanted')} END AS found
+       WHEN wanted IS NULL THEN (SELECT count(*) FROM (${mails} ${limit}))
+       WHEN EXISTS (${mails} 1 OFFSET ${limit - 1}) THEN ${limit}
+       WHEN isPrefix THEN (${uses} >= wanted AND term <= wanted || char(0x10ffff))
+       ELSE (${uses} = wanted) END AS found
      FROM (SELECT value ->> 0 AS phrase, value ->> 1 AS wanted, value ->> 2 AS isPrefix
        FROM json_each(?))`,
     [

@@ -25,7 +25,7 @@ const TOLD =
   '(?:told|sent|said|wrote|written|asked|e-?mailed|mailed|messaged|replied|responded|answered|forwarded|promised)';
 const ADVERB = '(?:(?:ever|last|first|just|already|once) +)?';
 const I_WROTE = `\\b(?:did +(?:i|we) +${ADVERB}${TELL}|(?:i|we)(?:['’]ve| +have| +had)? +${ADVERB}${TOLD})\\b(?: +back\\b)?`;
-const MY_MAIL = `\\b(?:my|our) +(?:\\w+ +)?(?:${MAIL}(?= +to\\b)|(?:repl(?:y|ies)|responses?)\\b)`;
+const MY_MAIL = `\\b(?:my|our) +(?:\\w+ +)?(?:${MAIL}(?= +(?:to|about)\\b)|(?:repl(?:y|ies)|responses?)\\b)`;
 
 const HONORIFIC = '(?:さん|さま|様|くん|君|ちゃん|先生)';
 /** A particle ends a name, unless the name is in kana and begins the text. */
@@ -54,7 +54,7 @@ const PATTERNS: [Role, RegExp][] = (
     ['any', `(\\S+?)['’]s\\b`],
     ['to', `${JAPANESE_NAME}${TOWARDS}[^。が]{0,12}?(?:${MAILED}|${SPOKE})${PAST}`],
     ['to', `${JAPANESE_NAME}(?:宛|あての|への)`],
-    ['from', `${JAPANESE_NAME}(?:から|より)`],
+    ['from', `${JAPANESE_NAME}(?:から|(?<![ただ])より)`],
     [
       'from',
       `${JAPANESE_NAME}(?:の(?:メール|返信|返事)|[がは][^。]{0,12}?(?:${MAILED}|${SPOKE})[たて])`,

@@ -25,7 +25,7 @@ import { asFiller, asMeant, plainWord, type Word } from './word';
 import { wordsOf } from './words';
 
 export interface Question extends Intent {
-  /** The last are hints for the terms of `period`. */
+  /** Those that are searched for, and the hints. */
   words: Word[];
   /** Each must hold word for word. */
   phrases: string[];
@@ -51,6 +51,8 @@ export interface Question extends Intent {
 }
 
 const QUOTED_PHRASE = /["“”]([^"“”]+)["“”]|[「『]([^」』]+)[」』]/g;
+const COUNTED_FROM_NOW =
+  /\b(?:to(?:day|night|morrow)|yesterday|(?:next|last|this)(?: (?:week|month|year))?|latest|newest|recent\w*|upcoming)\b|[今来先去昨明本][日週月年]|最[新近]|直近|[次前]回?の/g;
 const ABOUT = /\b(?:about|for|regarding) +$/i;
 
 function isTooLong(text: string): boolean {
@@ -78,6 +80,15 @@ function searchWords(
   const typed = fold(topic.trim());
   const isOneWord = /^[a-z]+$/.test(typed) || (hasUnspaced(typed) && typed.length <= 3);
   return isOneWord ? [plainWord(typed, [typed])] : [];
+}
+
+/** A word that was read as a time or a frame may stand in the mail too. Its "tomorrow" is another day. */
+function spareWords(text: string, words: readonly Word[]): Word[] {
+  if (words.every((word) => word.hint)) return [];
+  const used = new Set(words.map((word) => word.terms.join()));
+  return wordsOf(normalize(text).replace(COUNTED_FROM_NOW, ' '))
+    .filter((word) => !used.has(word.terms.join()))
+    .map((word) => ({ ...word, hint: true }));
 }
 
 /** Throws `QuestionTooLongError` or `UnreadableDateError`. */
@@ -123,12 +134,13 @@ export function readQuestion(asked: SearchRequest | string, now: Date, locale = 
   const words = searchWords(topic, (hasOtherAim || pick !== null) && !phrases[0], stopsInLetter);
   const { range, rangeMeans } = intent;
   const period = range && words.length > 0 && rangeMeans === 'mention' ? periodTerms(range) : [];
+  const all = [...words, ...period.map((term) => ({ ...plainWord(term, [term]), hint: true }))];
   const last = words.filter((word) => !word.hint && ending.endsWith(word.typed)).pop();
 
   return {
     ...intent,
     topic,
-    words: [...words, ...period.map((term) => ({ ...plainWord(term, [term]), hint: true }))],
+    words: [...all, ...spareWords(unquoted, all)],
     phrases,
     filters,
     people: peopleIn(rest),

@@ -2,6 +2,7 @@ import { fold } from '../../text/normalize';
 import { HAN, HIRAGANA, KATAKANA, RARE_HAN } from '../../text/scripts';
 import { bigramsOf } from '../../text/tokenize';
 import { isEverydayWord, lookUp } from '../lexicon/lexicon';
+import { WEIGHTS } from '../weights';
 import { FILLER_PHRASES } from './filler-words';
 import { plainWord, type Word } from './word';
 
@@ -28,14 +29,6 @@ const GRAMMAR = new RegExp(
 /** How the kana after a kanji begin when they inflect it, unlike the ごみ of 粗大ごみ. */
 const ENDING = /^(?:[しさすせでだなまっいんられりわえ]|.[るたてなまっいらりれすしさの])/;
 
-/** Hints that count for this much or less are too many and too common to look up. */
-export const SLIGHT_HINT = 0.5;
-const LONE_KANJI = 0.7;
-const KANA_AFTER_A_WORD = 0.5;
-/** The kanji with the first letter of its ending, which tells 届く from 届け. */
-const VERB_HINT = 0.5;
-/** A compound's single kanji, which tie 歯医者 to 歯科, and pairs that span a particle. */
-const FAINT_HINT = 0.25;
 const KANA_ONLY = new RegExp(`^[${HIRAGANA}ー]{2,}$`);
 const HAS_HIRAGANA = new RegExp(`[${HIRAGANA}]`);
 
@@ -51,11 +44,11 @@ function word(text: string, weight: number, hint = false): Word {
 
 function hanWords(run: string): Word[] {
   const characters = Array.from(run);
-  if (characters.length === 1) return [word(run, LONE_KANJI)];
+  if (characters.length === 1) return [word(run, WEIGHTS.part.loneKanji)];
   const pairs = bigramsOf(run);
   return [
     ...pairs.map((pair) => word(pair, shareOfPair(pairs.length))),
-    ...characters.map((character) => word(character, FAINT_HINT, true)),
+    ...characters.map((character) => word(character, WEIGHTS.part.faint, true)),
   ];
 }
 
@@ -72,9 +65,9 @@ function kanaParts(run: string): string[] {
 
 function hiraganaWords(run: string, before: string, isFirst: boolean): Word[] {
   const isWord = run.length > 1 && !GRAMMAR.test(run) && !(before && ENDING.test(run));
-  const weight = isFirst && !before ? 1 : KANA_AFTER_A_WORD;
+  const weight = isFirst && !before ? 1 : WEIGHTS.part.kanaAfterWord;
   if (isWord) return kanaParts(run).map((part) => word(part, weight));
-  return before ? [word(before + run.charAt(0), VERB_HINT, true)] : [];
+  return before ? [word(before + run.charAt(0), WEIGHTS.part.verb, true)] : [];
 }
 
 function phraseWords(phrase: string, position: number): Word[] {
@@ -91,7 +84,7 @@ function phraseWords(phrase: string, position: number): Word[] {
 function contextHints(clause: string): Word[] {
   return bigramsOf(clause.replace(/[はをがに]$/, ''))
     .filter((pair) => pair.length > 1 && HAS_HIRAGANA.test(pair))
-    .map((pair) => word(pair, FAINT_HINT, true));
+    .map((pair) => word(pair, WEIGHTS.part.faint, true));
 }
 
 /** The words of a run of Japanese, Chinese, Korean or another script without spaces. */

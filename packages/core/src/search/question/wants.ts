@@ -1,6 +1,7 @@
 import type { FactKind } from '../../model';
 import { fold } from '../../text/normalize';
 import { termsOfWord } from '../../text/stem';
+import { WEIGHTS } from '../weights';
 import type { Word } from './word';
 
 // What a question wants to be shown. The patterns are matched against normalised text.
@@ -80,7 +81,6 @@ const FILE_KINDS: [RegExp, string][] = [
 /** A mail with a file seldom says so in these words. */
 const ANY_FILE =
   /\battach(?:ments?|ed)\b|(?<!\b(?:to|i|we|on) +)\bfiles?\b|添付(?:ファイル)?|ファイル/g;
-const HINT_WEIGHT = 0.5;
 
 function matchesOf(text: string, pattern: RegExp | undefined): string[] {
   return (pattern && text.match(pattern)) ?? [];
@@ -122,7 +122,8 @@ export function withWants(words: readonly Word[], text: string): Word[] {
   const isNoun = ({ typed }: Word): boolean =>
     nouns.some((noun) => (/^[a-z]/.test(noun) ? noun.split(/ +/) : noun).includes(typed));
   return words.map((word) => {
-    if (isNoun(word)) return { ...word, hint: true, weight: Math.min(word.weight, HINT_WEIGHT) };
+    if (isNoun(word))
+      return { ...word, hint: true, weight: Math.min(word.weight, WEIGHTS.part.wantedNoun) };
     const extensions = (extensionsOf(word)?.match(/\w+/g) ?? [])
       .filter((extension) => !word.terms.includes(extension))
       .map((extension) => termsOfWord(extension).split(' '));

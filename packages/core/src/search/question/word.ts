@@ -1,3 +1,5 @@
+import { WEIGHTS } from '../weights';
+
 /** What may be meant in place of a word. */
 export interface StandIn {
   kind: 'completion' | 'correction';
@@ -30,7 +32,7 @@ export function plainWord(typed: string, terms: string[], variants: string[][] =
 }
 
 export function asFiller(word: Word): Word {
-  return { ...word, weight: 0.25, hint: true };
+  return { ...word, weight: WEIGHTS.part.faint, hint: true };
 }
 
 export function asMeant(word: Word): Word {

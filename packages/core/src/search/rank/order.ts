@@ -4,14 +4,14 @@ import { TRAIT, type Catalogue } from '../../store/catalogue';
 import type { TimePick } from '../question/pick';
 import type { Question } from '../question/question';
 import type { Scores } from './score';
-import { WEIGHTS } from './weights';
+import { WEIGHTS } from '../weights';
 
 /** Negative if the first serial goes first. */
 type Comparison = (a: number, b: number) => number;
 
 /** The first `limit` by a number, the highest first and the newer on a tie, without sorting all. */
 export function topBy(
-  serials: readonly number[],
+  serials: ArrayLike<number>,
   value: ArrayLike<number>,
   { arrival }: Catalogue,
   limit: number,
@@ -32,11 +32,17 @@ export function topBy(
 }
 
 /** Which of two mails that match alike is meant. With no time word, the one that holds now. */
-function preference(pick: TimePick | null, catalogue: Catalogue, today: Day): Comparison {
+function preference(
+  pick: TimePick | null,
+  score: Float64Array,
+  catalogue: Catalogue,
+  today: Day,
+): Comparison {
   const { arrival, changedBy, plansUntil } = catalogue;
   const day = serialOfDay(today);
-  const newer: Comparison = (a, b) => arrival[b]! - arrival[a]! || b - a;
-  if (pick === 'first') return (a, b) => newer(b, a);
+  const better: Comparison = (a, b) => score[b]! - score[a]! || b - a;
+  const newer: Comparison = (a, b) => arrival[b]! - arrival[a]! || better(a, b);
+  if (pick === 'first') return (a, b) => arrival[a]! - arrival[b]! || better(a, b);
   const standing: Comparison = (a, b) => Math.sign(changedBy[a]!) - Math.sign(changedBy[b]!);
   if (pick !== 'next') return (a, b) => standing(a, b) || newer(a, b);
   const daysAhead = (serial: number): number =>
@@ -46,22 +52,22 @@ function preference(pick: TimePick | null, catalogue: Catalogue, today: Day): Co
 
 /**
  * The best `limit` mails. Those of one story that match about as well count as tied, so the one that
- * is meant takes the place of the story's best. The very first is chosen in that way among all mail.
+ * is meant takes the place of the story's best. A time word chooses the very first in that way among all mail.
  */
 export function bestFirst(
-  { matching, score, aptness, style }: Scores,
+  { contenders, score, aptness, style }: Scores,
   { pick, wroteIt }: Question,
   catalogue: Catalogue,
   today: Day,
   limit: number,
 ): number[] {
   const { story, traits } = catalogue;
-  const listed = topBy(matching, score, catalogue, limit);
+  const listed = topBy(contenders, score, catalogue, limit);
   if (listed.length === 0 || !(style || pick)) return listed;
-  const { tieInStory, tieInAll, tieForTimeWord } = WEIGHTS[style ?? 'short'];
-  const prefers = preference(pick, catalogue, today);
+  const { tieInStory, tieForTimeWord } = WEIGHTS[style ?? 'short'];
+  const prefers = preference(pick, score, catalogue, today);
 
-  function meantAmong(mails: readonly number[], best: number, tie: typeof tieInAll): number {
+  function meantAmong(mails: readonly number[], best: number, tie: typeof tieInStory): number {
     const [leastScore, leastAptness] = [score[best]! * tie.score, aptness[best]! * tie.aptness];
     // A reply of the owner's is no news, and an advert is no next appointment.
     const unlike = ((wroteIt ? 0 : TRAIT.own) | TRAIT.promotion) & ~traits[best]!;
@@ -75,20 +81,15 @@ export function bestFirst(
   }
 
   const members = new Map(listed.map((serial): [number, number[]] => [story[serial]!, []]));
-  const isListedStory = new Uint8Array(story.length);
-  for (const key of members.keys()) isListedStory[key] = 1;
-  for (let index = 0; index < matching.length; index++) {
-    const serial = matching[index]!;
-    if (isListedStory[story[serial]!]) members.get(story[serial]!)!.push(serial);
-  }
+  for (const serial of contenders) members.get(story[serial]!)?.push(serial);
 
   const order = new Set<number>();
   for (const serial of listed) {
     const mails = members.get(story[serial]!) ?? [];
     members.delete(story[serial]!);
     const leader = meantAmong(mails, serial, tieInStory);
-    if (order.size === 0) {
-      const first = meantAmong(matching, serial, pick ? tieForTimeWord : tieInAll);
+    if (pick && order.size === 0) {
+      const first = meantAmong(contenders, serial, tieForTimeWord);
       if (prefers(first, leader) < 0) order.add(first);
     }
     order.add(leader).add(serial);

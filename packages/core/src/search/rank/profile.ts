@@ -1,17 +1,24 @@
 import { TRAIT, type Catalogue } from '../../store/catalogue';
 import { FIELD_SHIFT, FIELDS } from '../../store/postings';
 import type { Postings } from '../retrieve/index-reader';
-import { WEIGHTS } from './weights';
+import { WEIGHTS } from '../weights';
+
+// Without a JIT these loops are most of a search. They call nothing, and add whole numbers, since
+// an interpreter allocates for each fraction.
+
+/** What stands for 1 in a strength, and in a wholeness. */
+export const STRENGTH_UNIT = 1 << 10;
+export const WHOLE = 16;
 
 /** How strongly each mail holds an expression. The arrays run side by side, one entry a mail. */
 export interface Profile {
-  serials: number[];
-  /** About 1 for one use in a short text, and less than that again for all repeats together. */
-  strength: number[];
-  /** 1, less where it is only quoted, and 0 where it is only in the footer. */
-  ownership: number[];
+  serials: Int32Array;
+  /** About a unit for one use in a short text, and half of one more for all repeats together. */
+  strength: Uint16Array;
+  /** How much of it is there. In the footer alone, none is. */
+  wholeness: Uint8Array;
   /** Where each mail's uses begin in `postings`, if they have positions. */
-  starts: number[];
+  starts: Int32Array;
   postings: Postings;
   /** How many of the mails are promotions. */
   promotions: number;
@@ -22,15 +29,16 @@ const SHORTEST_LENGTH = 100;
 const MIN_SHARE_OF_PAIRS = 0.5;
 const IN_TEXT = FIELDS.map((field) => field === 'body' || field === 'quoted' || field === 'files');
 
-/** In steps, so that mails of much the same length tie and the newer comes first. */
-function lengthPenalty(length: number): number {
+/** What a use in the text counts for. In steps, so that mails of much the same length tie. */
+function shareForLength(length: number): number {
   const steps = Math.floor(2 * Math.log2(Math.max(length / SHORTEST_LENGTH, 1)));
-  return 1 + (SHORTEST_LENGTH * (2 ** (steps / 2) - 1)) / WEIGHTS.halvingLength;
+  const penalty = 1 + (SHORTEST_LENGTH * (2 ** (steps / 2) - 1)) / WEIGHTS.halvingLength;
+  return Math.ceil(STRENGTH_UNIT / penalty);
 }
 
 interface Tables {
   /** By serial; 0 until it is first needed. */
-  penalties: Float32Array;
+  lengthShares: Uint16Array;
   /** By serial: one more than the mail's index in the profile being made. All 0 between two. */
   slots: Int32Array;
   profiles: WeakMap<Postings, Profile>;
@@ -41,7 +49,7 @@ const tablesByCatalogue = new WeakMap<Catalogue, Tables>();
 function tablesOf(catalogue: Catalogue): Tables {
   const { length } = catalogue.traits;
   const tables = tablesByCatalogue.get(catalogue) ?? {
-    penalties: new Float32Array(length),
+    lengthShares: new Uint16Array(length),
     slots: new Int32Array(length),
     profiles: new WeakMap(),
   };
@@ -49,51 +57,57 @@ function tablesOf(catalogue: Catalogue): Tables {
   return tables;
 }
 
-// Without a JIT, these loops are most of a search. They call nothing, and read only locals.
 function makeProfile(postings: Postings, catalogue: Catalogue): Profile {
   const { traits, textLength } = catalogue;
-  const { penalties, slots } = tablesOf(catalogue);
-  const { presence, saturation, footerOnly, coveringQuoted } = WEIGHTS;
-  const fieldWeights = FIELDS.map((field) => WEIGHTS.field[field]);
-  const owning = FIELDS.map((field) =>
-    field === 'footer' ? 0 : field === 'quoted' ? coveringQuoted : 1,
-  );
+  const { lengthShares, slots } = tablesOf(catalogue);
+  const fieldWeights = FIELDS.map((field) => Math.round(WEIGHTS.field[field] * STRENGTH_UNIT));
   const [inText, shift, promotion] = [IN_TEXT, FIELD_SHIFT, TRAIT.promotion];
   const { serials: used, positions } = postings;
-  const serials: number[] = [];
-  const strength: number[] = [];
-  const ownership: number[] = [];
-  const starts: number[] = [];
+  const { length } = used;
+  const [serials, starts, uses] = [0, 0, 0].map(() => new Int32Array(length)) as Triple;
   let count = 0;
   let promotions = 0;
 
-  for (let at = 0; at < used.length; at++) {
+  for (let at = 0; at < length; at++) {
     const serial = used[at]!;
     let slot = slots[serial]! - 1;
     if (!(slot >= 0)) {
-      if (!traits[serial]) continue;
-      if (traits[serial]! & promotion) promotions++;
-      if (penalties[serial] === 0) penalties[serial] = lengthPenalty(textLength[serial]!);
+      const own = traits[serial];
+      if (!own) continue;
+      if (own & promotion) promotions++;
       slots[serial] = (slot = count++) + 1;
       serials[slot] = serial;
-      strength[slot] = 0;
-      ownership[slot] = 0;
       starts[slot] = at;
     }
     const field = positions[at]! >> shift;
-    strength[slot]! += inText[field]
-      ? fieldWeights[field]! / penalties[serial]!
+    uses[slot]! += inText[field]
+      ? (fieldWeights[field]! * (lengthShares[serial] ||= shareForLength(textLength[serial]!))) >>
+        10
       : fieldWeights[field]!;
-    if (owning[field]! > ownership[slot]!) ownership[slot] = owning[field]!;
   }
-  const ceiling = (1 - presence) * (1 + saturation);
+
+  const [strength, wholeness] = [new Uint16Array(count), new Uint8Array(count).fill(WHOLE)];
+  const presence = Math.round(WEIGHTS.presence * STRENGTH_UNIT);
+  const saturation = Math.round(WEIGHTS.saturation * STRENGTH_UNIT);
+  const ceiling = Math.round((1 - WEIGHTS.presence) * (STRENGTH_UNIT + saturation));
   for (let slot = 0; slot < count; slot++) {
-    const uses = strength[slot]!;
-    strength[slot] = uses === 0 ? footerOnly : presence + (ceiling * uses) / (uses + saturation);
+    const sum = uses[slot]!;
+    // The least strength is enough to list a mail that has a word only in its footer.
+    strength[slot] = sum === 0 ? 1 : presence + (ceiling * sum) / (sum + saturation);
+    if (sum === 0) wholeness[slot] = 0;
     slots[serials[slot]!] = 0;
   }
-  return { serials, strength, ownership, starts, postings, promotions };
+  return {
+    serials: serials.slice(0, count),
+    strength,
+    wholeness,
+    starts: starts.slice(0, postings.hasPositions ? count : 0),
+    postings,
+    promotions,
+  };
 }
+
+type Triple = [Int32Array, Int32Array, Int32Array];
 
 export function profileOf(postings: Postings, catalogue: Catalogue): Profile {
   const { profiles } = tablesOf(catalogue);
@@ -108,33 +122,42 @@ export function jointProfile(
   shares: readonly number[],
   { traits }: Catalogue,
 ): Profile {
-  const [sums, owned] = [new Float32Array(traits.length), new Float32Array(traits.length)];
+  const [sums, wholes, starts] = [0, 0, 0].map(() => new Int32Array(traits.length)) as Triple;
   const present = new Uint8Array(traits.length);
   const needed = Math.max(2, Math.ceil(pairs.length * MIN_SHARE_OF_PAIRS));
-  const serials: number[] = [];
-  pairs.forEach(({ serials: holding, strength, ownership }, index) => {
-    const share = shares[index]!;
-    for (let at = 0; at < holding.length; at++) {
+  const found: number[] = [];
+  pairs.forEach(({ serials: holding, strength, wholeness }, index) => {
+    const share = Math.round(shares[index]! * STRENGTH_UNIT);
+    for (let at = 0, { length } = holding; at < length; at++) {
       const serial = holding[at]!;
       sums[serial]! += share * strength[at]!;
-      owned[serial]! += share * ownership[at]!;
-      if (++present[serial]! === needed) serials.push(serial);
+      wholes[serial]! += share * wholeness[at]!;
+      if (++present[serial]! === needed) found.push(serial);
     }
   });
   // The rarest pair is the likeliest to be the word itself, and so stands for where it is.
   const [rarest = pairs[0]!] = pairs
     .filter((pair) => pair.serials.length > 0)
     .sort((a, b) => a.serials.length - b.serials.length);
-  const starts = new Int32Array(traits.length).fill(-1);
+  starts.fill(-1);
   for (let at = 0; at < rarest.starts.length; at++)
     starts[rarest.serials[at]!] = rarest.starts[at]!;
-  const whole = (serial: number): number => present[serial]! / pairs.length;
-  return {
-    serials,
-    strength: serials.map((serial) => sums[serial]! * whole(serial)),
-    ownership: serials.map((serial) => owned[serial]! * whole(serial)),
-    starts: serials.map((serial) => starts[serial]!),
+
+  const { length } = found;
+  const joint: Profile = {
+    serials: new Int32Array(found),
+    strength: new Uint16Array(length),
+    wholeness: new Uint8Array(length),
+    starts: new Int32Array(length),
     postings: rarest.postings,
     promotions: 0,
   };
+  for (let at = 0; at < length; at++) {
+    const serial = found[at]!;
+    const share = present[serial]! / pairs.length / STRENGTH_UNIT;
+    joint.strength[at] = sums[serial]! * share + 1;
+    joint.wholeness[at] = wholes[serial]! * share + 0.5;
+    joint.starts[at] = starts[serial]!;
+  }
+  return joint;
 }

@@ -2,7 +2,7 @@ import type { Catalogue } from '../../store/catalogue';
 import { shareOfPair } from '../question/unspaced-words';
 import type { Evidence, FoundWord, FoundWording } from '../retrieve/retrieve';
 import { jointProfile, profileOf, type Profile } from './profile';
-import { WEIGHTS } from './weights';
+import { WEIGHTS } from '../weights';
 
 export interface WeighedWording extends FoundWording {
   profile: Profile;
@@ -17,6 +17,17 @@ export interface WeighedWord extends FoundWord {
   wordings: WeighedWording[];
   /** Its part in what there is to cover. */
   importance: number;
+}
+
+/** A few words name a thing, and a sentence describes one mail. */
+export type QuestionStyle = 'short' | 'long';
+
+export function lengthOf(words: readonly FoundWord[]): number {
+  return words.reduce((sum, { hint, weight }) => sum + (hint ? 0 : weight), 0);
+}
+
+export function styleOf(words: readonly FoundWord[]): QuestionStyle {
+  return lengthOf(words) <= WEIGHTS.shortQuestion ? 'short' : 'long';
 }
 
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */
@@ -44,7 +55,7 @@ function measure(
   };
 }
 
-function weighWord(word: FoundWord, catalogue: Catalogue): WeighedWord {
+function weighWord(word: FoundWord, catalogue: Catalogue, style: QuestionStyle): WeighedWord {
   const found = word.wordings
     .filter(({ postings }) => postings.some(({ serials }) => serials.length > 0))
     .map((wording) => ({ wording, ...measure(wording, catalogue) }))
@@ -54,11 +65,12 @@ function weighWord(word: FoundWord, catalogue: Catalogue): WeighedWord {
   // Nothing outweighs the word as typed, however rare it is.
   const ceiling = typed?.rarity ?? Infinity;
 
+  const worthOf = { ...WEIGHTS.wording, ...WEIGHTS[style].wording };
   const wordings = found.map(({ wording, profile, rarity }): WeighedWording => {
     const { kind, extent, standIn } = wording;
     const isUnlikely = standIn && (standIn.kind === 'completion' ? typed : standIn !== guess);
     const share = extent * (isUnlikely ? WEIGHTS.unlikelyStandIn : 1);
-    const worth = word.weight * share * WEIGHTS.wording[kind] * Math.min(ceiling, rarity);
+    const worth = word.weight * share * worthOf[kind] * Math.min(ceiling, rarity);
     return { ...wording, profile, worth, covers: share * WEIGHTS.covering[kind] };
   });
   const worths = wordings.map(
@@ -70,5 +82,6 @@ function weighWord(word: FoundWord, catalogue: Catalogue): WeighedWord {
 }
 
 export function weighWords({ words, catalogue }: Evidence): WeighedWord[] {
-  return words.map((word) => weighWord(word, catalogue));
+  const style = styleOf(words);
+  return words.map((word) => weighWord(word, catalogue, style));
 }

@@ -11,8 +11,10 @@ import {
 } from '../../store/postings';
 import type { Sql } from '../../store/store';
 
-/** The mail that holds an expression. */
-export interface Postings extends Uses {
+/** The uses of an expression, as in `Uses`. */
+export interface Postings {
+  serials: Int32Array;
+  positions: Int32Array;
   /** If not, its entries stand in no order, and may say no more than the field. */
   hasPositions: boolean;
 }
@@ -29,33 +31,35 @@ export interface IndexReader {
   matches(matches: readonly FieldMatch[]): Promise<number[][]>;
 }
 
-/** A term with this many uses says little, and reading each of them would take most of a search. */
-export const COMMON_USES = 6000;
+/** A term in this many mails says little, and reading its every use would take most of a search. */
+export const COMMON_MAILS = 2000;
 
 /** How the fields are told apart without positions. The first of a group stands for it. */
 export const FIELD_GROUPS: readonly (readonly Field[])[] = [
   ['subject'],
   ['sender'],
-  ['body', 'recipients', 'files'],
-  ['quoted'],
+  ['body', 'quoted', 'recipients', 'files'],
   ['footer'],
 ];
 
-/** About 8 MB of lists, with what ranking derives from them. */
-const MAX_REMEMBERED_ENTRIES = 400_000;
-const NOWHERE: Postings = { serials: [], positions: [], hasPositions: false };
+/** About 15 MB of lists, with what ranking derives from them. */
+const MAX_REMEMBERED_ENTRIES = 1_000_000;
+const NOWHERE = joinLists([]);
 const GROUP_POSITIONS = FIELD_GROUPS.map(([field]) => FIELDS.indexOf(field!) << FIELD_SHIFT);
 
+export function postingsOf({ serials, positions }: Uses, hasPositions: boolean): Postings {
+  return { serials: new Int32Array(serials), positions: new Int32Array(positions), hasPositions };
+}
+
 function joinLists(lists: readonly number[][]): Postings {
-  const none: number[] = [];
-  const positions = lists.map((list, group) =>
-    new Array<number>(list.length).fill(GROUP_POSITIONS[group]!),
-  );
-  return {
-    serials: none.concat(...lists),
-    positions: none.concat(...positions),
-    hasPositions: false,
-  };
+  const length = lists.reduce((sum, list) => sum + list.length, 0);
+  const [serials, positions] = [new Int32Array(length), new Int32Array(length)];
+  let start = 0;
+  lists.forEach((list, group) => {
+    serials.set(list, start);
+    positions.fill(GROUP_POSITIONS[group]!, start, (start += list.length));
+  });
+  return { serials, positions, hasPositions: false };
 }
 
 async function readPostings(
@@ -64,10 +68,10 @@ async function readPostings(
   lookups: readonly Lookup[],
 ): Promise<Postings[]> {
   const matches = lookups.map(({ match }) => match);
-  const found = await readUses(sql, generation, matches, COMMON_USES);
+  const found = await readUses(sql, generation, matches, COMMON_MAILS);
   const listed = lookups.filter(({ optional }, index) => {
     const count = found[index];
-    return typeof count === 'number' && count > 0 && !(optional && count >= COMMON_USES);
+    return typeof count === 'number' && count > 0 && !(optional && count >= COMMON_MAILS);
   });
   const lists = await readMatches(
     sql,
@@ -76,7 +80,7 @@ async function readPostings(
   );
   return lookups.map((lookup, index) => {
     const uses = found[index]!;
-    if (typeof uses !== 'number') return { ...uses, hasPositions: !lookup.match.endsWith('*') };
+    if (typeof uses !== 'number') return postingsOf(uses, !lookup.match.endsWith('*'));
     const first = listed.indexOf(lookup) * FIELD_GROUPS.length;
     return first < 0 ? NOWHERE : joinLists(lists.slice(first, first + FIELD_GROUPS.length));
   });
@@ -94,16 +98,17 @@ export function createIndexReader(sql: Sql, { traits, oldCount }: Catalogue): In
     if (oldCount === 0) return current;
     const old = await readPostings(sql, 'old', lookups);
     return current.map((postings, index) => {
-      const both: Postings = { serials: [], positions: [], hasPositions: true };
+      const both: Uses = { serials: [], positions: [] };
+      let hasPositions = true;
       for (const each of [postings, old[index]!]) {
         each.serials.forEach((serial, at) => {
           if (isOld(serial) === (each === postings)) return;
           both.serials.push(serial);
           both.positions.push(each.positions[at]!);
-          both.hasPositions &&= each.hasPositions;
+          hasPositions &&= each.hasPositions;
         });
       }
-      return both;
+      return postingsOf(both, hasPositions);
     });
   }
 

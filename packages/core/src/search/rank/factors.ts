@@ -1,0 +1,91 @@
+import { addDays } from '../../dates/days';
+import { FACT_KINDS, type Day } from '../../model';
+import { FACT_KINDS_SHIFT, TRAIT, type Catalogue } from '../../store/catalogue';
+import type { Question } from '../question/question';
+import { secondsOf, setOf } from '../retrieve/conditions';
+import type { Evidence } from '../retrieve/retrieve';
+import { WEIGHTS } from '../weights';
+import type { TextScores } from './text-score';
+import type { QuestionStyle } from './weigh';
+
+/** Low enough for one tier of the list to follow all of another. */
+export const LOWER_TIER = 1e-6;
+/** A bill names its month for some weeks before and after it. */
+const PERIOD_REACH_SECONDS = 62 * 86_400;
+
+/** What a mail's traits make of its score. */
+export function traitFactor(
+  traits: number,
+  { wantsFile, wroteIt, asksFor }: Question,
+  style: QuestionStyle | null,
+): number {
+  let factor = traits & TRAIT.discarded ? LOWER_TIER ** 2 : 1;
+  if (traits & TRAIT.own) factor *= wroteIt ? WEIGHTS.ownMailAskedFor : style ? WEIGHTS.ownMail : 1;
+  if (wantsFile && traits & TRAIT.hasFiles) factor *= WEIGHTS.hasFileAskedFor;
+  if (asksFor && (traits >> FACT_KINDS_SHIFT) & (1 << FACT_KINDS.indexOf(asksFor))) {
+    factor *= WEIGHTS.hasFactAskedFor[style ?? 'short'];
+  }
+  return factor;
+}
+
+/** The most that any mail's traits make of its score. */
+export function topTraitFactor(question: Question, style: QuestionStyle | null): number {
+  return traitFactor(~(TRAIT.discarded | (question.wroteIt ? 0 : TRAIT.own)), question, style);
+}
+
+/** How well mail fits a range that the question mentions. */
+export interface RangeFit {
+  of(serial: number): number;
+  top: number;
+}
+
+export function rangeFit(
+  { range, rangeMeans, wantsOffer }: Question,
+  { catalogue, namingDay, namingPeriod }: Evidence,
+  today: Day,
+  style: QuestionStyle | null,
+): RangeFit | null {
+  if (!range || rangeMeans !== 'mention') return null;
+  const { arrival, traits } = catalogue;
+  const { fit } = WEIGHTS;
+  // The last day of a sale is not the day of "my flight next week".
+  const ignored = style && !wantsOffer ? TRAIT.promotion : 0;
+  const namesDay = setOf(namingDay, catalogue);
+  const [start, end] = [secondsOf(range.from), secondsOf(addDays(range.to, 1))];
+  // "The invoice last month" may name no day of last month at all.
+  const arrived = range.to < today || namingPeriod ? fit.arrived : 0;
+  return {
+    top: fit.namesDay + arrived + (namingPeriod ? fit.periodInSubject + fit.periodInText : 0),
+    of(serial) {
+      const time = arrival[serial]!;
+      let sum = namesDay[serial] && !(traits[serial]! & ignored) ? fit.namesDay : 0;
+      if (time >= start && time < end) sum += arrived;
+      if (
+        namingPeriod &&
+        time >= start - PERIOD_REACH_SECONDS &&
+        time < end + PERIOD_REACH_SECONDS
+      ) {
+        if (namingPeriod.inSubject[serial]) sum += fit.periodInSubject;
+        if (namingPeriod.inText[serial]) sum += fit.periodInText;
+      }
+      return sum;
+    },
+  };
+}
+
+/**
+ * A question that singles out one advert may well mean it. One that dozens match alike is in
+ * everyday words, and means the owner's own affairs.
+ */
+export function promotionFactor({ matching, coverage }: TextScores, { traits }: Catalogue): number {
+  const { promotion } = TRAIT;
+  let best = 0;
+  let alike = 1;
+  for (let index = 0, { length } = matching; index < length; index++) {
+    const serial = matching[index]!;
+    if (!(traits[serial]! & promotion) || coverage[serial]! < best) continue;
+    alike = coverage[serial] === best ? alike + 1 : 1;
+    best = coverage[serial]!;
+  }
+  return WEIGHTS.promotion / alike;
+}
