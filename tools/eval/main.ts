@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { evaluateAgreement } from './agreement';
 import { evaluateAnswers } from './answers';
 import { readEnronSet, readJsonSet } from './data-sets';
 import { evaluateDates } from './dates';
@@ -20,6 +21,7 @@ const PARTS: Record<string, () => Promise<string[]> | string[]> = {
   household: () => evaluateRanking(readJsonSet(dataDir, 'household')),
   enron: async () => evaluateRanking(await readEnronSet(dataDir)),
   jsquad: () => evaluateRanking(readJsonSet(dataDir, 'jsquad')),
+  agreement: () => evaluateAgreement(dataDir),
   schedules: () => evaluateSchedules(dataDir),
   invitations: () => evaluateInvitations(dataDir),
   dates: () => evaluateDates(dataDir),

@@ -222,3 +222,11 @@ it('stays short and whole, and marks only what it shows, whatever the text', () 
     propertyRuns(300),
   );
 });
+
+it('keeps a signature below a rule off the row, though it has a word of the question', () => {
+  const notice = messageOf(
+    'Your book is waiting at the Elm branch.\n\n-- \nRenew your card online.',
+  );
+  expect(row(notice, 'card')).toMatch(/^Your book is waiting/);
+  expect(row(messageOf('Your code\n----------\nCode: 482913'), '', 'code')).toContain('*482913*');
+});

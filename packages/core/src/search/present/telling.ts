@@ -56,6 +56,8 @@ const CONTACT_WORTH = 0.2;
 const LONGEST_NAME = 60;
 const NAME =
   /^[A-Z][\w'’&-]*(?: (?:[a-z&]{1,3} )?[A-Z\d][\w'’&-]*){2,}$|^(?=.*[ァ-ー]{4})[^ぁ-ん。：:]+$/;
+const LONGEST_SIGNATURE = 80;
+const RULE = /\n(?:-- ?|[-─━=_]{8,})\n/;
 const NUMBER = /[\d０-９]/;
 const BLANK_LINE = /\n\s*\n/;
 const YEAR = /\b(?:19|20)\d\d\b/g;
@@ -153,6 +155,15 @@ function substanceOf(
   return isEmpty ? null : { start, end: piece.end };
 }
 
+/** Whether the rest of a text stands below a rule, and is too slight to be more than a signature. */
+function followsLastRule(body: string, from: number, rest: Span, facts: readonly Fact[]): boolean {
+  return (
+    rest.end - rest.start <= LONGEST_SIGNATURE &&
+    RULE.test(body.slice(from, rest.start)) &&
+    within(facts, rest).every(({ kind }) => kind === 'phone' || kind === 'place' || kind === 'link')
+  );
+}
+
 function isName(text: string): boolean {
   return text.length <= LONGEST_NAME && NAME.test(text);
 }
@@ -205,7 +216,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
     [...new Set(held.map(({ key }) => key))].reduce((sum, key) => sum + (shares.get(key) ?? 0), 0);
 
   function weighed(span: Span, own: Fact[], ownHits: Hit[]): Piece {
-    const wordWorth = WORTH.words * shareOf(ownHits);
+    const wordWorth = isSigned && own.length === 0 ? 0 : WORTH.words * shareOf(ownHits);
     const worths = own.map((fact, index) => weigh(fact, span.start, own[index + 1]));
     // Of a sentence's facts, the one that follows the question's words is meant.
     const leads = own.map(({ start }, index) => {
@@ -276,12 +287,16 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       message.footers.some(({ end }) => end === part.start);
     for (const whole of wholes) {
       opening ??= whole;
+      const last = pieces[pieces.length - 1];
       const own = within(partFacts, whole);
       const span = substanceOf(message, whole, own, read++ < TOP_PIECES);
       isSigned ||=
         pieces.some(({ fact }) => fact) &&
         !span &&
         isSignOff(body.slice(whole.start, whole.end), message.from.name);
+      isSigned ||=
+        last !== undefined &&
+        followsLastRule(body, last.end, { ...part, start: whole.start }, partFacts);
       const ownHits = span ? within(partHits, span) : [];
       if (span && (!isSmallPrint || ownHits.length > 0)) pieces.push(weighed(span, own, ownHits));
     }

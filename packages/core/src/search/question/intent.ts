@@ -15,7 +15,7 @@ const WHAT_IS_ON =
   /\b(?:what(?:['’]?s)?|anything|something|happening|going on|coming up|upcoming|plan|appointments?|events?|commitments?|bookings|meetings|busy|free|available|booked|doing|to ?do|due|on)\b|(?:何|なに|なん)(?:か|が|を)?(?:あ[るりっ]|す[るれ]|や[るれ]|入って(?:い?る)?)?|どう(?:なって(?:い?る)?)?|どんな感じ|やること|すること|イベント|行事|[空あ]いて(?:い?[るた]|い?ます)?|空き|暇|ひま|忙しい|いそがしい|都合/g;
 
 const ARRIVAL_WORDS =
-  /\b(?:came(?: in)?|arrived|received|sent|wrote|(?:e-?)?mailed|(?<!have (?:i|we) )got(?! (?:on|planned|going)))\b|(?<=\b(?:did|has|have)\b.{1,60})\b(?:come(?: in)?|arrive|receive|get|send|write|say|e-?mail)\b|届い(?:た|てい?[たる])|とどいた|届きました|来(?:た|てい?[たる]|ました)|(?<![てで])きた|受信(?:した)?|受け取った|もらった|送(?:られて|って)(?:きた|来た|くれた)|送られた|くれた/g;
+  /\b(?:came(?: in)?|arrived|received|sent|wrote|(?:e-?)?mailed|(?<!have (?:i|we) )got(?! (?:on|planned|going)))\b|(?<=\b(?:did|has|have)\b.{1,60})\b(?:come(?: in)?|arrive|receive|get|send|write|say|e-?mail)\b|届い(?:た|てい?[たる])|とどいた|届きました|(?<!出)来(?:た|てい?[たる]|ました)|(?<![てで起生飽尽])きた|受信(?:した)?|受け取った|もらった|送(?:られて|って)(?:きた|来た|くれた)|送られた|くれた/g;
 
 /** "Yesterday's mail" is the mail that came yesterday, but "mail about yesterday" is not. */
 const MAIL_ITSELF =

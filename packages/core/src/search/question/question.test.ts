@@ -325,3 +325,7 @@ it('takes a month that names a thing for neither its day of arrival nor a schedu
   });
   expect(read('what came in August')).toMatchObject({ rangeMeans: 'arrival', rangeIsName: false });
 });
+
+it.each(['去年起きた事故', '先月出来た写真'])('hears no arrival in the ending of %s', (text) => {
+  expect(read(text).rangeMeans).toBe('mention');
+});
