@@ -42,6 +42,17 @@ describe('promotions', () => {
     expect(count).toBe(9);
   });
 
+  it('follow mail that has the word only in other words, even one alone', async () => {
+    const { first } = await mailbox({
+      visit: {
+        from: 'しらかば <desk@shirakaba.example>',
+        bodyText: '歯科検診のご予約を承りました。',
+      },
+      ...adverts(1, '歯医者いらずのホワイトニング'),
+    });
+    expect(await first('歯医者')).toBe('visit');
+  });
+
   it('lead when an offer is asked for', async () => {
     expect(await (await mailbox(MAILS)).first('dentist discount')).toMatch(/^advert/);
   });

@@ -223,7 +223,7 @@ it('stays short and whole, and marks only what it shows, whatever the text', () 
   );
 });
 
-it('keeps a signature below a rule off the row, though it has a word of the question', () => {
+it('keeps a signature off the row, though it has a word of the question', () => {
   const notice = messageOf(
     'Your book is waiting at the Elm branch.\n\n-- \nRenew your card online.',
   );

@@ -56,8 +56,7 @@ const CONTACT_WORTH = 0.2;
 const LONGEST_NAME = 60;
 const NAME =
   /^[A-Z][\w'’&-]*(?: (?:[a-z&]{1,3} )?[A-Z\d][\w'’&-]*){2,}$|^(?=.*[ァ-ー]{4})[^ぁ-ん。：:]+$/;
-const LONGEST_SIGNATURE = 80;
-const RULE = /\n(?:-- ?|[-─━=_]{8,})\n/;
+const SIGNATURE_MARK = /\n-- ?\n/;
 const NUMBER = /[\d０-９]/;
 const BLANK_LINE = /\n\s*\n/;
 const YEAR = /\b(?:19|20)\d\d\b/g;
@@ -153,15 +152,6 @@ function substanceOf(
     (isNearTop && message.subject.includes(text)) ||
     (facts.length === 0 && !NUMBER.test(text) && isCourtesy(text, message.from.name));
   return isEmpty ? null : { start, end: piece.end };
-}
-
-/** Whether the rest of a text stands below a rule, and is too slight to be more than a signature. */
-function followsLastRule(body: string, from: number, rest: Span, facts: readonly Fact[]): boolean {
-  return (
-    rest.end - rest.start <= LONGEST_SIGNATURE &&
-    RULE.test(body.slice(from, rest.start)) &&
-    within(facts, rest).every(({ kind }) => kind === 'phone' || kind === 'place' || kind === 'link')
-  );
 }
 
 function isName(text: string): boolean {
@@ -294,9 +284,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
         pieces.some(({ fact }) => fact) &&
         !span &&
         isSignOff(body.slice(whole.start, whole.end), message.from.name);
-      isSigned ||=
-        last !== undefined &&
-        followsLastRule(body, last.end, { ...part, start: whole.start }, partFacts);
+      isSigned ||= last !== undefined && SIGNATURE_MARK.test(body.slice(last.end, whole.start));
       const ownHits = span ? within(partHits, span) : [];
       if (span && (!isSmallPrint || ownHits.length > 0)) pieces.push(weighed(span, own, ownHits));
     }

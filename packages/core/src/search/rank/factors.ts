@@ -75,17 +75,23 @@ export function rangeFit(
 
 /**
  * A question that singles out one advert may well mean it. One that dozens match alike is in
- * everyday words, and means the owner's own affairs.
+ * everyday words, and means the owner's own affairs. So does one that other mail answers as well.
  */
 export function promotionFactor({ matching, coverage }: TextScores, { traits }: Catalogue): number {
   const { promotion } = TRAIT;
   let best = 0;
   let alike = 1;
+  let bestOther = 0;
   for (let index = 0, { length } = matching; index < length; index++) {
     const serial = matching[index]!;
-    if (!(traits[serial]! & promotion) || coverage[serial]! < best) continue;
-    alike = coverage[serial] === best ? alike + 1 : 1;
-    best = coverage[serial]!;
+    const covered = coverage[serial]!;
+    if (!(traits[serial]! & promotion)) {
+      if (covered > bestOther) bestOther = covered;
+    } else if (covered >= best) {
+      alike = covered === best ? alike + 1 : 1;
+      best = covered;
+    }
   }
-  return WEIGHTS.promotion / alike;
+  const { alone, rivalled, rivalCoverage } = WEIGHTS.promotion;
+  return Math.min(alone / alike, bestOther >= best * rivalCoverage ? rivalled : 1);
 }

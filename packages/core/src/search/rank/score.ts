@@ -194,7 +194,7 @@ export function scoreMail(
   for (const serial of rangeOnly) {
     const own = traits[serial]!;
     score[serial] =
-      traitFactor(own, question, null) * (own & TRAIT.promotion ? WEIGHTS.promotion : 1);
+      traitFactor(own, question, null) * (own & TRAIT.promotion ? WEIGHTS.promotion.alone : 1);
   }
   const scores = { matching, changes: [], contenders, score, aptness, rangeOnly, fit, style };
   if (looksAhead && !allowed && !range) {
