@@ -59,7 +59,7 @@ export const WEIGHTS = {
   promotionInRarity: 0.25,
 
   /** Factors for what a mail is, given what was asked. */
-  promotion: { alone: 0.6, rivalled: 0.25, rivalCoverage: 0.7 },
+  promotion: { alone: 0.6, rivalled: 0.1, rivalCoverage: 0.7 },
   ownMail: 0.8,
   ownMailAskedFor: 5,
   hasFactAskedFor: { short: 1.3, long: 1.1 },
