@@ -4,7 +4,9 @@ import type { Pace } from '../pacing';
 import type { SqlValue } from '../ports';
 import { sliceWhole } from '../text/characters';
 import { fileTermText, peopleTermText, termText } from '../text/tokenize';
-import { insertRows } from './insert-rows';
+import { detailValues, HEADER_COLUMNS } from './details';
+import { LINE_TO_STORE, VALUE_TO_STORE } from './fact-text';
+import { insertRows, runOnRows } from './insert-rows';
 import { LISTED } from './places';
 import type { Sql } from './store';
 import { linkMails } from './stories';
@@ -92,6 +94,23 @@ function lineText(mail: MailContent, { field, line, start, end }: DayFact): stri
   return sliceWhole(text, Math.max(line.start, start - reach), Math.min(line.end, end + reach));
 }
 
+/** Each row is the values of `columns`, then the text for `textColumn`. */
+function insertFactRows(
+  sql: Sql,
+  rows: SqlValue[][],
+  columns: string,
+  textColumn: string,
+  textToStore: string,
+): Promise<void> {
+  return runOnRows(
+    sql,
+    rows,
+    (values) => `WITH given (${columns}, ${textColumn}) AS (${values})
+      INSERT INTO fact (${columns}, ${textColumn})
+      SELECT ${columns}, ${textToStore} FROM given AS fact`,
+  );
+}
+
 async function insertFacts(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
   const days: SqlValue[][] = [];
   const others: SqlValue[][] = [];
@@ -111,36 +130,19 @@ async function insertFacts(sql: Sql, mails: readonly NumberedMail[]): Promise<vo
     });
   }
   const shared = 'serial, position, kind, field, start, end, quoted';
-  await insertRows(sql, `fact (${shared}, value)`, others);
-  await insertRows(
-    sql,
-    `fact (${shared}, first_day, last_day, role, time, time_start, time_end, line_start, line_end,
-       line_text)`,
-    days,
-  );
-}
-
-function detailRow({ serial, content, insight }: NumberedMail): SqlValue[] {
-  const { cc, inReplyTo, references, bulkHeaders, sentOffset, textCut, locked, invitation } =
-    content;
-  // JSON leaves out what is undefined, and a field that is left out is read as blank.
-  const headers = JSON.stringify({
-    cc: cc.length > 0 ? cc : undefined,
-    inReplyTo: inReplyTo ?? undefined,
-    references: references.length > 0 ? references : undefined,
-    bulkHeaders: Object.keys(bulkHeaders).length > 0 ? bulkHeaders : undefined,
-    sentOffset: sentOffset ?? undefined,
-    textCut: textCut === content.truncated ? undefined : textCut,
-    locked: locked ?? undefined,
-    invitation: invitation ?? undefined,
-  });
-  return [serial, headers, JSON.stringify(insight.quoted), JSON.stringify(insight.footers)];
+  const ofDay = `${shared}, first_day, last_day, role, time, time_start, time_end, line_start, line_end`;
+  await insertFactRows(sql, others, shared, 'value', VALUE_TO_STORE);
+  await insertFactRows(sql, days, ofDay, 'line_text', LINE_TO_STORE);
 }
 
 /** For mail whose row, body and places are written. */
 export async function insertDerived(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
   if (mails.length === 0) return;
-  await insertRows(sql, 'mail_detail (serial, headers, quoted, footers)', mails.map(detailRow));
+  await insertRows(
+    sql,
+    `mail_detail (serial, ${HEADER_COLUMNS.join()}, quoted, footers)`,
+    mails.map(({ serial, content, insight }) => [serial, ...detailValues(content, insight)]),
+  );
   await insertFacts(sql, mails);
   await linkMails(sql, mails);
   // Last and in order: FTS5 writes a segment at each later statement, and at each lower rowid.

@@ -6,6 +6,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { readRawMail } from '../mail/read-raw-mail';
 import { sampleMessages } from '../sample/sample-messages';
 import { DERIVED_VERSIONS } from './derive';
+import { FACT_LINE, FACT_VALUE } from './fact-text';
 
 /** What each version makes of the mail below. A released version's digest changes only with that mail. */
 const DIGESTS = {
@@ -17,8 +18,8 @@ const DIGESTS = {
 const STORED = {
   terms: ['SELECT * FROM term_instance'],
   facts: [
-    `SELECT serial, kind, field, start, end, quoted, value, first_day, last_day, role, time,
-       time_start, line_start, line_text FROM fact`,
+    `SELECT serial, kind, field, start, end, quoted, ${FACT_VALUE}, first_day, last_day, role, time,
+       time_start, line_start, ${FACT_LINE} FROM fact`,
     'SELECT quoted, footers, text_length FROM mail_detail JOIN mail USING (serial)',
   ],
   stories: ['SELECT promotion, story, changed_by FROM mail', 'SELECT changed_by FROM fact'],

@@ -1,6 +1,7 @@
 // Deleted mail lingers in rows, index segments, free pages and the write-ahead log. Each is cleared
 // in steps that need little time and little room, and any step may be repeated after a kill.
 import { deleteRows } from './derive';
+import { HEADER_COLUMNS } from './details';
 import { LISTED } from './places';
 import { isStorageFull, type QueuedDatabase, type Sql } from './store';
 import { unlinkMails } from './stories';
@@ -73,7 +74,7 @@ async function blankRows(sql: Sql, serials: number[]): Promise<void> {
   await unlinkMails(sql, serials);
   const blanks = [
     `mail_body SET recipients = '[]', body_text = ''`,
-    `mail_detail SET headers = '{}'`,
+    `mail_detail SET ${HEADER_COLUMNS.map((column) => `${column} = NULL`).join()}`,
     `mail SET subject = '', sender_name = '', sender_address = '', sender_spelling = NULL,
        attachment_names = '[]'`,
     'fact SET line_text = NULL, value = NULL',
@@ -205,5 +206,6 @@ export async function eraseDeletedMail(database: QueuedDatabase, turn: Turn): Pr
 export async function retireOldTerms(sql: Sql): Promise<void> {
   await sql.exec(`INSERT INTO old_term_index (old_term_index) VALUES ('delete-all');
     UPDATE upkeep SET has_old_terms = 0, old_terms_hold_traces = 0,
+      needs_rewrite = 1, -- the only way for its file to give those pages back
       traces_left = traces_left + old_terms_hold_traces`);
 }

@@ -74,12 +74,14 @@ async function lookUp(
   );
 }
 
-const LOOKALIKE = `serial IN (SELECT serial FROM (
-  SELECT serial, read_by_schema_3 FROM mail WHERE message_id_header = header
+const LOOKALIKE = `serial IN (
+  SELECT serial FROM mail WHERE read_by_schema_3 AND message_id_header = header
   UNION ALL
-  SELECT serial, read_by_schema_3 FROM mail
-  WHERE header IS NULL AND received_at = arrival AND +message_id_header IS NULL
-  LIMIT ${MAX_LOOKALIKES}) WHERE read_by_schema_3)`;
+  SELECT serial FROM (
+    SELECT serial, read_by_schema_3 FROM mail
+    WHERE header IS NULL AND received_at = arrival AND +message_id_header IS NULL
+    LIMIT ${MAX_LOOKALIKES}) WHERE read_by_schema_3
+  LIMIT ${MAX_LOOKALIKES})`;
 
 function toHeld(row: HeldRow): Original {
   return { ...row, readBySchema3: row.readBySchema3 === 1 };

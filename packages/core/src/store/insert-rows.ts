@@ -5,11 +5,10 @@ import type { Sql } from './store';
 const MAX_PARAMETERS = 30_000;
 
 /** Many rows a statement, because each statement is a native crossing on a phone. */
-export async function insertRows(
+export async function runOnRows(
   sql: Sql,
-  target: string,
   rows: SqlValue[][],
-  onConflict = '',
+  statement: (values: string) => string,
 ): Promise<void> {
   const width = rows[0]?.length ?? 1;
   const placeholders = `(${Array(width).fill('?').join()})`;
@@ -17,9 +16,15 @@ export async function insertRows(
   for (let start = 0; start < rows.length; start += step) {
     const part = rows.slice(start, start + step);
     const values = Array(part.length).fill(placeholders).join();
-    await sql.query(
-      `INSERT INTO ${target} VALUES ${values} ${onConflict}`,
-      ([] as SqlValue[]).concat(...part),
-    );
+    await sql.query(statement(`VALUES ${values}`), ([] as SqlValue[]).concat(...part));
   }
+}
+
+export function insertRows(
+  sql: Sql,
+  target: string,
+  rows: SqlValue[][],
+  onConflict = '',
+): Promise<void> {
+  return runOnRows(sql, rows, (values) => `INSERT INTO ${target} ${values} ${onConflict}`);
 }

@@ -1,5 +1,4 @@
 import { daysIn } from '../dates/days';
-import { BLANK_MAIL } from '../mail/blank-mail';
 import type {
   DateMention,
   DayFact,
@@ -10,11 +9,12 @@ import type {
   MessagePlace,
   MessageSummary,
   Person,
-  Span,
 } from '../model';
 import { lineAround } from '../text/lines';
 import { personOf } from '../text/people';
 import { quotingOf } from '../text/quoting';
+import { HEADER_COLUMNS, readSpans, toDetails, type DetailRow } from './details';
+import { FACT_LINE, FACT_VALUE } from './fact-text';
 import { messageId, placeOf, shownIdOf } from './message-id';
 import type { Sql } from './store';
 
@@ -103,24 +103,21 @@ export async function readNewest(sql: Sql, limit: number): Promise<MessageSummar
   return rows.map(toSummary);
 }
 
-const CONTENT_COLUMNS = `${HEAD_COLUMNS}, truncated, recipients, body_text AS bodyText, headers`;
+const CONTENT_COLUMNS = `${HEAD_COLUMNS}, truncated, recipients, body_text AS bodyText,
+  ${HEADER_COLUMNS.join()}`;
 /** Mail from schema 3 has no detail until it is derived again. */
 const WITH_CONTENT = 'CROSS JOIN mail_body USING (serial) LEFT JOIN mail_detail USING (serial)';
 
-interface ContentRow extends HeadRow {
+interface ContentRow extends HeadRow, DetailRow {
   truncated: number;
   recipients: string;
   bodyText: string;
-  headers: string | null;
 }
 
 function toContent(row: ContentRow): MailContent {
   const truncated = row.truncated === 1;
   return {
-    ...BLANK_MAIL,
-    // Unless the detail says otherwise, which schema 3 could not.
-    textCut: truncated,
-    ...(JSON.parse(row.headers ?? '{}') as Partial<MailContent>),
+    ...toDetails(row, truncated),
     ...toHead(row),
     to: toPeople(row.recipients),
     bodyText: row.bodyText,
@@ -144,9 +141,9 @@ export async function readContents(
 }
 
 const FACTS = `(SELECT json_group_array(json_object('kind', kind, 'field', field, 'start', start,
-    'end', end, 'quoted', fact.quoted, 'value', value, 'from', first_day, 'to', last_day,
+    'end', end, 'quoted', fact.quoted, 'value', ${FACT_VALUE}, 'from', first_day, 'to', last_day,
     'role', role, 'time', time, 'timeStart', time_start, 'timeEnd', time_end,
-    'lineStart', line_start, 'lineEnd', line_end, 'lineText', line_text))
+    'lineStart', line_start, 'lineEnd', line_end, 'lineText', ${FACT_LINE}))
   FROM fact WHERE fact.serial = mail.serial)`;
 
 interface FactRow extends Omit<DayFact, 'kind' | 'quoted' | 'timeSpan' | 'line'> {
@@ -193,8 +190,8 @@ function toMessage(row: MessageRow): Message {
     uid,
     isOwn: row.isOwn === 1,
     facts: facts.map((fact) => toFact(fact, bodyText)),
-    quoted: row.quoted === null ? quotingOf(bodyText).quoted : (JSON.parse(row.quoted) as Span[]),
-    footers: JSON.parse(row.footers ?? '[]') as Span[],
+    quoted: row.quoted === null ? quotingOf(bodyText).quoted : readSpans(row.quoted),
+    footers: readSpans(row.footers ?? '[]'),
     extractedDates: facts.flatMap(toMentions),
   };
 }

@@ -168,3 +168,19 @@ it('stores only the surroundings of a date in an endless line', async () => {
   expect(line).toContain('due October 9');
   expect(line.length).toBeLessThan(300);
 });
+
+it.each([
+  ['plain', '', true],
+  ['Japanese', 'ご予約の確認\n', true],
+  ['emoji', '🎉🎉\n', false],
+  ['long', 'word '.repeat(4000) + '\n', false],
+])("gives back the facts' text of %s mail", async (_kind, opening, isCutFromBody) => {
+  const { store, put } = await open();
+  const [line, link] = ['The fair is on October 9.', 'https://fair.example/map'];
+  await put({ 'a/INBOX/1': mailContent({ bodyText: `${opening}${line}\n${link}\nBye` }) });
+  const [message] = await readMessages(store, ['a/INBOX/1']);
+  expect(message.extractedDates).toMatchObject([{ lineText: line }]);
+  expect(message.facts).toMatchObject([{ kind: 'day' }, { value: link }]);
+  const stored = await store.query('SELECT 1 FROM fact WHERE coalesce(line_text, value) NOT NULL');
+  expect(stored).toHaveLength(isCutFromBody ? 0 : 2);
+});

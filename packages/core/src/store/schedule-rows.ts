@@ -1,4 +1,5 @@
 import type { Day, DayFact, DayRange, Person } from '../model';
+import { FACT_LINE } from './fact-text';
 import { MENTION_IN_RANGE, mentionRangeParams } from './mentions';
 import { shownIdOf } from './message-id';
 import type { Sql } from './store';
@@ -29,7 +30,7 @@ export interface ScheduleRow extends Person, Pick<DayFact, 'field' | 'start' | '
 export function readScheduleRows(sql: Sql, range: DayRange): Promise<ScheduleRow[]> {
   return sql.query(
     `SELECT max(first_day, ?) AS date, iif(first_day >= ?, fact.time, NULL) AS time,
-       field, start, role, quoted, line_text AS lineText,
+       field, start, role, quoted, ${FACT_LINE} AS lineText,
        line_start AS lineStart, line_end AS lineEnd,
        serial, coalesce(story, serial) AS story,
        fingerprint || ' ' || coalesce(message_id_header, received_at) AS identity,

@@ -24,11 +24,18 @@ CREATE TABLE mail (
 
 ALTER TABLE message_body RENAME TO mail_body;
 
--- Apart from the body, so that deriving again rewrites no text. All are JSON.
+-- Apart from the body, so that deriving again rewrites no text.
 CREATE TABLE mail_detail (
   serial INTEGER PRIMARY KEY,
-  headers TEXT NOT NULL, -- the fields of MailContent that have no column
-  quoted TEXT NOT NULL,
+  cc TEXT, -- JSON: pairs of name and address
+  in_reply_to TEXT,
+  refs TEXT, -- JSON
+  bulk_headers TEXT, -- JSON
+  sent_offset INTEGER,
+  text_cut INTEGER,
+  locked TEXT,
+  invitation TEXT, -- JSON
+  quoted TEXT NOT NULL, -- JSON, like footers: pairs of start and end
   footers TEXT NOT NULL
 ) STRICT;
 
@@ -60,7 +67,7 @@ CREATE TABLE fact (
   time_end INTEGER,
   line_start INTEGER,
   line_end INTEGER,
-  line_text TEXT,
+  line_text TEXT, -- NULL, like value, where the body has that text at that span
   PRIMARY KEY (serial, position)
 ) STRICT, WITHOUT ROWID;
 

@@ -27,17 +27,16 @@ FROM (
 DELETE FROM sqlite_sequence WHERE name = 'mail';
 UPDATE sqlite_sequence SET name = 'mail' WHERE name = 'message';
 CREATE INDEX mail_by_arrival ON mail (received_at);
-CREATE INDEX mail_by_identity ON mail (message_id_header, fingerprint);
+CREATE INDEX mail_by_identity ON mail (fingerprint);
+CREATE INDEX mail_from_schema_3 ON mail (message_id_header) WHERE read_by_schema_3;
 
 -- A copy becomes a place of the first, and its own rows leave.
 CREATE TABLE copy (serial INTEGER PRIMARY KEY, original INTEGER);
 INSERT INTO copy SELECT value, original
 FROM (
   SELECT min(serial) AS original, json_group_array(serial) AS serials
-  FROM (SELECT message_id_header, fingerprint FROM mail
-    GROUP BY message_id_header, fingerprint HAVING count(*) > 1) AS repeated
-  CROSS JOIN mail ON (mail.message_id_header, mail.fingerprint) IS
-    (repeated.message_id_header, repeated.fingerprint)
+  FROM (SELECT fingerprint FROM mail GROUP BY fingerprint HAVING count(*) > 1)
+  CROSS JOIN mail USING (fingerprint)
   GROUP BY mail.message_id_header, mail.fingerprint,
     iif(mail.message_id_header IS NULL, received_at, 0)), json_each(serials)
 WHERE value != original;
