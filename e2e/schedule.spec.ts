@@ -1,7 +1,9 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { addMailbox } from './support/mailbox-form';
-import { ask, mail, starredRows, textsInOrder } from './support/search-screen';
+import { ask, mail, starredRows, textsInOrder, WEDNESDAY } from './support/search-screen';
+
+test.use({ now: WEDNESDAY });
 
 const BOOKED = 'Your check-up is on Thursday, October 9 at 10:00.';
 const MOVED = 'We have moved your check-up from October 9 to October 10 at 11:30.';
