@@ -4,6 +4,7 @@ import { createCatalogueReader, type Catalogue } from '../store/catalogue';
 import { readSummaries } from '../store/message-reads';
 import type { Store } from '../store/store';
 import { hasUnspaced } from '../text/scripts';
+import { focusOn } from './question/focus-on';
 import { readQuestion, type Question } from './question/question';
 import { resolveQuestion } from './question/resolve';
 import { bestFirst, topBy } from './rank/order';
@@ -41,8 +42,13 @@ function focusOf(question: Question, words: readonly WeighedWord[], listed: numb
       }
     }
   }
+  const required = question.filters.flatMap((it) =>
+    (it.kind === 'subject' || it.kind === 'filename') && !it.negated ? focusOn(it.text).terms : [],
+  );
   return {
-    terms: [...weights].map(([term, weight]) => ({ term, weight, idea: ideas.get(term) })),
+    terms: [...weights]
+      .map(([term, weight]): Focus['terms'][number] => ({ term, weight, idea: ideas.get(term) }))
+      .concat(required),
     range: question.rangeMeans === 'mention' ? question.range : null,
     asksFor: question.asksFor,
   };

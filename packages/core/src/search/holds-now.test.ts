@@ -90,7 +90,12 @@ describe('a story', () => {
     expect(await (await mailbox(BILLS)).first(text)).toBe(name);
   });
 
-  it('leads with the change, though it repeats few of the words', async () => {
+  it.each([
+    'when is my dentist appointment',
+    'dentist appointment next week',
+    'dentist appointment on October 14',
+    'from:elm dentist appointment',
+  ])('leads with the change for "%s", though it repeats few of the words', async (text) => {
     const clinic = 'Elm Dental <desk@elmdental.example>';
     const { find } = await mailbox({
       booked: {
@@ -105,11 +110,31 @@ describe('a story', () => {
         day: '10-05',
       },
     });
-    const { results } = await find('when is my dentist appointment');
+    const { results } = await find(text);
     expect(results.map((it) => [it.messageIdHeader, it.changedBy?.messageIdHeader])).toEqual([
       ['moved', undefined],
       ['booked', 'moved'],
     ]);
+  });
+
+  it('lists a change without the words once, and only if it meets the conditions', async () => {
+    const from = 'Rosa <desk@rosa.example>';
+    const { find, names } = await mailbox({
+      booked: {
+        from,
+        subject: 'Reservation confirmed',
+        bodyText: 'Terrace table on October 11 at 7pm.',
+      },
+      off: {
+        from,
+        subject: 'Reservation cancelled',
+        bodyText: 'October 11 has been cancelled.',
+        day: '10-05',
+      },
+    });
+    expect(await names('terrace on Saturday')).toEqual(['off', 'booked']);
+    expect(await find('terrace on Saturday')).toMatchObject({ count: 2, rangeOnly: 0 });
+    expect(await names('terrace on Saturday -cancelled')).toEqual(['booked']);
   });
 
   it('gives the soonest plan that is ahead for "next", whenever it was booked', async () => {
@@ -164,6 +189,28 @@ it('lists words with the range, then words, then the range alone', async () => {
   expect(await names('zzqx next week')).toEqual([]);
 });
 
+it.each(['invoice in the past week', 'invoice since Monday', '過去7日間'])(
+  'counts mail that came in a range that ends today: %s',
+  async (text) => {
+    const { find } = await mailbox({
+      old: { from: 'a@one.example', subject: 'Invoice', day: '08-01' },
+      fresh: { from: 'b@two.example', bodyText: 'Your invoice', day: '10-07' },
+    });
+    const { results, nothingInRange } = await find(text);
+    expect([results[0].messageIdHeader, nothingInRange]).toEqual(['fresh', false]);
+  },
+);
+
+it('finds the mail that names a month when the month is all that is typed', async () => {
+  const { names } = await mailbox({
+    bill: { from: 'a@one.example', subject: '3月の電気料金', day: '03-10' },
+    apart: { from: 'b@two.example', bodyText: '傘 3点 月額', day: '09-01' },
+    ahead: { from: 'c@three.example', bodyText: '卒業式は2026/3/18です。' },
+  });
+  expect(await names('3月')).toEqual(['ahead', 'bill']);
+  expect(await names('3月の予定')).toEqual(['ahead']);
+});
+
 describe('what people type', () => {
   const MAILS = {
     roof: {
@@ -178,6 +225,9 @@ describe('what people type', () => {
     told: { bodyText: 'The ladder is yours', to: ['Greg Ito <g@ito.example>'], folder: 'Sent' },
     asked: { from: 'Greg Ito <g@ito.example>', bodyText: 'May I have the ladder?' },
     wrapped: { bodyText: '来月の管理組合の定例の総\n会についてお知らせします。' },
+    vet: { from: 'Elm Animal Hospital <desk@elm.example>', bodyText: 'Ring 312-555-0142' },
+    draft: { from: 'a@one.example', bodyText: 'A draft for your review' },
+    book: { from: 'b@two.example', subject: 'The Who', bodyText: 'A book review' },
     letter: { subject: '学校だより', day: '09-01' },
   };
 
@@ -189,6 +239,9 @@ describe('what people type', () => {
     ['invoice from:pat', ['gutter']],
     ['invoice before:2025/01/01', ['roof']],
     ['invoice after:2025/01/01', ['gutter']],
+    ['review -"for your review"', ['book']],
+    ['subject:"the who"', ['book']],
+    ["the vet's phone number", ['vet']],
     ['to:greg', ['told']],
     ['6105550170', ['phone']],
     ['wifi', ['phone']],
@@ -200,6 +253,13 @@ describe('what people type', () => {
     ['総会', ['wrapped']],
   ])('%s finds %j', async (text, expected) => {
     expect(await (await mailbox(MAILS)).names(text)).toEqual(expected);
+  });
+
+  it('marks the words of filename: and subject:', async () => {
+    const { focus } = await (
+      await mailbox(MAILS)
+    ).find('filename:quote subject:invoice -subject:x');
+    expect(focus.terms.map(({ term }) => term)).toEqual(['quot', 'invoic']);
   });
 
   it('reads no sender into 学校だより', async () => {

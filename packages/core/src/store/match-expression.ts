@@ -87,7 +87,7 @@ function matchName(text: string): string | null {
 /** The words in order, or the one thing that they make: Wi-Fi is also wifi, and AT&T has no words. */
 function matchWords(text: string): string | null {
   const folded = fold(text);
-  const whole = [...compoundTerms(folded), ...stopWordNames(text)].filter(
+  const whole = [...compoundTerms(folded), ...stopWordNames(folded.toUpperCase())].filter(
     (term) => term === wholeTerm(folded) || term === tokenize(folded.replace(/[-‐ ]/g, '')).join(),
   );
   return joined([matchPhrase(text), ...whole.map(matchTerm)], 'OR');

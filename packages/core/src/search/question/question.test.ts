@@ -65,6 +65,12 @@ it.each([
   'upcoming appointments',
   'any appointments scheduled this week',
   "what's coming up",
+  "what's next",
+  '次の予定は？',
+  'check my schedule for tomorrow',
+  'list all upcoming events',
+  '来週の予定を確認したい',
+  '明日の予定一覧',
   '今後の予定',
   'これからの予定を教えて',
   'ＴＯＤＡＹ’Ｓ ＰＬＡＮＳ',
@@ -75,6 +81,9 @@ it.each([
 it.each([
   'yesterday',
   'this year',
+  'since Monday',
+  '過去7日間',
+  'next appointment',
   'tomorrow from:owen',
   'my plans',
   'what time is the dentist tomorrow',
@@ -320,10 +329,9 @@ it('takes a month that names a thing for neither its day of arrival nor a schedu
   expect(read('the August statement that came')).toMatchObject({
     kind: 'lookup',
     rangeMeans: 'mention',
-    rangeIsName: true,
     period: ['august', '8月'],
   });
-  expect(read('what came in August')).toMatchObject({ rangeMeans: 'arrival', rangeIsName: false });
+  expect(read('what came in August')).toMatchObject({ rangeMeans: 'arrival' });
 });
 
 it.each(['去年起きた事故', '先月出来た写真'])('hears no arrival in the ending of %s', (text) => {

@@ -11,6 +11,7 @@ import {
   type SearchRequest,
 } from '../search-result';
 import {
+  liesBehind,
   periodTerms,
   plainLookup,
   readIntent,
@@ -22,7 +23,7 @@ import { peopleIn, saysOwnerWrote, withoutWhoWrote, type NamedPerson } from './p
 import { readPick, type TimePick } from './pick';
 import { factAskedFor, wantsFile, wantsOffer, withoutAskingWords, withWants } from './wants';
 import { asFiller, asMeant, plainWord, type Word } from './word';
-import { wordsOf } from './words';
+import { meansSomething, wordsOf } from './words';
 
 export interface Question extends Intent {
   /** Those that are searched for, and the hints. */
@@ -34,8 +35,8 @@ export interface Question extends Intent {
   people: NamedPerson[];
   /** The owner's own mail is meant. */
   wroteIt: boolean;
-  /** The month or year only says which thing is meant ("August statement"), and bounds nothing. */
-  rangeIsName: boolean;
+  /** The range began before today and has no day left, so mail that came in it fits it too. */
+  looksBack: boolean;
   /** The terms that name the range, if it is a whole month or year. */
   period: string[];
   pick: TimePick | null;
@@ -133,7 +134,12 @@ export function readQuestion(asked: SearchRequest | string, now: Date, locale = 
   const stopsInLetter = /(?:^|\s)([a-z])$/.exec(ending)?.[1];
   const words = searchWords(topic, (hasOtherAim || pick !== null) && !phrases[0], stopsInLetter);
   const { range, rangeMeans } = intent;
-  const period = range && words.length > 0 && rangeMeans === 'mention' ? periodTerms(range) : [];
+  const names = range && rangeMeans === 'mention' ? periodTerms(range) : [];
+  // "March" alone may be any March's mail. "Next month" and "plans in March" name no mail.
+  const isNameAlone =
+    !meansSomething(subject) &&
+    wordsOf(normalize(unquoted)).some(({ terms }) => names.includes(terms.join()));
+  const period = words.length > 0 || isNameAlone ? names : [];
   const all = [...words, ...period.map((term) => ({ ...plainWord(term, [term]), hint: true }))];
   const last = words.filter((word) => !word.hint && ending.endsWith(word.typed)).pop();
 
@@ -145,7 +151,7 @@ export function readQuestion(asked: SearchRequest | string, now: Date, locale = 
     filters,
     people: peopleIn(rest),
     wroteIt,
-    rangeIsName: range !== null && (when?.isName ?? false),
+    looksBack: range !== null && liesBehind(range, today),
     period,
     pick,
     asksFor: factAskedFor(lowered),

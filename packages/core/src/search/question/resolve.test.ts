@@ -62,6 +62,13 @@ it('completes the last word only, also past its stem', async () => {
   expect(await standIns('plumb ', 'completion')).toEqual([]);
 });
 
+it.each(['kett ', 'kett?', 'kett*', 'kett tomorrow'])(
+  'completes the half word of "%s"',
+  async (text) => {
+    expect(await standIns(text, 'completion')).toEqual(['kettl']);
+  },
+);
+
 it.each([
   ['checkup', [['check', 'up']]],
   ['wifi', [['wi', 'fi']]],

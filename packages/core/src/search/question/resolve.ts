@@ -103,8 +103,14 @@ export async function resolveQuestion(sql: Sql, question: Question): Promise<Que
     const { typed } = word;
     const isKnown = isFound(word.terms) || word.variants.length > 0;
     const isWord = (letters: string): boolean => isSpeltRight(letters, english);
+    // A keyboard may add a space to half a word, and habit adds * or ?.
     const completes =
-      typed === unfinished && (typed.length >= 3 || spaced.length === 1 || !isKnown);
+      typed === unfinished
+        ? typed.length >= 3 || spaced.length === 1 || !isKnown
+        : typed === spaced[spaced.length - 1]?.typed &&
+          /^[a-z]{3,}$/.test(typed) &&
+          !isKnown &&
+          !isWord(typed);
     const completions = completes ? await completionsOf(sql, word, isKnown, isWord) : [];
     if (completions.length > 0 || isKnown || exact || !/^[a-z]{4,24}$/.test(typed))
       return completions;

@@ -1,5 +1,5 @@
 import { addDays } from '../../dates/days';
-import { FACT_KINDS, type Day } from '../../model';
+import { FACT_KINDS } from '../../model';
 import { FACT_KINDS_SHIFT, TRAIT, type Catalogue } from '../../store/catalogue';
 import type { Question } from '../question/question';
 import { secondsOf, setOf } from '../retrieve/conditions';
@@ -40,9 +40,8 @@ export interface RangeFit {
 }
 
 export function rangeFit(
-  { range, rangeMeans, wantsOffer }: Question,
+  { range, rangeMeans, looksBack, wantsOffer }: Question,
   { catalogue, namingDay, namingPeriod }: Evidence,
-  today: Day,
   style: QuestionStyle | null,
 ): RangeFit | null {
   if (!range || rangeMeans !== 'mention') return null;
@@ -53,7 +52,7 @@ export function rangeFit(
   const namesDay = setOf(namingDay, catalogue);
   const [start, end] = [secondsOf(range.from), secondsOf(addDays(range.to, 1))];
   // "The invoice last month" may name no day of last month at all.
-  const arrived = range.to < today || namingPeriod ? fit.arrived : 0;
+  const arrived = looksBack || namingPeriod ? fit.arrived : 0;
   return {
     top: fit.namesDay + arrived + (namingPeriod ? fit.periodInSubject + fit.periodInText : 0),
     of(serial) {

@@ -48,16 +48,18 @@ function hasTopic({ people }: Question, words: readonly WeighedWord[]): boolean 
 
 /** The mail that a question without words lists, each as if it matched in full. */
 function scoresWithoutWords(
-  { range, pick, wroteIt }: Question,
-  { catalogue, allowed, namingDay }: Evidence,
+  { looksBack, pick, wroteIt }: Question,
+  { catalogue, allowed, namingDay, namingPeriod }: Evidence,
   fit: RangeFit | null,
-  today: Day,
 ): TextScores {
   const { traits } = catalogue;
   let matching = allowed ?? (pick || wroteIt ? everyMail(catalogue) : []);
-  if (range && fit) {
-    const near = allowed ?? (range.to < today ? everyMail(catalogue) : namingDay);
-    matching = near.filter((serial) => traits[serial] && fit.of(serial) > 0);
+  if (fit) {
+    const near = allowed ?? (looksBack || namingPeriod ? everyMail(catalogue) : namingDay);
+    const { inSubject, inText } = namingPeriod ?? {};
+    matching = near.filter(
+      (serial) => traits[serial] && (fit.of(serial) > 0 || inSubject?.[serial] || inText?.[serial]),
+    );
   }
   if (wroteIt) matching = matching.filter((serial) => traits[serial]! & TRAIT.own);
   return {
@@ -84,20 +86,23 @@ function scoresWithWords(
 
 /** A change repeats few of the words: "Sorry, make that Friday". It is as apt as what it changes. */
 function addChanges(
-  { changes, contenders, score, aptness, style }: Scores,
+  { changes, contenders, score, aptness, fit, style }: Scores,
   { asksFor, pick }: Question,
   { traits, changedBy, arrival }: Catalogue,
   scoreIfMatching: (serial: number) => boolean,
+  isListable: (serial: number) => boolean,
 ): void {
   // A mail can change one line of another, and then says nothing of the rest.
-  const needed = asksFor === 'day' || pick === 'next' ? 0 : WEIGHTS.changeAptness;
+  const neededOf = (change: number): number =>
+    asksFor === 'day' || pick === 'next' || fit?.of(change) ? 0 : WEIGHTS.changeAptness;
   const { changed, inherited } = WEIGHTS[style ?? 'short'];
   const outdated = contenders.filter((serial) => changedBy[serial]);
   for (let serial of outdated.sort((a, b) => arrival[a]! - arrival[b]! || a - b)) {
     for (let change = changedBy[serial]!; traits[change]; change = changedBy[(serial = change)]!) {
+      if (!isListable(change)) break;
       if (score[change] === 0 && scoreIfMatching(change)) contenders.push(change);
       const earned = (score[serial]! / changed) * inherited * (changedBy[change] ? changed : 1);
-      if (aptness[change]! < aptness[serial]! * needed || earned <= score[change]!) break;
+      if (aptness[change]! < aptness[serial]! * neededOf(change) || earned <= score[change]!) break;
       if (arrival[change]! <= arrival[serial]!) break;
       if (score[change] === 0) for (const list of [changes, contenders]) list.push(change);
       score[change] = earned;
@@ -122,10 +127,10 @@ export function scoreMail(
   const { range, pick, wantsOffer } = question;
   const hasWords = words.some((word) => !word.hint);
   const style = hasTopic(question, words) ? styleOf(words) : null;
-  const fit = rangeFit(question, evidence, today, style);
+  const fit = rangeFit(question, evidence, style);
   const text = hasWords
     ? scoresWithWords(question, evidence, words)
-    : scoresWithoutWords(question, evidence, fit, today);
+    : scoresWithoutWords(question, evidence, fit);
   const { matching, sum, unit, coverage } = text;
   const [score, aptness] = [new Float64Array(traits.length), new Float32Array(traits.length)];
 
@@ -187,23 +192,30 @@ export function scoreMail(
     : weights.tieInStory.score;
   const contenders = scoreContenders(text, catalogue, scorer, limit, tie);
 
-  const isAllowed = allowed && fit && setOf(allowed, catalogue);
-  const rangeOnly = (hasWords && matching.length > 0 ? namingDay : []).filter(
-    (serial) => traits[serial] && sum[serial] === 0 && (!isAllowed || isAllowed[serial]),
+  const allowedSet = allowed && hasWords && setOf(allowed, catalogue);
+  const isAllowed = (serial: number): boolean => !allowedSet || allowedSet[serial] === 1;
+  const scores: Scores = {
+    matching,
+    changes: [],
+    contenders,
+    score,
+    aptness,
+    rangeOnly: [],
+    fit,
+    style,
+  };
+  if (looksAhead) {
+    const scoreIfMatching = (serial: number): boolean =>
+      sum[serial]! > 0 && scorer.score(serial) > 0;
+    addChanges(scores, question, catalogue, scoreIfMatching, isAllowed);
+  }
+  scores.rangeOnly = (hasWords && matching.length > 0 ? namingDay : []).filter(
+    (serial) => traits[serial] && sum[serial] === 0 && score[serial] === 0 && isAllowed(serial),
   );
-  for (const serial of rangeOnly) {
+  for (const serial of scores.rangeOnly) {
     const own = traits[serial]!;
     score[serial] =
       traitFactor(own, question, null) * (own & TRAIT.promotion ? WEIGHTS.promotion.alone : 1);
-  }
-  const scores = { matching, changes: [], contenders, score, aptness, rangeOnly, fit, style };
-  if (looksAhead && !allowed && !range) {
-    addChanges(
-      scores,
-      question,
-      catalogue,
-      (serial) => sum[serial]! > 0 && scorer.score(serial) > 0,
-    );
   }
   return scores;
 }

@@ -89,6 +89,10 @@ export async function mailMeeting(
     ...phrases.flatMap(quotationMatch),
   ]);
   const { traits, arrival } = catalogue;
+  for (const [index, { kind, text }] of textFilters.entries()) {
+    if (kind === 'word' && text.includes(' '))
+      lists[index] = await quoting(sql, [text], [...new Set(lists[index])]);
+  }
 
   function testOf(filter: Filter): (serial: number) => boolean {
     if ('text' in filter) {

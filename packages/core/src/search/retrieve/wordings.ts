@@ -31,7 +31,9 @@ function runOf(kind: WordingKind, terms: string[], standIn?: StandIn): Wording {
 
 /** How much of a word a sense is about: one of the parts of a word in kana is about less. */
 function extentOf({ typed }: Sense, word: Word): number {
-  if (!hasUnspaced(typed)) return Number(typed.split(' ').includes(word.typed));
+  // The lexicon reads "vet's" as "vets".
+  if (!hasUnspaced(typed))
+    return Number(typed.split(' ').some((part) => [word.typed, `${word.typed}s`].includes(part)));
   if (typed.includes(word.typed)) return 1;
   return word.typed.includes(typed) ? typed.length / word.typed.length : 0;
 }
