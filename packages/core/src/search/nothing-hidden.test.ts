@@ -165,4 +165,5 @@ it('lists the same with words that are too common to read by use', async () => {
     expect(ids(found)).toEqual(ids(scanned).slice(0, 50));
     expect(found.count).toBe(2400);
   }
+  expect((await index.search.find('invoice', NOW)).count).toBe(2400);
 }, 60_000);

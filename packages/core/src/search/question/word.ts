@@ -38,3 +38,14 @@ export function asFiller(word: Word): Word {
 export function asMeant(word: Word): Word {
   return { ...word, weight: 1, hint: false };
 }
+
+/** A few words name a thing, and a sentence describes one mail. */
+export type QuestionStyle = 'short' | 'long';
+
+export function lengthOf(words: readonly Word[]): number {
+  return words.reduce((sum, { hint, weight }) => sum + (hint ? 0 : weight), 0);
+}
+
+export function styleOf(words: readonly Word[]): QuestionStyle {
+  return lengthOf(words) <= WEIGHTS.shortQuestion ? 'short' : 'long';
+}

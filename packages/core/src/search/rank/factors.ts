@@ -2,11 +2,11 @@ import { addDays } from '../../dates/days';
 import { FACT_KINDS } from '../../model';
 import { FACT_KINDS_SHIFT, TRAIT, type Catalogue } from '../../store/catalogue';
 import type { Question } from '../question/question';
+import type { QuestionStyle } from '../question/word';
 import { secondsOf, setOf } from '../retrieve/conditions';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
 import type { TextScores } from './text-score';
-import type { QuestionStyle } from './weigh';
 
 /** Low enough for one tier of the list to follow all of another. */
 export const LOWER_TIER = 1e-6;

@@ -3,6 +3,7 @@ import type { Day } from '../../model';
 import { TRAIT, type Catalogue } from '../../store/catalogue';
 import { hasUnspaced } from '../../text/scripts';
 import type { Question } from '../question/question';
+import { lengthOf, styleOf, type QuestionStyle } from '../question/word';
 import { everyMail, setOf } from '../retrieve/conditions';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
@@ -16,7 +17,7 @@ import {
   type RangeFit,
 } from './factors';
 import { FULL_COVERAGE, scoreText, type TextScores } from './text-score';
-import { lengthOf, styleOf, type QuestionStyle, type WeighedWord } from './weigh';
+import type { WeighedWord } from './weigh';
 
 /** The mail that answers a question. The arrays of numbers are by serial. */
 export interface Scores {

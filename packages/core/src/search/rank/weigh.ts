@@ -1,5 +1,6 @@
 import type { Catalogue } from '../../store/catalogue';
 import { shareOfPair } from '../question/unspaced-words';
+import { styleOf, type QuestionStyle } from '../question/word';
 import type { Evidence, FoundWord, FoundWording } from '../retrieve/retrieve';
 import { jointProfile, profileOf, type Profile } from './profile';
 import { WEIGHTS } from '../weights';
@@ -17,17 +18,6 @@ export interface WeighedWord extends FoundWord {
   wordings: WeighedWording[];
   /** Its part in what there is to cover. */
   importance: number;
-}
-
-/** A few words name a thing, and a sentence describes one mail. */
-export type QuestionStyle = 'short' | 'long';
-
-export function lengthOf(words: readonly FoundWord[]): number {
-  return words.reduce((sum, { hint, weight }) => sum + (hint ? 0 : weight), 0);
-}
-
-export function styleOf(words: readonly FoundWord[]): QuestionStyle {
-  return lengthOf(words) <= WEIGHTS.shortQuestion ? 'short' : 'long';
 }
 
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */

@@ -4,7 +4,7 @@ import { readNamingRange, type Field, type FieldMatch } from '../../store/postin
 import type { Sql } from '../../store/store';
 import type { Role } from '../question/people';
 import type { Question } from '../question/question';
-import type { Word } from '../question/word';
+import { styleOf, type Word } from '../question/word';
 import { mailMeeting, setOf, type MailSet } from './conditions';
 import type { IndexReader, Postings } from './index-reader';
 import { wordingsOf, type Wording } from './wordings';
@@ -40,10 +40,12 @@ const ROLE_FIELDS: Record<Role, Field[]> = {
 
 async function findWords(reader: IndexReader, question: Question): Promise<FoundWord[]> {
   const wordings = wordingsOf(question);
+  // A few words need the lexicon's however common they are: the power bill says electricity.
+  const isLong = styleOf(question.words) === 'long';
   const postings = await reader.postings(
     question.words.flatMap(({ hint }, index) =>
       wordings[index]!.flatMap(({ kind, matches, standIn }) => {
-        const optional = hint || (kind !== 'typed' && kind !== standIn?.kind);
+        const optional = hint || (isLong && kind !== 'typed' && kind !== standIn?.kind);
         return matches.map((match) => ({ match, optional }));
       }),
     ),
