@@ -1,5 +1,6 @@
 import { openArchive } from '@mailsearch/core';
 import { composeMail } from '@mailsearch/testkit/compose-mail';
+import { damageTable } from '@mailsearch/testkit/database-files';
 import { settingsOf } from '@mailsearch/testkit/import-rig';
 import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
@@ -70,6 +71,25 @@ test.each([
   await screen.findByText('Erase the local copy?');
   expect(keychain.items.size).toBe(2);
   await confirm('Erase');
+  expect(await screen.findByText('Try sample mail')).toBeOnTheScreen();
+});
+
+test('offers to delete all local data when damage keeps one mailbox from going', async () => {
+  const server = await saveAndKill();
+  await damageTable(sqlite.file, 'keychain_key');
+  launch();
+  await press('Settings');
+  await press(new RegExp(server.account.userName));
+  await press(/^Delete mailbox/);
+  await waitFor(
+    async () => {
+      if (screen.queryByText('Delete this mailbox?')) await press('Delete');
+      screen.getByText(/can only be deleted with all the rest/);
+    },
+    { interval: 500 },
+  );
+  await press(/^Delete all local data/);
+  await confirm('Delete');
   expect(await screen.findByText('Try sample mail')).toBeOnTheScreen();
 });
 

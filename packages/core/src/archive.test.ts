@@ -1,4 +1,5 @@
 import { composeMail } from '@mailsearch/testkit/compose-mail';
+import { damageTable } from '@mailsearch/testkit/database-files';
 import { createFakeImap } from '@mailsearch/testkit/fake-imap';
 import { createMemorySecrets } from '@mailsearch/testkit/memory-secrets';
 import { openNodeDatabase } from '@mailsearch/testkit/node-database';
@@ -128,14 +129,41 @@ it('stops a running import before it deletes', async () => {
   expect([(await archive.search.overview()).messageCount, filesWithMarker()]).toEqual([0, []]);
 });
 
-it('removes the items that a locked keychain kept at the next opening', async () => {
+it.each([
+  ['at the next opening', () => archive.close().then(async () => (archive = await open()))],
+  ['when a mailbox is added', () => importMailbox('next', [])],
+])('says that a locked keychain kept its items, and removes them %s', async (_when, goOn) => {
   await importMailbox('small', [MARKED]);
+  const [key] = secrets.items.keys();
   secrets.unavailable = true;
-  await archive.deleteAllData();
-  await archive.close();
+  await expect(archive.deleteAllData()).rejects.toMatchObject({ code: 'keychainUnavailable' });
   secrets.unavailable = false;
+  await goOn();
+  expect([filesWithMarker(), secrets.items.has(key)]).toEqual([[], false]);
+});
+
+it.each([
+  ['its mailbox', (id) => archive.mailboxes.remove(id)],
+  ['all data', () => archive.deleteAllData().catch(() => undefined)],
+])('removes a password with %s where the keychain cannot be cleared', async (_what, remove) => {
+  const id = await importMailbox('small', [MARKED]);
+  secrets.clear = () => Promise.reject(new Error('Refused'));
+  await remove(id);
+  expect(secrets.items.size).toBe(0);
+});
+
+it('leaves no trace of a mailbox that never had mail', async () => {
+  await archive.mailboxes.remove(await importMailbox(MARKER, []));
+  expect(filesWithMarker()).toEqual([]);
+});
+
+it('names the damage that keeps one mailbox from being deleted', async () => {
+  const id = await importMailbox('small', [MARKED]);
+  await archive.close();
+  const file = join(folder, 'mail.db');
+  await damageTable(file, 'place_by_mail');
   archive = await open();
-  expect([filesWithMarker(), secrets.items.size]).toEqual([[], 0]);
+  await expect(archive.mailboxes.remove(id)).rejects.toMatchObject({ code: 'storageDamaged' });
 });
 
 it('leaves no trace of a small mailbox, and then ranks as a fresh import does', async () => {

@@ -31,7 +31,10 @@ export interface Archive {
   upkeep: Omit<Upkeep, 'eraseTraces'>;
   /** Stores a whole `.eml` file as a new message, in a mailbox that is never synced. */
   addMail(bytes: Uint8Array): Promise<Message>;
-  /** Stops imports, then removes all mail, mailboxes, settings and keychain items. */
+  /**
+   * Stops imports, then removes all keychain items, mail, mailboxes and settings. After a
+   * `KeychainError` the rest is gone.
+   */
   deleteAllData(): Promise<void>;
   close(): Promise<void>;
 }
@@ -86,11 +89,7 @@ export async function openArchive(ports: Ports): Promise<Archive> {
       return message;
     },
 
-    deleteAllData: () =>
-      importer.pause(async () => {
-        await store.erase();
-        await keychain.sweep();
-      }),
+    deleteAllData: () => importer.pause(() => keychain.clear().finally(store.erase)),
 
     close: () => importer.pause(() => store.close()),
   };

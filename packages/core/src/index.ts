@@ -1,6 +1,7 @@
 export { toQueryRun, type Answer, type AnswerRoute } from './answer/answers';
 export { leadingResults } from './answer/offer';
 export { eraseArchive, openArchive, type Archive } from './archive';
+export { KeychainError } from './keychain';
 export * from './model';
 export { formatPerson, nameOf, personOf } from './text/people';
 export * from './ports';

@@ -29,6 +29,8 @@ export interface Keychain {
   save<Result>(secret: string, keep: (sql: Sql, key: string) => Promise<Result>): Promise<Result>;
   /** Removes the items of released keys. Never rejects: the next sweep takes what is left. */
   sweep(): Promise<void>;
+  /** Removes every item, also those in use. */
+  clear(): Promise<void>;
 }
 
 /** A restored phone can have the database without the keychain's items. */

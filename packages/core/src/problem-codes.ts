@@ -13,7 +13,7 @@ export type ImapFailure =
   | 'badResponse'
   | 'cancelled';
 
-export type StorageFailure = 'storageFull' | 'storageFailed';
+export type StorageFailure = 'storageFull' | 'storageDamaged' | 'storageFailed';
 
 export type ImportFailure =
   | ImapFailure

@@ -2,6 +2,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync 
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { openNodeDatabase } from './node-database';
 
 export interface DatabaseFiles {
   path: string;
@@ -24,6 +25,18 @@ export function databaseFiles(content?: Uint8Array): DatabaseFiles {
     hold: (word) => files().some((file) => readFileSync(file).includes(word.slice(-8))),
     remove: () => rmSync(folder, { recursive: true }),
   };
+}
+
+/** Overwrites the first page of a table or an index, in a database that is closed. */
+export async function damageTable(path: string, name: string): Promise<void> {
+  const database = openNodeDatabase(path);
+  const [page] = await database.query<{ end: number; size: number }>(
+    `SELECT rootpage * page_size AS end, page_size AS size FROM sqlite_schema, pragma_page_size
+     WHERE name = ?`,
+    [name],
+  );
+  await database.close();
+  writeFileSync(path, readFileSync(path).fill('damage', page!.end - page!.size, page!.end));
 }
 
 /**

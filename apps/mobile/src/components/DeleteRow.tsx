@@ -1,3 +1,4 @@
+import { KeychainError } from '@mailsearch/core';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -35,6 +36,7 @@ export function DeleteRow({
       onDeleted();
     },
   });
+  const failure = deletion.error instanceof KeychainError ? 'passwordsRemain' : 'deleteFailed';
   const ask = (): void => {
     deletion.reset();
     setAsking(true);
@@ -52,7 +54,7 @@ export function DeleteRow({
         message={consequence}
         confirmLabel={t('form.delete')}
         busy={deletion.isPending}
-        error={deletion.isError ? t('form.deleteFailed') : undefined}
+        error={deletion.isError ? t(`form.${failure}`) : undefined}
         onConfirm={deletion.mutate}
         onClose={() => setAsking(false)}
       />

@@ -73,6 +73,11 @@ describe('completing what the first release stored', () => {
     expect(content).toMatchObject({ bodyText: 'a', truncated: true, textCut });
   });
 
+  it('keeps the text and file names of a message that the server now gives as empty', async () => {
+    const kept = { bodyText: 'Hello', attachmentNames: ['map.pdf'] };
+    expect((await complete('', kept)).content).toMatchObject(kept);
+  });
+
   it('keeps the stored time, unless it is 1970', async () => {
     const timeOf = async (receivedAt: string) =>
       (await complete(HEADER + plain('a'), { receivedAt })).content.receivedAt;

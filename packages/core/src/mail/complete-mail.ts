@@ -34,7 +34,7 @@ export async function completeMail(
   const read = isFetchedInParts(outline)
     ? await readLacked(outline, stored, sections)
     : await readRawMail(sections[0] ?? new Uint8Array(), storedAt, outline);
-  // What the mail is known by stays as it is, and so does text that the server no longer gives.
+  // What the mail is known by stays as it is, and so does what the server no longer gives.
   const { messageIdHeader, from, to, subject } = stored;
   return {
     ...read,
@@ -44,6 +44,8 @@ export async function completeMail(
     subject,
     receivedAt: isUnset(storedAt) ? read.receivedAt : stored.receivedAt,
     bodyText: read.bodyText || stored.bodyText,
+    attachmentNames:
+      read.attachmentNames.length > 0 ? read.attachmentNames : stored.attachmentNames,
   };
 }
 

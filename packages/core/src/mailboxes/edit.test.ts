@@ -146,6 +146,18 @@ describe('the same account keeps its mail', () => {
     },
   );
 
+  it('under another host while its newest messages still wait', async () => {
+    const { server, rig, edit } = await setUp();
+    server.deliver(numberedMail('inbox', 30, 3));
+    const unsubscribe = rig.importer.subscribe(({ progress }) => {
+      if (progress?.total) void rig.importer.stop();
+    });
+    expect(await rig.importer.refresh()).toMatchObject({ saved: 0, waiting: 30 });
+    unsubscribe();
+    const changes = { host: 'alias.example.com', password: server.login.password };
+    expect(await edit(changes, neverAsked)).toMatchObject({ saved: 30 });
+  });
+
   it('when a folder is typed again under another of its names', async () => {
     const { rig, edit } = await setUp();
     await edit({ folders: ['受信トレイ'] }, neverAsked);
@@ -168,6 +180,16 @@ describe('an edit that would remove mail asks first', () => {
     await expect(edit(changes, { confirmRemoval })).rejects.toMatchObject({ code: 'cancelled' });
     expect(confirmRemoval).toHaveBeenCalledWith(expect.objectContaining({ replacesAccount: true }));
     expect([await rig.mailboxes.list(), [...rig.secrets.items]]).toEqual(before);
+  });
+
+  it('for a folder whose mail only the phone still has', async () => {
+    const { server, rig, edit } = await setUp(['INBOX', '仕事']);
+    // Restored from a backup that is older than all its mail.
+    server.restore(1, '仕事');
+    await rig.importer.refresh();
+    expect(await rig.subjects()).toContain('work 1');
+    const declined = edit({ folders: ['INBOX'] }, { confirmRemoval: async () => false });
+    await expect(declined).rejects.toMatchObject({ code: 'cancelled' });
   });
 
   it('for a removed folder, and goes on when the answer is yes', async () => {

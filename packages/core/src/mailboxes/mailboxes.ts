@@ -3,6 +3,7 @@ import { isGmail, loginNames } from '../imap/providers';
 import { readPassword } from '../keychain';
 import { randomId } from '../random-id';
 import { listFolderOffers, narrowFolderOffer } from '../store/folder-offers';
+import { listFilledFolders } from '../store/folders';
 import { deleteMailbox, listMailboxes } from '../store/mailboxes';
 import { countMessages } from '../store/places';
 import type { ImportControl } from '../sync/create-importer';
@@ -42,11 +43,12 @@ function asMailboxError(error: unknown): never {
   throw new MailboxError(code, serverText);
 }
 
-/** Null if no folder that it removes ever had a message. */
-function removalOf(mailbox: StoredMailbox, { folders, replacesAccount }: Tested): Removal | null {
-  const removedFolders = mailbox.folders.filter(
-    (name) => (replacesAccount || !folders.includes(name)) && mailbox.lastUidByFolder[name],
-  );
+/** Null if it removes none of the folders that hold mail. */
+function removalOf(
+  filled: readonly string[],
+  { folders, replacesAccount }: Tested,
+): Removal | null {
+  const removedFolders = filled.filter((name) => replacesAccount || !folders.includes(name));
   if (removedFolders.length === 0) return null;
   return { replacesAccount, removedFolders, keptFolders: folders };
 }
@@ -146,7 +148,7 @@ export function createMailboxes({ store, keychain, openSocket, importer }: Mailb
     const draft = { ...settings, ...tested, id, loginName: login?.loginName ?? mailbox.loginName };
 
     let source = login?.source ?? null;
-    const removal = removalOf(mailbox, tested);
+    const removal = removalOf(await listFilledFolders(store, id), tested);
     if (removal && options.confirmRemoval) {
       // The owner may take longer to answer than a server keeps an idle session.
       void source?.logout();

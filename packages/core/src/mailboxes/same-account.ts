@@ -4,7 +4,7 @@ import type { Sql } from '../store/store';
 import { HEADER_ONLY, isSameMail } from '../sync/reused-uids';
 import { tryFolder } from './find-folders';
 
-/** Of each folder, the newest that the server still has. */
+/** Of each folder, the newest that both the phone and the server have. */
 const COMPARED_MESSAGES = 20;
 
 /**
@@ -23,8 +23,8 @@ export async function isSameAccount(
     const state = await tryFolder(source, folder.name);
     if (state instanceof ImapError && state.code !== 'folderMissing') throw state;
     if (state instanceof ImapError || state.uidValidity !== folder.uidValidity) continue;
-    const uids = (await source.listUids(folder.name, 0)).filter((uid) => uid <= folder.lastUid);
-    const held = await listHeld(sql, folder, uids.slice(-COMPARED_MESSAGES));
+    const uids = await source.listUids(folder.name, 0);
+    const held = await listHeld(sql, folder, uids, COMPARED_MESSAGES);
     const headers = await source.fetch(held.map(({ uid }) => ({ uid, sections: HEADER_ONLY })));
     verdicts.push(...held.map((mail) => isSameMail(mail, headers.get(mail.uid)?.[0])));
   }

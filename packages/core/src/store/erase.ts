@@ -190,13 +190,13 @@ async function clearFreePages(database: QueuedDatabase, turn: Turn): Promise<voi
 }
 
 export async function eraseDeletedMail(database: QueuedDatabase, turn: Turn): Promise<void> {
-  // How many mails were deleted, plus one for each deletion. Merged copies leave no trace to hide.
+  // About how many mails were deleted, and at least 1 after any deletion. Merged copies leave no trace to hide.
   const traces = await valueOf(database, 'SELECT traces_left FROM upkeep');
   while (await valueOf(database, 'SELECT 1 FROM leaving LIMIT 1')) {
     await deleteLeavingRows(database, turn);
   }
   if (traces === 0) return;
-  await clearIndex(database, turn, traces - 1);
+  await clearIndex(database, turn, traces);
   await clearFreePages(database, turn);
   await database.exec(`PRAGMA wal_checkpoint(TRUNCATE);
     UPDATE upkeep SET traces_left = traces_left - ${traces}`);

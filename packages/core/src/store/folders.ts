@@ -33,6 +33,17 @@ export function listWantedTwins(sql: Sql, mailboxId: string): Promise<Folder[]> 
   return sql.query(`${FOLDERS} AND own.older_mail = 'wanted' ORDER BY folder.id`, [mailboxId]);
 }
 
+/** The names of those that hold mail, in the order added. */
+export async function listFilledFolders(sql: Sql, mailboxId: string): Promise<string[]> {
+  const rows = await sql.query<Folder>(
+    `${FOLDERS} AND EXISTS (
+       SELECT 1 FROM place WHERE (place.mailbox_id, place.folder) = (folder.mailbox_id, folder.name))
+     ORDER BY folder.id`,
+    [mailboxId],
+  );
+  return [...new Set(rows.map((row) => row.nameOnServer))];
+}
+
 /** Folders that the mailbox already has keep their place. */
 export async function addFolders(
   sql: Sql,
@@ -88,12 +99,17 @@ export interface HeldUid {
 }
 
 /** The places among `uids`, highest first. */
-export function listHeld(sql: Sql, folder: Folder, uids: readonly number[]): Promise<HeldUid[]> {
+export function listHeld(
+  sql: Sql,
+  folder: Folder,
+  uids: readonly number[],
+  limit = uids.length,
+): Promise<HeldUid[]> {
   return sql.query(
     `SELECT uid, serial, message_id_header AS messageIdHeader FROM place JOIN mail USING (serial)
      WHERE mailbox_id = ? AND folder = ? AND uid IN (SELECT value FROM json_each(?))
-     ORDER BY uid DESC`,
-    [folder.mailboxId, folder.name, JSON.stringify(uids)],
+     ORDER BY uid DESC LIMIT ?`,
+    [folder.mailboxId, folder.name, JSON.stringify(uids), limit],
   );
 }
 

@@ -123,6 +123,8 @@ export async function deleteMailbox(sql: Sql, id: string): Promise<void> {
     [id],
   );
   if (!row) return;
+  // Its address is a trace too, also where it had no mail.
+  await sql.exec('UPDATE upkeep SET traces_left = traces_left + 1');
   await releaseKey(sql, row.key);
   await reviewAddresses(sql, [row.email]);
 }

@@ -4,6 +4,14 @@ import { createQueue } from '../queue';
 
 export type { Sql };
 
+/** expo-sqlite gives SQLite's result codes only as text. */
+function failureOf(message: string): StorageFailure {
+  if (/disk is full|SQLITE_FULL|Error code 13\b/i.test(message)) return 'storageFull';
+  // Not "malformed" alone, which SQLite also says of JSON.
+  const isDamage = /image is malformed|malformed database|not a database|corrupt/i.test(message);
+  return isDamage ? 'storageDamaged' : 'storageFailed';
+}
+
 /** What the database refused, with SQLite's own message. */
 export class StorageError extends Error {
   readonly code: StorageFailure;
@@ -11,17 +19,16 @@ export class StorageError extends Error {
   constructor(cause: unknown) {
     super(cause instanceof Error ? cause.message : String(cause));
     this.name = 'StorageError';
-    this.code = isStorageFull(this) ? 'storageFull' : 'storageFailed';
+    this.code = failureOf(this.message);
   }
 }
 
 export function isDamaged(error: unknown): boolean {
-  return error instanceof StorageError && /malformed|not a database|corrupt/i.test(error.message);
+  return error instanceof StorageError && error.code === 'storageDamaged';
 }
 
-/** expo-sqlite gives SQLITE_FULL only as text. */
 export function isStorageFull(error: unknown): boolean {
-  return error instanceof Error && /disk is full|SQLITE_FULL|Error code 13\b/i.test(error.message);
+  return error instanceof StorageError && error.code === 'storageFull';
 }
 
 /** The one connection behind a queue, so that no statement slips into another's transaction. */
@@ -52,7 +59,7 @@ export interface Upkeep {
   /** Call it after a deletion. As `finish`, but a long erasure goes on after it has resolved. */
   eraseTraces(): Promise<void>;
   /**
-   * After a deletion from a large file, rewrites that file if there is room. It holds up searches
+   * After the upgrade or a deletion, rewrites a large file if there is room. It holds up searches
    * for seconds, so call it when the app leaves the screen. Never rejects.
    */
   compact(): Promise<void>;

@@ -162,6 +162,14 @@ describe('a database from schema 3', () => {
     expect(await snapshot(store)).toEqual(expected);
   });
 
+  it('gives back the room of the old tables once the app is out of sight', async () => {
+    const store = await upgraded();
+    const freePages = async () => (await store.query('PRAGMA freelist_count'))[0].freelist_count;
+    expect(await freePages()).toBeGreaterThan(0);
+    await store.upkeep.compact();
+    expect([await freePages(), (await subjects(store, 'allotment')).length]).toEqual([0, 30]);
+  });
+
   it('leaves a newer schema untouched', async () => {
     const database = openNodeDatabase();
     await database.exec('PRAGMA user_version = 99');

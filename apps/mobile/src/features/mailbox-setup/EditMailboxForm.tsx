@@ -5,7 +5,6 @@ import { Banner } from '@/components/Banner';
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { Screen } from '@/components/Screen';
 import { OlderMailOffers } from '@/features/refresh/OlderMailOffers';
-import { goBack } from '@/shared/go-back';
 import { useLeaveGuard } from '@/shared/use-leave-guard';
 import { AddressField } from './AddressField';
 import { DeleteMailbox } from './DeleteMailbox';
@@ -62,7 +61,7 @@ export function EditMailboxForm({ mailbox }: { mailbox: MailboxOverview }): Reac
       </FieldAnchor>
       <ProviderGuide provider={form.provider} />
       <ServerSection form={form} focus={focus} onSubmit={save.submit} />
-      <DeleteMailbox mailbox={mailbox} onDeleted={() => guard.leave(goBack)} />
+      <DeleteMailbox mailbox={mailbox} guard={guard} />
       <RemovalSheet mailbox={mailbox} save={save} />
       <DiscardSheet guard={guard} />
     </Screen>

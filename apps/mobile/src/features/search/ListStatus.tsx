@@ -15,6 +15,7 @@ import { useRefresh } from '@/features/refresh/use-refresh';
 import { useStanding } from '@/features/refresh/use-standing';
 import { size, spacing } from '@/shared/theme';
 import { timeAgo } from '@/shared/time-ago';
+import { useMailboxes } from '@/shared/use-mailboxes';
 import { useNow } from '@/shared/use-now';
 import { useImportState } from '@/store/import-state';
 import { QuestionReading } from './QuestionReading';
@@ -62,10 +63,12 @@ function Waiting(): ReactElement | null {
   const { t } = useTranslation();
   const count = useStanding(({ waiting }) => waiting);
   const barShows = useImportState(({ progress }) => Boolean(progress?.total));
+  // A pull does not help a mailbox that waits for its password, whose banner says what does.
+  const isLockedOut = useMailboxes().data?.some(({ status }) => status === 'authFailed');
   if (!count || barShows) return null;
   return (
     <IconLine icon={Hourglass} testID="waiting">
-      {t('refresh.waitingHint', { count })}
+      {t(isLockedOut ? 'refresh.waiting' : 'refresh.waitingHint', { count })}
     </IconLine>
   );
 }

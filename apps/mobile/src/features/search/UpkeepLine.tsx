@@ -8,10 +8,16 @@ import { IconLine } from '@/components/IconLine';
 import { useArchive } from '@/shared/archive-context';
 import { invalidateMail } from '@/shared/query-client';
 
+const REMEDIES = {
+  storageFull: 'startup.upkeep.needsRoom',
+  storageDamaged: 'problem.storageDamaged',
+  storageFailed: 'startup.upkeep.needsRestart',
+  unexpected: 'startup.upkeep.needsRestart',
+} as const;
+
 function describe(t: TFunction, { work, share, failure }: UpkeepProgress): string {
   if (failure) {
-    const remedy = failure === 'storageFull' ? 'needsRoom' : 'needsRestart';
-    return `${t(`startup.upkeep.${work}Paused`)} ${t(`startup.upkeep.${remedy}`)}`;
+    return `${t(`startup.upkeep.${work}Paused`)} ${t(REMEDIES[failure])}`;
   }
   return share
     ? t('startup.upkeep.rebuildingShare', { percent: Math.round(share * 100) })

@@ -47,6 +47,8 @@ const failure: Record<MailboxFailure, string> = {
   keychainUnavailable:
     'The keychain is unavailable, so nothing was saved. Unlock or restart your phone, then try again.',
   storageFull: 'This phone is out of space. Free some, then try again.',
+  storageDamaged:
+    'The mail on this phone is damaged. Delete all local data in Settings, then add your mailboxes again.',
   storageFailed: 'Saving on this phone failed. Please try again.',
   unexpected: 'Something unexpected went wrong. Please try again.',
   alreadyAdded: 'This address is already added. You can edit it in Settings.',
@@ -151,6 +153,8 @@ export const mailbox = {
     confirm: 'Remove and import',
   },
   delete: {
+    damaged:
+      'The mail on this phone is damaged, so this mailbox can only be deleted with all the rest.',
     title: 'Delete mailbox',
     description: 'From this phone only',
     question: 'Delete this mailbox?',

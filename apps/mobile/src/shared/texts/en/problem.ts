@@ -23,6 +23,8 @@ export const problem = {
   badResponse: 'The mail server sent something that could not be read.',
   cancelled: 'The import was interrupted.',
   storageFull: 'Free some space on this phone, then pull down to carry on. Search still works.',
+  storageDamaged:
+    'The mail on this phone is damaged. Delete all local data in Settings, then add your mailboxes again.',
   storageFailed: 'Mail could not be saved on this phone.',
   unexpected: 'Something unexpected went wrong. Please try again.',
 } satisfies Record<ImportFailure, string>;

@@ -6,6 +6,8 @@ export const form: typeof english = {
   show: '入力内容を表示',
   hide: '入力内容を隠す',
   delete: '削除する',
+  passwordsRemain:
+    'パスワードを削除できませんでした。端末のロックを解除して、もう一度お試しください。',
   deleteFailed: '削除を完了できませんでした。端末の空き容量を確かめて、もう一度お試しください。',
   discard: {
     title: '入力内容を破棄しますか？',

@@ -47,6 +47,8 @@ const failure: typeof english.failure = {
   keychainUnavailable:
     'キーチェーンを使えないため、何も保存していません。端末のロックを解除するか再起動して、もう一度お試しください。',
   storageFull: '端末の空き容量がありません。空きを作って、もう一度お試しください。',
+  storageDamaged:
+    '端末内のメールが壊れています。設定で端末内のデータをすべて削除してから、メールボックスを追加し直してください。',
   storageFailed: 'この端末に保存できませんでした。もう一度お試しください。',
   unexpected: '予期しない問題が起きました。もう一度お試しください。',
   alreadyAdded: 'このアドレスはすでに追加されています。設定から編集できます。',
@@ -153,6 +155,7 @@ export const mailbox: typeof english = {
     confirm: '削除して取り込む',
   },
   delete: {
+    damaged: '端末内のメールが壊れているため、このメールボックスだけを削除することはできません。',
     title: 'メールボックスを削除',
     description: 'この端末からだけ削除します',
     question: 'このメールボックスを削除しますか？',

@@ -22,6 +22,8 @@ export const problem: typeof english = {
   badResponse: 'メールサーバーの応答を読み取れませんでした。',
   cancelled: '取り込みが中断されました。',
   storageFull: '端末の空き容量を増やしてから、下に引いて再開してください。検索はそのまま使えます。',
+  storageDamaged:
+    '端末内のメールが壊れています。設定で端末内のデータをすべて削除してから、メールボックスを追加し直してください。',
   storageFailed: 'この端末にメールを保存できませんでした。',
   unexpected: '予期しない問題が起きました。もう一度お試しください。',
 };
