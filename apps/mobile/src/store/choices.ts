@@ -15,15 +15,15 @@ const ARRIVALS = {
   older: (today) => ({ before: today.subtract(1, 'year') }),
 } satisfies Record<string, (today: Dayjs) => Bounds>;
 
-export type Arrival = keyof typeof ARRIVALS;
-export const ARRIVAL_NAMES = Object.keys(ARRIVALS) as Arrival[];
+export type ArrivalPeriod = keyof typeof ARRIVALS;
+export const ARRIVAL_NAMES = Object.keys(ARRIVALS) as ArrivalPeriod[];
 
 /** What the line of chips is set to. It stays while the question changes. */
 export interface Choices {
   newestFirst: boolean;
   /** A name that was typed has no address. */
   from: Person | null;
-  arrival: Arrival | null;
+  arrival: ArrivalPeriod | null;
   hasFiles: boolean;
   sent: boolean;
 }

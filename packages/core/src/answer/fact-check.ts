@@ -15,7 +15,7 @@ export interface Claim extends Span {
   evidence: Evidence[][];
 }
 
-export interface Asked {
+export interface Asking {
   question: string;
   now: Date;
   locale: string;
@@ -56,7 +56,7 @@ function sameWords(words: string, text: string): Span[] {
   return start < 0 || isInsideNumber ? [] : [{ start, end }];
 }
 
-function checkDates(answer: string, sources: readonly Message[], asked: Asked): Claim[] {
+function checkDates(answer: string, sources: readonly Message[], asked: Asking): Claim[] {
   const arrivalCounts = ASKS_WHEN_IT_CAME.test(plainForm(asked.question));
   return readDates(contextOf(answer, asked.now, { locale: asked.locale })).map((date) => ({
     start: date.start,
@@ -132,7 +132,7 @@ function checkAmounts(answer: string, sources: readonly Message[]): Claim[] {
 }
 
 /** The answer's dates, times and amounts in order, each with the places in `sources` that hold it. */
-export function checkFacts(answer: string, sources: readonly Message[], asked: Asked): Claim[] {
+export function checkFacts(answer: string, sources: readonly Message[], asked: Asking): Claim[] {
   const claims = [
     ...checkDates(answer, sources, asked),
     ...checkTimes(answer, sources),

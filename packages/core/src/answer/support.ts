@@ -4,7 +4,7 @@ import { snippetOf } from '../search/present/snippet';
 import type { Focus } from '../search/search-result';
 import { lineAround } from '../text/lines';
 import type { Answer } from './answers';
-import { checkFacts, type Asked } from './fact-check';
+import { checkFacts, type Asking } from './fact-check';
 import type { Offered } from './offer';
 
 const PASSAGE_LENGTH = 240;
@@ -41,7 +41,7 @@ function passageOf(message: Message, evidence: (Span | null)[][], focus: Focus):
 export function findSupport(
   answer: string,
   sources: readonly Offered[],
-  asked: Asked & { focus: Focus },
+  asked: Asking & { focus: Focus },
 ): Pick<Answer, 'sources' | 'unverified'> {
   const claims = checkFacts(
     answer,

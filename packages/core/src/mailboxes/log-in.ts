@@ -8,19 +8,19 @@ export interface LoginAttempt extends Omit<ImapAccount, 'userName'> {
   signal?: AbortSignal;
 }
 
-export interface Login<Found> {
+export interface Login<Checked> {
   /** Still logged in, and no longer tied to the signal. */
   source: ImapSource;
   loginName: string;
-  found: Found;
+  found: Checked;
 }
 
 /** Logs in and runs `check`. The next name is tried only if the server refuses the login. */
-export async function logIn<Found>(
+export async function logIn<Checked>(
   request: LoginAttempt,
   openSocket: OpenSocket,
-  check: (source: ImapSource) => Promise<Found>,
-): Promise<Login<Found>> {
+  check: (source: ImapSource) => Promise<Checked>,
+): Promise<Login<Checked>> {
   const { names, signal, ...account } = request;
   const [loginName = '', ...otherNames] = names;
   if (signal?.aborted) throw new ImapError('cancelled');

@@ -4,13 +4,13 @@ export interface Highlight extends Span {
   kind: 'term' | 'date';
 }
 
-export interface MarkedText {
+export interface TextWithMarks {
   text: string;
   /** In order, and never overlapping. */
   highlights: Highlight[];
 }
 
-export interface Snippet extends MarkedText {
+export interface Snippet extends TextWithMarks {
   /** The facts that it was chosen for, in order and apart. */
   facts: Span[];
 }
@@ -53,7 +53,7 @@ export interface SearchRequest {
 /** The highlighted parts of a result row, made only for rows on screen. */
 export interface RowPreview {
   id: string;
-  subject: MarkedText;
+  subject: TextWithMarks;
   snippet: Snippet;
 }
 

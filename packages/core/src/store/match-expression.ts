@@ -13,7 +13,7 @@ import { stopWordsOfName, tokenize, withoutPublicSuffix } from '../text/tokenize
 
 // FTS5 query text. Only the tokenizer's terms get in, each quoted, so no input is ever syntax.
 
-export function isLoneCharacter(token: string): boolean {
+function isLoneCharacter(token: string): boolean {
   return hasUnspaced(token) && Array.from(token).length === 1;
 }
 

@@ -19,7 +19,7 @@ import { messageId, placeOf, shownIdOf } from './message-id';
 import type { Sql } from './store';
 
 export const LAST_SERIAL = `coalesce((SELECT seq FROM sqlite_sequence WHERE name = 'mail'), 0)`;
-export const MESSAGE_COUNT = '(SELECT mail_total FROM upkeep)';
+const MESSAGE_COUNT = '(SELECT mail_total FROM upkeep)';
 
 const HEAD_COLUMNS = `mail.serial, mail.message_id_header AS messageIdHeader, mail.subject,
   mail.sender_name AS name, coalesce(mail.sender_spelling, mail.sender_address) AS address,
@@ -56,7 +56,7 @@ const SUMMARY_COLUMNS = `${HEAD_COLUMNS}, ${shownIdOf('mail.serial')} AS id,
   ${shownIdOf('mail.changed_by')} AS changerId,
   (SELECT message_id_header FROM mail AS later WHERE later.serial = mail.changed_by) AS changerHeader`;
 
-export interface SummaryRow extends HeadRow {
+interface SummaryRow extends HeadRow {
   id: string;
   isSample: number;
   promotion: number;
@@ -66,7 +66,7 @@ export interface SummaryRow extends HeadRow {
   changerHeader: string | null;
 }
 
-export function toSummary(row: SummaryRow): MessageSummary {
+function toSummary(row: SummaryRow): MessageSummary {
   const { id, serial, story, sentTo, changerId } = row;
   return {
     id,

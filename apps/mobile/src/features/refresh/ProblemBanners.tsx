@@ -8,13 +8,7 @@ import { Text } from '@/components/Text';
 import { withServerWords } from '@/shared/server-words';
 import { useMailboxes } from '@/shared/use-mailboxes';
 import { useImportState } from '@/store/import-state';
-import {
-  isStorageFull,
-  mailboxTroubles,
-  outageOf,
-  type MailboxTrouble,
-  type Outage,
-} from './problems';
+import { lacksRoom, mailboxTroubles, outageOf, type MailboxTrouble, type Outage } from './problems';
 
 const OUTAGE = 'outage';
 
@@ -30,7 +24,7 @@ export function ProblemBanners(): ReactElement {
   const outage = outageOf(mailboxes);
   return (
     <>
-      {mailboxes.some(({ problems }) => problems.some(isStorageFull)) && (
+      {mailboxes.some(({ problems }) => problems.some(lacksRoom)) && (
         <Banner
           tone="danger"
           icon={HardDrive}

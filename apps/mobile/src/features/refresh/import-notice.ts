@@ -1,7 +1,7 @@
 import { isUnreachable, type ImportReport } from '@mailsearch/core';
 import type { TFunction } from 'i18next';
 import type { Notice } from '@/shared/notify';
-import { isStorageFull } from './problems';
+import { lacksRoom } from './problems';
 
 interface Circumstances {
   hasSampleMail: boolean;
@@ -48,7 +48,7 @@ export function importNotice(
   const savedSoFar = t('refresh.saved', { count: saved });
   if (stopped && stoppedByOwner)
     return { tone: 'info', title: t('refresh.stopped'), description: savedSoFar };
-  if (problems.some(isStorageFull)) {
+  if (problems.some(lacksRoom)) {
     return { tone: 'error', title: t('refresh.storageFull'), description: savedSoFar };
   }
   // Deleting or editing a mailbox stops its import too, and has a toast of its own.

@@ -21,7 +21,7 @@ const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 300_000;
 const LONGEST_RETRY_WITHOUT_NETWORK_MS = 10_000;
 
-export const isStorageFull = ({ code }: ImportProblem): boolean => code === 'storageFull';
+export const lacksRoom = ({ code }: ImportProblem): boolean => code === 'storageFull';
 
 export interface MailboxTrouble {
   mailboxId: string;
@@ -35,7 +35,7 @@ export interface MailboxTrouble {
 /** One banner a mailbox. A full disk and an outage are not one mailbox's: each has its own banner. */
 export function mailboxTroubles(mailboxes: readonly MailboxOverview[]): MailboxTrouble[] {
   return mailboxes.flatMap(({ id, email, problems: all }) => {
-    const problems = all.filter((problem) => !isStorageFull(problem) && !isUnreachable(problem));
+    const problems = all.filter((problem) => !lacksRoom(problem) && !isUnreachable(problem));
     if (problems.length === 0) return [];
     const isLockedOut = problems.some(needsPassword);
     const editable = isLockedOut || problems.some(({ code }) => FIXED_BY_EDITING.includes(code));

@@ -13,15 +13,15 @@ import { spacing } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import { NO_CHOICES } from '@/store/choices';
 import { choose, override, showUpTo, useQueryRun } from '@/store/query-run';
-import type { Found } from './list-queries';
+import type { ShownSearch } from './list-queries';
 
 // What the list says about its results, among its rows.
 
 interface NoteProps {
-  search: Found;
+  search: ShownSearch;
 }
 
-function useRangeLabel({ range }: Found): string {
+function useRangeLabel({ range }: ShownSearch): string {
   const labels = useDateLabels();
   return range ? labels.range(range) : '';
 }

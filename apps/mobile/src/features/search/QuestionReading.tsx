@@ -14,10 +14,10 @@ import { Text } from '@/components/Text';
 import { size } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import { override, rewriteQuestion } from '@/store/query-run';
-import type { Found } from './list-queries';
+import type { ShownSearch } from './list-queries';
 
 /** How much the question found, and chips that show how it was read. A tap takes a reading back. */
-export function QuestionReading({ search }: { search: Found }): ReactElement {
+export function QuestionReading({ search }: { search: ShownSearch }): ReactElement {
   const { t } = useTranslation();
   const labels = useDateLabels();
   const { text, count, sender, corrections, filters, request } = search;

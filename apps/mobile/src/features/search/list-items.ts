@@ -5,7 +5,7 @@ import {
   type MessageSummary,
   type SearchRequest,
 } from '@mailsearch/core';
-import type { Found } from './list-queries';
+import type { ShownSearch } from './list-queries';
 import { scheduleItems, type ScheduleItem } from './schedule-items';
 import type { Listing, Placeholder } from './use-listing';
 
@@ -22,7 +22,7 @@ export type ListItem = { key: string } & (
   | { type: 'placeholder'; kind: Placeholder }
   | { type: 'unreadableDate'; typed: string }
   | { type: 'title'; text: 'search.newest' | 'search.matchingMail' }
-  | { type: 'answer' | 'noMatch' | 'outOfRange' | 'rangeOnly' | 'more'; search: Found }
+  | { type: 'answer' | 'noMatch' | 'outOfRange' | 'rangeOnly' | 'more'; search: ShownSearch }
   | ScheduleItem
   | ({ type: 'row'; message: MessageSummary } & RowPlace)
   | { type: 'fold'; fold: Fold; open: boolean }
@@ -75,7 +75,7 @@ function contentOf(listing: Listing, shown: Shown): ListItem[] {
   ];
 }
 
-function foundItems(search: Found, list: string, { starred, unfolded }: Shown): ListItem[] {
+function foundItems(search: ShownSearch, list: string, { starred, unfolded }: Shown): ListItem[] {
   const { kind, results, schedule, text, request } = search;
   if (results.length + schedule.length === 0) return [{ key: 'noMatch', type: 'noMatch', search }];
   const only = (

@@ -16,7 +16,7 @@ import { foldsOf } from './list-items';
 import { loadFirstPreviews } from './previews';
 
 /** A result with the request that it answers, since it stays on screen while the next is made. */
-export interface Found extends SearchResult {
+export interface ShownSearch extends SearchResult {
   request: SearchRequest;
 }
 
@@ -28,7 +28,7 @@ export function searchQuery(
   archive: Archive,
   asked: Asked = useQueryRun.getState(),
   today: Day = dayOf(new Date()),
-): FetchQueryOptions<Found | null> {
+): FetchQueryOptions<ShownSearch | null> {
   const request = requestOf(asked, today);
   return {
     queryKey: [...queryKeys.search, request, today],

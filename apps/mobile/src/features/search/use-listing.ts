@@ -8,7 +8,7 @@ import { useNoticeable } from '@/shared/use-noticeable';
 import { useToday } from '@/shared/use-now';
 import { useImportState } from '@/store/import-state';
 import { useQueryRun } from '@/store/query-run';
-import { holdingsQuery, searchQuery, type Found } from './list-queries';
+import { holdingsQuery, searchQuery, type ShownSearch } from './list-queries';
 
 /** Swapping rows for shimmer and back costs more than most searches, so it waits longer than a blank list does. */
 const OLD_ROWS_MS = 1000;
@@ -20,7 +20,7 @@ export type Listing =
   | { kind: Placeholder }
   | { kind: 'unreadableDate'; typed: string }
   | { kind: 'idle'; overview: Overview }
-  | { kind: 'found'; search: Found };
+  | { kind: 'found'; search: ShownSearch };
 
 export function useListing(): Listing {
   const archive = useArchive();

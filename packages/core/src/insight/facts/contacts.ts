@@ -1,7 +1,7 @@
 import type { Span } from '../../model';
 import { holdsAt, matchAt } from '../../text/sticky';
 
-export interface Found extends Span {
+export interface FoundValue extends Span {
   value: string;
 }
 
@@ -23,8 +23,8 @@ const FEWEST_DIGITS = { labelled: 7, bare: 10 };
 const MOST_DIGITS = 15;
 
 /** In a text in plain form. The value is what would be dialled. */
-export function findPhones(plain: string, limit: number): Found[] {
-  const phones: Found[] = [];
+export function findPhones(plain: string, limit: number): FoundValue[] {
+  const phones: FoundValue[] = [];
   DIGIT_GROUPS.lastIndex = 0;
   for (let match; phones.length < limit && (match = DIGIT_GROUPS.exec(plain));) {
     const skipped = /^\([^)]*$/.test(match[0]) ? 1 : 0;
@@ -51,8 +51,8 @@ const HOST_BEFORE = /(?<=([\w.@/=+-]{0,80}))/y;
 const REST_OF_LINK = /[!#-;=?-Z_a-z~]{1,2000}/y;
 
 /** Written web addresses. The value is one that can be opened. */
-export function findLinks(text: string, plain: string, limit: number): Found[] {
-  const links: Found[] = [];
+export function findLinks(text: string, plain: string, limit: number): FoundValue[] {
+  const links: FoundValue[] = [];
   LINK_SIGN.lastIndex = 0;
   for (
     let sign, tries = 0;

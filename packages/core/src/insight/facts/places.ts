@@ -2,7 +2,7 @@ import type { Span } from '../../model';
 import { hasUnspaced, HAN, KATAKANA } from '../../text/scripts';
 import { matchAt } from '../../text/sticky';
 import type { Passage } from '../passage';
-import type { Found } from './contacts';
+import type { FoundValue } from './contacts';
 
 const WAYS =
   'Street|St|Road|Rd|Avenue|Ave|Lane|Ln|Drive|Dr|Boulevard|Blvd|Way|Court|Ct|Place|Pl|Terrace|Close|Crescent|Square|Parade|Highway|Hwy|Parkway|Pkwy|Circle|Trail|Gardens|Grove|Row|Mews|Hill|Walk|Wharf|Plaza|Broadway|Esplanade';
@@ -42,7 +42,7 @@ function labelledPlaces({ plain, cues }: Passage): Span[] {
 }
 
 /** Postal addresses and labelled venues. In order, and never overlapping. */
-export function findPlaces(passage: Passage, limit: number): Found[] {
+export function findPlaces(passage: Passage, limit: number): FoundValue[] {
   const { text, plain } = passage;
   const spans = labelledPlaces(passage);
   const [pattern, source] = hasUnspaced(plain) ? [BLOCK_NUMBER, plain] : [STREET_ADDRESS, text];
@@ -52,7 +52,7 @@ export function findPlaces(passage: Passage, limit: number): Found[] {
     const start = lead ? source.lastIndexOf(lead, match.index) : match.index;
     spans.push({ start, end: match.index + written.length });
   }
-  const places: Found[] = [];
+  const places: FoundValue[] = [];
   for (const { start, end } of spans.sort((a, b) => a.start - b.start || b.end - a.end)) {
     if (start < (places[places.length - 1]?.end ?? 0)) continue;
     const value = plain

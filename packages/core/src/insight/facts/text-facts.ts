@@ -2,7 +2,7 @@ import type { Span, TextFact } from '../../model';
 import { isWithin, type Passage } from '../passage';
 import { findMoney } from './amounts';
 import { bareCode, findCodes, type CodeUse } from './codes';
-import { findLinks, findPhones, type Found } from './contacts';
+import { findLinks, findPhones, type FoundValue } from './contacts';
 import { findPlaces } from './places';
 
 /** Each fact is a stored row, and a catalogue or an address list can hold thousands. */
@@ -22,7 +22,7 @@ export function findTextFacts(
   const { text, plain } = passage;
   const facts: TextFact[] = [];
   const codes: CodeFact[] = [];
-  const add = (kind: TextFact['kind'], { start, end, value }: Found): TextFact | null => {
+  const add = (kind: TextFact['kind'], { start, end, value }: FoundValue): TextFact | null => {
     if (kind !== 'amount' || facts[0]?.kind === 'link') {
       for (const other of facts) if (other.start < end && start < other.end) return null;
     }
