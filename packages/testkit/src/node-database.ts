@@ -2,12 +2,20 @@ import { rmSync } from 'node:fs';
 import type { Database, SqlValue } from '@mailsearch/core/ports';
 import Sqlite from 'better-sqlite3';
 
+const MAX_KEPT_STATEMENTS = 256;
+/** Longer ones insert many rows, and seldom come again. */
+const MAX_KEPT_LENGTH = 3000;
+
 export function openNodeDatabase(file = ':memory:'): Database {
   let connection = new Sqlite(file);
+  // The phone's adapter keeps its statements too.
+  const kept = new Map<string, Sqlite.Statement<SqlValue[]>>();
   return {
     async query<Row>(sql: string, params: readonly SqlValue[] = []): Promise<Row[]> {
-      const statement = connection.prepare<SqlValue[], Row>(sql);
-      if (statement.reader) return statement.all(...params);
+      const statement = kept.get(sql) ?? connection.prepare<SqlValue[]>(sql);
+      if (kept.size === MAX_KEPT_STATEMENTS) kept.clear();
+      if (sql.length <= MAX_KEPT_LENGTH) kept.set(sql, statement);
+      if (statement.reader) return statement.all(...params) as Row[];
       statement.run(...params);
       return [];
     },
@@ -15,6 +23,7 @@ export function openNodeDatabase(file = ':memory:'): Database {
       connection.exec(script);
     },
     async erase() {
+      kept.clear();
       connection.close();
       if (!connection.memory) {
         for (const suffix of ['', '-wal', '-shm']) rmSync(file + suffix, { force: true });

@@ -1,8 +1,8 @@
 import type { SqlValue } from '@mailsearch/core';
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
-/** Enough for an import's and a search's statements. Each one keeps its last parameters alive. */
-const CAPACITY = 32;
+/** One commit of an import runs over 30 statements. Each one keeps its last parameters alive. */
+const CAPACITY = 64;
 
 export interface StatementCache {
   query<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
