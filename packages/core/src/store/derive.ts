@@ -1,4 +1,5 @@
 import { readInsight, type Insight } from '../insight/read-insight';
+import { warmUpInsight } from '../insight/warm-up';
 import { FACT_KINDS, type DayFact, type MailContent, type Span } from '../model';
 import type { Pace } from '../pacing';
 import type { SqlValue } from '../ports';
@@ -64,6 +65,7 @@ export async function derive(
   pace?: Pace,
   needsTerms = true,
 ): Promise<DerivedMail> {
+  if (pace) await warmUpInsight(pace);
   const insight = readInsight(content, locale);
   await pace?.();
   const terms = needsTerms ? termColumns(content, insight) : null;

@@ -1,6 +1,7 @@
 import { mailContent } from '@mailsearch/testkit/mail-index';
 import { openNodeDatabase } from '@mailsearch/testkit/node-database';
 import { expect, it, vi } from 'vitest';
+import { warmUpInsight } from '../insight/warm-up';
 import { deleteMailbox, saveAccount } from './mailboxes';
 import { placeOf } from './message-id';
 import { readMessages, readNewest, readTotals } from './message-reads';
@@ -103,6 +104,7 @@ it('keeps different mails that share a Message-ID, and repeated mails without on
 });
 
 it('derives nothing for a mail that it holds', async () => {
+  await warmUpInsight(async () => {});
   const { put, prepare } = await open();
   const [first, again] = [vi.fn(), vi.fn()];
   await prepare({ 'a/INBOX/1': RENT }, first);

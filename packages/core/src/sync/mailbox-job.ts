@@ -1,5 +1,6 @@
 import { createImapSource } from '../imap/client';
 import { ImapError, type ImapSource } from '../imap/imap-source';
+import { warmUpInsight } from '../insight/warm-up';
 import { readPassword, type Keychain } from '../keychain';
 import type { Pace } from '../pacing';
 import type { OpenSocket, ServerAddress } from '../ports';
@@ -84,6 +85,8 @@ export class MailboxJob {
   }
 
   private async run(): Promise<void> {
+    // While the connection opens.
+    void warmUpInsight(this.deps.pace);
     for (let handledBefore = -1; ;) {
       await this.runRound();
       // One monstrous message must not hold up the rest, which a new connection takes first.
