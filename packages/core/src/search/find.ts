@@ -1,6 +1,7 @@
 import { dayOf } from '../dates/days';
 import type { Day } from '../model';
 import { createCatalogueReader, type Catalogue } from '../store/catalogue';
+import { membersOf, sizeOf } from '../store/mail-set';
 import { readSummaries } from '../store/message-reads';
 import type { Store } from '../store/store';
 import { hasUnspaced } from '../text/scripts';
@@ -8,6 +9,7 @@ import { focusOn } from './question/focus-on';
 import { readQuestion, type Question } from './question/question';
 import { resolveQuestion } from './question/resolve';
 import { bestFirst, topBy } from './rank/order';
+import { isHeldByAny } from './rank/profile';
 import { scoreMail, type Scores } from './rank/score';
 import { weighWords, type WeighedWord } from './rank/weigh';
 import { createIndexReader, type IndexReader } from './retrieve/index-reader';
@@ -31,7 +33,7 @@ function focusOf(question: Question, words: readonly WeighedWord[], listed: numb
   const ideas = new Map<string, number>();
   for (const [idea, { wordings }] of words.filter((word) => !word.hint).entries()) {
     const held = wordings
-      .filter(({ kind, profile }) => kind === 'typed' || holdsAny(profile.serials, listed))
+      .filter(({ kind, profile }) => kind === 'typed' || isHeldByAny(profile, listed))
       .sort((a, b) => b.worth - a.worth)
       .slice(0, MAX_MARKED_WORDINGS);
     for (const { terms, worth } of held) {
@@ -52,11 +54,6 @@ function focusOf(question: Question, words: readonly WeighedWord[], listed: numb
     range: question.rangeMeans === 'mention' ? question.range : null,
     asksFor: question.asksFor,
   };
-}
-
-function holdsAny(serials: Int32Array, listed: readonly number[]): boolean {
-  const wanted = new Set(listed);
-  return serials.some(Set.prototype.has, wanted);
 }
 
 /** The likeliest correction of each word, if it found something. */
@@ -84,7 +81,7 @@ function listOf(
     topBy(serials, order === 'newest' ? catalogue.arrival : scores.score, catalogue, room);
   const withWords =
     order === 'newest'
-      ? byOrder([...byOrder(scores.matching, limit), ...scores.changes], limit)
+      ? byOrder([...byOrder(membersOf(scores.matching), limit), ...scores.changes], limit)
       : bestFirst(scores, question, catalogue, today, limit);
   return { withWords, rangeOnly: byOrder(scores.rangeOnly, limit - withWords.length) };
 }
@@ -120,7 +117,7 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
       corrections: correctionsOf(words),
       focus: focusOf(question, words, withWords),
       filters,
-      count: matching.length + changes.length + scores.rangeOnly.length,
+      count: sizeOf(matching) + changes.length + scores.rangeOnly.length,
       results: await readSummaries(store, [...withWords, ...rangeOnly]),
       rangeOnly: rangeOnly.length,
       nothingInRange:

@@ -1,25 +1,25 @@
 import { createPacer } from '../pacing';
 import { createQueue } from '../queue';
 import { DERIVED_VERSIONS } from './derive';
+import { addTo, setOf, sizeOf, without, type MailSet } from './mail-set';
 import type { Store } from './store';
 
 export const TRAIT = {
   present: 1,
-  /** Only the old generation of the index knows it. */
-  hasOldTerms: 2,
-  promotion: 4,
-  own: 8,
-  discarded: 16,
-  hasFiles: 32,
+  promotion: 2,
+  own: 4,
+  discarded: 8,
+  hasFiles: 16,
 } as const;
 /** The bits from here on are a mail's `fact_kinds`. */
-export const FACT_KINDS_SHIFT = 6;
+export const FACT_KINDS_SHIFT = 5;
 
 /** What ranking needs to know of every mail, in arrays by serial. */
 export interface Catalogue {
   count: number;
   oldCount: number;
   promotionCount: number;
+  sets: Record<SetName, MailSet>;
   /** Bits of `TRAIT`; 0 for no mail. */
   traits: Int32Array;
   /** Seconds since 1970. */
@@ -35,11 +35,24 @@ export interface Catalogue {
 /** Read in one go, about this many hold the thread for 15 ms. */
 const PAGE = 10_000;
 
+const IS_HERE = 'mail.serial IS NOT NULL AND mail.serial NOT IN leaving';
+
+const SETS = {
+  all: 'true',
+  /** Only the old generation of the index knows it. */
+  old: `terms_version != ${DERIVED_VERSIONS.terms}`,
+  promotions: 'promotion',
+  sent: 'is_own',
+  changed: 'changed_by',
+  withFiles: `attachment_names != '[]'`,
+} as const;
+type SetName = keyof typeof SETS;
+const SET_NAMES = Object.keys(SETS) as SetName[];
+
 const COLUMNS = {
-  traits: `iif(mail.serial IS NULL OR mail.serial IN leaving, 0, ${TRAIT.present}
-    + ${TRAIT.hasOldTerms} * (terms_version != ${DERIVED_VERSIONS.terms}) + ${TRAIT.promotion} * promotion
-    + ${TRAIT.own} * is_own + ${TRAIT.discarded} * is_discarded
-    + ${TRAIT.hasFiles} * (attachment_names != '[]') + (fact_kinds << ${FACT_KINDS_SHIFT}))`,
+  traits: `iif(${IS_HERE}, ${TRAIT.present} + ${TRAIT.promotion} * promotion + ${TRAIT.own} * is_own
+    + ${TRAIT.discarded} * is_discarded + ${TRAIT.hasFiles} * (${SETS.withFiles})
+    + (fact_kinds << ${FACT_KINDS_SHIFT}), 0)`,
   arrival: 'max(received_at / 1000, 0)',
   textLength: 'text_length',
   story: 'coalesce(story, mail.serial)',
@@ -48,7 +61,12 @@ const COLUMNS = {
 } as const;
 type Column = keyof typeof COLUMNS;
 const NAMES = Object.keys(COLUMNS) as Column[];
-const LISTS = NAMES.map((name) => `json_group_array(${COLUMNS[name]}) AS ${name}`).join();
+const LISTS = [
+  ...NAMES.map((name) => `json_group_array(${COLUMNS[name]}) AS ${name}`),
+  ...SET_NAMES.map(
+    (name) => `json_group_array(wanted) FILTER (WHERE ${SETS[name]} AND ${IS_HERE}) AS "${name}"`,
+  ),
+].join();
 
 function watch(table: string, event: 'INSERT' | 'UPDATE'): string {
   return `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_${event} AFTER ${event} ON main.${table} BEGIN
@@ -62,14 +80,16 @@ const WATCH_MAIL = `
   CREATE TEMP TABLE IF NOT EXISTS touched (revision INTEGER PRIMARY KEY, serial INTEGER UNIQUE);
   ${watch('mail', 'INSERT')} ${watch('mail', 'UPDATE')} ${watch('leaving', 'INSERT')}`;
 
-type Page = Record<Column | 'serials', string> & { last: number | null };
+type Page = Record<Column | SetName | 'serials', string> & { last: number | null };
 
 function emptyCatalogue(size: number): Catalogue {
   const column = (): Int32Array => new Int32Array(size);
+  const sets = Object.fromEntries(SET_NAMES.map((name) => [name, setOf([], size)]));
   return {
     count: 0,
     oldCount: 0,
     promotionCount: 0,
+    sets: sets as Catalogue['sets'],
     traits: column(),
     arrival: new Uint32Array(size),
     textLength: column(),
@@ -81,24 +101,28 @@ function emptyCatalogue(size: number): Catalogue {
 
 /** A copy, since a search that is under way still holds the catalogue before. */
 function withPage(before: Catalogue, page: Page): Catalogue {
-  const serials = JSON.parse(page.serials) as number[];
-  const after = emptyCatalogue(Math.max(before.traits.length, Math.max(...serials) + 1));
+  const listOf = (json: string): number[] => JSON.parse(json) as number[];
+  const serials = listOf(page.serials);
+  const size = Math.max(before.traits.length, Math.max(...serials) + 1);
+  const after = emptyCatalogue(size);
   for (const name of NAMES) {
     const column = after[name];
-    const values = JSON.parse(page[name]) as number[];
+    const values = listOf(page[name]);
     column.set(before[name]);
-    for (let index = 0; index < serials.length; index++) column[serials[index]!] = values[index]!;
+    for (let at = 0, { length } = serials; at < length; at++) column[serials[at]!] = values[at]!;
   }
-  let { count, oldCount, promotionCount } = before;
-  const { present, hasOldTerms, promotion } = TRAIT;
-  for (let index = 0; index < serials.length; index++) {
-    const was = before.traits[serials[index]!] ?? 0;
-    const is = after.traits[serials[index]!]!;
-    count += (is & present) - (was & present);
-    oldCount += ((is & hasOldTerms) - (was & hasOldTerms)) / hasOldTerms;
-    promotionCount += ((is & promotion) - (was & promotion)) / promotion;
+  const { sets } = after;
+  const read = setOf(serials, size);
+  for (const name of SET_NAMES) {
+    sets[name].set(before.sets[name]);
+    sets[name] = addTo(without(sets[name], read), listOf(page[name]));
   }
-  return { ...after, count, oldCount, promotionCount };
+  return {
+    ...after,
+    count: sizeOf(sets.all),
+    oldCount: sizeOf(sets.old),
+    promotionCount: sizeOf(sets.promotions),
+  };
 }
 
 /**

@@ -1,4 +1,5 @@
 import { TRAIT, type Catalogue } from '../../store/catalogue';
+import type { Bound } from './batches';
 import { FULL_COVERAGE, type TextScores } from './text-score';
 
 export interface Scorer {
@@ -18,7 +19,7 @@ const MAX_SUM = 2 ** 31 - 1;
  * the best `limit`. A changed mail is always scored, since it brings its change to the list.
  */
 export function scoreContenders(
-  { matching, sum, coverage }: TextScores,
+  { matching, sum, coverage, visit }: TextScores,
   { traits, changedBy }: Catalogue,
   scorer: Scorer,
   limit: number,
@@ -43,19 +44,26 @@ export function scoreContenders(
     }
   }
 
-  for (let index = 0, { length } = matching; index < length; index++) {
-    const serial = matching[index]!;
-    const band = coverage[serial]! >> shift;
-    if (changedBy[serial] === 0) {
-      if (sum[serial]! < needed[band]!) continue;
-      if (traits[serial]! & promotion) {
-        if (sum[serial]! < neededOfPromotion[band]!) continue;
-        forPromotion = scorer.promotionFactor();
+  function take(serials: readonly number[]): void {
+    for (let index = 0, { length } = serials; index < length; index++) {
+      const serial = serials[index]!;
+      const band = coverage[serial]! >> shift;
+      if (changedBy[serial] === 0) {
+        if (sum[serial]! < needed[band]!) continue;
+        if (traits[serial]! & promotion) {
+          if (sum[serial]! < neededOfPromotion[band]!) continue;
+          forPromotion = scorer.promotionFactor();
+        }
       }
+      contenders.push(serial);
+      const score = scorer.score(serial);
+      if (score > floor && best.push(score) >= 2 * limit) raiseFloor();
     }
-    contenders.push(serial);
-    const score = scorer.score(serial);
-    if (score > floor && best.push(score) >= 2 * limit) raiseFloor();
+    if (best.length >= limit) raiseFloor();
   }
+
+  const couldReach = (bound: Bound): boolean =>
+    bound.sum >= needed[Math.min(bound.coverage >> shift, BANDS - 1)]!;
+  visit(matching, couldReach, take);
   return contenders;
 }

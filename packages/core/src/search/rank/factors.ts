@@ -1,9 +1,10 @@
 import { addDays } from '../../dates/days';
 import { FACT_KINDS } from '../../model';
 import { FACT_KINDS_SHIFT, TRAIT, type Catalogue } from '../../store/catalogue';
+import { has, setOf, without } from '../../store/mail-set';
 import type { Question } from '../question/question';
 import type { QuestionStyle } from '../question/word';
-import { secondsOf, setOf } from '../retrieve/conditions';
+import { secondsOf } from '../retrieve/conditions';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
 import type { TextScores } from './text-score';
@@ -49,7 +50,7 @@ export function rangeFit(
   const { fit } = WEIGHTS;
   // The last day of a sale is not the day of "my flight next week".
   const ignored = style && !wantsOffer ? TRAIT.promotion : 0;
-  const namesDay = setOf(namingDay, catalogue);
+  const namesDay = setOf(namingDay, traits.length);
   const [start, end] = [secondsOf(range.from), secondsOf(addDays(range.to, 1))];
   // "The invoice last month" may name no day of last month at all.
   const arrived = looksBack || namingPeriod ? fit.arrived : 0;
@@ -57,15 +58,15 @@ export function rangeFit(
     top: fit.namesDay + arrived + (namingPeriod ? fit.periodInSubject + fit.periodInText : 0),
     of(serial) {
       const time = arrival[serial]!;
-      let sum = namesDay[serial] && !(traits[serial]! & ignored) ? fit.namesDay : 0;
+      let sum = has(namesDay, serial) && !(traits[serial]! & ignored) ? fit.namesDay : 0;
       if (time >= start && time < end) sum += arrived;
       if (
         namingPeriod &&
         time >= start - PERIOD_REACH_SECONDS &&
         time < end + PERIOD_REACH_SECONDS
       ) {
-        if (namingPeriod.inSubject[serial]) sum += fit.periodInSubject;
-        if (namingPeriod.inText[serial]) sum += fit.periodInText;
+        if (has(namingPeriod.inSubject, serial)) sum += fit.periodInSubject;
+        if (has(namingPeriod.inText, serial)) sum += fit.periodInText;
       }
       return sum;
     },
@@ -76,21 +77,33 @@ export function rangeFit(
  * A question that singles out one advert may well mean it. One that dozens match alike is in
  * everyday words, and means the owner's own affairs. So does one that other mail answers as well.
  */
-export function promotionFactor({ matching, coverage }: TextScores, { traits }: Catalogue): number {
-  const { promotion } = TRAIT;
+export function promotionFactor(
+  { matching, coverage, visit }: TextScores,
+  { sets }: Catalogue,
+): number {
+  const { alone, rivalled, rivalCoverage } = WEIGHTS.promotion;
   let best = 0;
   let alike = 1;
-  let bestOther = 0;
-  for (let index = 0, { length } = matching; index < length; index++) {
-    const serial = matching[index]!;
-    const covered = coverage[serial]!;
-    if (!(traits[serial]! & promotion)) {
-      if (covered > bestOther) bestOther = covered;
-    } else if (covered >= best) {
-      alike = covered === best ? alike + 1 : 1;
-      best = covered;
-    }
-  }
-  const { alone, rivalled, rivalCoverage } = WEIGHTS.promotion;
-  return Math.min(alone / alike, bestOther >= best * rivalCoverage ? rivalled : 1);
+  visit(
+    sets.promotions,
+    (bound) => bound.coverage >= best,
+    (serials) => {
+      for (let index = 0, { length } = serials; index < length; index++) {
+        const covered = coverage[serials[index]!]!;
+        if (covered < best) continue;
+        alike = covered === best ? alike + 1 : 1;
+        best = covered;
+      }
+    },
+  );
+  if (alone / alike <= rivalled) return alone / alike;
+
+  const needed = best * rivalCoverage;
+  let hasRival = needed === 0;
+  visit(
+    without(matching, sets.promotions),
+    (bound) => !hasRival && bound.coverage >= needed,
+    (serials) => (hasRival ||= serials.some((serial) => coverage[serial]! >= needed)),
+  );
+  return hasRival ? rivalled : alone / alike;
 }

@@ -1,10 +1,20 @@
 import { serialOfDay } from '../../dates/days';
 import type { Day } from '../../model';
 import { TRAIT, type Catalogue } from '../../store/catalogue';
+import {
+  both,
+  either,
+  has,
+  membersOf,
+  onlyIn,
+  setOf,
+  sizeOf,
+  without,
+  type MailSet,
+} from '../../store/mail-set';
 import { hasUnspaced } from '../../text/scripts';
 import type { Question } from '../question/question';
 import { lengthOf, styleOf, type QuestionStyle } from '../question/word';
-import { everyMail, setOf } from '../retrieve/conditions';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
 import { scoreContenders, type Scorer } from './contenders';
@@ -22,7 +32,7 @@ import type { WeighedWord } from './weigh';
 /** The mail that answers a question. The arrays of numbers are by serial. */
 export interface Scores {
   /** All that has any of the words. */
-  matching: Int32Array;
+  matching: MailSet;
   /** Mail that has none of them, and changes one that has. */
   changes: number[];
   /** Those of both that could reach the list. Only they have a score and an aptness. */
@@ -47,28 +57,46 @@ function hasTopic({ people }: Question, words: readonly WeighedWord[]): boolean 
   return words.some((word) => !word.hint && !word.terms.every(isName));
 }
 
+/** Mail that matches, whatever its words. Its sums and coverages are all known. */
+function wholly(
+  matching: MailSet,
+  known: Pick<TextScores, 'sum' | 'unit' | 'coverage'>,
+): TextScores {
+  return { ...known, matching, visit: (mail, _, take) => take(membersOf(both(mail, matching))) };
+}
+
 /** The mail that a question without words lists, each as if it matched in full. */
 function scoresWithoutWords(
   { looksBack, pick, wroteIt }: Question,
   { catalogue, allowed, namingDay, namingPeriod }: Evidence,
   fit: RangeFit | null,
 ): TextScores {
-  const { traits } = catalogue;
-  let matching = allowed ?? (pick || wroteIt ? everyMail(catalogue) : []);
+  const { sets } = catalogue;
+  const size = catalogue.traits.length;
+  let matching = allowed ?? (pick || wroteIt ? sets.all : setOf([], size));
   if (fit) {
-    const near = allowed ?? (looksBack || namingPeriod ? everyMail(catalogue) : namingDay);
-    const { inSubject, inText } = namingPeriod ?? {};
-    matching = near.filter(
-      (serial) => traits[serial] && (fit.of(serial) > 0 || inSubject?.[serial] || inText?.[serial]),
+    const near =
+      allowed ?? (looksBack || namingPeriod ? sets.all : both(setOf(namingDay, size), sets.all));
+    const naming = namingPeriod && either(namingPeriod.inSubject, namingPeriod.inText);
+    matching = setOf(
+      membersOf(near).filter((serial) => fit.of(serial) > 0 || (naming && has(naming, serial))),
+      size,
     );
   }
-  if (wroteIt) matching = matching.filter((serial) => traits[serial]! & TRAIT.own);
-  return {
-    matching: new Int32Array(matching),
-    sum: new Int32Array(traits.length).fill(1),
+  return wholly(wroteIt ? both(sets.sent, matching) : matching, {
+    sum: new Int32Array(size).fill(1),
     unit: 1,
-    coverage: new Int32Array(traits.length).fill(FULL_COVERAGE),
-  };
+    coverage: new Int32Array(size).fill(FULL_COVERAGE),
+  });
+}
+
+/** Makes the sum and coverage of some mail known. */
+function scoreAll(mail: MailSet, text: TextScores): void {
+  text.visit(
+    mail,
+    () => true,
+    () => undefined,
+  );
 }
 
 /** The mail that has the words and meets the conditions. */
@@ -77,12 +105,12 @@ function scoresWithWords(
   { catalogue, allowed }: Evidence,
   words: readonly WeighedWord[],
 ): TextScores {
-  const text = scoreText(words, catalogue.traits.length);
-  if (!allowed) return text;
-  const { sum } = text;
+  const text = scoreText(words, allowed, catalogue);
+  if (!allowed || phrases.length === 0) return text;
   // A quotation matches, whatever its words are worth.
-  if (phrases.length > 0) for (const serial of allowed) sum[serial] ||= 1;
-  return { ...text, matching: new Int32Array(allowed.filter((serial) => sum[serial])) };
+  scoreAll(allowed, text);
+  for (const serial of membersOf(allowed)) text.sum[serial] ||= 1;
+  return wholly(allowed, text);
 }
 
 /** A change repeats few of the words: "Sorry, make that Friday". It is as apt as what it changes. */
@@ -169,11 +197,11 @@ export function scoreMail(
       if (factor === undefined) factors.set(own, (factor = traitFactor(own, question, style)));
       if (style) {
         for (let person = 0; person < people.length; person++) {
-          if (people[person]!.mail[serial]) factor *= namedPerson[people[person]!.role];
+          if (has(people[person]!.mail, serial)) factor *= namedPerson[people[person]!.role];
         }
       } else if (hasWords) {
         // All their mail ties, above any that only talks of them.
-        covered = Number(people.some(({ mail }) => mail[serial]));
+        covered = Number(people.some(({ mail }) => has(mail, serial)));
         value = covered || value * LOWER_TIER;
       }
       const fitted = fit ? fit.of(serial) * covered * covered : 0;
@@ -193,8 +221,7 @@ export function scoreMail(
     : weights.tieInStory.score;
   const contenders = scoreContenders(text, catalogue, scorer, limit, tie);
 
-  const allowedSet = allowed && hasWords && setOf(allowed, catalogue);
-  const isAllowed = (serial: number): boolean => !allowedSet || allowedSet[serial] === 1;
+  const listable = allowed ?? catalogue.sets.all;
   const scores: Scores = {
     matching,
     changes: [],
@@ -207,12 +234,14 @@ export function scoreMail(
   };
   if (looksAhead) {
     const scoreIfMatching = (serial: number): boolean =>
-      sum[serial]! > 0 && scorer.score(serial) > 0;
-    addChanges(scores, question, catalogue, scoreIfMatching, isAllowed);
+      has(matching, serial) && scorer.score(serial) > 0;
+    addChanges(scores, question, catalogue, scoreIfMatching, (serial) => has(listable, serial));
   }
-  scores.rangeOnly = (hasWords && matching.length > 0 ? namingDay : []).filter(
-    (serial) => traits[serial] && sum[serial] === 0 && score[serial] === 0 && isAllowed(serial),
-  );
+  if (hasWords && namingDay.length > 0 && sizeOf(matching) > 0) {
+    scores.rangeOnly = onlyIn(without(listable, matching), namingDay).filter(
+      (serial) => score[serial] === 0,
+    );
+  }
   for (const serial of scores.rangeOnly) {
     const own = traits[serial]!;
     score[serial] =

@@ -1,7 +1,27 @@
+import type { Catalogue } from '../../store/catalogue';
+import {
+  addTo,
+  both,
+  either,
+  membersOf,
+  onlyIn,
+  setOf,
+  without,
+  type MailSet,
+} from '../../store/mail-set';
 import { hasUnspaced } from '../../text/scripts';
 import { WEIGHTS } from '../weights';
-import { STRENGTH_UNIT, WHOLE } from './profile';
-import type { WeighedWord, WeighedWording } from './weigh';
+import { inBatches, type Bound, type Source } from './batches';
+import {
+  entriesAmong,
+  STRENGTH_UNIT,
+  TOP_COMMON_STRENGTH,
+  WHOLE,
+  type Entries,
+  type ListedProfile,
+  type Profile,
+} from './profile';
+import type { WeighedWord } from './weigh';
 
 /** What stands for all of the question in a coverage. */
 export const FULL_COVERAGE = 1 << 16;
@@ -10,38 +30,53 @@ const TOP_WORTH = 1000;
 
 /** How well each mail's text matches, in whole numbers. The arrays are by serial. */
 export interface TextScores {
-  /** The mail that holds any word that is more than a hint, those with the rarest first. */
-  matching: Int32Array;
+  /** The mail that holds any word that is more than a hint, and meets the conditions. */
+  matching: MailSet;
   sum: Int32Array;
   /** What 1 in `sum` is worth. */
   unit: number;
   /** The share of the question's words that it holds, by their importance. */
   coverage: Int32Array;
+  /**
+   * Hands over the matching mail of a set in batches, that with the rarest words first. Only then
+   * are its sum and coverage known. It may leave out mail whose bound does not matter, but never
+   * one that is changed or changes another.
+   */
+  visit(
+    mail: MailSet,
+    matters: (bound: Bound) => boolean,
+    take: (serials: readonly number[]) => void,
+  ): void;
 }
 
-interface Tally extends TextScores {
-  count: number;
+interface Tally {
+  sum: Int32Array;
+  coverage: Int32Array;
+  /** The mail that has a sum, in the order in which it got one. */
+  met: number[];
   /** What the word in hand has given each mail so far. All 0 between two words. */
   gained: Int32Array;
   covered: Int32Array;
 }
 
-function wholeWorth(worth: number, { unit }: TextScores): number {
+/** A wording, with what a strength and a wholeness of 1 give. */
+interface Gain {
+  profile: Profile;
+  worth: number;
+  covers: number;
+}
+
+function wholeWorth(worth: number, unit: number): number {
   return Math.ceil(worth / unit / STRENGTH_UNIT);
 }
 
 /** A word's best wording counts in full, so that repeating one idea in many ways gains little. */
-function addWord({ wordings, hint }: WeighedWord, part: number, tally: Tally): void {
-  const { matching, sum, coverage, gained, covered } = tally;
+function addWord(wordings: readonly [Gain, Entries][], hint: boolean, tally: Tally): void {
+  const { met, sum, coverage, gained, covered } = tally;
   const { furtherWording } = WEIGHTS;
-  let { count } = tally;
-  // The last need not note what it gives, so the longest goes there.
-  const inOrder = [...wordings].sort((a, b) => a.profile.serials.length - b.profile.serials.length);
-  for (const wording of inOrder) {
-    const { serials, strength, wholeness } = wording.profile;
-    const worth = wholeWorth(wording.worth, tally);
-    const covers = Math.floor((part * wording.covers * FULL_COVERAGE) / WHOLE);
-    const isLast = wording === inOrder[inOrder.length - 1];
+  let count = met.length;
+  for (const [index, [{ worth, covers }, { serials, strength, wholeness }]] of wordings.entries()) {
+    const isLast = index === wordings.length - 1;
     for (let at = 0, { length } = serials; at < length; at++) {
       const serial = serials[at]!;
       const gain = worth * strength[at]!;
@@ -49,7 +84,7 @@ function addWord({ wordings, hint }: WeighedWord, part: number, tally: Tally): v
       const soFar = sum[serial]!;
       if (soFar === 0) {
         if (hint) continue;
-        matching[count++] = serial;
+        met[count++] = serial;
         sum[serial] = gain;
         coverage[serial] = cover;
       } else if (gained[serial] === 0) {
@@ -71,14 +106,15 @@ function addWord({ wordings, hint }: WeighedWord, part: number, tally: Tally): v
       covered[serial] = cover;
     }
   }
-  tally.count = count;
-  if (inOrder.length > 1) gained.fill(0);
+  if (wordings.length > 1) gained.fill(0);
 }
 
 interface Placed {
   /** Its place among the question's words. */
   order: number;
-  wording: WeighedWording;
+  worth: number;
+  serials: Int32Array;
+  places: NonNullable<ListedProfile['places']>;
   closeness: typeof WEIGHTS.closeness.spaced;
 }
 
@@ -86,77 +122,150 @@ interface Placed {
 const WORDS_COMPARED = 6;
 
 /** Each word earns once for standing in a sentence with an earlier one, and once for following it. */
-function addCloseness(words: readonly WeighedWord[], scores: TextScores): void {
+function addCloseness(words: readonly WeighedWord[], sum: Int32Array, unit: number): void {
   const placed = words.flatMap(({ typed, wordings: [wording] }, order): Placed[] => {
-    if (!wording?.profile.postings.hasPositions) return [];
-    return [
-      { order, wording, closeness: WEIGHTS.closeness[hasUnspaced(typed) ? 'unspaced' : 'spaced'] },
-    ];
+    if (!wording || 'sets' in wording.profile || !wording.profile.places) return [];
+    const { serials, places } = wording.profile;
+    const closeness = WEIGHTS.closeness[hasUnspaced(typed) ? 'unspaced' : 'spaced'];
+    return [{ order, worth: wording.worth, serials, places, closeness }];
   });
-  const { sum } = scores;
-  const startsOf = placed.slice(0, -1).map(({ wording: { profile } }) => {
+  const startsOf = placed.slice(0, -1).map(({ serials, places: { starts: each } }) => {
     const starts = new Int32Array(sum.length);
-    const { serials, starts: each } = profile;
-    for (let at = 0; at < serials.length; at++) starts[serials[at]!] = each[at]! + 1;
+    for (let at = 0, { length } = serials; at < length; at++) starts[serials[at]!] = each[at]! + 1;
     return starts;
   });
 
-  placed.forEach(({ order, wording, closeness }, index) => {
-    const neighbours = Math.round(closeness.neighbours.share * STRENGTH_UNIT);
-    const sameSentence = Math.round(closeness.sentence.share * STRENGTH_UNIT);
-    const reach = closeness.sentence.gap;
-    const { serials, starts, postings } = wording.profile;
-    const { serials: used, positions } = postings;
-    const near = new Int32Array(serials.length);
-    for (let other = Math.max(0, index - WORDS_COMPARED); other < index; other++) {
-      const earlier = placed[other]!;
-      const { serials: usedBefore, positions: positionsBefore } = earlier.wording.profile.postings;
-      const startsBefore = startsOf[other]!;
-      const worth = wholeWorth(Math.min(wording.worth, earlier.wording.worth), scores);
-      const maxGap = earlier.order === order - 1 ? closeness.neighbours.gap + 1 : 0;
-      for (let at = 0, { length } = serials; at < length; at++) {
-        const serial = serials[at]!;
-        if (startsBefore[serial] === 0) continue;
-        let before = startsBefore[serial]! - 1;
-        let isNear = false;
-        let follows = false;
-        for (let use = starts[at]!; used[use] === serial && usedBefore[before] === serial;) {
-          const distance = positions[use]! - positionsBefore[before]!;
-          if (distance <= reach && -distance <= reach) isNear = true;
-          if (distance > 0 && distance <= maxGap) follows = true;
-          if (distance > 0) before++;
-          else use++;
-        }
-        if (follows) sum[serial]! += neighbours * worth;
-        if (isNear && worth > near[at]!) {
-          sum[serial]! += sameSentence * (worth - near[at]!);
-          near[at] = worth;
+  placed.forEach(
+    ({ order, worth: ownWorth, serials, places: { starts, uses }, closeness }, index) => {
+      const neighbours = Math.round(closeness.neighbours.share * STRENGTH_UNIT);
+      const sameSentence = Math.round(closeness.sentence.share * STRENGTH_UNIT);
+      const reach = closeness.sentence.gap;
+      const { serials: used, positions } = uses;
+      const near = new Int32Array(serials.length);
+      for (let other = Math.max(0, index - WORDS_COMPARED); other < index; other++) {
+        const earlier = placed[other]!;
+        const { serials: usedBefore, positions: positionsBefore } = earlier.places.uses;
+        const startsBefore = startsOf[other]!;
+        const worth = wholeWorth(Math.min(ownWorth, earlier.worth), unit);
+        const maxGap = earlier.order === order - 1 ? closeness.neighbours.gap + 1 : 0;
+        for (let at = 0, { length } = serials; at < length; at++) {
+          const serial = serials[at]!;
+          if (startsBefore[serial] === 0) continue;
+          let before = startsBefore[serial]! - 1;
+          let isNear = false;
+          let follows = false;
+          for (let use = starts[at]!; used[use] === serial && usedBefore[before] === serial;) {
+            const distance = positions[use]! - positionsBefore[before]!;
+            if (distance <= reach && -distance <= reach) isNear = true;
+            if (distance > 0 && distance <= maxGap) follows = true;
+            if (distance > 0) before++;
+            else use++;
+          }
+          if (follows) sum[serial]! += neighbours * worth;
+          if (isNear && worth > near[at]!) {
+            sum[serial]! += sameSentence * (worth - near[at]!);
+            near[at] = worth;
+          }
         }
       }
-    }
-  });
+    },
+  );
 }
 
-/** Scores every mail that holds any of the words. `size` is above the highest serial. */
-export function scoreText(words: readonly WeighedWord[], size: number): TextScores {
-  const column = (): Int32Array => new Int32Array(size);
-  const worths = words.flatMap(({ wordings }) => wordings.map(({ worth }) => worth));
-  const tally: Tally = {
-    matching: column(),
-    count: 0,
-    sum: column(),
-    unit: worths.reduce((a, b) => Math.max(a, b), Number.EPSILON) / TOP_WORTH / STRENGTH_UNIT,
-    coverage: column(),
-    gained: column(),
-    covered: column(),
-  };
+/** For each word its wordings. The last need not note what it gives, so the longest goes there. */
+function gainsOf(words: readonly WeighedWord[], unit: number): { hint: boolean; gains: Gain[] }[] {
   const meant = words.filter((word) => !word.hint);
   const total = meant.reduce((all, { importance }) => all + importance, 0);
-  const rarestFirst = [...meant].sort((a, b) => b.importance - a.importance);
-  for (const word of [...rarestFirst, ...words.filter((each) => each.hint)]) {
-    addWord(word, word.importance / total, tally);
+  const rarestFirst = meant.sort((a, b) => b.importance - a.importance);
+  return [...rarestFirst, ...words.filter((word) => word.hint)].map(
+    ({ hint, wordings, importance }) => ({
+      hint,
+      gains: wordings
+        .map(({ profile, worth, covers }) => ({
+          profile,
+          worth: wholeWorth(worth, unit),
+          covers: Math.floor(((importance / total) * covers * FULL_COVERAGE) / WHOLE),
+        }))
+        .sort((a, b) => a.profile.size - b.profile.size),
+    }),
+  );
+}
+
+function sourceOf({ profile, worth, covers }: Gain): Source[] {
+  if (!('sets' in profile)) return [];
+  const { holders } = profile.sets;
+  return [{ holders, sum: worth * TOP_COMMON_STRENGTH, coverage: covers * WHOLE }];
+}
+
+/**
+ * Scores the mail that has a rare wording or a part in a change at once, and that which has only common
+ * ones when it is visited. A hint is never common.
+ */
+export function scoreText(
+  words: readonly WeighedWord[],
+  allowed: MailSet | null,
+  catalogue: Catalogue,
+): TextScores {
+  const size = catalogue.traits.length;
+  const column = (): Int32Array => new Int32Array(size);
+  const worths = words.flatMap(({ wordings }) => wordings.map(({ worth }) => worth));
+  const unit = worths.reduce((a, b) => Math.max(a, b), Number.EPSILON) / TOP_WORTH / STRENGTH_UNIT;
+  const [sum, coverage] = [column(), column()];
+  const tally: Tally = { sum, coverage, met: [], gained: column(), covered: column() };
+  const byWord = gainsOf(words, unit);
+  const sources = byWord.flatMap(({ gains }) => gains.flatMap(sourceOf));
+
+  function addWords(mail: MailSet, withListed: boolean): void {
+    for (const { hint, gains } of byWord) {
+      const wordings = gains.flatMap((gain): [Gain, Entries][] => {
+        const { profile } = gain;
+        if ('sets' in profile) return [[gain, entriesAmong(mail, profile, catalogue)]];
+        return withListed ? [[gain, profile]] : [];
+      });
+      addWord(wordings, hint, tally);
+    }
   }
-  addCloseness(meant, tally);
-  const { matching, count, sum, unit, coverage } = tally;
-  return { matching: matching.subarray(0, count), sum, unit, coverage };
+
+  function holdingListed(ofHints: boolean): MailSet {
+    return byWord
+      .flatMap(({ hint, gains }) => (hint === ofHints ? gains : []))
+      .reduce(
+        (set, { profile }) => ('sets' in profile ? set : addTo(set, profile.serials)),
+        setOf([], size),
+      );
+  }
+
+  const listed = holdingListed(false);
+  const holding = sources.reduce((set, { holders }) => either(set, holders), listed);
+  const matching = allowed ? both(allowed, holding) : holding;
+  const { sets, changedBy } = catalogue;
+  const changes = membersOf(sets.changed).map((serial) => changedBy[serial]!);
+  const atOnce = both(
+    addTo(either(either(listed, holdingListed(true)), sets.changed), changes),
+    matching,
+  );
+  addWords(atOnce, true);
+  addCloseness(
+    words.filter((word) => !word.hint),
+    sum,
+    unit,
+  );
+  const first = allowed ? onlyIn(allowed, tally.met) : tally.met.slice();
+  const others = without(matching, atOnce);
+  let waiting = others;
+
+  return {
+    matching,
+    sum,
+    unit,
+    coverage,
+    visit(mail, matters, take) {
+      take(onlyIn(mail, first));
+      inBatches(both(mail, others), sources, matters, (batch) => {
+        addWords(both(batch, waiting), false);
+        waiting = without(waiting, batch);
+        take(membersOf(batch));
+      });
+    },
+  };
 }

@@ -21,12 +21,9 @@ export interface WeighedWord extends FoundWord {
 }
 
 /** BM25's inverse document frequency, in the form that stays positive in a tiny mailbox. */
-function rarity({ serials, promotions }: Profile, { count, promotionCount }: Catalogue): number {
+function rarity({ size, promotions }: Profile, { count, promotionCount }: Catalogue): number {
   const discount = 1 - WEIGHTS.promotionInRarity;
-  const [holding, all] = [
-    serials.length - discount * promotions,
-    count - discount * promotionCount,
-  ];
+  const [holding, all] = [size - discount * promotions, count - discount * promotionCount];
   return Math.log(1 + (all - holding + 0.5) / (holding + 0.5));
 }
 
@@ -47,9 +44,9 @@ function measure(
 
 function weighWord(word: FoundWord, catalogue: Catalogue, style: QuestionStyle): WeighedWord {
   const found = word.wordings
-    .filter(({ postings }) => postings.some(({ serials }) => serials.length > 0))
+    .filter(({ postings }) => postings.some((it) => 'holders' in it || it.serials.length > 0))
     .map((wording) => ({ wording, ...measure(wording, catalogue) }))
-    .filter(({ profile }) => profile.serials.length > 0);
+    .filter(({ profile }) => profile.size > 0);
   const typed = found.find(({ wording }) => wording.kind === 'typed');
   const guess = found.find(({ wording }) => wording.standIn)?.wording.standIn;
   // Nothing outweighs the word as typed, however rare it is.

@@ -1,7 +1,8 @@
 import { addDays, startOfDay } from '../../dates/days';
 import type { Day } from '../../model';
 import { createPacer } from '../../pacing';
-import { TRAIT, type Catalogue } from '../../store/catalogue';
+import type { Catalogue } from '../../store/catalogue';
+import { both, membersOf, setOf, without, type MailSet } from '../../store/mail-set';
 import { matchFilter, matchPhrase } from '../../store/match-expression';
 import { FIELDS, readTexts, type Field, type FieldMatch } from '../../store/postings';
 import type { Sql } from '../../store/store';
@@ -11,9 +12,6 @@ import { phrasePattern } from '../question/phrases';
 import type { Question } from '../question/question';
 import type { Filter } from '../search-result';
 import type { IndexReader } from './index-reader';
-
-/** 1 at the serial of each mail in it. */
-export type MailSet = Uint8Array;
 
 type TextFilter = Extract<Filter, { text: string }>;
 
@@ -26,20 +24,19 @@ const FILTER_FIELDS: Record<TextFilter['kind'], readonly Field[]> = {
 };
 const TEXTS_AT_A_TIME = 200;
 
-export function setOf(serials: readonly number[], { traits }: Catalogue): MailSet {
-  const set = new Uint8Array(traits.length);
-  for (let index = 0; index < serials.length; index++) set[serials[index]!] = 1;
-  return set;
-}
-
 export function secondsOf(day: Day): number {
   return startOfDay(day).getTime() / 1000;
 }
 
-export function everyMail({ traits }: Catalogue): number[] {
-  const serials: number[] = [];
-  for (let serial = 0; serial < traits.length; serial++) if (traits[serial]) serials.push(serial);
-  return serials;
+function arrivedFrom(day: Day, { arrival }: Catalogue): MailSet {
+  const start = secondsOf(day);
+  const set = setOf([], arrival.length);
+  for (let serial = 0, block = 0, { length } = set; block < length; block++) {
+    let bits = 0;
+    for (let bit = 1; bit; bit <<= 1) if (arrival[serial++]! >= start) bits |= bit;
+    set[block] = bits;
+  }
+  return set;
 }
 
 /** The question's own filters, and one for a range that says when the mail came. */
@@ -79,7 +76,7 @@ export async function mailMeeting(
   reader: IndexReader,
   catalogue: Catalogue,
   question: Question,
-): Promise<number[] | null> {
+): Promise<MailSet | null> {
   const filters = filtersOf(question);
   const { phrases } = question;
   if (filters.length + phrases.length === 0) return null;
@@ -88,35 +85,24 @@ export async function mailMeeting(
     ...textFilters.map((it) => ({ match: matchFilter(it), fields: FILTER_FIELDS[it.kind] })),
     ...phrases.flatMap(quotationMatch),
   ]);
-  const { traits, arrival } = catalogue;
   for (const [index, { kind, text }] of textFilters.entries()) {
     if (kind === 'word' && text.includes(' '))
       lists[index] = await quoting(sql, [text], [...new Set(lists[index])]);
   }
+  const { sets, traits } = catalogue;
+  const matched = lists.map((list) => setOf(list, traits.length));
 
-  function testOf(filter: Filter): (serial: number) => boolean {
-    if ('text' in filter) {
-      const set = setOf(lists[textFilters.indexOf(filter)]!, catalogue);
-      return (serial) => set[serial] === 1;
-    }
-    if ('day' in filter) {
-      const [start, isAfter] = [secondsOf(filter.day), filter.kind === 'after'];
-      return (serial) => arrival[serial]! >= start === isAfter;
-    }
-    const trait = filter.kind === 'sent' ? TRAIT.own : TRAIT.hasFiles;
-    return (serial) => (traits[serial]! & trait) !== 0;
+  function mailOf(filter: Filter): MailSet {
+    if ('text' in filter) return matched[textFilters.indexOf(filter)]!;
+    if (!('day' in filter)) return filter.kind === 'sent' ? sets.sent : sets.withFiles;
+    const later = arrivedFrom(filter.day, catalogue);
+    return filter.kind === 'after' ? later : without(sets.all, later);
   }
 
-  const [first, ...others] = lists.filter((_, index) => !textFilters[index]?.negated);
-  let serials = first
-    ? [...new Set(first)].filter((serial) => traits[serial])
-    : everyMail(catalogue);
-  for (const set of others.map((list) => setOf(list, catalogue))) {
-    serials = serials.filter((serial) => set[serial]);
-  }
-  for (const filter of filters) {
-    const meets = testOf(filter);
-    serials = serials.filter(filter.negated ? (serial) => !meets(serial) : meets);
-  }
-  return phrases.length > 0 ? quoting(sql, phrases, serials) : serials;
+  const meeting = filters.reduce(
+    (left, filter) => (filter.negated ? without : both)(left, mailOf(filter)),
+    matched.slice(textFilters.length).reduce(both, sets.all),
+  );
+  if (phrases.length === 0) return meeting;
+  return setOf(await quoting(sql, phrases, membersOf(meeting)), traits.length);
 }

@@ -1,4 +1,14 @@
-import { TRAIT, type Catalogue } from '../../store/catalogue';
+import type { Catalogue } from '../../store/catalogue';
+import {
+  addTo,
+  both,
+  either,
+  has,
+  onlyIn,
+  setOf,
+  without,
+  type MailSet,
+} from '../../store/mail-set';
 import {
   FIELD_SHIFT,
   FIELDS,
@@ -12,12 +22,17 @@ import {
 import type { Sql } from '../../store/store';
 
 /** The uses of an expression, as in `Uses`. */
-export interface Postings {
+export interface UseList {
   serials: Int32Array;
   positions: Int32Array;
   /** If not, its entries stand in no order, and may say no more than the field. */
   hasPositions: boolean;
 }
+
+/** The mail that has a common expression, and in which of the `FIELD_GROUPS` that count. */
+export type FieldSets = Record<'holders' | 'subject' | 'sender' | 'text', MailSet>;
+
+export type Postings = UseList | FieldSets;
 
 /** An FTS5 expression. One that is optional is left out where it is common. */
 export interface Lookup {
@@ -44,29 +59,75 @@ export const FIELD_GROUPS: readonly (readonly Field[])[] = [
 
 /** About 15 MB of lists, with what ranking derives from them. */
 const MAX_REMEMBERED_ENTRIES = 1_000_000;
-const NOWHERE = joinLists([]);
 const GROUP_POSITIONS = FIELD_GROUPS.map(([field]) => FIELDS.indexOf(field!) << FIELD_SHIFT);
+const GROUP_OF_FIELD = FIELDS.map((it) => FIELD_GROUPS.findIndex((group) => group.includes(it)));
 
-export function postingsOf({ serials, positions }: Uses, hasPositions: boolean): Postings {
+/** What one generation of the index says: each use, or the mail for each of the `FIELD_GROUPS`. */
+type Reading = (Uses & { hasPositions: boolean }) | { isCommon: boolean; lists: number[][] };
+
+const NOWHERE: Reading = { serials: [], positions: [], hasPositions: false };
+const isCommon = (reading: Reading): boolean => 'lists' in reading && reading.isCommon;
+
+export function postingsOf({ serials, positions }: Uses, hasPositions: boolean): UseList {
   return { serials: new Int32Array(serials), positions: new Int32Array(positions), hasPositions };
 }
 
-function joinLists(lists: readonly number[][]): Postings {
-  const length = lists.reduce((sum, list) => sum + list.length, 0);
-  const [serials, positions] = [new Int32Array(length), new Int32Array(length)];
+function asUseList(reading: Reading): UseList {
+  if (!('lists' in reading)) return postingsOf(reading, reading.hasPositions);
+  const serials = new Int32Array(([] as number[]).concat(...reading.lists));
+  const positions = new Int32Array(serials.length);
   let start = 0;
-  lists.forEach((list, group) => {
-    serials.set(list, start);
-    positions.fill(GROUP_POSITIONS[group]!, start, (start += list.length));
-  });
+  reading.lists.forEach(({ length }, group) =>
+    positions.fill(GROUP_POSITIONS[group]!, start, (start += length)),
+  );
   return { serials, positions, hasPositions: false };
 }
 
-async function readPostings(
+function listsOf(reading: Reading): number[][] {
+  if ('lists' in reading) return reading.lists;
+  const { serials, positions } = reading;
+  return FIELD_GROUPS.map((_, group) =>
+    serials.filter((__, at) => GROUP_OF_FIELD[positions[at]! >> FIELD_SHIFT] === group),
+  );
+}
+
+function asFieldSets(lists: readonly number[][], { traits, sets }: Catalogue): FieldSets {
+  const [inSubject = [], inSender = [], inText = [], inFooter = []] = lists;
+  const subject = setOf(inSubject, traits.length);
+  const sender = setOf(inSender, traits.length);
+  const text = setOf(inText, traits.length);
+  const holders = addTo(either(either(text, subject), sender), inFooter);
+  return { holders: both(holders, sets.all), subject, sender, text };
+}
+
+/** What each generation says of the mail that it is for. */
+function joined(current: Reading, old: Reading, catalogue: Catalogue): Postings {
+  const { all, old: oldMail } = catalogue.sets;
+  if (isCommon(current) || isCommon(old)) {
+    const [newMail, oldLists] = [without(all, oldMail), listsOf(old)];
+    const lists = listsOf(current).map((list, group) =>
+      onlyIn(newMail, list).concat(onlyIn(oldMail, oldLists[group]!)),
+    );
+    return asFieldSets(lists, catalogue);
+  }
+  const uses: Uses = { serials: [], positions: [] };
+  let hasPositions = true;
+  [current, old].map(asUseList).forEach((each, generation) => {
+    each.serials.forEach((serial, at) => {
+      if (has(oldMail, serial) === (generation === 0)) return;
+      uses.serials.push(serial);
+      uses.positions.push(each.positions[at]!);
+      hasPositions &&= each.hasPositions;
+    });
+  });
+  return postingsOf(uses, hasPositions);
+}
+
+async function read(
   sql: Sql,
   generation: Generation,
   lookups: readonly Lookup[],
-): Promise<Postings[]> {
+): Promise<Reading[]> {
   const matches = lookups.map(({ match }) => match);
   const found = await readUses(sql, generation, matches, COMMON_MAILS);
   const listed = lookups.filter(({ optional }, index) => {
@@ -80,46 +141,49 @@ async function readPostings(
   );
   return lookups.map((lookup, index) => {
     const uses = found[index]!;
-    if (typeof uses !== 'number') return postingsOf(uses, !lookup.match.endsWith('*'));
+    if (typeof uses !== 'number') {
+      const { serials, positions } = uses;
+      return { serials, positions, hasPositions: !lookup.match.endsWith('*') };
+    }
     const first = listed.indexOf(lookup) * FIELD_GROUPS.length;
-    return first < 0 ? NOWHERE : joinLists(lists.slice(first, first + FIELD_GROUPS.length));
+    if (first < 0) return NOWHERE;
+    return {
+      isCommon: uses >= COMMON_MAILS,
+      lists: lists.slice(first, first + FIELD_GROUPS.length),
+    };
   });
 }
 
+/** A block of the four sets takes as much memory as an entry of a list. */
+const entriesIn = (postings: Postings): number =>
+  ('holders' in postings ? postings.holders : postings.serials).length + 1;
+
 /** Each keystroke asks for the same terms again, so what was read is kept while the mail stays. */
-export function createIndexReader(sql: Sql, { traits, oldCount }: Catalogue): IndexReader {
+export function createIndexReader(sql: Sql, catalogue: Catalogue): IndexReader {
+  const { oldCount, sets } = catalogue;
   const remembered = new Map<string, Postings>();
   let entries = 0;
   const keyOf = ({ match, optional }: Lookup): string => (optional ? `?${match}` : match);
-  const isOld = (serial: number): boolean => (traits[serial]! & TRAIT.hasOldTerms) !== 0;
 
   async function readBoth(lookups: readonly Lookup[]): Promise<Postings[]> {
-    const current = await readPostings(sql, 'current', lookups);
-    if (oldCount === 0) return current;
-    const old = await readPostings(sql, 'old', lookups);
-    return current.map((postings, index) => {
-      const both: Uses = { serials: [], positions: [] };
-      let hasPositions = true;
-      for (const each of [postings, old[index]!]) {
-        each.serials.forEach((serial, at) => {
-          if (isOld(serial) === (each === postings)) return;
-          both.serials.push(serial);
-          both.positions.push(each.positions[at]!);
-          hasPositions &&= each.hasPositions;
-        });
-      }
-      return postingsOf(both, hasPositions);
-    });
+    const current = await read(sql, 'current', lookups);
+    if (oldCount === 0) {
+      return current.map((it) =>
+        isCommon(it) ? asFieldSets(listsOf(it), catalogue) : asUseList(it),
+      );
+    }
+    const old = await read(sql, 'old', lookups);
+    return current.map((reading, index) => joined(reading, old[index]!, catalogue));
   }
 
   /** The one used longest ago goes first. */
   function remember(key: string, postings: Postings): void {
-    if (!remembered.delete(key)) entries += postings.serials.length + 1;
+    if (!remembered.delete(key)) entries += entriesIn(postings);
     remembered.set(key, postings);
     if (entries <= MAX_REMEMBERED_ENTRIES) return;
-    for (const [oldest, { serials }] of remembered) {
+    for (const [oldest, its] of remembered) {
       remembered.delete(oldest);
-      entries -= serials.length + 1;
+      entries -= entriesIn(its);
       if (entries <= MAX_REMEMBERED_ENTRIES) break;
     }
   }
@@ -130,8 +194,8 @@ export function createIndexReader(sql: Sql, { traits, oldCount }: Catalogue): In
       const missing = [
         ...new Map(lookups.filter((it) => !known.get(keyOf(it))).map((it) => [keyOf(it), it])),
       ];
-      const read = await readBoth(missing.map(([, lookup]) => lookup));
-      missing.forEach(([key], index) => known.set(key, read[index]));
+      const fresh = await readBoth(missing.map(([, lookup]) => lookup));
+      missing.forEach(([key], index) => known.set(key, fresh[index]));
       for (const [key, postings] of known) remember(key, postings!);
       return lookups.map((lookup) => known.get(keyOf(lookup))!);
     },
@@ -139,7 +203,7 @@ export function createIndexReader(sql: Sql, { traits, oldCount }: Catalogue): In
       const current = await readMatches(sql, 'current', matches);
       if (oldCount === 0) return current;
       const old = await readMatches(sql, 'old', matches);
-      return current.map((serials, index) => serials.concat(old[index]!.filter(isOld)));
+      return current.map((serials, index) => serials.concat(onlyIn(sets.old, old[index]!)));
     },
   };
 }

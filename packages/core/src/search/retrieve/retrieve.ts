@@ -1,11 +1,12 @@
 import type { Catalogue } from '../../store/catalogue';
+import { setOf, type MailSet } from '../../store/mail-set';
 import { matchAny, matchTerm } from '../../store/match-expression';
 import { readNamingRange, type Field, type FieldMatch } from '../../store/postings';
 import type { Sql } from '../../store/store';
 import type { Role } from '../question/people';
 import type { Question } from '../question/question';
 import { styleOf, type Word } from '../question/word';
-import { mailMeeting, setOf, type MailSet } from './conditions';
+import { mailMeeting } from './conditions';
 import type { IndexReader, Postings } from './index-reader';
 import { wordingsOf, type Wording } from './wordings';
 
@@ -23,7 +24,7 @@ export interface Evidence {
   catalogue: Catalogue;
   words: FoundWord[];
   /** The mail that meets the question's conditions, or null if it has none. */
-  allowed: number[] | null;
+  allowed: MailSet | null;
   /** The mail of each person whom the question names. */
   people: { role: Role; mail: MailSet }[];
   /** The mail that names a day of the range. */
@@ -75,7 +76,9 @@ export async function retrieve(
     })),
     ...periodFields.map((fields) => ({ match: matchAny(period), fields })),
   ];
-  const sets = (await reader.matches(matches)).map((serials) => setOf(serials, catalogue));
+  const sets = (await reader.matches(matches)).map((serials) =>
+    setOf(serials, catalogue.traits.length),
+  );
   const [inSubject, inText] = sets.slice(people.length);
   return {
     catalogue,
