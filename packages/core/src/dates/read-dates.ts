@@ -17,6 +17,7 @@ import { dropFiguresOfSpeech } from './passes/figures-of-speech';
 import { applyHeadings } from './passes/headings';
 import { dropLookAlikes } from './passes/look-alikes';
 import { applyNextOrLast } from './passes/next-or-last';
+import { addSameDay } from './passes/same-day';
 import { joinSpans } from './passes/spans';
 import { joinWeekdays } from './passes/weekdays';
 import { JAPANESE, plainForm } from './plain-form';
@@ -42,6 +43,7 @@ const PASSES: Pass[] = [
   joinSpans,
   dropDoubtful,
   dropFiguresOfSpeech,
+  addSameDay,
 ];
 
 const MINUTE_MS = 60_000;

@@ -135,6 +135,15 @@ test.each([
   expect(words).toEqual([day, time]);
 });
 
+test.each([
+  ['The 9:40 on October 20 is cancelled. You fly on the same day at 11:15.', '10-20 11:15'],
+  ['10月20日の732便は運休となりました。\n同日の734便(11:15発)をご用意しました。', '10-20 11:15'],
+  ['Order by October 20. We ship on the same day.', '10-20'],
+])('"the same day" with an hour names the day before it again: %s', (body, expected) => {
+  expect(days(body).split(', ').pop()).toBe(expected);
+  expect(roles(body).split(' ').pop()).toBe('plan');
+});
+
 describe('the subject', () => {
   test('lends its time to the same day in the body', () => {
     expect(

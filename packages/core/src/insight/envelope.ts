@@ -69,6 +69,19 @@ export function withoutPrefixes(subject: string): string {
   return rest;
 }
 
+const LIST_TAG = /^(?:re: )?\[(?!pr\]|ad\])[\w.-]+\]/i;
+const LIST_MANAGER = /^owner-|-(?:owner|request)@/;
+
+/** Mail from a list to which its members write. */
+export function isDiscussion({ bulkHeaders, from, subject }: MailContent): boolean {
+  const address = from.address.toLowerCase();
+  return (
+    /mailto/i.test(bulkHeaders['list-post'] ?? '') ||
+    LIST_MANAGER.test(address) ||
+    (roleOf(address) === 'person' && LIST_TAG.test(subject))
+  );
+}
+
 const PERIODIC =
   /\b(?:bill|statement|invoice|payslip|direct debit|code|passcode)\b|請求|明細|料金|引き?落|コード/;
 

@@ -1,10 +1,12 @@
+import type { Fact } from '../model';
 import { memoize } from '../text/memoize';
 import { ahead, behind, holdsAt } from '../text/sticky';
 import type { CueKind } from './cues/cue-kinds';
 import type { Cue } from './cues/find-cues';
 import type { CodeUse } from './facts/codes';
-import type { Reading } from './reading';
-import { isPeriodic, isReplyOrForward, roleOf, type AddressRole } from './envelope';
+import { isWithin } from './passage';
+import { isBrief, type Reading } from './reading';
+import { isDiscussion, isPeriodic, isReplyOrForward, roleOf, type AddressRole } from './envelope';
 
 /** From this many points a mail is a promotion. Its own signs give some, and its sender's history the rest. */
 export const PROMOTION_POINTS = 3;
@@ -40,11 +42,15 @@ const SIGNS = {
   yours: -1,
   /** An hour to keep, before any word of an offer. */
   appointment: -3,
+  /** An hour, and nothing on sale: a fixture or a rehearsal. */
+  hour: -1,
+  /** An advert is sent for its link to be followed. */
+  link: 0.5,
 };
 /** One passing mention of a bill is not enough. */
 const SURE_NOTICE = -4;
-const LIST_TAG = /^\[(?!pr\]|ad\])[\w.-]+\]/i;
-const LIST_MANAGER = /^owner-|-(?:owner|request)@/;
+/** How many times less a notice's word counts if nothing bears it out. */
+const BORROWED = 3;
 const INSTITUTION =
   /\.(?:edu|gov|mil|(?:edu|gov|sch|nhs|ac|ed|go|lg)\.[a-z]{2})$|\.k12\.|\b(?:school|elementary|primary|council|library|church|parish|scouts|pta)\b|[小中]学校|高校|保育園|幼稚園|自治会|役所|図書館/;
 const isInstitution = memoize((sender) => INSTITUTION.test(sender.toLowerCase()), 10_000);
@@ -57,7 +63,7 @@ const LURE_BEFORE = behind(
   '(?:最大|実質|なんと|わずか|通常|たった)(?:で|価格)?',
 );
 const LURE_AFTER = ahead(
-  ' (?:off|down|credit|back|bonus)\\b',
+  ' (?:off|down|credit|back(?! (?:on|to) you)|bonus)\\b',
   '(?:~|から|引|分|相当|以上で|お値引|おトク)',
 );
 /** A sentence that opens with an order, and no "please". */
@@ -73,12 +79,13 @@ function mannerPoints({ subject, body, facts, codes, ownCues }: Reading): number
   const offerAt = ownCues.find(({ kind }) => kind === 'offer')?.start;
   let hasLure = false;
   let isPriced = false;
+  let hasHour = false;
   let isNotice = codes.length > 0 || subject.cues.some(informs) || ownCues.some(informs);
   for (const fact of facts) {
     if (fact.start > OPENING_LENGTH) break;
     if (fact.kind === 'day' && fact.time !== null) {
       if (!isTitled && fact.start < (offerAt ?? 0)) return SIGNS.appointment;
-      isNotice = true;
+      hasHour = true;
     }
     if (fact.kind !== 'amount') continue;
     const { plain } = fact.field === 'body' ? body : subject;
@@ -88,8 +95,9 @@ function mannerPoints({ subject, body, facts, codes, ownCues }: Reading): number
       hasLure ||= holdsAt(LURE_AFTER, plain, fact.end) || holdsAt(LURE_BEFORE, plain, fact.start);
   }
   if (!isTitled && ABOUT_YOURS.test(subject.plain)) return hasLure ? 0 : SIGNS.yours;
-  if (isNotice) return hasLure ? SIGNS.lure : 0;
   const isSelling = hasLure || isTitled || ownCues.some(sells);
+  if (hasHour && !isSelling) return SIGNS.hour;
+  if (isNotice || hasHour) return hasLure ? SIGNS.lure : 0;
   const signs =
     Number(/[?!]|か$/.test(subject.plain)) +
     Number(CALL_TO_ACTION.test(body.plain.slice(0, OPENING_LENGTH))) +
@@ -106,7 +114,7 @@ function isBrand(address: string): boolean {
   return at > 3 && address.includes(address.slice(0, at), at);
 }
 
-function wordingPoints({ subject, ownCues }: Reading): number {
+function wordingPoints({ subject, ownCues, codes }: Reading, mayBorrow: boolean): number {
   const sums: Partial<Record<CueKind, number>> = {};
   const seen = new Set<string>();
   const count = (field: 'subject' | 'body', { kind, phrase }: Cue): void => {
@@ -121,6 +129,12 @@ function wordingPoints({ subject, ownCues }: Reading): number {
   };
   subject.cues.forEach((cue) => count('subject', cue));
   ownCues.forEach((cue) => count('body', cue));
+  // Adverts borrow a notice's word, such as "overdue", but have nothing of the reader's to tell.
+  const isNotice = ({ kind }: Cue): boolean => kind === 'notice';
+  if (mayBorrow && sums.notice && codes.length === 0 && ownCues.some(sells)) {
+    if (subject.cues.filter(isNotice).length + ownCues.filter(isNotice).length === 1)
+      sums.notice /= BORROWED;
+  }
   let points = 0;
   for (const kind of Object.keys(sums) as CueKind[]) {
     const { most } = WORDING[kind]!;
@@ -140,28 +154,30 @@ export function promotionPoints(reading: Reading): number {
     /bulk/i.test(bulkHeaders['precedence'] ?? '') ||
     (footers.length > 0 &&
       body.cues.some((cue) => cue.kind === 'optOut' || cue.phrase === 'unsubscribe'));
-  const isDiscussion =
-    /mailto/i.test(bulkHeaders['list-post'] ?? '') ||
-    LIST_MANAGER.test(address) ||
-    (role === 'person' && LIST_TAG.test(mail.subject));
   const isPersonal = !isBulk && role === 'person' && !isBrand(address);
+  const isOwnLink = ({ kind, start }: Fact): boolean =>
+    kind === 'link' && !isWithin(footers, start);
   const isBill = isPeriodic(reading) && facts.some(({ kind }) => kind === 'amount');
-  return Math.floor(
-    wordingPoints(reading) +
+  const points = Math.floor(
+    wordingPoints(reading, isBulk && mail.attachmentNames.length === 0 && role !== 'service') +
       (isPersonal ? SIGNS.personal : 0) +
       (isPersonal || role === 'service' ? 0 : mannerPoints(reading)) +
       SENDER[role] +
       Math.min(0, ...codes.map((code) => CODE[code.use])) +
       (isBulk ? SIGNS.bulk : 0) +
-      (isDiscussion || mail.invitation || isReplyOrForward(mail) ? SIGNS.conversation : 0) +
+      (isBulk && isBrief(reading) && facts.some(isOwnLink) ? SIGNS.link : 0) +
+      (isDiscussion(mail) || mail.invitation || isReplyOrForward(mail) ? SIGNS.conversation : 0) +
       (isBill ? SIGNS.bill : 0) +
       (mail.attachmentNames.length > 0 ? SIGNS.attachment : 0) +
       (isInstitution(`${from.name} ${from.address}`) ? SIGNS.institution : 0),
   );
+  // A long bulletin that sells nothing is no circular, however many there are.
+  return points === SIGNS.bulk && !isBrief(reading) ? points - 1 : points;
 }
 
 /** Counts of mail, which do not depend on the order in which it came. */
 export interface SenderHistory {
+  /** Counted in circulars. */
   adverts: number;
   notices: number;
   /** Mails that the owner wrote to the address. */
@@ -175,14 +191,18 @@ export const DOUBTFUL_POINTS = {
   to: PROMOTION_POINTS - HISTORY.corresponds - 1,
 };
 
+/** A bulk mail with nothing of the reader's own is a circular. This many weigh as much as an advert. */
+const CIRCULARS = 3;
+
 /** What one mail adds to its sender's history. */
-export function historyEntry(points: number): 'adverts' | 'notices' | null {
-  if (points > PROMOTION_POINTS) return 'adverts';
-  return points < 0 ? 'notices' : null;
+export function historyEntry(points: number): Omit<SenderHistory, 'letters'> {
+  const circulars = points > PROMOTION_POINTS ? CIRCULARS : Number(points >= SIGNS.bulk);
+  return { adverts: circulars, notices: Number(points < 0) };
 }
 
-export function historyPoints({ adverts, notices, letters }: SenderHistory): number {
+export function historyPoints({ adverts: circulars, notices, letters }: SenderHistory): number {
   if (letters > 0) return HISTORY.corresponds;
+  const adverts = Math.floor(circulars / CIRCULARS);
   if (adverts > 2 * notices) return HISTORY.advertises;
   return notices > 2 * adverts ? HISTORY.notifies : 0;
 }

@@ -1,20 +1,30 @@
 import type { MailContent, Message } from '../model';
 import { quotingOf } from '../text/quoting';
 import { announcementsOf, type Announcement } from './changes/announcement';
+import { mayUndo } from './changes/unrest';
 import { findDays } from './day-facts';
 import { PROMOTION_POINTS, promotionPoints } from './promotion';
-import { readingOf, type Reading } from './reading';
+import { isBrief, readingOf, type Reading } from './reading';
 
 /** What one mail says by itself, before it is linked to others. */
 export interface Insight extends Reading {
   promotionPoints: number;
   announcements: Announcement[];
+  /** It may change earlier mail, even if it announces nothing. */
+  mayUndo: boolean;
 }
 
 function insightOf(reading: Reading): Insight {
   const points = promotionPoints(reading);
   const announcements = points < PROMOTION_POINTS ? announcementsOf(reading) : [];
-  return { ...reading, promotionPoints: points, announcements };
+  // Whatever else its sender sends, news of a change is no advert.
+  const isNews = announcements.some(({ kind }) => kind !== 'hint') && isBrief(reading);
+  return {
+    ...reading,
+    promotionPoints: isNews ? Math.min(0, points) : points,
+    announcements,
+    mayUndo: points < PROMOTION_POINTS && mayUndo(reading),
+  };
 }
 
 export function readInsight(mail: MailContent, locale: string): Insight {

@@ -1,6 +1,7 @@
 import type { DayFact, Fact, MailContent, Span } from '../model';
 import type { Cue } from './cues/find-cues';
 import type { PlainMail } from './day-facts';
+import { isPeriodic, isReplyOrForward } from './envelope';
 import { namesOneTimeCode } from './facts/codes';
 import { findTextFacts, type CodeFact } from './facts/text-facts';
 import { footersOf } from './footers';
@@ -55,7 +56,20 @@ export function readingOf(
 /** A longer text is a report or a bulletin, whose words prove less. */
 const LONGEST_BRIEF = 1000;
 
-export function isBrief({ mail, quoted, footers }: Reading): boolean {
+/** How much of the body is the writer's own. */
+export function ownLength({ mail, quoted, footers }: Reading): number {
   const hidden = [...quoted, ...footers].reduce((sum, { start, end }) => sum + end - start, 0);
-  return mail.bodyText.length - hidden <= LONGEST_BRIEF;
+  return mail.bodyText.length - hidden;
+}
+
+export function isBrief(reading: Reading): boolean {
+  return ownLength(reading) <= LONGEST_BRIEF;
+}
+
+/** A bill, a receipt or a booking, which says so in its subject. */
+export function isRoutine(reading: Reading): boolean {
+  return (
+    !isReplyOrForward(reading.mail) &&
+    (isPeriodic(reading) || reading.subject.cues.some(({ kind }) => kind === 'notice'))
+  );
 }

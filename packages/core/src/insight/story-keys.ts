@@ -1,6 +1,7 @@
 import { announcedValues, standingValues } from './changes/changed-values';
 import type { Tie } from './changes/statement';
 import { CALENDAR_NAMES } from './changes/topic';
+import { ownWordsOf, unrestIn } from './changes/unrest';
 import { isPeriodic, isReply, organisationOf, partyOf, roleOf, withoutPrefixes } from './envelope';
 import type { Insight } from './read-insight';
 
@@ -75,11 +76,9 @@ function patternOf({ subject }: Insight, isFromPerson: boolean): string {
 const BARE_REFERENCE = /\b(?:[A-Z]{0,4}-?\d{2,}(?:-\d{3,}){0,3}|[A-Z\d]{6,20})\b/g;
 const OPENING_LENGTH = 600;
 
-/** A notice of a change may quote a booking's number with no label: "Your parcel (4410-2291-8830)". */
-function unlabelledReferences({ subject, body, codes }: Insight): string[] {
-  const written =
-    `${subject.text} ${body.text.slice(0, OPENING_LENGTH)}`.match(BARE_REFERENCE) ?? [];
-  return written
+/** A booking's number may stand with no label: "Your parcel (4410-2291-8830)". */
+function unlabelledReferences({ codes }: Insight, text: string): string[] {
+  return (text.match(BARE_REFERENCE) ?? [])
     .map((each) => each.replace(/-/g, ''))
     .filter((value) => /\d/.test(value) && isUnique(value) && !/^0\d{9,10}$/.test(value))
     .filter((value) => !codes.some((code) => code.value === value))
@@ -103,8 +102,14 @@ interface Bearing {
 
 /** Returns whether the mail is about a booking of its own. */
 function addReferences({ insight, parties, lastPlan, announces, add }: Bearing): boolean {
-  for (const value of announces ? unlabelledReferences(insight) : [])
-    add('booking', value, 0, true);
+  const { subject, body, mayUndo } = insight;
+  const mayChange = announces || (mayUndo && lastPlan !== '');
+  if (lastPlan !== '' && !isPeriodic(insight)) {
+    for (const value of unlabelledReferences(insight, subject.text))
+      add('booking', value, OPEN_DAYS.thread, mayChange);
+  }
+  const opening = mayChange ? `${subject.text} ${body.text.slice(0, OPENING_LENGTH)}` : '';
+  for (const value of unlabelledReferences(insight, opening)) add('booking', value, 0, true);
   const references = insight.codes.filter(({ use }) => use === 'booking' || use === 'invoice');
   if (
     references.length === 0 ||
@@ -157,6 +162,9 @@ function addParties({ insight, sender, parties, lastPlan, dropsDay, add }: Beari
     : 0;
   const mayMove =
     dropsDay ||
+    (insight.mayUndo &&
+      insight.quoted.length === 0 &&
+      (lastPlan !== '' || unrestIn(ownWordsOf(insight)) > 1)) ||
     announcements.some(({ kind, words }) => kind !== 'hint' || lastPlan !== '' || /\d/.test(words));
   const announced = announcedValues(insight);
   const held = standingValues(insight, facts).filter(({ quoted }) => !quoted);

@@ -111,3 +111,55 @@ test('a quoted line is listed once, and only without its original', async () => 
     '11 plan > Market on October 11',
   ]);
 });
+
+const story = (from: string, ...mails: [subject: string, bodyText: string][]): MailFields[] =>
+  mails.map(([subject, bodyText], at) => ({
+    from,
+    subject,
+    bodyText,
+    inReplyTo: subject.startsWith('Re:') ? '<0>' : null,
+    receivedAt: `2025-10-01T0${at}:00:00.000Z`,
+  }));
+
+test('the day that a mail calls off or moves away from is no plan in that mail either', async () => {
+  const table = story(
+    'book@table.example',
+    ['Luca', 'Table for 4 on October 10 at 7pm'],
+    ['Another time', 'Your table on October 10 was released at no charge'],
+  );
+  const visit = story(
+    'reception@clinic.example',
+    ['Check-up', 'Dr Hill will see you on October 7 at 9am'],
+    ['Sorry', 'Dr Hill is ill on October 7. He will see you on October 9 at 9am'],
+  );
+  expect(await listed(table)).toEqual([
+    '10 19:00 changed Table for 4 on October 10 at 7pm',
+    '10 other Your table on October 10 was released at no charge',
+  ]);
+  expect((await listed(visit)).map((line) => line.split(' Dr')[0])).toEqual([
+    '07 09:00 changed',
+    '07 other',
+    '09 09:00 plan',
+  ]);
+});
+
+test('a weekday in a reply is no plan for this week if its thread is about a later one', async () => {
+  const mails = story(
+    'ann@post.example',
+    ['Book club', 'At mine on Tuesday, October 21'],
+    ['Re: Book club', 'I will bake a tart for Tuesday'],
+  );
+  expect(await listed(mails)).toEqual(['07 other I will bake a tart for Tuesday']);
+});
+
+test('a new hour strikes the old one, if the later mail names the day again', async () => {
+  const mails = story(
+    'ken@post.example',
+    ['送別会', '10月10日(金) 18:30から行います'],
+    ['Re: 送別会', '開始を19:15に繰り下げます。\nお店は同じで、10月10日(金)です'],
+  );
+  expect(await listed(mails)).toEqual([
+    '10 18:30 changed 10月10日(金) 18:30から行います',
+    '10 plan お店は同じで、10月10日(金)です',
+  ]);
+});

@@ -72,6 +72,8 @@ export async function scheduleFor(
   const toldFirstHand = new Set(rows.filter((row) => !row.quoted).map(storyDay));
   const stateOf = (row: ScheduleRow): LineState => {
     if (row.isUnwanted || row.role === 'record') return 'other';
+    // The mail that moves or cancels a day names it, but not as a plan.
+    if (row.role === 'plan' && row.changedBy === row.messageId) return 'other';
     if (topicSerials && !topicSerials.has(row.serial)) return 'other';
     if (!stands(row)) return 'changed';
     return row.quoted && toldFirstHand.has(storyDay(row)) ? 'other' : 'plan';

@@ -22,7 +22,7 @@ export interface ScheduleRow extends Person, Pick<DayFact, 'field' | 'start' | '
   isSample: number;
   /** A promotion, or mail in Junk or Trash. */
   isUnwanted: number;
-  /** The id of the later mail that moved or cancelled this day. */
+  /** The id of the later mail that moved or cancelled this day, or its own if it plans nothing then. */
   changedBy: string | null;
 }
 

@@ -325,6 +325,13 @@ describe('promotions', () => {
     ],
     [true, 'hello@smile.example', 'Time for a visit?', 'A check-up for just $59. Book online.'],
     [true, 'info@tabi.example', '春の温泉旅', '箱根1泊2食9,800円～。お早めにご予約ください。'],
+    [
+      true,
+      'news@gym.example',
+      '健診結果が心配な方に',
+      '体験は無料です。詳しくはこちら https://gym.example/a',
+      { bulkHeaders: LIST },
+    ],
     [false, 'info@club.example', 'Quiz night!', 'Join us on 12 March at 7:30pm. Teams pay £3.'],
     [false, 'info@net.example', 'Our prices', 'Your plan goes from £28 to £31 a month.'],
     [false, 'hello@smile.example', 'Tuesday', 'See you Tuesday at 2pm. Whitening is 20% off!'],
@@ -365,6 +372,32 @@ describe('promotions', () => {
   it.each(cases)('%s: %s, %s', async (expected, from, subject, body, more = {}) => {
     const { promotions } = await link([note('it', 1, from, subject, body, more)]);
     expect(promotions).toEqual(expected ? ['it'] : []);
+  });
+
+  const run = (from: string, subject: string, ...bodies: string[]): MailContent[] =>
+    bodies.map((body, at) => note(`${at}`, 1 + at, from, subject, body, { bulkHeaders: LIST }));
+
+  it('include the circulars of a sender that sends nothing else, whatever their words', async () => {
+    const bodies = [120, 340, 560].map((points) => `${points} stars lapse on 30 April.`);
+    const circulars = run('info@stars.example', 'Stars', ...bodies);
+    expect((await link(circulars)).promotions).toEqual(['0', '1', '2']);
+    expect((await link(circulars.slice(1))).promotions).toEqual([]);
+    const receipt = note('paid', 9, 'info@stars.example', 'Receipt', 'Total paid £12.');
+    expect((await link([...circulars, receipt])).promotions).toEqual([]);
+  });
+
+  it("leave out a club's fixtures, however many come", async () => {
+    const bodies = [13, 20, 27].map((day) => `We play on ${day} March at 9:10am, court 6.`);
+    expect((await link(run('info@club.example', 'Draw', ...bodies))).promotions).toEqual([]);
+  });
+
+  it('leave out news of a change from a sender that mostly advertises', async () => {
+    const from = 'info@gigs.example';
+    const adverts = run(from, 'Just announced', 'Presale now.', 'Book now.', 'Selling fast.');
+    const news = note('off', 9, from, 'The Larks', 'The show on 23 April is cancelled.', {
+      bulkHeaders: LIST,
+    });
+    expect((await link([...adverts, news])).promotions).toEqual(['0', '1', '2']);
   });
 
   it('spare the doubtful mail of a sender to whom the owner writes', async () => {

@@ -20,15 +20,12 @@ export interface Announcement extends Span {
 const MOST_CUES = 24;
 /** How far from its cue the fact or the thing that changed may stand. */
 const REACH = 56;
-/** How far after an excuse its new day, hour or sum may stand. */
+/** How far after an excuse its new hour may stand. */
 const EXCUSE_REACH = 200;
 
 /** What comes beside a plan, and not in its place. */
 export const SIDE_MATTER =
   /\b(?:also|as well|too\W*$|another \W|extra|added|second|afterwards|rsvp|pick.?up|doors|boarding|opens|arrive (?:by|early))|そのあと|その後|ちなみに|それと|追加|予備日は|開場|受付時間|までに/;
-/** A sum that is paid again and again, unlike the total of one bill. */
-export const RATE =
-  /monthly|\b(?:per|an?) (?:month|year|week)|\/mo|\brent\b|premium|\bfees?\b|月額|会費|月謝|家賃|賃料|保険料/;
 /** In a subject these stand for an excuse. In a body they are too common. */
 const REVISED = /\b(?:updated?|changes?|error)\b|再送|再計算|再案内/;
 const LATE_ANSWER =
@@ -153,7 +150,7 @@ function hintAt({ body }: Reading, offset: number): Announcement {
   };
 }
 
-/** People seldom write "moved". They say sorry, or why, and then name the new day, hour or sum. */
+/** People seldom write "moved". They say sorry, or why, and then name the new hour. */
 function afterExcuse(reading: Reading): Announcement[] {
   const { mail, subject, body, ownCues, facts, quoted, footers } = reading;
   const isSetback = ({ kind }: Cue): boolean => kind === 'setback' || kind === 'correct';
@@ -164,33 +161,24 @@ function afterExcuse(reading: Reading): Announcement[] {
   const excuse = hintAt(reading, from);
   if (LATE_ANSWER.test(excuse.words)) return [];
   const end = from + EXCUSE_REACH;
-  const offsets = findTimes(body.plain.slice(from, end)).map(({ start }) => from + start);
-  for (const fact of facts) {
-    const isNews = fact.kind === 'day' ? fact.role === 'plan' : fact.kind === 'amount';
-    if (isNews && fact.field === 'body' && fact.start >= from && fact.start < end)
-      offsets.push(fact.start);
-  }
-  return offsets
+  return findTimes(body.plain.slice(from, end))
+    .map(({ start }) => from + start)
     .filter((offset) => !isWithin(quoted, offset) && !isWithin(footers, offset))
     .map((offset) => hintAt(reading, offset))
     .filter(
       ({ start, words }, index, all) =>
         all.findIndex((each) => each.start === start) === index &&
+        !facts.some(
+          (fact) =>
+            fact.kind === 'day' &&
+            fact.field === 'body' &&
+            fact.start >= start &&
+            fact.start < start + words.length,
+        ) &&
         !SIDE_MATTER.test(words) &&
         !ABSENCE.test(words) &&
         !/^\W*(?:if|should)\b|場合|際は/.test(words),
     );
-}
-
-/** "Starting in May, your plan is $44 a month." It covers the sum alone, as the day is no plan's. */
-function newRates(reading: Reading): Announcement[] {
-  const cue = reading.ownCues.find(({ kind }) => kind === 'since');
-  if (!cue) return [];
-  const sentence = hintAt(reading, cue.start);
-  if (!RATE.test(sentence.words)) return [];
-  return reading.facts
-    .filter((fact) => fact.kind === 'amount' && covers(sentence, fact))
-    .map(({ start, end }) => ({ ...sentence, start, end }));
 }
 
 /** What the writer's own words announce. A reply's subject counts for nothing, being another's. */
@@ -211,6 +199,8 @@ export function announcementsOf(reading: Reading): Announcement[] {
       if (!isAsserted(cue, field, before, after)) continue;
       const clause = before.replace(/\n/g, ' ').replace(CLAUSE_START, '');
       const about = THE_PLAN.test(clause) ? '' : clause;
+      // Someone else's absence calls nothing off.
+      if (cue.kind === 'decline' && about !== '' && /come|attend|make/.test(cue.phrase)) continue;
       const announcement = { field, kind, start, end, words: plain.slice(start, end), about };
       const namesDay = (): boolean =>
         cue.phrase !== 'refunded' &&
@@ -220,7 +210,7 @@ export function announcementsOf(reading: Reading): Announcement[] {
     }
   }
   const isCalledOff = found.some(({ kind }) => kind === 'cancel');
-  return found.concat(isCalledOff ? [] : afterExcuse(reading), newRates(reading));
+  return found.concat(isCalledOff ? [] : afterExcuse(reading));
 }
 
 /** Whether a fact stands in the sentence, or within `reach` after it. A subject reaches into the body. */

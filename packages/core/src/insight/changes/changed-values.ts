@@ -1,25 +1,17 @@
 import type { Fact, TextFact } from '../../model';
 import { isPeriodic } from '../envelope';
 import type { Insight } from '../read-insight';
-import { covers, RATE, SIDE_MATTER } from './announcement';
+import { covers } from './announcement';
 import { isFormer } from './comparison';
 import type { Earlier, Statement } from './statement';
+import { REACH, SUM_POINTS, sumPoints } from './sum-evidence';
 import { sharedCount, topicOf, type Topic } from './topic';
 
-/** The value often comes in the sentence after the one that announces it. */
-const REACH = 120;
 const MOST_VALUES = 8;
 /** Unlike a signature's, or a restaurant's. */
 const OWN_CONTACT =
   /(?:^|\b(?:my|our|new) )(?:address|mobile|number)\b(?!:)|新住所|新居|引っ?越|[私の]住所|携帯番号/;
 const REFUND = /refund|返金|払い?戻/;
-/** A second price this near to the first is another offer for the same thing. */
-const NEAR_RATIO = { unannounced: 1.25, announced: 2 };
-
-function isNear(a: TextFact, b: TextFact, limit: number): boolean {
-  const ratio = parseFloat(a.value) / parseFloat(b.value);
-  return a.kind === 'amount' && ratio < limit && ratio > 1 / limit;
-}
 
 /** Values that hold until they are changed: a price, a door code, an address, a phone number. */
 export function standingValues({ codes }: Insight, facts: Fact[]): TextFact[] {
@@ -30,14 +22,15 @@ export function standingValues({ codes }: Insight, facts: Fact[]): TextFact[] {
   });
 }
 
-/** The values that a mail gives in place of others, names as given up, or pays back. */
+/** The values that a mail may give in place of others, names as given up, or pays back. */
 export function announcedValues(insight: Insight): TextFact[] {
-  const { announcements, facts } = insight;
+  const { announcements, facts, mayUndo } = insight;
   const opens = insight.codes.filter(({ use }) => use === 'access');
-  if (announcements.length + opens.length === 0) return [];
+  if (announcements.length + opens.length === 0 && !mayUndo) return [];
   // A door has one code, so another needs no word of change.
   const isAnnounced = (fact: TextFact): boolean =>
     opens.some(({ value }) => value === fact.value) ||
+    (mayUndo && fact.kind === 'amount') ||
     announcements.some((each) => {
       if (each.kind === 'cancel' && !(fact.kind === 'amount' && REFUND.test(each.words)))
         return false;
@@ -74,6 +67,14 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
     )
     .map(({ value }) => value);
 
+  // Whoever answers with a sum may be haggling, and only the one who named the first can change it.
+  const hasOffered = earlier.some(
+    ({ statement, tie }) =>
+      tie === 'thread' &&
+      statement.sums.length > 0 &&
+      statement.insight.mail.from.address === insight.mail.from.address,
+  );
+
   const isReplacedBy = (
     fresh: TextFact,
     { statement, tie }: Earlier,
@@ -85,28 +86,18 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
     const kept = valuesOf(later, fresh.kind).map(({ value }) => value);
     const isCorrected = isJustBefore && later.says('correct');
     return rivals.some((rival) => {
-      const isRate = fresh.kind === 'amount' && RATE.test(statement.wordsAround(rival));
-      // A bill stays true when the price changes.
-      if (
-        fresh.kind === 'amount' &&
-        tie === 'party' &&
-        isPeriodic(statement.insight) &&
-        !isCorrected &&
-        !isRate
-      )
-        return false;
       if (kept.includes(rival.value)) return former.includes(rival.value);
+      if (fresh.kind === 'amount')
+        return (
+          sumPoints(later, fresh, { statement, tie }, rival, { isJustBefore, hasOffered }) >=
+          SUM_POINTS
+        );
       const name = nameOf(later, fresh);
       const other = nameOf(statement, rival);
       const shared = sharedCount(name, other);
       if (insight.announcements.length === 0)
         return shared > 0 && shared === Math.min(name.size, other.size);
-      if (tie !== 'party') {
-        const isSameSum =
-          later.says('move') || (tie === 'thread' && later.matterAt(fresh).length === 0);
-        const isOffer = isSameSum && isNear(fresh, rival, NEAR_RATIO.announced);
-        return shared > 0 || (rivals.length === 1 && (isCorrected || isOffer));
-      }
+      if (tie !== 'party') return shared > 0 || (rivals.length === 1 && isCorrected);
       if (fresh.kind === 'place' || fresh.kind === 'phone') {
         const isOwn = (side: Statement, fact: TextFact): boolean =>
           OWN_CONTACT.test(`${side.insight.subject.plain}\n${side.wordsAround(fact)}`);
@@ -115,8 +106,6 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
       const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
       if (fresh.kind === 'code') return shared > 0;
       if (isCorrected) return isSameMatter ? shared > 0 : sharedCount(later.focus, other) > 0;
-      if (isRate && RATE.test(later.wordsAround(fresh)))
-        return shared > 0 || isNear(fresh, rival, NEAR_RATIO.unannounced);
       return (
         isSameMatter && later.isBrief && shared >= 2 && 2 * shared > Math.min(name.size, other.size)
       );
@@ -130,48 +119,23 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
   return bills.length > 3 ? found.filter((each) => bills.indexOf(each) < 1) : found;
 }
 
-/** A refund that names no order takes back the purchase of that sum and thing. */
+/** A refund that names no order takes back the purchase of that total and thing. */
 function refunded(later: Statement, earlier: Earlier[], announced: TextFact[]): Statement[] {
   const purchase = earlier.find(
     ({ statement }) =>
       !statement.says('cancel') &&
       !isPeriodic(statement.insight) &&
-      valuesOf(statement, 'amount').some((paid) =>
-        announced.some(({ value }) => value === paid.value),
+      announced.some(
+        ({ value }) => parseFloat(value) === Math.max(...statement.sums.map(parseFloat)),
       ) &&
       sharedCount(later.opening, statement.opening) > 1,
   );
   return purchase ? [purchase.statement] : [];
 }
 
-/** In a thread, someone who names a price near their own last one has changed their offer. */
-function renegotiated(later: Statement, earlier: Earlier[]): Statement[] {
-  const offers = valuesOf(later, 'amount');
-  const [offer] = offers;
-  if (!offer || offers.length > 2 || !later.isBrief || isPeriodic(later.insight)) return [];
-  if (SIDE_MATTER.test(later.wordsAround(offer))) return [];
-  const matter = later.matterAt(offer);
-  const rivals = earlier.filter(({ statement, tie }) => {
-    const isRival = (sum: TextFact): boolean => {
-      const isRestated = matter.length > 0 && matter.every((it) => statement.labelOf(sum).has(it));
-      return isNear(sum, offer, NEAR_RATIO[isRestated ? 'announced' : 'unannounced']);
-    };
-    const near = tie === 'thread' ? valuesOf(statement, 'amount').filter(isRival) : [];
-    return (
-      near.length > 0 && !near.some(({ value }) => offers.some((each) => each.value === value))
-    );
-  });
-  const isOwnOffer = ({ statement }: Earlier): boolean =>
-    statement.insight.mail.from.address === later.insight.mail.from.address;
-  return rivals.some(isOwnOffer) ? rivals.map(({ statement }) => statement) : [];
-}
-
 /** The earlier mails that give another value for the same thing. `earlier` has the latest first. */
 export function changedValues(later: Statement, earlier: Earlier[]): Statement[] {
   const announced = announcedValues(later.insight);
   const find = later.says('cancel') && REFUND.test(later.announced) ? refunded : replaced;
-  return [
-    ...(announced.length > 0 ? find(later, earlier, announced) : []),
-    ...renegotiated(later, earlier),
-  ];
+  return announced.length > 0 ? find(later, earlier, announced) : [];
 }

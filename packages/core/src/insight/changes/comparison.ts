@@ -74,6 +74,8 @@ export class Comparison {
   constructor(
     readonly later: Statement,
     readonly plans: Plan[],
+    /** How many open mails it is held against. */
+    readonly mailCount: number,
   ) {
     const { announcements, mail } = later.insight;
     for (const announcement of announcements) {
@@ -108,7 +110,7 @@ export class Comparison {
   }
 
   /** "Saturday", in a thread about a Saturday some weeks ahead, is that one. */
-  private inThread(day: DayFact): DayFact {
+  inThread(day: DayFact): DayFact {
     if (!this.later.isBareWeekday(day) || this.plans.some((plan) => plan.day.from === day.from))
       return day;
     const meant = this.plans.find(
@@ -150,10 +152,13 @@ export class Comparison {
   }
 
   /**
-   * Whether the later mail's clause at a day or hour is still about a plan, by bringing up little
-   * that the plan's mail did not. "The dinner is at 8" is, and "the taxi is at 8" is not.
+   * What the later mail's clause at a day or hour brings up that the plan's mail did not. "The
+   * dinner is at 8" restates a dinner, "it is at 8" is the same matter, and "the taxi is at 8" is new.
    */
-  staysOn({ statement, day }: Plan, at: Pick<Fact, 'field' | 'start'>): boolean {
+  matterOf(
+    { statement, day }: Plan,
+    at: Pick<Fact, 'field' | 'start'>,
+  ): 'restated' | 'same' | 'new' {
     const matter = this.later.matterAt(at);
     const label = statement.labelOf(day);
     const known = matter.filter((term) => label.has(term) || statement.opening.has(term));
@@ -161,7 +166,9 @@ export class Comparison {
     const others = matter.filter(
       (term) => term.length > 1 || !matter.some((pair) => pair[1] === term),
     );
-    return others.length === 0 || 2 * known.length > others.length;
+    if (others.length === 0) return 'same';
+    if (others.every((term) => known.includes(term))) return 'restated';
+    return 2 * known.length > others.length ? 'same' : 'new';
   }
 
   private likeness({ statement, day, tie }: Plan, named?: DayFact): number {
@@ -210,7 +217,7 @@ export class Comparison {
   withRepeats(meant: Plan): Plan[] {
     const label = meant.statement.labelOf(meant.day);
     const needed = Math.max(1, Math.min(2, this.kinship(meant)));
-    return this.open.filter((plan) => {
+    return (this.open.includes(meant) ? this.open : this.plans).filter((plan) => {
       const { statement, day, tie } = plan;
       if (plan === meant || !agree(day, meant.day)) return plan === meant;
       if (statement.isList)

@@ -12,7 +12,8 @@ export interface Change {
   /** Its days that no longer hold. */
   days: DayFact[];
   /**
-   * `mail`: it is changed. `quote`: it only quotes those days. `repeat`: its day still holds, and
+   * `mail`: it is changed. `quote`: it only quotes or names those days, as the later mail itself
+   * may. `repeat`: its day still holds, and
    * falls with the later mail's, as an order's does when the carrier delays the shipping notice's.
    */
   effect: 'mail' | 'quote' | 'repeat';
@@ -114,7 +115,7 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
       isAccount && each.tie === 'reference' ? { ...each, tie: 'party' } : each,
     );
 
-  const { struck, altered } = changedPlans(later, earlier);
+  const { struck, altered, unplanned } = changedPlans(later, earlier);
   struck.push(...echoes(struck, earlier));
   const marked = new Set([...struck, ...altered].map(({ statement }) => statement));
   for (const statement of changedValues(later, earlier)) marked.add(statement);
@@ -142,5 +143,7 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
       days: [day],
       effect: 'repeat',
     }));
-  return [...byInvitation, ...made, ...repeats];
+  const own: Change[] =
+    unplanned.length > 0 ? [{ serial: later.serial, days: unplanned, effect: 'quote' }] : [];
+  return [...byInvitation, ...made, ...repeats, ...own];
 }

@@ -4,11 +4,12 @@ import { findTimes } from '../../dates/times';
 import type { Day, DayFact, Fact } from '../../model';
 import { lineBefore } from '../../text/lines';
 import type { ChangeKind } from '../cues/cue-kinds';
-import { isWithin, sentenceAround } from '../passage';
+import { isWithin, sentenceAround, type Passage } from '../passage';
 import type { Insight } from '../read-insight';
-import { isBrief } from '../reading';
-import { isForward } from '../envelope';
+import { isBrief, isRoutine } from '../reading';
+import { isForward, isReplyOrForward } from '../envelope';
 import { matterAt, topicOf, type Topic } from './topic';
+import { asserted, ownWordsOf, unrestIn } from './unrest';
 
 /** How two mails are known to belong together, the surest first. `party`: only by who wrote. */
 export const TIES = ['invitation', 'reference', 'thread', 'party'] as const;
@@ -17,6 +18,7 @@ export type Tie = (typeof TIES)[number];
 /** A mail with more days than this lists several things; one with fewer is about one thing. */
 const MOST_DAYS_OF_ONE_THING = 3;
 const GROUP = /\b(?:(?:year|grade|class|under) \d\d?|u\d\d?)\b|(?<!\d)\d(?:年|歳児|組)/g;
+const MOULD_LENGTH = 14;
 const HOUR_REACH = 80;
 const OPENING_LENGTH = 500;
 
@@ -44,6 +46,8 @@ export class Statement {
   /** The words of its announcements. */
   readonly announced: string;
   readonly bookings: string[];
+  private own?: string;
+  private unrestKinds?: number;
   private readonly topics = new Map<Fact | string, Topic>();
 
   constructor(
@@ -75,6 +79,27 @@ export class Statement {
 
   says(...kinds: ChangeKind[]): boolean {
     return this.insight.announcements.some(({ kind }) => kinds.includes(kind));
+  }
+
+  get ownWords(): string {
+    return (this.own ??= ownWordsOf(this.insight));
+  }
+
+  /** How many kinds of unrest it shows. */
+  get unrest(): number {
+    return (this.unrestKinds ??= unrestIn(asserted(this.ownWords)));
+  }
+
+  get sums(): string[] {
+    return this.facts.flatMap((fact) => (fact.kind === 'amount' ? [fact.value] : []));
+  }
+
+  /** Whether it is one more notice from the same mould, such as a second booking's. */
+  isRoutineAfter({ insight }: Statement): boolean {
+    const { mail, subject } = this.insight;
+    if (isReplyOrForward(mail)) return false;
+    const mould = ({ plain }: Passage): string => plain.replace(/\d+/g, '').slice(0, MOULD_LENGTH);
+    return mould(subject).startsWith(mould(insight.subject)) || isRoutine(this.insight);
   }
 
   /** Whether a day was still to come when this mail was written. */

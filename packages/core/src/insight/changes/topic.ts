@@ -32,7 +32,7 @@ export function topicOf(plain: string): Topic {
 
 /** Words for fixing a time, which name no matter of their own. */
 const ARRANGING =
-  /\b(?:ok(?:ay)?|fine|good|great|better|works?|suits?|free|do|say|try|go|com(?:e|ing)|bring|put|down|hold|held|take|place|book(?:ed)?|sign(?:ed)?|start\w*|begin\w*|depart\w*|same|following|later|earlier|about|how|shall|would|could|like|won|don|have|until|when|then|yes|well|possible|actually|alright|looking|think|rather|to be)\b|開始|集合|出発|実施|開催|予約|調整|設定|大丈夫|予備|都合|.週間後|[取伺行来願発着便]/g;
+  /\b(?:ok(?:ay)?|fine|good|great|better|works?|suits?|free|do|say|try|go|com(?:e|ing)|bring|put|down|hold|held|takes?|place|book(?:ed)?|sign(?:ed)?|start\w*|begin\w*|depart\w*|same|following|later|earlier|about|how|shall|would|could|like|won|don|have|until|when|then|yes|well|possible|actually|alright|looking|think|rather|to be)\b|開始|集合|出発|実施|開催|予約|調整|設定|大丈夫|予備|都合|.週間後|[取伺行来願発着便]/g;
 
 /** What the clause at an offset speaks of: "Dave is ill, so *the walk* is on Monday". */
 export function matterAt(plain: string, sentence: Span, offset: number): string[] {

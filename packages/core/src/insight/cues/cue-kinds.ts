@@ -18,10 +18,8 @@ export type CueKind =
   | 'placeLabel'
   /** The writer cannot come, which cancels a plan between two. */
   | 'decline'
-  /** An apology or an excuse. A day, an hour or a sum just after it is likely to replace another. */
+  /** An apology or an excuse. An hour just after it is likely to replace another. */
   | 'setback'
-  /** Says from when a price holds. */
-  | 'since'
   | ChangeKind;
 
 /** A `hint` is a word such as "now", which tells of a change only beside a fact. */

@@ -26,7 +26,7 @@ async function outcome(...mails: string[]): Promise<string> {
   const rows = await index.store.query<{ found: string }>(
     `SELECT substr(mail.message_id_header, 2, 1) || '>' || substr(later.message_id_header, 2, 1) ||
        coalesce((SELECT ' ' || group_concat(DISTINCT substr(first_day, 6)) FROM fact
-         WHERE fact.serial = mail.serial AND fact.changed_by AND NOT quoted), '') AS found
+         WHERE fact.serial = mail.serial AND fact.changed_by != mail.serial AND NOT quoted), '') AS found
      FROM mail JOIN mail AS later ON later.serial = mail.changed_by ORDER BY mail.received_at`,
   );
   await index.store.close();
@@ -164,6 +164,20 @@ const CHANGES: Case[] = [
   ['0>1 04-23', GIG, "tickets@gigs.example | Your ticket exchange | We've exchanged your tickets for The Larks.\nOrder 55019911\nThe Larks, Sat 24 April 2027, 8pm"],
   ['0>1 03-09', ORDER, `${SHOP} | Your refund | We've issued a refund of £35.00 for order A-583920.`],
   ['0>1 03-12', DINNER, `${ANN} | Re: Dinner | Only three of us are left, so let's skip this one.`],
+  // No phrase of change: the old day, regret, a reason or money back add up.
+  ['0>1 03-16', VISIT, `${CLINIC} | Following our chat | That's you sorted for Wednesday 24 March at 2pm with the hygienist, and I've freed up the 16th.`],
+  ['0>1 03-13', TABLE, `${TABLES} | Maybe next time | We've let Luca know that you won't be joining them on Saturday 13 March. There's no charge.`],
+  ['0>1 04-23', GIG, 'tickets@gigs.example | The Larks | The promoter has pulled this show. You will see £64.00 back on your card in a week.'],
+  ['0>1 03-19', DIARY, `${SCHOOL} | Hall floor | The hall is flooded, so the spring concert takes place on 25 March.`],
+  ['0>1 03-16', YOYAKU, `${CLINIC} | 先ほどの件 | お電話ありがとうございました。16日の分は3月19日(金) 18:00でお取りしております。`],
+  ['0>1 03-12', GOHAN, `${ANN} | ごめん！ | 12日なんだけど、下の子の面談が入ってしまって。また誘わせて。`],
+  // Another day for the same reference, labelled or not.
+  ['0>1 03-09', ORDER, `${SHOP} | Order A-583920 | Our van broke down and we're catching up. Expect us on Thursday 18 March.`],
+  ['0>1 03-12', `${SHOP} | ご注文確認(D8820193) | 洗濯機\nお届け:3月12日(金)`, `${SHOP} | 配送について(D8820193) | 大雪で物流が止まっております。3月17日(水)にお届けいたします。`],
+  // A rate that holds from some day, and a bill that names the one before it.
+  ['0>1', 'info@bank.example | Your mortgage | Your monthly payment is £912.44.', 'info@bank.example | Base rate | From 1 April you will pay £874.10 a month on your mortgage.'],
+  ['0>1', 'info@ginko.example | 住宅ローン | 毎月のご返済額は78,200円です。', 'info@ginko.example | 金利について | 7月以降、毎月のご返済額は80,950円です。'],
+  ['0>1', `${SHOP} | Your water bill | Amount due: £212.80`, `${SHOP} | We misread your meter | The bill we sent on 1 March was too high. You owe £96.15 for water.`],
 ];
 
 // prettier-ignore
@@ -239,6 +253,18 @@ const NO_CHANGES: string[][] = [
   [`${SHOP} | Your bill | £64 will be charged on 10 March.`, `${SHOP} | Account update | Your card was changed. Your next bill is on 10 April.`],
   [YADO, 'info@yado.example | お支払いのお願い | 予約番号：RY204811\n期限を過ぎるとキャンセルとなります。'],
   [VISIT, `${CLINIC} | Snow | We may have to cancel on 16 March.`],
+  // It names the day, but undoes something else or nothing.
+  [VISIT, `${CLINIC} | Before your visit | Please don't eat for two hours before you see the hygienist on the 16th.`],
+  [GIG, 'tickets@gigs.example | The Larks: what to know | No large bags are allowed on 23 April, and the car park is closed.'],
+  [DINNER, `${ANN} | Re: Dinner | Sadly Tom can't come on the 12th, so there's a spare bed.`],
+  [YOYAKU, `${CLINIC} | 検診当日のご注意 | 16日は麻酔をするため、お車は運転できません。`],
+  // What comes before a plan or after it.
+  [DINNER, `${ANN} | Pudding | I need help with the dinner, so come shopping on Thursday 11 March.`],
+  [VISIT, `${CLINIC} | Your follow-up | After your visit on the 16th, the hygienist will see you on 30 March at 10:00.`],
+  [`${SHOP} | Your order | Order A-583920\nArriving 9-12 March`, `${SHOP} | On its way | Order A-583920 arrives on 11 March.`],
+  // Another rate, and the refund of one item.
+  ['info@bank.example | Your mortgage | Your monthly payment is £912.44.', 'info@bank.example | Your car loan | From 1 April you will pay £274.10 a month on your car loan.'],
+  [`${SHOP} | Thank you | Red dress £69.00\nRed shoes £35.00\nTotal £104.00`, `${SHOP} | Your return | We have refunded £35.00 for the red shoes.`],
 ];
 
 describe('a later mail', () => {

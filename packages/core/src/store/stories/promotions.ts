@@ -29,7 +29,8 @@ function differences(
     if (writtenTo) return writtenTo.forEach((address) => (of(address).letters += step));
     const entry = historyEntry(points);
     const history = of(sender);
-    if (entry) history[entry] += step;
+    history.adverts += step * entry.adverts;
+    history.notices += step * entry.notices;
   };
   for (const mail of added) count(mail, 1);
   for (const mail of removed) count(mail, -1);

@@ -1,0 +1,109 @@
+import type { TextFact } from '../../model';
+import { isPeriodic, isReply } from '../envelope';
+import { covers, SIDE_MATTER } from './announcement';
+import { pointsOf } from './evidence';
+import type { Earlier, Statement } from './statement';
+import { sharedCount } from './topic';
+import { setsRate } from './unrest';
+
+/** From this many points a sum replaces another. */
+export const SUM_POINTS = 10;
+
+const WEIGHTS = {
+  // That both sums are for one thing.
+  tied: 6,
+  namesMail: 8,
+  sharedWord: 1,
+  restated: 3,
+  unnamed: 2,
+  bothRates: 4,
+  bothQuotes: 1,
+  onlySums: 1,
+  near: 4,
+  far: -5,
+  // That the second is in place of the first.
+  corrected: 9,
+  announced: 6,
+  since: 4,
+  unrest: 1,
+  routine: -7,
+  settled: -5,
+  aside: -6,
+  otherWriter: -8,
+  long: -6,
+  unrelated: -2,
+};
+
+/** The value often comes in the sentence after the one that announces it. */
+export const REACH = 120;
+const RATIO = { near: 1.25, far: 2 };
+
+/** A sum that is paid again and again, unlike the total of one bill. */
+const RATE =
+  /(?:month|week|fortnight|quarter|year)ly|\b(?:per|an?|each|every) (?:month|year|week|fortnight|term|hour)|\/mo|\brent\b|premium|\bfees?\b|repayment|mortgage|salary|月額|年額|毎月|月々|会費|月謝|家賃|賃料|保険料|返済額/;
+const QUOTE = /\bquot(?:e|ation)|\bestimate\b|見積/;
+const PAID = /\b(?:paid|charged|received|refund\w*|receipt|total)\b|済|領収|合計|返金|でした/;
+
+/** How surely `fresh` takes the place of `rival`, a sum in an earlier mail. */
+export function sumPoints(
+  later: Statement,
+  fresh: TextFact,
+  { statement, tie }: Earlier,
+  rival: TextFact,
+  { isJustBefore, hasOffered }: { isJustBefore: boolean; hasOffered: boolean },
+): number {
+  const { mail, announcements } = later.insight;
+  const words = later.wordsAround(fresh);
+  const old = statement.wordsAround(rival);
+  const label = statement.labelOf(rival);
+  const matter = later.matterAt(fresh);
+  const [low = 0, high = 0] = [fresh, rival]
+    .map(({ value }) => parseFloat(value))
+    .sort((a, b) => a - b);
+  const tied = tie === 'reference' || (tie === 'thread' && isReply(mail));
+  const isQuote = QUOTE.test(statement.ownWords);
+  const corrected = isJustBefore && later.says('correct');
+  const bothRates =
+    !later.isList && RATE.test(old) && (RATE.test(words) || RATE.test(later.insight.subject.plain));
+  const since = RATE.test(old) && setsRate(later.insight);
+  const namesMail =
+    isPeriodic(statement.insight) &&
+    later.days.some(
+      ({ from, role }) => role === 'record' && from === statement.day && from !== later.day,
+    );
+  return pointsOf(WEIGHTS, {
+    tied,
+    namesMail,
+    sharedWord: Math.min(2, sharedCount(later.labelOf(fresh), label)),
+    restated: matter.length > 0 && matter.every((term) => label.has(term)),
+    unnamed: tied && matter.length === 0,
+    bothRates,
+    bothQuotes: isQuote && (tied || later.unrest + announcements.length > 0),
+    onlySums: later.sums.length === 1 && statement.sums.length === 1,
+    near: high < RATIO.near * low,
+    far: high > RATIO.far * low && !corrected && !namesMail,
+    corrected,
+    announced:
+      !corrected &&
+      announcements.some((each) => covers(each, fresh, each.kind === 'hint' ? 0 : REACH)),
+    since,
+    unrest: Math.min(2, later.unrest),
+    routine:
+      !tied && !corrected && !later.says('move') && !since && later.isRoutineAfter(statement),
+    // A bill stays true when the price changes.
+    settled:
+      !tied &&
+      !corrected &&
+      !namesMail &&
+      !isQuote &&
+      !RATE.test(old) &&
+      (isPeriodic(statement.insight) || PAID.test(old)),
+    aside: SIDE_MATTER.test(words),
+    otherWriter: tie === 'thread' && !hasOffered,
+    unrelated:
+      !tied &&
+      !namesMail &&
+      sharedCount(later.opening, label) + sharedCount(later.opening, statement.subject) === 0,
+    long: !later.isBrief || !statement.isBrief,
+  });
+}
