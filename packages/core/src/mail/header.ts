@@ -2,6 +2,7 @@ import { addressParser, decodeText, decodeWords } from 'postal-mime';
 import type { MailContent, Person } from '../model';
 import { sliceWhole } from '../text/characters';
 import { memoize } from '../text/memoize';
+import { isAscii } from '../text/normalize';
 import { formatPerson, personOf } from '../text/people';
 import { splitFields, valueOf } from './header-block';
 import { MAX_BULK_HEADER_LENGTH, MAX_REFERENCES } from './limits';
@@ -65,11 +66,11 @@ export function readPeople(field: string): readonly Person[] {
  * is one that they name by default or that cannot hold a header.
  */
 export function decodeHeaderBytes(bytes: Uint8Array, bodyCharset?: string): string {
-  return decodeText(
-    bytes,
-    NO_HEADER_CHARSET.test(bodyCharset ?? '') ? undefined : bodyCharset,
-    false,
-  );
+  const unlabelled = decodeText(bytes, undefined, false);
+  if (bodyCharset === undefined || NO_HEADER_CHARSET.test(bodyCharset)) return unlabelled;
+  // Nearly all are ASCII, and the decoders of other charsets are not native.
+  const isPlain = isAscii(unlabelled) && !unlabelled.includes('\x1b');
+  return isPlain ? unlabelled : decodeText(bytes, bodyCharset, false);
 }
 
 export function readHeader(bytes: Uint8Array, bodyCharset?: string): MailHeader {

@@ -1,4 +1,5 @@
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import PostalMime, { decodeText } from 'postal-mime';
 import { formatForwardedHeader, readHeader } from './header';
 import { htmlToText } from './html/html-to-text';
@@ -22,6 +23,17 @@ export async function readPartText(
   return text.endsWith('\ufffd') ? text.slice(0, -1) : text;
 }
 
+/** Null for quoted-printable, and for base64 that is cut or irregular, which the parser forgives. */
+function plainBytes(part: MimePart, content: Uint8Array): Uint8Array | null {
+  if (!isEncoded(part)) return content;
+  if (part.encoding !== 'base64') return null;
+  try {
+    return fromBase64(latin1toString(content).replaceAll('\r\n', ''));
+  } catch {
+    return null;
+  }
+}
+
 async function decode(
   part: MimePart,
   charset: string | undefined,
@@ -29,8 +41,9 @@ async function decode(
 ): Promise<string> {
   const { format, delsp } = part.parameters;
   const isFlowed = format?.toLowerCase() === 'flowed';
-  // The commonest part has no MIME left to undo, and a parser costs more than its text.
-  if (!isEncoded(part) && !isFlowed) return decodeText(content, charset, isHtml(part));
+  // The commonest parts have little MIME left to undo, and a parser costs more than their text.
+  const bytes = isFlowed ? null : plainBytes(part, content);
+  if (bytes) return decodeText(bytes, charset, isHtml(part));
 
   // A fetched part comes without its header, so one is written from the structure.
   let header = `Content-Type:${isHtml(part) ? 'text/html' : 'text/plain'}`;
