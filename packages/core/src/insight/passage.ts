@@ -38,6 +38,18 @@ const WRAPPED =
 const SENTENCE_END = `[.!?。！？\\n](?:(?<=[。！？])|(?<=[!?])(?!\\w)|(?<=\\.)(?!\\S)(?<!${ABBREVIATION}.)|(?<=\\n)(?!${WRAPPED}))`;
 const NEXT_END = new RegExp(SENTENCE_END, 'g');
 
+/** Given what follows the mark that ends it. */
+const endBefore = (text: string, past: number): number =>
+  text[past - 1] === '\n' ? past - 1 : past;
+
+/** The `end` of `sentenceAround`, without the search for its start. */
+export function sentenceEnd(text: string, offset: number): number {
+  const from = Math.max(0, offset - LONGEST_REACH);
+  const near = text.slice(from, offset + LONGEST_REACH);
+  NEXT_END.lastIndex = offset - from;
+  return from + (NEXT_END.test(near) ? endBefore(near, NEXT_END.lastIndex) : near.length);
+}
+
 /** The sentence that holds an offset, with its full stop. Only a wrapped one spans lines. */
 export function sentenceAround(text: string, offset: number): Span {
   const from = Math.max(0, offset - LONGEST_REACH);
@@ -56,7 +68,7 @@ export function sentenceAround(text: string, offset: number): Span {
     const past = NEXT_END.lastIndex;
     if (past <= at) start = past;
     else {
-      end = near[past - 1] === '\n' ? past - 1 : past;
+      end = endBefore(near, past);
       break;
     }
   }

@@ -20,6 +20,8 @@ const MAX_FIRST_PART = 14;
 interface Spelling {
   /** What it begins with. */
   needle: string;
+  /** The hyphen or line end that the needle ends in, if it is broken by one. */
+  mark?: string;
   /** Where it ends if it does begin at `start`, or else 0. */
   endOf(text: string, start: number): number;
 }
@@ -55,13 +57,17 @@ function endOfCompound(text: string, start: number, term: string): number {
   return compound && joinedTerms(compound).includes(term) ? start + compound.length : 0;
 }
 
-function matching(needles: string[], source: string): Spelling[] {
+function matching(needles: string[], source: string, broken: string[] = []): Spelling[] {
   const pattern = new RegExp(source, 'y');
   const endOf = (text: string, start: number): number => {
     pattern.lastIndex = start;
     return pattern.test(text) ? pattern.lastIndex : 0;
   };
-  return needles.map((needle) => ({ needle, endOf }));
+  return [...needles.map((needle) => ({ needle, endOf })), ...brokenSpellings(broken, endOf)];
+}
+
+function brokenSpellings(needles: string[], endOf: Spelling['endOf']): Spelling[] {
+  return needles.map((needle) => ({ needle, mark: needle.slice(-1), endOf }));
 }
 
 function escaped(text: string): string {
@@ -82,9 +88,10 @@ function wordSpellings(term: string): Spelling[] {
   const joined = (text: string, start: number): number => endOfCompound(text, start, term);
   return [
     ...beginnings.map((needle) => ({ needle, endOf: plain })),
-    ...beginnings
-      .flatMap((beginning) => brokenStarts(`${beginning} `, term.length > 5 ? '-' : '-&'))
-      .map((needle) => ({ needle, endOf: joined })),
+    ...brokenSpellings(
+      beginnings.flatMap((it) => brokenStarts(`${it} `, term.length > 5 ? '-' : '-&')),
+      joined,
+    ),
   ];
 }
 
@@ -99,7 +106,7 @@ const spellingsOf = memoize((term): Spelling[] => {
   }
   if (hasUnspaced(term)) {
     const wrapped = Array.from(term, escaped).join(`(?:${LINE_WRAP})?`);
-    return matching([term, ...brokenStarts(term, '\n\r')], wrapped);
+    return matching([term], wrapped, brokenStarts(term, '\n\r'));
   }
   if (!LONG_NUMBER.test(term)) return wordSpellings(term);
   // What stands before it can be a country code, or the 0 that replaces one.
@@ -107,35 +114,55 @@ const spellingsOf = memoize((term): Spelling[] => {
   return matching([term.charAt(0)], `(?<=^|\\D|\\+\\d{1,3}|\\b[01])${digits}(?!\\d)`);
 }, 2000);
 
-/**
- * Where a term stands in a folded text, in order, at most `limit` times for each spelling. It jumps
- * between likely places with `indexOf`, which is many times faster than tokenizing the text.
- */
-export function locate(folded: string, term: string, limit: number): Span[] {
-  const spellings = spellingsOf(term);
-  const spans: Span[] = [];
-  for (let index = 0; index < spellings.length; index++) {
-    const { needle, endOf } = spellings[index]!;
-    // Most texts have no such mark at all, and one character is the quickest to look for.
-    if (index > 0 && !folded.includes(needle.charAt(needle.length - 1))) continue;
-    let start = folded.indexOf(needle);
-    for (let found = 0; start >= 0 && found < limit; start = folded.indexOf(needle, start + 1)) {
-      const end = endOf(folded, start);
-      if (end === 0) continue;
-      spans.push({ start, end });
-      found++;
-    }
+const ENDING_LENGTH = 3;
+
+/** Each use of a mark with the characters before it, as one short text. */
+function endingsIn(text: string, mark: string): string {
+  const endings: string[] = [];
+  for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) {
+    endings.push(text.slice(Math.max(0, at + 1 - ENDING_LENGTH), at + 1));
+    while (text[at + 1] === mark) at++;
   }
-  return spans
-    .sort((a, b) => a.start - b.start || b.end - a.end)
-    .filter((span, index) => span.start !== spans[index - 1]?.start);
+  return endings.join('');
+}
+
+/**
+ * Tells where a term stands in a folded text, in order, at most `limit` times for each spelling. It
+ * jumps between likely places with `indexOf`, which is many times faster than tokenizing the text.
+ */
+export function locatorOf(folded: string): (term: string, limit: number) => Span[] {
+  const endings: Record<string, string> = {};
+  return (term, limit) => {
+    const spellings = spellingsOf(term);
+    const spans: Span[] = [];
+    for (let index = 0; index < spellings.length; index++) {
+      const { needle, mark, endOf } = spellings[index]!;
+      // A term can be broken in a dozen places, and each would cost a scan of the whole text.
+      if (
+        mark &&
+        !(endings[mark] ??= endingsIn(folded, mark)).includes(needle.slice(-ENDING_LENGTH))
+      )
+        continue;
+      let start = folded.indexOf(needle);
+      for (let found = 0; start >= 0 && found < limit; start = folded.indexOf(needle, start + 1)) {
+        const end = endOf(folded, start);
+        if (end === 0) continue;
+        spans.push({ start, end });
+        found++;
+      }
+    }
+    if (spans.length < 2) return spans;
+    return spans
+      .sort((a, b) => a.start - b.start || b.end - a.end)
+      .filter((span, index) => index === 0 || span.start !== spans[index - 1]!.start);
+  };
 }
 
 /** Where a term stands in a file name, as offsets into the name as it is written. */
 export function locateInFileName(name: string, term: string): Span[] {
   const within = (text: string, shift: number): Span[] => {
     const { folded, unfold } = foldWithOffsets(text);
-    return locate(folded, term, folded.length)
+    return locatorOf(folded)(term, folded.length)
       .map(unfold)
       .map(({ start, end }) => ({ start: start + shift, end: end + shift }));
   };

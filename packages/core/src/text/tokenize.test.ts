@@ -2,7 +2,7 @@ import { hamMessages } from '@mailsearch/testkit/ham';
 import { propertyRuns } from '@mailsearch/testkit/property-runs';
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
-import { locate, locateInFileName } from './locate';
+import { locateInFileName, locatorOf } from './locate';
 import { fold } from './normalize';
 import { foldWithOffsets } from './offsets';
 import { fileTermText, peopleTermText, termText, tokenize } from './tokenize';
@@ -58,16 +58,16 @@ it('locates every term of real mail, so that nothing is indexed that cannot be r
       ),
   );
   const lost = [...words].filter((word) =>
-    tokenize(word).some((term) => locate(` ${word} `, term, 1).length === 0),
+    tokenize(word).some((term) => locatorOf(` ${word} `)(term, 1).length === 0),
   );
   expect(words.size).toBeGreaterThan(10_000);
   expect(lost).toEqual([]);
 });
 
 it('locates whole words and numbers only', () => {
-  expect(locate('carpet, scar, cars', 'car', 9)).toEqual([{ start: 14, end: 18 }]);
-  expect(locate('124,200 or 24,200', '24200', 9)).toEqual([{ start: 11, end: 17 }]);
-  expect(locate('11月と1月', '1月', 9)).toEqual([{ start: 4, end: 6 }]);
+  expect(locatorOf('carpet, scar, cars')('car', 9)).toEqual([{ start: 14, end: 18 }]);
+  expect(locatorOf('124,200 or 24,200')('24200', 9)).toEqual([{ start: 11, end: 17 }]);
+  expect(locatorOf('11月と1月')('1月', 9)).toEqual([{ start: 4, end: 6 }]);
 });
 
 it('carries offsets back through characters that folding lengthens, joins or drops', () => {
@@ -102,7 +102,7 @@ it('carries offsets back through characters that folding lengthens, joins or dro
   fc.assert(
     fc.property(fc.array(piece), fc.array(piece), (before, after) => {
       const text = `${before.join('')} ﾊﾟｽ ${after.join('')}`;
-      const [span] = locate(fold(text), 'ぱす', 1);
+      const [span] = locatorOf(fold(text))('ぱす', 1);
       const { start, end } = foldWithOffsets(text).unfold(span);
       expect(text.slice(start, end)).toBe('ﾊﾟｽ');
     }),
@@ -130,7 +130,7 @@ it.each([
   ['組合の総\n会', '総会', '総\n会'],
 ])('indexes and locates %s as %s', (text, term, marked) => {
   expect(split(termText(text))).toContain(term);
-  const spans = locate(fold(text), term, 9).map(foldWithOffsets(text).unfold);
+  const spans = locatorOf(fold(text))(term, 9).map(foldWithOffsets(text).unfold);
   expect(spans.map(({ start, end }) => text.slice(start, end))).toEqual([marked]);
 });
 
@@ -178,7 +178,7 @@ it.each(['\u0301\u0323', '\u0e48\u0e38', 'a-', 'a.', '1 ', '1-', 'a@', '総\n', 
     const text = `e${piece.repeat(130_000)} needle`;
     expect(termText(text)).toContain('needl');
     const folded = fold(text);
-    expect(locate(folded, 'ab', 9)).toEqual([]);
-    expect(foldWithOffsets(text).unfold(locate(folded, 'needl', 1)[0]).end).toBe(text.length);
+    expect(locatorOf(folded)('ab', 9)).toEqual([]);
+    expect(foldWithOffsets(text).unfold(locatorOf(folded)('needl', 1)[0]).end).toBe(text.length);
   },
 );

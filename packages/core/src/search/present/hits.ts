@@ -1,5 +1,5 @@
 import type { DayFact, DayRange, Fact, Message, Span } from '../../model';
-import { locate, locateInFileName } from '../../text/locate';
+import { locateInFileName, locatorOf } from '../../text/locate';
 import { foldWithOffsets } from '../../text/offsets';
 import type { Focus, Highlight } from '../search-result';
 import type { Hit } from './closeness';
@@ -16,18 +16,20 @@ export function inOrder(hits: Hit[]): Hit[] {
 }
 
 function hitsOf({ terms }: Focus, spansOf: (term: string) => Span[]): Hit[] {
-  return inOrder(
-    terms.flatMap(({ term, weight }, index) =>
-      spansOf(term).map(({ start, end }) => ({ start, end, key: index + 1, worth: weight })),
-    ),
-  );
+  const hits: Hit[] = [];
+  terms.forEach(({ term, weight }, index) => {
+    for (const { start, end } of spansOf(term))
+      hits.push({ start, end, key: index + 1, worth: weight });
+  });
+  return inOrder(hits);
 }
 
 /** Where the focus's terms stand in a text, in order. */
 export function termHits(text: string, focus: Focus, limit = MAX_HITS_PER_TERM): Hit[] {
   if (focus.terms.length === 0) return [];
   const { folded, unfold } = foldWithOffsets(text);
-  return hitsOf(focus, (term) => locate(folded, term, limit).map(unfold));
+  const locate = locatorOf(folded);
+  return hitsOf(focus, (term) => locate(term, limit).map(unfold));
 }
 
 /** The keys of the hits' terms, and of the other terms for the same words of the question. */
@@ -44,8 +46,9 @@ export function keysOfSameIdeas(hits: readonly Hit[], { terms }: Focus): Set<num
 export function snippetHits(message: Message, focus: Focus): Hit[] {
   const body = message.bodyText;
   const lower = body.length > LONG_BODY ? body.toLowerCase() : '';
+  const locate = locatorOf(lower);
   const plain =
-    lower.length === body.length ? hitsOf(focus, (term) => locate(lower, term, SNIPPET_HITS)) : [];
+    lower.length === body.length ? hitsOf(focus, (term) => locate(term, SNIPPET_HITS)) : [];
   const top = Math.max(...focus.terms.map(({ weight }) => weight));
   const terms = plain.some(({ worth }) => worth === top)
     ? plain
@@ -92,7 +95,13 @@ export function highlightsOf(hits: readonly Hit[]): Highlight[] {
 }
 
 export function within<Inner extends Span>(spans: readonly Inner[], outer: Span): Inner[] {
-  return spans.filter(({ start, end }) => start >= outer.start && end <= outer.end);
+  const { start, end } = outer;
+  const inner: Inner[] = [];
+  for (let at = 0, { length } = spans; at < length; at++) {
+    const span = spans[at]!;
+    if (span.start >= start && span.end <= end) inner.push(span);
+  }
+  return inner;
 }
 
 export function lengthOfAll(spans: readonly Span[]): number {

@@ -1,4 +1,4 @@
-import { isWithin, sentenceAround } from '../../insight/passage';
+import { isWithin, sentenceEnd } from '../../insight/passage';
 import type { Fact, Span } from '../../model';
 import { lengthOfAll, within } from './hits';
 
@@ -46,7 +46,7 @@ export function piecesOf(body: string, part: Span, facts: readonly Fact[]): Span
   NEXT_WORD.lastIndex = 0;
   for (let word = NEXT_WORD.exec(text); word; word = NEXT_WORD.exec(text)) {
     const { index } = word;
-    const written = text.slice(index, Math.max(index + 1, sentenceAround(text, index).end));
+    const written = text.slice(index, Math.max(index + 1, sentenceEnd(text, index)));
     NEXT_WORD.lastIndex = index + written.length;
     const start = part.start + index;
     const piece = { start, end: start + written.trimEnd().length };

@@ -160,9 +160,10 @@ function isName(text: string): boolean {
 
 function shapeWorth(text: string, hasFact: boolean, { asksFor }: Focus): number {
   const clock = asksFor === 'day' && !hasFact ? WORTH.askedClock : WORTH.clock;
+  const hasNumber = NUMBER.test(text);
   return (
-    (!hasFact && NUMBER.test(text) ? WORTH.number : 0) +
-    (CLOCK.test(text) ? clock : 0) +
+    (!hasFact && hasNumber ? WORTH.number : 0) +
+    (hasNumber && CLOCK.test(text) ? clock : 0) +
     (LABELLED.test(text) ? WORTH.labelled : 0) +
     (!hasFact && isName(text) ? WORTH.name : 0)
   );
@@ -203,7 +204,12 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
   let heading: Span | undefined;
 
   const shareOf = (held: readonly Hit[]): number =>
-    [...new Set(held.map(({ key }) => key))].reduce((sum, key) => sum + (shares.get(key) ?? 0), 0);
+    held.length === 0
+      ? 0
+      : [...new Set(held.map(({ key }) => key))].reduce(
+          (sum, key) => sum + (shares.get(key) ?? 0),
+          0,
+        );
 
   function weighed(span: Span, own: Fact[], ownHits: Hit[]): Piece {
     const wordWorth = isSigned && own.length === 0 ? 0 : WORTH.words * shareOf(ownHits);
@@ -242,13 +248,14 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       last.baseWorth += Math.max(0, WORTH.carried * wordWorth - lastInherited);
     lastInherited = inherited;
     // What has a value of its own heads nothing, but for the day of a timetable.
-    const mayHead = !LABELLED.test(text) && (!fact || (fact.kind === 'day' && !isSentence));
-    if (mayHead && WORTH.carried * wordWorth > carried) {
+    const mayHead = !fact || (fact.kind === 'day' && !isSentence);
+    if (mayHead && WORTH.carried * wordWorth > carried && !LABELLED.test(text)) {
       carried = WORTH.carried * wordWorth;
       heading = span;
     }
     return {
-      ...span,
+      start: span.start,
+      end: span.end,
       hits: ownHits,
       fact,
       factWorth,
@@ -257,7 +264,7 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       tells,
       answers: wordWorth >= WORTH.words * ANSWERING_SHARE,
       introduces: !fact && (hasNewWords || (!focus.asksFor && isName(text))),
-      day: !fact && CLOCK.test(text) ? dayAbove(pieces) : null,
+      day: !fact && shape > 0 && CLOCK.test(text) ? dayAbove(pieces) : null,
       index: pieces.length,
       isSignature: isSigned,
     };
@@ -281,8 +288,8 @@ function weighPieces(message: Message, focus: Focus, parts: Span[], allHits: Hit
       const own = within(partFacts, whole);
       const span = substanceOf(message, whole, own, read++ < TOP_PIECES);
       isSigned ||=
-        pieces.some(({ fact }) => fact) &&
         !span &&
+        pieces.some(({ fact }) => fact) &&
         isSignOff(body.slice(whole.start, whole.end), message.from.name);
       isSigned ||= last !== undefined && SIGNATURE_MARK.test(body.slice(last.end, whole.start));
       const ownHits = span ? within(partHits, span) : [];
