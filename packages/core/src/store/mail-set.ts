@@ -62,16 +62,59 @@ export function sizeOf(set: MailSet): number {
   return size;
 }
 
+/** The blocks of a set that hold any mail, so that work on a small set is short. */
+export interface Blocks {
+  numbers: number[];
+  bits: number[];
+}
+
+/** Those of the mail in both sets. */
+export function blocksOf(set: MailSet, within = set): Blocks {
+  const [numbers, bits]: [number[], number[]] = [[], []];
+  for (let at = 0, count = 0, { length } = set; at < length; at++) {
+    let held = set[at]!;
+    if (!held || !(held &= within[at]!)) continue;
+    numbers[count] = at;
+    bits[count++] = held;
+  }
+  return { numbers, bits };
+}
+
+/** What is in the set, and what is not. */
+export function divided({ numbers, bits }: Blocks, set: MailSet): [Blocks, Blocks] {
+  const inside: Blocks = { numbers: [], bits: [] };
+  const outside: Blocks = { numbers: [], bits: [] };
+  const [{ numbers: inNumbers, bits: inBits }, { numbers: outNumbers, bits: outBits }] = [
+    inside,
+    outside,
+  ];
+  for (let at = 0, ins = 0, outs = 0, { length } = numbers; at < length; at++) {
+    const number = numbers[at]!;
+    const all = bits[at]!;
+    const held = all & set[number]!;
+    if (held) {
+      inNumbers[ins] = number;
+      inBits[ins++] = held;
+    }
+    if (held !== all) {
+      outNumbers[outs] = number;
+      outBits[outs++] = all ^ held;
+    }
+  }
+  return [inside, outside];
+}
+
 /** The highest serial first. */
-export function membersOf(set: MailSet): number[] {
+export function membersOf(mail: MailSet | Blocks): number[] {
+  const { numbers, bits } = 'bits' in mail ? mail : blocksOf(mail);
   const { clz32 } = Math;
   const members: number[] = [];
-  let count = 0;
-  for (let at = set.length - 1; at >= 0; at--) {
-    for (let bits = set[at]!; bits;) {
-      const place = 31 - clz32(bits);
-      bits ^= 1 << place;
-      members[count++] = (at << 5) + place;
+  for (let at = numbers.length - 1, count = 0; at >= 0; at--) {
+    const start = numbers[at]! << 5;
+    for (let left = bits[at]!; left;) {
+      const place = 31 - clz32(left);
+      left ^= 1 << place;
+      members[count++] = start + place;
     }
   }
   return members;

@@ -38,7 +38,10 @@ export interface FieldMatch {
 const PREFIX = { current: '', old: 'old_' };
 /** An expression that is one term, or the start of one. */
 export const ONE_TERM = /^"([^ "]+)"( \*)?$/;
-const FIELD_NUMBER = FIELDS.map((field, index) => `WHEN '${field}' THEN ${index << FIELD_SHIFT}`);
+/** The body comes first, since most uses are there and each comparison counts. */
+const FIELD_NUMBER = [...new Set<Field>(['body', 'quoted', ...FIELDS])].map(
+  (field) => `WHEN '${field}' THEN ${FIELDS.indexOf(field) << FIELD_SHIFT}`,
+);
 const USES = `json_array(json_group_array(doc),
   json_group_array(offset + CASE col ${FIELD_NUMBER.join(' ')} END))`;
 

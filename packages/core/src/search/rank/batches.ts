@@ -1,4 +1,5 @@
-import { both, either, without, type MailSet } from '../../store/mail-set';
+import { divided, type Blocks, type MailSet } from '../../store/mail-set';
+import { WEIGHTS } from '../weights';
 
 /** The most that some mail can have of a text score. */
 export interface Bound {
@@ -6,46 +7,54 @@ export interface Bound {
   coverage: number;
 }
 
-/** A common wording: the mail that has it, and the most that it gives. */
+/** A common wording of a word: the mail that has it, and the most that it gives. */
 export interface Source extends Bound {
+  word: number;
   holders: MailSet;
 }
 
-/** Each batch costs a look at every later wording, so those after this many make one batch. */
-const MAX_BATCHES = 6;
+/** Beyond this many wordings, or below this many blocks, dividing costs more than it saves. */
+const MAX_DIVISIONS = 10;
+const FEW_BLOCKS = 100;
 
+/** The sources are the weightiest first. */
 function boundOf(sources: readonly Source[]): Bound {
-  return {
-    sum: sources.reduce((all, { sum }) => all + sum, 0),
-    coverage: sources.reduce((all, { coverage }) => all + coverage, 0),
-  };
+  const covered: number[] = [];
+  let sum = 0;
+  let coverage = 0;
+  for (const source of sources) {
+    const before = covered[source.word];
+    sum += before === undefined ? source.sum : source.sum * WEIGHTS.furtherWording;
+    covered[source.word] = Math.max(before ?? 0, source.coverage);
+    coverage += covered[source.word]! - (before ?? 0);
+  }
+  return { sum, coverage };
 }
 
-const holdersOf = (sources: readonly Source[]): MailSet =>
-  sources.map(({ holders }) => holders).reduce(either);
-
 /**
- * Goes through mail that has only common wordings: first what has the first of them, then what has
- * the second and not the first, and so on. Mail is left out where it would not matter even with the
- * most that its wordings can give. So the commonest words' mail is mostly never looked at.
+ * Divides mail that has only common wordings by which of them it has, and visits first what has the
+ * weightiest. A part is left out once it would not matter even with all that it may still have. So
+ * most mail with the commonest words is never looked at.
  */
 export function inBatches(
-  mail: MailSet,
+  mail: Blocks,
   sources: readonly Source[],
   matters: (bound: Bound) => boolean,
-  visit: (batch: MailSet) => void,
+  visit: (batch: Blocks) => void,
 ): void {
-  let left = mail;
-  for (const [index, first] of sources.entries()) {
-    const later = sources.slice(index + 1);
-    if (!matters(boundOf([first, ...later]))) return;
-    if (later.length === 0 || index === MAX_BATCHES) return visit(left);
-    const needed = later.filter(
-      (source) => !matters(boundOf([first, ...later.filter((other) => other !== source)])),
+  const inOrder = [...sources].sort((a, b) => b.sum - a.sum);
+
+  function divide(part: Blocks, depth: number, possible: readonly Source[]): void {
+    if (part.numbers.length === 0 || !matters(boundOf(possible))) return;
+    const next = inOrder[depth];
+    if (!next || depth === MAX_DIVISIONS || part.numbers.length < FEW_BLOCKS) return visit(part);
+    const [holding, lacking] = divided(part, next.holders);
+    divide(holding, depth + 1, possible);
+    divide(
+      lacking,
+      depth + 1,
+      possible.filter((source) => source !== next),
     );
-    const narrowers = needed.map(({ holders }) => holders);
-    if (needed.length === 0 && !matters(first)) narrowers.push(holdersOf(later));
-    visit(narrowers.reduce(both, both(first.holders, left)));
-    left = without(left, first.holders);
   }
+  divide(mail, 0, inOrder);
 }

@@ -1,10 +1,10 @@
 import { addDays } from '../../dates/days';
 import { FACT_KINDS } from '../../model';
 import { FACT_KINDS_SHIFT, TRAIT, type Catalogue } from '../../store/catalogue';
-import { has, setOf, without } from '../../store/mail-set';
+import { either, has, setOf, without, type MailSet } from '../../store/mail-set';
 import type { Question } from '../question/question';
 import type { QuestionStyle } from '../question/word';
-import { secondsOf } from '../retrieve/conditions';
+import { arrivedBetween, secondsOf } from '../retrieve/conditions';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
 import type { TextScores } from './text-score';
@@ -29,15 +29,22 @@ export function traitFactor(
   return factor;
 }
 
-/** The most that any mail's traits make of its score. */
-export function topTraitFactor(question: Question, style: QuestionStyle | null): number {
-  return traitFactor(~(TRAIT.discarded | (question.wroteIt ? 0 : TRAIT.own)), question, style);
+/** The most that the traits of a mail make of its score, if it has none of `lacking`. */
+export function topTraitFactor(
+  question: Question,
+  style: QuestionStyle | null,
+  lacking = 0,
+): number {
+  const lowering = TRAIT.discarded | (question.wroteIt ? 0 : TRAIT.own);
+  return traitFactor(~(lowering | lacking), question, style);
 }
 
 /** How well mail fits a range that the question mentions. */
 export interface RangeFit {
   of(serial: number): number;
   top: number;
+  /** No other mail fits at all. */
+  possible(): MailSet;
 }
 
 export function rangeFit(
@@ -56,6 +63,11 @@ export function rangeFit(
   const arrived = looksBack || namingPeriod ? fit.arrived : 0;
   return {
     top: fit.namesDay + arrived + (namingPeriod ? fit.periodInSubject + fit.periodInText : 0),
+    possible: () =>
+      [
+        ...(arrived ? [arrivedBetween(range.from, addDays(range.to, 1), catalogue)] : []),
+        ...(namingPeriod ? [namingPeriod.inSubject, namingPeriod.inText] : []),
+      ].reduce(either, namesDay),
     of(serial) {
       const time = arrival[serial]!;
       let sum = has(namesDay, serial) && !(traits[serial]! & ignored) ? fit.namesDay : 0;

@@ -1,5 +1,5 @@
 import { TRAIT, type Catalogue } from '../../store/catalogue';
-import { both, either, has, setOf, sizeOf, type MailSet } from '../../store/mail-set';
+import { blocksOf, both, either, has, setOf, sizeOf, type Blocks } from '../../store/mail-set';
 import { FIELD_SHIFT, FIELDS, type Field } from '../../store/postings';
 import type { FieldSets, Postings, UseList } from '../retrieve/index-reader';
 import { WEIGHTS } from '../weights';
@@ -165,7 +165,7 @@ export function isHeldByAny(profile: Profile, serials: readonly number[]): boole
 
 /** The entries of those mails of a set that hold a common expression. */
 export function entriesAmong(
-  mail: MailSet,
+  { numbers, bits: wanted }: Blocks,
   { sets: { holders, subject, sender, text }, size }: CommonProfile,
   catalogue: Catalogue,
 ): Entries {
@@ -176,13 +176,15 @@ export function entriesAmong(
     weightOf('sender'),
     weightOf('body'),
   ];
-  const [serials, strength] = [new Int32Array(size), new Uint16Array(size)];
-  const wholeness = new Uint8Array(size).fill(WHOLE);
+  const most = Math.min(size, numbers.length * 32);
+  const [serials, strength] = [new Int32Array(most), new Uint16Array(most)];
+  const wholeness = new Uint8Array(most).fill(WHOLE);
   const [{ clz32 }, strengths] = [Math, STRENGTHS];
   let count = 0;
-  for (let block = 0, { length } = mail; block < length; block++) {
-    let bits = mail[block]!;
-    if (!bits || !(bits &= holders[block]!)) continue;
+  for (let at = 0, { length } = numbers; at < length; at++) {
+    const block = numbers[at]!;
+    let bits = wanted[at]! & holders[block]!;
+    if (!bits) continue;
     const inSubject = subject[block]!;
     const inSender = sender[block]!;
     const inText = text[block]!;
@@ -214,7 +216,8 @@ function entriesOfPairs(pairs: readonly Profile[], catalogue: Catalogue): readon
     const holders = 'sets' in pair ? pair.sets.holders : setOf(pair.serials, length);
     [once, twice] = [either(once, holders), either(twice, both(holders, once))];
   }
-  return pairs.map((pair) => ('sets' in pair ? entriesAmong(twice, pair, catalogue) : pair));
+  const mail = blocksOf(twice);
+  return pairs.map((pair) => ('sets' in pair ? entriesAmong(mail, pair, catalogue) : pair));
 }
 
 /** The profile of a word from those of its pairs. `shares` sum to 1. */

@@ -17,7 +17,7 @@ import type { Question } from '../question/question';
 import { lengthOf, styleOf, type QuestionStyle } from '../question/word';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
-import { scoreContenders, type Scorer } from './contenders';
+import { scoreContenders, type Tier } from './contenders';
 import {
   LOWER_TIER,
   promotionFactor,
@@ -174,52 +174,83 @@ export function scoreMail(
   );
   const factors = new Map<number, number>();
   let forPromotion = (hasWords || fit) && !wantsOffer ? 0 : 1;
-  const topFactor = people.reduce(
-    (top, { role }) => top * namedPerson[role],
-    topTraitFactor(question, style) * stillAhead,
-  );
+  let bestOther = 0;
 
-  const scorer: Scorer = {
-    promotionFactor: () => (forPromotion ||= promotionFactor(text, catalogue)),
-    // Every mail of a person outranks a better text, so nothing is ruled out by its text.
-    sumNeeded(wanted, covered) {
-      if (!style) return 0;
-      const fitted = (fit?.top ?? 0) * covered * covered;
-      const value =
-        wanted / topFactor / (1 + rangeFactor * fitted) - rangeBonus * Math.min(fitted, 1);
-      return value / unit / (covered + leastCoverage) ** coveragePower;
-    },
-    score(serial) {
-      const own = traits[serial]!;
-      let covered = coverage[serial]! / FULL_COVERAGE;
-      let value = sum[serial]! * unit * (covered + leastCoverage) ** coveragePower;
-      let factor = factors.get(own);
-      if (factor === undefined) factors.set(own, (factor = traitFactor(own, question, style)));
-      if (style) {
-        for (let person = 0; person < people.length; person++) {
-          if (has(people[person]!.mail, serial)) factor *= namedPerson[people[person]!.role];
-        }
-      } else if (hasWords) {
-        // All their mail ties, above any that only talks of them.
-        covered = Number(people.some(({ mail }) => has(mail, serial)));
-        value = covered || value * LOWER_TIER;
+  function tierOf(mail: MailSet, topFactor: () => number, topFit: number): Tier {
+    return {
+      mail,
+      sumNeeded(wanted, covered) {
+        // Every mail of a person outranks a better text, so nothing is ruled out by its text.
+        if (!style) return 0;
+        const fitted = topFit * covered * covered;
+        const value = wanted / topFactor() / stillAhead / (1 + rangeFactor * fitted);
+        return (
+          (value - rangeBonus * Math.min(fitted, 1)) /
+          unit /
+          (covered + leastCoverage) ** coveragePower
+        );
+      },
+    };
+  }
+
+  /** First the mail that the question favours, so that its large factors do not loosen the rest's bound. */
+  function tiers(): Tier[] {
+    const { promotions, sent, withFiles } = catalogue.sets;
+    const favoured = [
+      ...people.map(({ mail }) => mail),
+      ...(question.wroteIt ? [sent] : []),
+      ...(question.wantsFile ? [withFiles] : []),
+      ...(fit && style ? [fit.possible()] : []),
+    ];
+    const top = people.reduce(
+      (all, { role }) => all * namedPerson[role],
+      topTraitFactor(question, style),
+    );
+    const plain = topTraitFactor(question, style, TRAIT.own | TRAIT.hasFiles);
+    const { alone, rivalled, rivalCoverage } = WEIGHTS.promotion;
+    const topOfPromotion = (): number =>
+      forPromotion || (bestOther >= rivalCoverage * FULL_COVERAGE ? rivalled : alone);
+    const others = without(matching, promotions);
+    const lifted = favoured.length > 0 ? favoured.reduce(either) : null;
+    return [
+      ...(lifted ? [tierOf(both(lifted, others), () => top, fit?.top ?? 0)] : []),
+      tierOf(lifted ? without(others, lifted) : others, () => plain, 0),
+      tierOf(promotions, () => top * topOfPromotion(), fit?.top ?? 0),
+    ];
+  }
+
+  function scoreOf(serial: number): number {
+    const own = traits[serial]!;
+    let covered = coverage[serial]! / FULL_COVERAGE;
+    let value = sum[serial]! * unit * (covered + leastCoverage) ** coveragePower;
+    let factor = factors.get(own);
+    if (factor === undefined) factors.set(own, (factor = traitFactor(own, question, style)));
+    if (style) {
+      for (let person = 0; person < people.length; person++) {
+        if (has(people[person]!.mail, serial)) factor *= namedPerson[people[person]!.role];
       }
-      const fitted = fit ? fit.of(serial) * covered * covered : 0;
-      if (fitted > 0) {
-        value += rangeBonus * Math.min(fitted, 1);
-        factor *= 1 + rangeFactor * fitted;
-      }
-      aptness[serial] = covered * factor;
-      if (own & TRAIT.promotion) factor *= scorer.promotionFactor();
-      if (looksAhead && changedBy[serial]) factor *= changed;
-      else if (looksAhead && plansUntil[serial]! >= firstDayAhead) factor *= stillAhead;
-      return (score[serial] = value * factor);
-    },
-  };
+    } else if (hasWords) {
+      // All their mail ties, above any that only talks of them.
+      covered = Number(people.some(({ mail }) => has(mail, serial)));
+      value = covered || value * LOWER_TIER;
+    }
+    const fitted = fit ? fit.of(serial) * covered * covered : 0;
+    if (fitted > 0) {
+      value += rangeBonus * Math.min(fitted, 1);
+      factor *= 1 + rangeFactor * fitted;
+    }
+    aptness[serial] = covered * factor;
+    if (own & TRAIT.promotion) factor *= forPromotion ||= promotionFactor(text, catalogue);
+    else if (coverage[serial]! > bestOther) bestOther = coverage[serial]!;
+    if (looksAhead && changedBy[serial]) factor *= changed;
+    else if (looksAhead && plansUntil[serial]! >= firstDayAhead) factor *= stillAhead;
+    return (score[serial] = value * factor);
+  }
+
   const tie = pick
     ? Math.min(weights.tieInStory.score, weights.tieForTimeWord.score)
     : weights.tieInStory.score;
-  const contenders = scoreContenders(text, catalogue, scorer, limit, tie);
+  const contenders = scoreContenders(text, catalogue, tiers(), scoreOf, limit, tie);
 
   const listable = allowed ?? catalogue.sets.all;
   const scores: Scores = {
@@ -234,7 +265,7 @@ export function scoreMail(
   };
   if (looksAhead) {
     const scoreIfMatching = (serial: number): boolean =>
-      has(matching, serial) && scorer.score(serial) > 0;
+      has(matching, serial) && scoreOf(serial) > 0;
     addChanges(scores, question, catalogue, scoreIfMatching, (serial) => has(listable, serial));
   }
   if (hasWords && namingDay.length > 0 && sizeOf(matching) > 0) {

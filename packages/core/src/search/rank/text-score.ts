@@ -1,6 +1,9 @@
 import type { Catalogue } from '../../store/catalogue';
 import {
   addTo,
+  blocksOf,
+  divided,
+  type Blocks,
   both,
   either,
   membersOf,
@@ -191,10 +194,10 @@ function gainsOf(words: readonly WeighedWord[], unit: number): { hint: boolean; 
   );
 }
 
-function sourceOf({ profile, worth, covers }: Gain): Source[] {
+function sourceOf({ profile, worth, covers }: Gain, word: number): Source[] {
   if (!('sets' in profile)) return [];
   const { holders } = profile.sets;
-  return [{ holders, sum: worth * TOP_COMMON_STRENGTH, coverage: covers * WHOLE }];
+  return [{ word, holders, sum: worth * TOP_COMMON_STRENGTH, coverage: covers * WHOLE }];
 }
 
 /**
@@ -213,9 +216,9 @@ export function scoreText(
   const [sum, coverage] = [column(), column()];
   const tally: Tally = { sum, coverage, met: [], gained: column(), covered: column() };
   const byWord = gainsOf(words, unit);
-  const sources = byWord.flatMap(({ gains }) => gains.flatMap(sourceOf));
+  const sources = byWord.flatMap(({ gains }, word) => gains.flatMap((it) => sourceOf(it, word)));
 
-  function addWords(mail: MailSet, withListed: boolean): void {
+  function addWords(mail: Blocks, withListed: boolean): void {
     for (const { hint, gains } of byWord) {
       const wordings = gains.flatMap((gain): [Gain, Entries][] => {
         const { profile } = gain;
@@ -226,25 +229,17 @@ export function scoreText(
     }
   }
 
-  function holdingListed(ofHints: boolean): MailSet {
-    return byWord
+  const listedOf = (ofHints: boolean): Int32Array[] =>
+    byWord
       .flatMap(({ hint, gains }) => (hint === ofHints ? gains : []))
-      .reduce(
-        (set, { profile }) => ('sets' in profile ? set : addTo(set, profile.serials)),
-        setOf([], size),
-      );
-  }
-
-  const listed = holdingListed(false);
+      .flatMap(({ profile }) => ('sets' in profile ? [] : [profile.serials]));
+  const listed = listedOf(false).reduce(addTo, setOf([], size));
   const holding = sources.reduce((set, { holders }) => either(set, holders), listed);
   const matching = allowed ? both(allowed, holding) : holding;
-  const { sets, changedBy } = catalogue;
-  const changes = membersOf(sets.changed).map((serial) => changedBy[serial]!);
-  const atOnce = both(
-    addTo(either(either(listed, holdingListed(true)), sets.changed), changes),
-    matching,
-  );
-  addWords(atOnce, true);
+  const changed = membersOf(catalogue.sets.changed);
+  const changes = changed.map((serial) => catalogue.changedBy[serial]!);
+  const atOnce = [...listedOf(true), changed, changes].reduce<MailSet>(addTo, listed.slice());
+  addWords(blocksOf(matching, atOnce), true);
   addCloseness(
     words.filter((word) => !word.hint),
     sum,
@@ -252,7 +247,7 @@ export function scoreText(
   );
   const first = allowed ? onlyIn(allowed, tally.met) : tally.met.slice();
   const others = without(matching, atOnce);
-  let waiting = others;
+  const waiting = others.slice();
 
   return {
     matching,
@@ -261,9 +256,11 @@ export function scoreText(
     coverage,
     visit(mail, matters, take) {
       take(onlyIn(mail, first));
-      inBatches(both(mail, others), sources, matters, (batch) => {
-        addWords(both(batch, waiting), false);
-        waiting = without(waiting, batch);
+      if (sources.length === 0) return;
+      inBatches(blocksOf(mail, others), sources, matters, (batch) => {
+        const [fresh] = divided(batch, waiting);
+        addWords(fresh, false);
+        fresh.numbers.forEach((number, at) => (waiting[number]! ^= fresh.bits[at]!));
         take(membersOf(batch));
       });
     },

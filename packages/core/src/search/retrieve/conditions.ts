@@ -28,12 +28,16 @@ export function secondsOf(day: Day): number {
   return startOfDay(day).getTime() / 1000;
 }
 
-function arrivedFrom(day: Day, { arrival }: Catalogue): MailSet {
-  const start = secondsOf(day);
+/** From the start of one day until the start of another, or without an end. */
+export function arrivedBetween(from: Day, before: Day | null, { arrival }: Catalogue): MailSet {
+  const [start, end] = [secondsOf(from), before ? secondsOf(before) : Infinity];
   const set = setOf([], arrival.length);
   for (let serial = 0, block = 0, { length } = set; block < length; block++) {
     let bits = 0;
-    for (let bit = 1; bit; bit <<= 1) if (arrival[serial++]! >= start) bits |= bit;
+    for (let bit = 1; bit; bit <<= 1) {
+      const time = arrival[serial++]!;
+      if (time >= start && time < end) bits |= bit;
+    }
     set[block] = bits;
   }
   return set;
@@ -95,7 +99,7 @@ export async function mailMeeting(
   function mailOf(filter: Filter): MailSet {
     if ('text' in filter) return matched[textFilters.indexOf(filter)]!;
     if (!('day' in filter)) return filter.kind === 'sent' ? sets.sent : sets.withFiles;
-    const later = arrivedFrom(filter.day, catalogue);
+    const later = arrivedBetween(filter.day, null, catalogue);
     return filter.kind === 'after' ? later : without(sets.all, later);
   }
 
