@@ -83,6 +83,7 @@ describe('a story', () => {
   it.each([
     ['water bill', 'september'],
     ['latest water bill', 'september'],
+    ['last water bill', 'september'],
     ['最新の water bill', 'september'],
     ['first water bill', 'july'],
     ['August water bill', 'august'],
@@ -137,7 +138,7 @@ describe('a story', () => {
     expect(await names('terrace on Saturday -cancelled')).toEqual(['booked']);
   });
 
-  it('gives the soonest plan that is ahead for "next", whenever it was booked', async () => {
+  it('gives the soonest plan ahead for "next" and one that is over for "last", whenever booked', async () => {
     const flight = (code, date, day) => ({
       from: 'Tern Air <trips@ternair.example>',
       subject: `Flight booking ${code}`,
@@ -150,7 +151,10 @@ describe('a story', () => {
       later: flight('HB20XT', 'December 20', '10-01'),
     });
     expect(await first('next flight')).toBe('soon');
-    expect(await first("when's my flight")).not.toBe('over');
+    expect(await first("when's my flight")).toBe('soon');
+    expect(await first('latest flight')).toBe('later');
+    for (const text of ['my last flight', 'previous flight', '前回のフライト'])
+      expect(await first(text)).toBe('over');
   });
 });
 

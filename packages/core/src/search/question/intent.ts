@@ -23,7 +23,7 @@ const ARRIVAL_WORDS =
 
 /** "Yesterday's mail" is the mail that came yesterday, but "mail about yesterday" is not. */
 const MAIL_ITSELF =
-  /\b(?:e-?mails?|mails?|messages?|inbox)\b(?! +(?:about|regarding|mention))|(?:^|[ の])メール/;
+  /\b(?:e-?mails?|mails?|messages?|inbox)\b(?! +(?:about|regarding|mention))|\b(?:anything|news|heard?) +from\b|(?:^|[ の])メール/;
 
 const TIME_AHEAD =
   /\b(?:upcoming|coming up|future|ahead|soon)\b|(?<=\bwhat(?:['’]?s| is) +)next\b|(?:次|つぎ|今度)の(?=予定|よてい)|今後|これから|この先|近々|直近|こんご/g;

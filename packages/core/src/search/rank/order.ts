@@ -44,9 +44,12 @@ function preference(
   const newer: Comparison = (a, b) => arrival[b]! - arrival[a]! || better(a, b);
   if (pick === 'first') return (a, b) => arrival[a]! - arrival[b]! || better(a, b);
   const standing: Comparison = (a, b) => Math.sign(changedBy[a]!) - Math.sign(changedBy[b]!);
+  const isAhead = (serial: number): number => Number(plansUntil[serial]! >= day);
+  if (pick === 'previous')
+    return (a, b) => isAhead(a) - isAhead(b) || standing(a, b) || newer(a, b);
   if (pick !== 'next') return (a, b) => standing(a, b) || newer(a, b);
   const daysAhead = (serial: number): number =>
-    plansUntil[serial]! >= day ? plansUntil[serial]! - day : Number.MAX_SAFE_INTEGER;
+    isAhead(serial) ? plansUntil[serial]! - day : Number.MAX_SAFE_INTEGER;
   return (a, b) => standing(a, b) || daysAhead(a) - daysAhead(b) || newer(a, b);
 }
 
