@@ -154,6 +154,16 @@ test('when nothing has both the words and the range, one tap drops the range', a
   await expect(page.getByTestId('out-of-range')).toBeHidden();
 });
 
+test('words that no mail has are blamed, not the range, and From still lists senders', async ({
+  page,
+}) => {
+  await openWithSampleMail(page);
+  await ask(page, 'zzqx tomorrow');
+  await expect(page.getByText('Nothing for Thu, Oct 9 or any other day')).toBeVisible();
+  await page.getByTestId('filter-from').click();
+  await expect(page.getByRole('radio').nth(3)).toBeVisible();
+});
+
 test('the count is the true one, and "Show more" lists past the top 50', async ({
   page,
   fakeImap,

@@ -27,6 +27,10 @@ test('plans stand, and a changed one folds and leads to its change', async ({ pa
   await expect(page.getByTestId('schedule-line')).toContainText('Your appointment has moved');
   await expect(starredRows(page)).toHaveCount(1);
 
+  await ask(page, 'plumber schedule this week');
+  await expect(page.getByTestId('schedule')).toContainText('No plan about that');
+  await ask(page, "this week's plans");
+
   await page.getByRole('button', { name: '2 changed' }).click();
   const booked = page.getByTestId('schedule-quote').filter({ hasText: BOOKED });
   await expect(booked).toHaveCSS('text-decoration-line', 'line-through');

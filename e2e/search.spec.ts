@@ -159,6 +159,20 @@ test('loading the sample runs the question that was already typed', async ({ pag
   await expect(row(page, 'Your parking contract').getByTestId('term-mark').first()).toBeVisible();
 });
 
+test('a row follows what is asked for, though the words stay the same', async ({
+  page,
+  fakeImap,
+}) => {
+  const text = 'The total is $84.00.\n\nPlease pay by October 22.';
+  fakeImap.deliver([mail({ subject: 'Water bill', text })]);
+  await page.goto('/');
+  await addMailbox(page, fakeImap.account);
+  await ask(page, 'how much is the water bill');
+  await expect(rows(page)).toContainText(/\$84\.00.*October 22/);
+  await ask(page, 'when is the water bill');
+  await expect(rows(page)).toContainText(/October 22.*\$84\.00/);
+});
+
 test('no match shows the resolved range, and too long a question is refused', async ({ page }) => {
   await openWithSampleMail(page);
   await ask(page, 'plans for 2020-01-05');

@@ -33,12 +33,11 @@ export function NoMatch({ search }: NoteProps): ReactElement {
   const range = useRangeLabel(search);
   const isFiltered = Boolean(search.request.filters?.length);
   const advice = t(isFiltered ? 'search.noMatch.filtered' : 'search.noMatch.body');
+  // Mail with the words is listed whatever day it names, so no other day would find any.
+  const lacksWords = search.nothingInRange && search.rangeMeans === 'mention';
+  const inRange = t(lacksWords ? 'search.noMatch.onAnyDay' : 'search.noMatch.inRange', { range });
   return (
-    <EmptyState
-      icon={SearchX}
-      title={t('search.noMatch.title')}
-      message={range ? t('search.noMatch.inRange', { range }) : advice}
-    >
+    <EmptyState icon={SearchX} title={t('search.noMatch.title')} message={range ? inRange : advice}>
       {isFiltered && (
         <Button
           variant="secondary"
@@ -46,7 +45,7 @@ export function NoMatch({ search }: NoteProps): ReactElement {
           onPress={() => choose(NO_CHOICES)}
         />
       )}
-      {search.nothingInRange && (
+      {search.nothingInRange && !lacksWords && (
         <Button variant="secondary" label={t('search.outOfRange.drop')} onPress={dropRange} />
       )}
     </EmptyState>
@@ -67,7 +66,7 @@ export function UnreadableDate({ typed }: { typed: string }): ReactElement {
 export function OutOfRange({ search }: NoteProps): ReactElement {
   const { t } = useTranslation();
   const range = useRangeLabel(search);
-  const hasOtherDays = search.results.length > search.rangeOnly;
+  const hasOtherDays = search.rangeMeans === 'mention' && search.results.length > search.rangeOnly;
   return (
     <View style={styles.banner}>
       <Banner

@@ -29,6 +29,7 @@ export function MailListItem({
   starred,
 }: MailListItemProps): ReactElement | null {
   const { t } = useTranslation();
+  const search = listing.kind === 'found' ? listing.search : null;
   switch (item.type) {
     case 'status':
       return <ListStatus listing={listing} />;
@@ -49,7 +50,13 @@ export function MailListItem({
     case 'answer':
       return <AnswerSlot search={item.search} answering={answering} />;
     case 'scheduleTitle':
-      return <ScheduleTitle hasPlans={item.hasPlans} last={item.last} />;
+      return (
+        <ScheduleTitle
+          hasPlans={item.hasPlans}
+          hasTopic={Boolean(search?.terms.length)}
+          last={item.last}
+        />
+      );
     case 'dayFold':
       return <ScheduleFold fold={item} />;
     case 'day':
@@ -60,7 +67,7 @@ export function MailListItem({
       return (
         <ResultRow
           message={item.message}
-          focus={listing.kind === 'found' ? listing.search.focus : null}
+          focus={search?.focus ?? null}
           starred={starred.has(item.message.id)}
           first={item.first}
           last={item.last}

@@ -21,22 +21,24 @@ import type { DayFold } from './schedule-items';
 
 // The schedule is one card in slices, so that a week of thousands of lines is still virtualised.
 
-export function ScheduleTitle({
-  hasPlans,
-  last,
-}: {
+interface ScheduleTitleProps {
   hasPlans: boolean;
+  /** Plans about other things are folded away. */
+  hasTopic: boolean;
   last: boolean;
-}): ReactElement {
+}
+
+export function ScheduleTitle({ hasPlans, hasTopic, last }: ScheduleTitleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const none = hasTopic ? 'answer.schedule.noneOnTopic' : 'answer.schedule.none';
   return (
     <CardSlice tinted first last={last} style={styles.title} testID="schedule">
       <IconLine bold role="heading" icon={Quote} color="accentText">
         {t('answer.schedule.title')}
       </IconLine>
       <Text variant={hasPlans ? 'caption' : 'body'} color="secondary">
-        {t(hasPlans ? 'answer.schedule.note' : 'answer.schedule.none')}
+        {t(hasPlans ? 'answer.schedule.note' : none)}
       </Text>
     </CardSlice>
   );

@@ -15,13 +15,15 @@ const MAX_NAME_LENGTH = 100;
 /** Of the window. The list keeps this height, so that the field stays put while it narrows. */
 const LIST_SHARE = 0.5;
 
-/** With a question, the senders of what it finds. Otherwise those who write most. */
+/** The senders of what the question finds. If it finds nothing, those who write most. */
 async function sendersFor(archive: Archive, typed: string): Promise<Person[]> {
   const { question, choices, overrides } = useQueryRun.getState();
   if (typed || !question) return archive.search.senders(typed, MAX_SENDERS);
   const asked = { question, overrides, choices: { ...choices, from: null } };
-  const found = await queryClient.fetchQuery(searchQuery(archive, asked));
+  // The list says why a question failed.
+  const found = await queryClient.fetchQuery(searchQuery(archive, asked)).catch(() => null);
   const senders = (found?.results ?? []).map(({ from }) => from).filter(({ address }) => address);
+  if (senders.length === 0) return archive.search.senders('', MAX_SENDERS);
   return [...new Map(senders.map((from) => [from.address.toLowerCase(), from])).values()];
 }
 

@@ -9,7 +9,7 @@ const FIRST_ROWS = 10;
 function previewKey({ serial }: MessageSummary, focus: Focus | null): QueryKey {
   // The weights drift with every imported message, and would have each row read again and again.
   const terms = focus?.terms.map(({ term }) => term).sort();
-  return [...queryKeys.preview, serial, terms, focus?.range];
+  return [...queryKeys.preview, serial, terms, focus?.range, focus?.asksFor];
 }
 
 /** Reads the top rows' previews in one go, so that those rows are drawn once, and whole. */

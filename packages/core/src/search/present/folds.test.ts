@@ -16,7 +16,7 @@ const shape = (results, shown?) =>
 
 it('folds a story under its first result, and says how the rest stand to it', () => {
   const [may, june, july] = [mail('may', 1, 5), mail('june', 1, 6), mail('july', 1, 7)];
-  expect(shape([july, mail('other', 2, 1), june, may])).toEqual([
+  expect(shape([july, mail('other', 2, 1), may, june])).toEqual([
     'july: earlier june,may',
     'other',
   ]);

@@ -3,7 +3,7 @@ import type { MessageSummary } from '../../model';
 /** A row of the list, with the mail that is folded under it. */
 export interface Fold {
   lead: MessageSummary;
-  /** In the order of the results. */
+  /** Newest first. */
   folded: MessageSummary[];
   /** What the folded mail is to the lead. */
   kind: 'earlier' | 'later' | 'related' | 'promotions';
@@ -37,5 +37,9 @@ export function foldResults(
       if (!row) open.set(key, own);
     }
   }
-  return rows.map(([lead, ...folded]) => ({ lead: lead!, folded, kind: kindOf(lead!, folded) }));
+  return rows.map(([lead, ...folded]) => ({
+    lead: lead!,
+    folded: folded.sort((a, b) => Date.parse(b.receivedAt) - Date.parse(a.receivedAt)),
+    kind: kindOf(lead!, folded),
+  }));
 }

@@ -31,6 +31,7 @@ export const answer = {
     title: 'Plans in your mail',
     note: 'Quoted exactly as written',
     none: 'No mail names a plan for these days.',
+    noneOnTopic: 'No plan about that for these days.',
     changed: '{{count}} changed',
     others_one: '{{count}} other mention',
     others_other: '{{count}} other mentions',

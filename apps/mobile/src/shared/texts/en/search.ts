@@ -89,6 +89,7 @@ export const search = {
     filtered: 'Nothing gets through these filters. Take one off, or try other words.',
     title: 'No mail found',
     body: 'Try fewer or other words, or pull down to import new mail.',
+    onAnyDay: 'Nothing for {{range}} or any other day. Try fewer or other words.',
     inRange: 'Nothing for {{range}}. Try other days, or pull down to import new mail.',
   },
   unreadableDate: {

@@ -33,6 +33,7 @@ export const answer: typeof english = {
     title: 'メールにある予定',
     note: '原文のまま引用しています',
     none: 'この期間の予定が書かれたメールはありません。',
+    noneOnTopic: 'この期間に、該当する予定はありません。',
     changed: '変更・中止 {{count}}件',
     others_one: 'そのほか {{count}}件',
     others_other: 'そのほか {{count}}件',
