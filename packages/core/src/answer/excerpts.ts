@@ -1,7 +1,8 @@
 import { isWithin } from '../insight/passage';
 import type { Message, Span } from '../model';
 import { focusHits } from '../search/present/hits';
-import { gainOf, readPieces } from '../search/present/telling';
+import { gainOf } from '../search/present/gain';
+import { readPieces } from '../search/present/telling';
 import type { Focus } from '../search/search-result';
 import { characterStart } from '../text/characters';
 

@@ -1,7 +1,8 @@
 import type { Message } from '../../model';
 import type { Focus, RowPreview, Snippet } from '../search-result';
+import { GAP } from './cuts';
 import { fileNameHits, focusHits, highlightsOf } from './hits';
-import { GAP, snippetOf } from './snippet';
+import { snippetOf } from './snippet';
 
 const NO_FOCUS: Focus = { terms: [], range: null, asksFor: null };
 

@@ -1,17 +1,13 @@
-import { isWithin } from '../../insight/passage';
 import { isForward } from '../../insight/envelope';
 import type { Fact, Message, Span } from '../../model';
 import { quotingOf } from '../../text/quoting';
 import type { Focus } from '../search-result';
-import { densestStretch, type Hit } from './closeness';
+import type { Hit } from './closeness';
 import { greetingLength, isCourtesy, isSignOff } from './courtesies';
 import { factWeigher, OLD_VALUE_WORTH } from './fact-worth';
 import { keysOfSameIdeas, lengthOfAll, termHits, within } from './hits';
+import { inside, without, worthReading } from './parts';
 import { CLOCK, LABELLED, piecesOf, SENTENCE } from './pieces';
-
-/** A mail gives its news early. Further down, only what stands around a match is read. */
-const OPENING_LENGTH = 1500;
-const REACH = 300;
 
 const WORTH = {
   /** Of holding every word of the question that the mail has. */
@@ -33,14 +29,6 @@ const WORTH = {
   /** A line that is a name: what was ordered, the hotel, the show. */
   name: 0.6,
   first: 0.5,
-  /** The share left to a kind of fact, or a word, that the row shows already. */
-  repeat: 0.35,
-  /** Of the kind asked for, the row may not have the one that is meant. */
-  askedRepeat: 0.6,
-  /** Holding the time of a day that the row shows, or the day of its time. */
-  timeOfDay: 1,
-  /** Standing next to a piece that the row shows, so that the two read as one. */
-  neighbour: 0.15,
 };
 /** How far below a day its times may stand. */
 const TIMETABLE_PIECES = 4;
@@ -79,42 +67,6 @@ export interface Piece extends Span {
   day: Piece | null;
   index: number;
   isSignature: boolean;
-}
-
-/** What is left of a span without some others, which are in order. */
-function without(span: Span, holes: readonly Span[]): Span[] {
-  const parts: Span[] = [];
-  let { start } = span;
-  for (const hole of holes) {
-    if (hole.start > start) parts.push({ start, end: Math.min(hole.start, span.end) });
-    start = Math.max(start, hole.end);
-    if (start >= span.end) return parts;
-  }
-  return [...parts, { start, end: span.end }];
-}
-
-function inside<Inner extends Span>(spans: readonly Inner[], parts: readonly Span[]): Inner[] {
-  return spans.filter(({ start }) => isWithin(parts, start));
-}
-
-/** Of the parts of a text: their opening, and what is around the best match and the fact asked for. */
-function worthReading(parts: readonly Span[], hits: readonly Hit[], asked?: Span): Span[] {
-  const from = parts[0]?.start ?? 0;
-  const windows = [{ start: from, end: from + OPENING_LENGTH }];
-  const anchors = [densestStretch(hits, REACH), asked].flatMap((anchor) => anchor ?? []);
-  for (const { start, end } of anchors.sort((a, b) => a.start - b.start)) {
-    const last = windows[windows.length - 1]!;
-    if (start - REACH > last.end) windows.push({ start: start - REACH, end: end + REACH });
-    else last.end = Math.max(last.end, end + REACH);
-  }
-  return windows.flatMap((window) =>
-    parts
-      .filter(({ start, end }) => end > window.start && start < window.end)
-      .map(({ start, end }) => ({
-        start: Math.max(start, window.start),
-        end: Math.min(end, window.end),
-      })),
-  );
 }
 
 /** Each of the question's words that the mail has, with its share of them all. */
@@ -324,39 +276,4 @@ export function readPieces(
   const { headers } = quotingOf(bodyText);
   const passedOn = quoted.flatMap((span) => without(span, headers));
   return { own, quoted: weighPieces(message, focus, passedOn, hits) };
-}
-
-/** A day is shown with its time. */
-export function factSpans({ fact }: Piece): Span[] {
-  if (!fact) return [];
-  const time = fact.kind === 'day' ? fact.timeSpan : null;
-  return time ? [fact, time].sort((a, b) => a.start - b.start) : [fact];
-}
-
-/** What a piece would add to those that a row has. */
-export function gainOf(piece: Piece, chosen: readonly Piece[], { asksFor }: Focus): number {
-  const { fact, hits } = piece;
-  const isShown = (other: Fact | null): boolean =>
-    fact?.kind !== 'day' && other?.kind !== 'day' && fact !== null && fact.value === other?.value;
-  if (chosen.some((other) => isShown(other.fact))) return 0;
-  const hasKind = chosen.some((other) => other.fact?.kind === fact?.kind);
-  const hasWords = hits.every(({ key }) =>
-    chosen.some((other) => other.hits.some((hit) => hit.key === key)),
-  );
-  const repeat = fact?.kind === asksFor ? WORTH.askedRepeat : WORTH.repeat;
-  const lacksTime = (day: Piece): boolean => !chosen.some((other) => other.day === day);
-  const givesTime = chosen.some(
-    (other) =>
-      within(factSpans(other), piece).length > 0 ||
-      other.day === piece ||
-      (other === piece.day && lacksTime(other)),
-  );
-  const isNeighbour = chosen.some(({ index }) => Math.abs(index - piece.index) === 1);
-  return (
-    piece.baseWorth +
-    (givesTime ? WORTH.timeOfDay : 0) +
-    (isNeighbour ? WORTH.neighbour : 0) +
-    piece.factWorth * (hasKind ? repeat : 1) +
-    piece.wordWorth * (hasWords ? WORTH.repeat : 1)
-  );
 }

@@ -127,9 +127,8 @@ export function readQuestion(asked: SearchRequest | string, now: Date, locale = 
 
   const hasOtherAim = read.range !== null || filters.length > 0 || wroteIt;
   const { pick, rest: picked } = readPick(intent.topic, !hasOtherAim && subject === lowered);
-  const topic = [withoutAskingWords(picked).trim() ? withoutAskingWords(picked) : picked]
-    .concat(phrases.map(normalize))
-    .join(' ');
+  const named = withoutAskingWords(picked);
+  const topic = [named.trim() ? named : picked, ...phrases.map(normalize)].join(' ');
   const ending = fold(rest);
   const stopsInLetter = /(?:^|\s)([a-z])$/.exec(ending)?.[1];
   const words = searchWords(topic, (hasOtherAim || pick !== null) && !phrases[0], stopsInLetter);
