@@ -2,6 +2,7 @@ import { findChanges } from '../../insight/changes/find-changes';
 import { Statement, TIES, type Earlier, type Tie } from '../../insight/changes/statement';
 import { rereadInsight, type Insight } from '../../insight/read-insight';
 import { kindOfKey } from '../../insight/story-keys';
+import { createPacer, type Pace } from '../../pacing';
 import type { SqlValue } from '../../ports';
 import { insertRows } from '../insert-rows';
 import { shownIdOf } from '../message-id';
@@ -92,6 +93,7 @@ async function readStatements(
   sql: Sql,
   lookers: Looker[],
   known: ReadonlyMap<number, Insight>,
+  pace: Pace,
 ): Promise<Map<number, Statement>> {
   const statements = new Map<number, Statement>();
   const recent = recentStatements(sql);
@@ -116,6 +118,7 @@ async function readStatements(
     else serials.set(id, serial);
   }
   for (const message of await readMessages(sql, [...serials.keys()])) {
+    await pace();
     const serial = serials.get(message.id)!;
     statements.set(serial, new Statement(serial, rereadInsight(message)));
   }
@@ -185,8 +188,14 @@ export async function updateChanges(
   for (const serial of [...fresh.keys(), ...unlinked]) recent.delete(serial);
   const lookers = moments.length > 0 ? await findLookers(sql, moments, new Set(fresh.keys())) : [];
   if (lookers.length + unlinked.length === 0) return { made: [], lost: [] };
-  const statements = await readStatements(sql, lookers, fresh);
-  const rows = lookers.flatMap((looker) => changeRows(looker, statements));
+  // In a large mailbox, one batch can bring hundreds of stored mails to be compared again.
+  const pace = createPacer();
+  const statements = await readStatements(sql, lookers, fresh, pace);
+  const rows: SqlValue[][] = [];
+  for (const looker of lookers) {
+    await pace();
+    rows.push(...changeRows(looker, statements));
+  }
   keepRecent(recent, statements);
 
   const former = await sql.query<{ serial: number; changer: number }>(
