@@ -41,7 +41,8 @@ const LOOKS_BACK = /\b(?:last|previous)\b|前回|ぜんかい|この[前間]|こ
 /** The last bill may be due next week, but the last visit is over. "When is my visit" is the next. */
 const OCCASION =
   /\b(?:appointments?|visits?|check-?ups?|flights?|trips?|stays?|lessons?|meetings?|haircuts?)\b|(?:医者|病院|美容院)(?![の代])|行った|受診|診察|[健検]診|フライト|飛行機|旅行|出張/;
-const ASKS_WHEN_IT_IS = /\bwhen(?:['’]?s| is| are) +(?:my|our)\b/;
+/** A longer question says itself which one it means. */
+const ASKS_WHEN_IT_IS = /\bwhen(?:['’]?s| is| are) +(?:my|our)(?: +\S+){1,2} *$/;
 
 /** Takes the time word out of a normalised text. Alone, it is the word that is looked for. */
 export function readPick(

@@ -253,6 +253,7 @@ it.each([
   ['この前の病院', 'previous', ['病院']],
   ['この前の病院の請求', 'latest', ['病院', '請求']],
   ["when's my flight", 'next', ['flight']],
+  ['when is my flight to Reno', null, ['flight', 'reno']],
   ['when is my parcel due', null, ['parcel', 'due']],
   ['前回の健診', 'previous', ['健診']],
   ['first invoice', 'first', ['invoice']],
