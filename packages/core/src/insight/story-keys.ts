@@ -73,7 +73,7 @@ function patternOf({ subject }: Insight, isFromPerson: boolean): string {
   return run ? run[0] : words.replace(CHANGING_PARTS, '');
 }
 
-const BARE_REFERENCE = /\b(?:[A-Z]{0,4}-?\d{2,}(?:-\d{3,}){0,3}|[A-Z\d]{6,20})\b/g;
+const BARE_REFERENCE = /\b(?=[A-Z\d-]{6})(?:[A-Z]{0,4}-?\d{2,}(?:-\d{3,}){0,3}|[A-Z\d]{6,20})\b/g;
 const OPENING_LENGTH = 600;
 
 /** A booking's number may stand with no label: "Your parcel (4410-2291-8830)". */

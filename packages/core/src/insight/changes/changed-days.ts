@@ -4,7 +4,14 @@ import type { DayFact, DayRange } from '../../model';
 import { isReply } from '../envelope';
 import { covers } from './announcement';
 import { agree, Comparison, DEADLINE, type Plan } from './comparison';
-import { cancelPoints, DELIVERY, movePoints, ONE_LEG, PLAN_POINTS } from './plan-evidence';
+import {
+  cancelPoints,
+  DELIVERY,
+  isWorthWeighing,
+  movePoints,
+  ONE_LEG,
+  PLAN_POINTS,
+} from './plan-evidence';
 import type { Earlier, Statement } from './statement';
 import { sharedCount } from './topic';
 
@@ -101,8 +108,10 @@ function movedOrCancelled(comparison: Comparison): Plan[] {
   const isNews = (fresh: DayFact): boolean =>
     isShort(fresh) &&
     !plans.some((plan) => plan.day.from === fresh.from && comparison.isMeant(plan, fresh));
+  const worthy = plans.filter((plan) => isWorthWeighing(comparison, plan));
+  if (worthy.length === 0) return [];
   const news = stated.filter(isNews).slice(0, MOST_NEW_DAYS);
-  const weighed = plans.flatMap((plan): Weighed[] => {
+  const weighed = worthy.flatMap((plan): Weighed[] => {
     const { statement, day, tie } = plan;
     // It names the day that it gives up, and that is another.
     if (tie === 'party' && dropped.length > 0 && !dropped.some(({ from }) => from === day.from))

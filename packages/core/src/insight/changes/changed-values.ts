@@ -30,7 +30,7 @@ export function announcedValues(insight: Insight): TextFact[] {
   // A door has one code, so another needs no word of change.
   const isAnnounced = (fact: TextFact): boolean =>
     opens.some(({ value }) => value === fact.value) ||
-    (mayUndo && fact.kind === 'amount') ||
+    (mayUndo && (fact.kind === 'amount' || fact.kind === 'code')) ||
     announcements.some((each) => {
       if (each.kind === 'cancel' && !(fact.kind === 'amount' && REFUND.test(each.words)))
         return false;
@@ -46,6 +46,10 @@ function valuesOf({ insight, facts }: Statement, kind: Fact['kind']): TextFact[]
     insight,
     facts.filter((fact) => fact.kind === kind),
   ).slice(0, MOST_VALUES);
+}
+
+function opensDoor({ insight }: Statement, { value }: TextFact): boolean {
+  return insight.codes.some((code) => code.use === 'access' && code.value === value);
 }
 
 /** The words that name a value: those of its sentence, and for a code those before it. */
@@ -96,7 +100,11 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
       const other = nameOf(statement, rival);
       const shared = sharedCount(name, other);
       if (insight.announcements.length === 0)
-        return shared > 0 && shared === Math.min(name.size, other.size);
+        return (
+          (opensDoor(later, fresh) || opensDoor(statement, rival)) &&
+          shared > 0 &&
+          shared === Math.min(name.size, other.size)
+        );
       if (tie !== 'party') return shared > 0 || (rivals.length === 1 && isCorrected);
       if (fresh.kind === 'place' || fresh.kind === 'phone') {
         const isOwn = (side: Statement, fact: TextFact): boolean =>

@@ -6,7 +6,7 @@ import { agree, DEADLINE, distanceBetween, type Comparison, type Plan } from './
 import { pointsOf, type Signs } from './evidence';
 import type { Statement } from './statement';
 import { sharedCount, topicOf } from './topic';
-import { asserted, isNote, UNREST, unrestIn } from './unrest';
+import { asserted, UNREST, unrestIn } from './unrest';
 
 /** From this many points a later mail changes a plan. No sign is needed, and few are enough alone. */
 export const PLAN_POINTS = 10;
@@ -58,13 +58,14 @@ type Sign = keyof typeof WEIGHTS;
 /** How far after an announcement its new day may stand. */
 const REACH = 240;
 const FAR_MS = 21 * 86_400_000;
+const HOPELESS = { announced: -13, silent: -7 };
 const MOST = { sharedWords: 2, unrest: 3, mentions: 4, mailsOfOneMatter: 3 };
 
 export const DELIVERY = /deliver|arriv|expect|estimated|届け|配達|到着/;
 export const ONE_LEG = /flight|train|outbound|outward|return|\bleg\b|便|往路|復路/;
 const DEPARTURE = /depart|発(?![送表])/;
 const VISIT = new RegExp(
-  `${DELIVERY.source}|install|collect|\\b(?:come|call|visit|be (?:there|with you)|reach you)\\b|伺|訪問|お持ち|設置`,
+  `${DELIVERY.source}|install|collect|ready|お渡し|\\b(?:come|call|visit|be (?:there|with you)|reach you)\\b|伺|訪問|お持ち|設置`,
 );
 const PUT_OFF = /postpon|resched|delay|延期|順延|遅[れ延]/;
 const PROPOSAL =
@@ -89,14 +90,39 @@ function mentionsOf(later: Statement, day: DayFact): string[] {
   return later.ownWords.split(/[.!?。\n]/).filter((sentence) => bare.test(sentence));
 }
 
+/** Who writes, and at what length. These need no reading. */
+function settingSigns(
+  { later, isFromPerson, mailCount }: Comparison,
+  { statement }: Plan,
+  isTied: boolean,
+): Signs<Sign> {
+  const { mail, quoted } = later.insight;
+  return {
+    fromPerson: isFromPerson && !isTied,
+    long: !later.isBrief || (isFromPerson && !statement.isBrief && !statement.isList),
+    chatty: isFromPerson && !later.isNote,
+    writesOften: isFromPerson && mailCount > MOST.mailsOfOneMatter,
+    otherThread: !isTied && (quoted.length > 0 || isReply(mail)),
+  };
+}
+
+/** Most pairs of mails end here: too much speaks against them for their words to make it up. */
+export function isWorthWeighing(comparison: Comparison, plan: Plan): boolean {
+  const against = pointsOf(WEIGHTS, settingSigns(comparison, plan, plan.tie !== 'party'));
+  return (
+    against >
+    (comparison.later.insight.announcements.length > 0 ? HOPELESS.announced : HOPELESS.silent)
+  );
+}
+
 function aboutSigns(
   comparison: Comparison,
   plan: Plan,
   mentions: string[],
   fresh?: DayFact,
 ): Signs<Sign> {
-  const { later, plans, isFromPerson } = comparison;
-  const { mail, announcements, quoted } = later.insight;
+  const { later, plans } = comparison;
+  const { mail, announcements } = later.insight;
   const { statement, day, tie } = plan;
   const known = statement.isList ? statement.labelOf(day) : statement.opening;
   const shared = Math.max(
@@ -132,11 +158,7 @@ function aboutSigns(
       !namesDay &&
       announcements.length > 0 &&
       announcements.every(isElsewhere),
-    fromPerson: isFromPerson && !isTied,
-    long: !later.isBrief || (isFromPerson && !statement.isBrief && !statement.isList),
-    chatty: isFromPerson && !isNote(later.insight),
-    writesOften: isFromPerson && comparison.mailCount > MOST.mailsOfOneMatter,
-    otherThread: !isTied && (quoted.length > 0 || isReply(mail)),
+    ...settingSigns(comparison, plan, isTied),
     stands: mentions.some((words) => STANDS.test(words)),
   };
 }
@@ -195,7 +217,10 @@ export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): 
       tie === 'thread' &&
       later.insight.mail.from.address !== statement.insight.mail.from.address,
     // What comes before a plan mostly prepares for it: a rehearsal, a payment, the gate's closing.
-    sooner: said.length === 0 && `${fresh.from} ${fresh.time}` < `${day.from} ${day.time}`,
+    sooner:
+      said.length === 0 &&
+      (tie !== 'reference' || calm) &&
+      `${fresh.from} ${fresh.time}` < `${day.from} ${day.time}`,
     far: !isFirm && distanceBetween(day, fresh) > FAR_MS,
     // The legs of a trip share a reference, and may be confirmed one by one.
     oneLeg: isMoved && calm && (ONE_LEG.test(words) || DEPARTURE.test(words)),

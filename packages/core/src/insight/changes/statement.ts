@@ -8,8 +8,8 @@ import { isWithin, sentenceAround, type Passage } from '../passage';
 import type { Insight } from '../read-insight';
 import { isBrief, isRoutine } from '../reading';
 import { isForward, isReplyOrForward } from '../envelope';
-import { matterAt, topicOf, type Topic } from './topic';
-import { asserted, ownWordsOf, unrestIn } from './unrest';
+import { CALENDAR_NAMES, matterAt, topicOf, type Topic } from './topic';
+import { asserted, isNote, ownWordsOf, unrestIn } from './unrest';
 
 /** How two mails are known to belong together, the surest first. `party`: only by who wrote. */
 export const TIES = ['invitation', 'reference', 'thread', 'party'] as const;
@@ -18,7 +18,9 @@ export type Tie = (typeof TIES)[number];
 /** A mail with more days than this lists several things; one with fewer is about one thing. */
 const MOST_DAYS_OF_ONE_THING = 3;
 const GROUP = /\b(?:(?:year|grade|class|under) \d\d?|u\d\d?)\b|(?<!\d)\d(?:年|歳児|組)/g;
+const NUMBERS_AND_DATES = new RegExp(`\\d+|\\b(?:${CALENDAR_NAMES})\\b`, 'g');
 const MOULD_LENGTH = 14;
+const LONGEST_BARE_LINE = 64;
 const HOUR_REACH = 80;
 const OPENING_LENGTH = 500;
 
@@ -43,11 +45,15 @@ export class Statement {
   readonly plans: DayFact[];
   readonly isList: boolean;
   readonly isBrief: boolean;
+  readonly isNote: boolean;
   /** The words of its announcements. */
   readonly announced: string;
   readonly bookings: string[];
+  readonly sums: string[];
   private own?: string;
   private unrestKinds?: number;
+  private readonly sentences = new Map<string, string>();
+  private readonly matters = new Map<string, string[]>();
   private readonly topics = new Map<Fact | string, Topic>();
 
   constructor(
@@ -60,6 +66,7 @@ export class Statement {
     this.day = dayOf(received);
     this.hour = `${received.getHours()}`.padStart(2, '0');
     this.isBrief = isBrief(insight);
+    this.isNote = isNote(insight);
     this.announced = announcements.map(({ words }) => words).join('\n');
     this.facts = facts.filter(
       (fact) =>
@@ -67,6 +74,7 @@ export class Statement {
         (fact.field === 'subject' || !isWithin(footers, fact.start)),
     );
     this.bookings = codes.filter(({ use }) => use === 'booking').map(({ value }) => value);
+    this.sums = this.facts.flatMap((fact) => (fact.kind === 'amount' ? [fact.value] : []));
     const days = this.facts.filter((fact) => fact.kind === 'day');
     this.days =
       this.bookings.length > 0
@@ -90,16 +98,13 @@ export class Statement {
     return (this.unrestKinds ??= unrestIn(asserted(this.ownWords)));
   }
 
-  get sums(): string[] {
-    return this.facts.flatMap((fact) => (fact.kind === 'amount' ? [fact.value] : []));
-  }
-
   /** Whether it is one more notice from the same mould, such as a second booking's. */
   isRoutineAfter({ insight }: Statement): boolean {
     const { mail, subject } = this.insight;
     if (isReplyOrForward(mail)) return false;
-    const mould = ({ plain }: Passage): string => plain.replace(/\d+/g, '').slice(0, MOULD_LENGTH);
-    return mould(subject).startsWith(mould(insight.subject)) || isRoutine(this.insight);
+    const mould = ({ plain }: Passage): string => plain.replace(NUMBERS_AND_DATES, '').slice(0, MOULD_LENGTH);
+    const before = mould(insight.subject);
+    return (before.trim() !== '' && mould(subject).startsWith(before)) || isRoutine(this.insight);
   }
 
   /** Whether a day was still to come when this mail was written. */
@@ -125,16 +130,26 @@ export class Statement {
 
   /** The sentence of a fact, with the line above where that is a bare date or value. */
   wordsAround(fact: Fact): string {
+    const key = fact.field + fact.start;
+    if (!this.sentences.has(key)) this.sentences.set(key, this.readAround(fact));
+    return this.sentences.get(key)!;
+  }
+
+  private readAround(fact: Fact): string {
     const { text, plain } = this.insight[fact.field];
     const sentence = sentenceAround(text, fact.start);
     const words = plain.slice(sentence.start, sentence.end);
-    const above = topicOf(words).size === 0 && lineBefore(plain, sentence);
+    const above =
+      words.length <= LONGEST_BARE_LINE && topicOf(words).size === 0 && lineBefore(plain, sentence);
     return above ? plain.slice(Math.max(above.start, above.end - 200), sentence.end) : words;
   }
 
   matterAt({ field, start }: Pick<Fact, 'field' | 'start'>): string[] {
     const { text, plain } = this.insight[field];
-    return matterAt(plain, sentenceAround(text, start), start);
+    const key = field + start;
+    if (!this.matters.has(key))
+      this.matters.set(key, matterAt(plain, sentenceAround(text, start), start));
+    return this.matters.get(key)!;
   }
 
   /** The classes or teams that its subject is for, as in "Year 4 assembly". */

@@ -21,6 +21,7 @@ const WEIGHTS = {
   onlySums: 1,
   near: 4,
   far: -5,
+  unrelated: -2,
   // That the second is in place of the first.
   corrected: 9,
   announced: 6,
@@ -31,7 +32,6 @@ const WEIGHTS = {
   aside: -6,
   otherWriter: -8,
   long: -6,
-  unrelated: -2,
 };
 
 /** The value often comes in the sentence after the one that announces it. */
@@ -53,24 +53,28 @@ export function sumPoints(
   { isJustBefore, hasOffered }: { isJustBefore: boolean; hasOffered: boolean },
 ): number {
   const { mail, announcements } = later.insight;
-  const words = later.wordsAround(fresh);
-  const old = statement.wordsAround(rival);
-  const label = statement.labelOf(rival);
-  const matter = later.matterAt(fresh);
+  const tied = tie === 'reference' || (tie === 'thread' && isReply(mail));
+  const corrected = isJustBefore && later.says('correct');
+  const namesMail =
+    isPeriodic(statement.insight) &&
+    statement.day !== later.day &&
+    later.days.some(({ from, role }) => role === 'record' && from === statement.day);
   const [low = 0, high = 0] = [fresh, rival]
     .map(({ value }) => parseFloat(value))
     .sort((a, b) => a - b);
-  const tied = tie === 'reference' || (tie === 'thread' && isReply(mail));
+  const far = high > RATIO.far * low && !corrected && !namesMail;
+  if (far && !tied) return 0;
+  const old = statement.wordsAround(rival);
+  const isRate = RATE.test(old);
   const isQuote = QUOTE.test(statement.ownWords);
-  const corrected = isJustBefore && later.says('correct');
+  // Two sums from one sender are mostly two prices.
+  if (!tied && !namesMail && !isRate && !isQuote && announcements.length === 0) return 0;
+  const words = later.wordsAround(fresh);
+  const label = statement.labelOf(rival);
+  const matter = later.matterAt(fresh);
   const bothRates =
-    !later.isList && RATE.test(old) && (RATE.test(words) || RATE.test(later.insight.subject.plain));
-  const since = RATE.test(old) && setsRate(later.insight);
-  const namesMail =
-    isPeriodic(statement.insight) &&
-    later.days.some(
-      ({ from, role }) => role === 'record' && from === statement.day && from !== later.day,
-    );
+    isRate && !later.isList && (RATE.test(words) || RATE.test(later.insight.subject.plain));
+  const since = isRate && setsRate(later.insight);
   return pointsOf(WEIGHTS, {
     tied,
     namesMail,
@@ -81,7 +85,7 @@ export function sumPoints(
     bothQuotes: isQuote && (tied || later.unrest + announcements.length > 0),
     onlySums: later.sums.length === 1 && statement.sums.length === 1,
     near: high < RATIO.near * low,
-    far: high > RATIO.far * low && !corrected && !namesMail,
+    far,
     corrected,
     announced:
       !corrected &&
@@ -89,14 +93,14 @@ export function sumPoints(
     since,
     unrest: Math.min(2, later.unrest),
     routine:
-      !tied && !corrected && !later.says('move') && !since && later.isRoutineAfter(statement),
+      !tied && !corrected && !later.says('move') && !since && (later.isRoutineAfter(statement) || (isRate && PAID.test(words))),
     // A bill stays true when the price changes.
     settled:
       !tied &&
       !corrected &&
       !namesMail &&
       !isQuote &&
-      !RATE.test(old) &&
+      !isRate &&
       (isPeriodic(statement.insight) || PAID.test(old)),
     aside: SIDE_MATTER.test(words),
     otherWriter: tie === 'thread' && !hasOffered,

@@ -3,7 +3,7 @@ import { isBrief, isRoutine, ownLength, type Reading } from '../reading';
 
 /** Terms, and what only may happen. */
 const SUPPOSED =
-  /[^.!?。\n]*(?:\b(?:if (?!so\b|that)|unless|in case|should you|may (?:be|have|apply)|might|to (?:cancel|reschedule),)|cancel\w* [^.!?\n]{0,24}(?:costs?|fees?)\b|場合|際は|かも)[^.!?。\n]*/g;
+  /\b(?:if (?!so\b|that)|unless|in case|should you|may (?:be|have|apply)|might|to (?:cancel|reschedule),|cancel\w* [^.!?\n]{0,24}(?:costs?|fees?)\b)|場合|際は|かも/;
 const SIGNATURE = /\n[-_=─━]{2,} ?\n/;
 const LONGEST_OWN = 1000;
 const LONGEST_NOTE = 360;
@@ -18,16 +18,16 @@ export const UNREST = {
   reason:
     /\b(?:so|because|due to|owing to|since|as (?!well|usual|normal|planned|soon|a\b|an\b)\w+|(?:ha(?:d|ve|s|ving)|need) to|(?:your|our|the|for) (?:call|chat|request)\w*)\b|ため|ので|により|につき|都合|影響|関係で|[ずら]、|(?:電話|希望|依頼)(?:の|を|に|あり)/,
   denial:
-    /\b(?:can|won|couldn|isn|aren|hasn|haven|doesn)'t\b|\b(?:cannot|(?:will|is|are|has|could) not|unable|no longer|no point)\b|(?:でき|られ|[けえれ])(?:ませ|な[いくか]|ず|かね)/,
+    /\b(?:can|won|couldn|isn|aren|hasn|haven|doesn)'t\b|\b(?:cannot|(?:will|is|are|has|could) not|unable|no longer|no point|no \w+ will)\b|(?:でき|られ|[けえれ])(?:ませ|な[いくか]|ず|かね)|ないこと[にと]/,
   mishap:
     /\b(?:sick|ill|unwell|flu|(?:is|am|are|be|'m|'s) away|on leave|out of|short of|held up|tied up|c[ao]me up|clash\w*|conflict|double.?book\w*|broken?|burst|damaged|flood\w*|storm|rain|weather|forecast|strike|emergency|missed|slipped|wrong|mis(?:take|read)\w*|error|too (?:high|low))\b|不在|出張|入院|通院|療養|体調|発熱|急[な用遽]|台風|雨|雪|天候|故障|欠品|入荷|重な|違い|(?:入っ|なっ)(?:ちゃ|てしま)/,
   undoing:
     /\b(?:released|freed|cleared|pulled|withdrawn|removed|dropped|abandoned|suspended|closed|shut|bail|given? up|(?:hold|taken?(?: \w+)?|is|are) o(?:ff|ut)|on hold|(?:pull|drop|back)(?:ing)? out)\b|断念|見合わせ|見送|休[みま業館診止講]|閉鎖|辞退|パス(?:さ|で|し)|取り下げ|解[除放]/,
   moneyBack:
-    /refund|credited|reimburs|\b(?:back|returned) (?:to|on) you|been returned|no (?:fee|charge)|not been charged|返金|戻し|お返し|(?:かかり|発生し)ません/,
+    /refund|money back|credited|reimburs|\b(?:back|returned) (?:to|on) you|been returned|no (?:fee|charge)|not been charged|返金|戻し|お返し|(?:かかり|発生し)ません/,
 };
 
-/** The subject and the writer's own opening, less its terms and signature. */
+/** The subject and the writer's own opening, less its footers and signature. */
 export function ownWordsOf({ subject, body, quoted, footers }: Reading): string {
   let words = '';
   let from = 0;
@@ -45,8 +45,13 @@ export function isNote(reading: Reading): boolean {
   return ownLength(reading) <= LONGEST_NOTE && !isDiscussion(reading.mail);
 }
 
+/** Some words without their terms and conditions. */
 export function asserted(words: string): string {
-  return words.replace(SUPPOSED, '');
+  if (!SUPPOSED.test(words)) return words;
+  return words
+    .split(/[.!?。\n]/)
+    .filter((sentence) => !SUPPOSED.test(sentence))
+    .join('.');
 }
 
 const SINCE =

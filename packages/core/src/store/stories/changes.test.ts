@@ -174,6 +174,7 @@ const CHANGES: Case[] = [
   // Another day for the same reference, labelled or not.
   ['0>1 03-09', ORDER, `${SHOP} | Order A-583920 | Our van broke down and we're catching up. Expect us on Thursday 18 March.`],
   ['0>1 03-12', `${SHOP} | ご注文確認(D8820193) | 洗濯機\nお届け:3月12日(金)`, `${SHOP} | 配送について(D8820193) | 大雪で物流が止まっております。3月17日(水)にお届けいたします。`],
+  ['0>1', 'info@cottage.example | Arrival | Your key safe code is 7719.', 'info@cottage.example | One more thing | We have a bigger key safe. The code is 2054.'],
   // A rate that holds from some day, and a bill that names the one before it.
   ['0>1', 'info@bank.example | Your mortgage | Your monthly payment is £912.44.', 'info@bank.example | Base rate | From 1 April you will pay £874.10 a month on your mortgage.'],
   ['0>1', 'info@ginko.example | 住宅ローン | 毎月のご返済額は78,200円です。', 'info@ginko.example | 金利について | 7月以降、毎月のご返済額は80,950円です。'],
@@ -262,6 +263,8 @@ const NO_CHANGES: string[][] = [
   [DINNER, `${ANN} | Pudding | I need help with the dinner, so come shopping on Thursday 11 March.`],
   [VISIT, `${CLINIC} | Your follow-up | After your visit on the 16th, the hygienist will see you on 30 March at 10:00.`],
   [`${SHOP} | Your order | Order A-583920\nArriving 9-12 March`, `${SHOP} | On its way | Order A-583920 arrives on 11 March.`],
+  // Next month's notice.
+  ['info@club.example | March dues | Your monthly fee is £42.', 'info@club.example | April dues | Your monthly fee is £47.'],
   // Another rate, and the refund of one item.
   ['info@bank.example | Your mortgage | Your monthly payment is £912.44.', 'info@bank.example | Your car loan | From 1 April you will pay £274.10 a month on your car loan.'],
   [`${SHOP} | Thank you | Red dress £69.00\nRed shoes £35.00\nTotal £104.00`, `${SHOP} | Your return | We have refunded £35.00 for the red shoes.`],
