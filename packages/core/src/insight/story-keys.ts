@@ -96,14 +96,23 @@ interface Bearing {
   lastPlan: string;
   announces: boolean;
   dropsDay: boolean;
+  /** It may change a plan of its sender's, though it announces nothing. */
+  isUnsettling: boolean;
   /** Makes a key that stays open for some days. */
   add: (name: KeyName, text: string, openDays: number, looksBack: boolean) => void;
 }
 
 /** Returns whether the mail is about a booking of its own. */
-function addReferences({ insight, parties, lastPlan, announces, add }: Bearing): boolean {
-  const { subject, body, mayUndo } = insight;
-  const mayChange = announces || (mayUndo && lastPlan !== '');
+function addReferences({
+  insight,
+  parties,
+  lastPlan,
+  announces,
+  isUnsettling,
+  add,
+}: Bearing): boolean {
+  const { subject, body } = insight;
+  const mayChange = announces || isUnsettling;
   if (lastPlan !== '' && !isPeriodic(insight)) {
     for (const value of unlabelledReferences(insight, subject.text))
       add('booking', value, OPEN_DAYS.thread, mayChange);
@@ -154,7 +163,15 @@ function addThread(
   }
 }
 
-function addParties({ insight, sender, parties, lastPlan, dropsDay, add }: Bearing): void {
+function addParties({
+  insight,
+  sender,
+  parties,
+  lastPlan,
+  dropsDay,
+  isUnsettling,
+  add,
+}: Bearing): void {
   const { mail, facts, announcements } = insight;
   // Two days more, as the plan's zone is not known.
   const planDays = lastPlan
@@ -162,9 +179,7 @@ function addParties({ insight, sender, parties, lastPlan, dropsDay, add }: Beari
     : 0;
   const mayMove =
     dropsDay ||
-    (insight.mayUndo &&
-      insight.quoted.length === 0 &&
-      (lastPlan !== '' || unrestIn(ownWordsOf(insight)) > 1)) ||
+    isUnsettling ||
     announcements.some(({ kind, words }) => kind !== 'hint' || lastPlan !== '' || /\d/.test(words));
   const announced = announcedValues(insight);
   const held = standingValues(insight, facts).filter(({ quoted }) => !quoted);
@@ -183,6 +198,13 @@ function addParties({ insight, sender, parties, lastPlan, dropsDay, add }: Beari
   if (parties[0] !== sender) return;
   if (mayMove) add('plans', organisationOf(sender), 0, true);
   for (const { kind } of announced) add('values', `${kind} ${organisationOf(sender)}`, 0, true);
+}
+
+/** A firm's new day needs no excuse, and a person's needs one. With no new day it takes more. */
+function unsettles(insight: Insight, sender: string, lastPlan: string): boolean {
+  if (!insight.mayUndo || insight.quoted.length > 0) return false;
+  const needed = lastPlan === '' ? 2 : Number(roleOf(sender) === 'person');
+  return needed === 0 || unrestIn(ownWordsOf(insight)) >= needed;
 }
 
 /** What ties a mail to others. It depends on nothing but the mail, and on whether the owner wrote it. */
@@ -206,7 +228,18 @@ export function storyKeysOf(insight: Insight, isOwn: boolean): StoryKey[] {
   const recipients = mail.to.slice(0, MOST_RECIPIENTS).map(({ address }) => address.toLowerCase());
   const parties = isOwn ? recipients.map((address) => partyOf(address)) : [partyOf(sender)];
   const announces = dropsDay || announcements.length > 0;
-  const bearing = { insight, sender, recipients, parties, lastPlan, announces, dropsDay, add };
+  const isUnsettling = !isOwn && unsettles(insight, sender, lastPlan);
+  const bearing = {
+    insight,
+    sender,
+    recipients,
+    parties,
+    lastPlan,
+    announces,
+    dropsDay,
+    isUnsettling,
+    add,
+  };
 
   if (mail.invitation) {
     const { uid, cancelled, sequence, occurrence } = mail.invitation;

@@ -10,9 +10,9 @@ import { FACT_LINE, FACT_VALUE } from './fact-text';
 
 /** What each version makes of the mail below. A released version's digest changes only with that mail. */
 const DIGESTS = {
-  terms: { 1: '76a87d8edebe7a3f' },
-  facts: { 1: '614d22be82e351d1' },
-  stories: { 1: '410b48c4f4e38945' },
+  terms: { 1: 'be6a018696c8649e' },
+  facts: { 1: '1e7decdce59d2d1f' },
+  stories: { 1: '0a2dffb9dc692c7d' },
 };
 
 const STORED = {

@@ -237,7 +237,11 @@ export function changedPlans(later: Statement, earlier: Earlier[]): ChangedPlans
   if (plans.length === 0) return { struck: [], altered: [], unplanned: [] };
 
   const comparison = new Comparison(later, plans, earlier.length);
-  const misread = later.plans.filter((day) => comparison.inThread(day) !== day);
+  const misread = later.plans.filter((day) => {
+    const meant = comparison.inThread(day);
+    // A day months ahead shares its weekday by chance.
+    return meant !== day && isShort({ from: day.from, to: meant.from });
+  });
   const struck = [...named(comparison), ...retimed(comparison)];
   struck.push(...relabelled(comparison));
   if (struck.length === 0) struck.push(...movedOrCancelled(comparison));

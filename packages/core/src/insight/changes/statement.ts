@@ -102,7 +102,8 @@ export class Statement {
   isRoutineAfter({ insight }: Statement): boolean {
     const { mail, subject } = this.insight;
     if (isReplyOrForward(mail)) return false;
-    const mould = ({ plain }: Passage): string => plain.replace(NUMBERS_AND_DATES, '').slice(0, MOULD_LENGTH);
+    const mould = ({ plain }: Passage): string =>
+      plain.replace(NUMBERS_AND_DATES, '').slice(0, MOULD_LENGTH);
     const before = mould(insight.subject);
     return (before.trim() !== '' && mould(subject).startsWith(before)) || isRoutine(this.insight);
   }

@@ -93,7 +93,11 @@ export function sumPoints(
     since,
     unrest: Math.min(2, later.unrest),
     routine:
-      !tied && !corrected && !later.says('move') && !since && (later.isRoutineAfter(statement) || (isRate && PAID.test(words))),
+      !tied &&
+      !corrected &&
+      !later.says('move') &&
+      !since &&
+      (later.isRoutineAfter(statement) || (isRate && PAID.test(words))),
     // A bill stays true when the price changes.
     settled:
       !tied &&
