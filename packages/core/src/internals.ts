@@ -29,6 +29,7 @@ export { ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from './store/mailboxes';
 export { readMessages, readSummaries } from './store/message-reads';
 export { insertMessages, prepareMessages } from './store/messages';
 export { openStore } from './store/open-store';
+export { setOf } from './store/mail-set';
 export { FIELD_SHIFT, FIELDS, ONE_TERM, type Field } from './store/postings';
 export { isStorageFull, queueDatabase, type Store } from './store/store';
 export { lineAround } from './text/lines';

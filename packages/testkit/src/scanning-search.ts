@@ -10,6 +10,7 @@ import {
   ONE_TERM,
   readMessages,
   readSummaries,
+  setOf,
   type Field,
   type Found,
   type IndexReader,
@@ -92,13 +93,16 @@ export async function openScanningSearch(
     summaries.map(({ id }) => id),
   );
   const mails = await Promise.all(messages.map((it, at) => scanned(summaries[at]!.serial, it)));
-  const reader: IndexReader = {
+  const readerOf = (size: number): IndexReader => ({
     postings: async (lookups) => lookups.map((lookup) => scan(mails, lookup)),
     matches: async (matches) =>
       matches.map(({ match, fields }) =>
-        mails.filter((mail) => holds(mail, match, fields)).map(({ serial }) => serial),
+        setOf(
+          mails.filter((mail) => holds(mail, match, fields)).map(({ serial }) => serial),
+          size,
+        ),
       ),
-  };
-  const find = createFinder(sql, () => reader);
+  });
+  const find = createFinder(sql, (_, { traits }) => readerOf(traits.length));
   return (request, now) => find({ ...request, limit: mails.length }, now);
 }

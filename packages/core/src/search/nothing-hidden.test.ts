@@ -69,6 +69,40 @@ it('finds a quotation among many mails with its words, and one of small words al
   expect(ids(await find('"was to be"'))).toEqual(['quoted']);
 });
 
+it('finds a Japanese quotation from the index in just the mail whose text has it', async () => {
+  const run = (marks, minLength, maxLength) =>
+    fc.string({ unit: fc.constantFrom(...`合鍵のはケー${marks}`), minLength, maxLength });
+  const texts = fc.sample(run('、。 a', 4, 12), { numRuns: 150, seed: 3 });
+  const find = await mailbox(texts.map((bodyText) => ({ subject: '', bodyText })));
+  for (const phrase of fc.sample(run('', 2, 3), { numRuns: 60, seed: 3 })) {
+    const holding = texts.flatMap((text, at) => (text.includes(phrase) ? `m${at}` : []));
+    expect(ids(await find(`「${phrase}」`)).sort()).toEqual(holding.sort());
+  }
+});
+
+it('lets a mail far down the list take the place of its story’s best', async () => {
+  const index = await openMailIndex();
+  const mail = (name, day, fields) =>
+    mailContent({
+      messageIdHeader: `<${name}>`,
+      receivedAt: `2025-09-${day}T00:00:00.000Z`,
+      ...fields,
+    });
+  const filler = 'Some other news. '.repeat(40);
+  await index.add(
+    [
+      mail('first', 10, { subject: 'Plans', bodyText: 'Fence fence fence.' }),
+      mail('reply', 20, {
+        subject: 'Re: Plans',
+        inReplyTo: '<first>',
+        bodyText: `${filler}The fence.`,
+      }),
+      ...many(20, (at) => mail(at, 15, { from: `a@shop${at}.example`, bodyText: `Fence ${at}` })),
+    ].reverse(),
+  );
+  expect(ids(await index.search.find({ text: 'fence', limit: 1 }, NOW))).toEqual(['<reply>']);
+});
+
 it('lists more on request, and keeps the order of what it listed before', async () => {
   const find = await mailbox(
     many(130, (at) => ({ bodyText: `Tea ${'and cake '.repeat(at % 40)}${at}` })),

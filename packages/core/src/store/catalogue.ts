@@ -56,8 +56,8 @@ const COLUMNS = {
   arrival: 'max(received_at / 1000, 0)',
   textLength: 'text_length',
   story: 'coalesce(story, mail.serial)',
-  changedBy: 'changed_by',
-  plansUntil: 'unixepoch(plans_until) / 86400',
+  changedBy: 'coalesce(changed_by, 0)',
+  plansUntil: 'coalesce(unixepoch(plans_until) / 86400, 0)',
 } as const;
 type Column = keyof typeof COLUMNS;
 const NAMES = Object.keys(COLUMNS) as Column[];
@@ -105,11 +105,16 @@ function withPage(before: Catalogue, page: Page): Catalogue {
   const serials = listOf(page.serials);
   const size = Math.max(before.traits.length, Math.max(...serials) + 1);
   const after = emptyCatalogue(size);
+  const [first = 0] = serials;
+  // As in the first reading, unless mail has been deleted.
+  const isOneRun = serials.every((serial, at) => serial === first + at);
   for (const name of NAMES) {
     const column = after[name];
     const values = listOf(page[name]);
     column.set(before[name]);
-    for (let at = 0, { length } = serials; at < length; at++) column[serials[at]!] = values[at]!;
+    if (isOneRun) column.set(values, first);
+    else
+      for (let at = 0, { length } = serials; at < length; at++) column[serials[at]!] = values[at]!;
   }
   const { sets } = after;
   const read = setOf(serials, size);

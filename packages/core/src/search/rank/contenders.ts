@@ -16,18 +16,24 @@ const MAX_SUM = 2 ** 31 - 1;
 /** A tier's bound can tighten as mail is scored, so it is asked again after this many. */
 const SCORED_A_BOUND = 256;
 
-/**
- * Scores each matching mail, unless its text proves that it cannot have `tie` times the score of
- * the best `limit`. A changed mail is always scored, since it brings its change to the list.
- */
-export function scoreContenders(
+export interface Contest {
+  /** The mail that has been scored. */
+  contenders: number[];
+  /**
+   * Scores each mail of a tier, unless its text proves that it cannot have `tie` times the score of
+   * the best `limit`. A changed mail is always scored, since it brings its change to the list.
+   */
+  enter(tier: Tier, tie: number): void;
+}
+
+/** `scoreOf` writes into `scores`. */
+export function createContest(
   { sum, coverage, visit }: TextScores,
   { changedBy }: Catalogue,
-  tiers: readonly Tier[],
+  scores: Float64Array,
   scoreOf: (serial: number) => number,
   limit: number,
-  tie: number,
-): number[] {
+): Contest {
   const contenders: number[] = [];
   // By band of coverage.
   const needed = new Int32Array(BANDS);
@@ -35,7 +41,7 @@ export function scoreContenders(
   let best: number[] = [];
   let floor = 0;
 
-  function raiseFloor(tier: Tier): void {
+  function raiseFloor(tier: Tier, tie: number): void {
     if (best.length < limit) return;
     best = best.sort((a, b) => b - a).slice(0, limit);
     floor = best[limit - 1] ?? 0;
@@ -45,22 +51,25 @@ export function scoreContenders(
     }
   }
 
-  function take(serials: readonly number[], tier: Tier): void {
+  function take(serials: readonly number[], tier: Tier, tie: number): void {
     for (let index = 0, { length } = serials; index < length; index++) {
       const serial = serials[index]!;
       if (sum[serial]! < needed[coverage[serial]! >> shift]! && changedBy[serial] === 0) continue;
+      if (scores[serial]) continue;
       const score = scoreOf(serial);
       const isDue = contenders.push(serial) % SCORED_A_BOUND === 0;
-      if ((score > floor && best.push(score) >= 2 * limit) || isDue) raiseFloor(tier);
+      if ((score > floor && best.push(score) >= 2 * limit) || isDue) raiseFloor(tier, tie);
     }
-    raiseFloor(tier);
+    raiseFloor(tier, tie);
   }
 
   const couldReach = (bound: Bound): boolean =>
     bound.sum >= needed[Math.min(bound.coverage >> shift, BANDS - 1)]!;
-  for (const tier of tiers) {
-    raiseFloor(tier);
-    visit(tier.mail, couldReach, (serials) => take(serials, tier));
-  }
-  return contenders;
+  return {
+    contenders,
+    enter(tier, tie) {
+      raiseFloor(tier, tie);
+      visit(tier.mail, couldReach, (serials) => take(serials, tier, tie));
+    },
+  };
 }

@@ -17,7 +17,7 @@ import type { Question } from '../question/question';
 import { lengthOf, styleOf, type QuestionStyle } from '../question/word';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
-import { scoreContenders, type Tier } from './contenders';
+import { createContest, type Tier } from './contenders';
 import {
   LOWER_TIER,
   promotionFactor,
@@ -26,6 +26,8 @@ import {
   traitFactor,
   type RangeFit,
 } from './factors';
+import { topBy } from './order';
+import { storyMates } from './story-mates';
 import { FULL_COVERAGE, scoreText, type TextScores } from './text-score';
 import type { WeighedWord } from './weigh';
 
@@ -175,6 +177,10 @@ export function scoreMail(
   const factors = new Map<number, number>();
   let forPromotion = (hasWords || fit) && !wantsOffer ? 0 : 1;
   let bestOther = 0;
+  const top = people.reduce(
+    (all, { role }) => all * namedPerson[role],
+    topTraitFactor(question, style),
+  );
 
   function tierOf(mail: MailSet, topFactor: () => number, topFit: number): Tier {
     return {
@@ -202,10 +208,6 @@ export function scoreMail(
       ...(question.wantsFile ? [withFiles] : []),
       ...(fit && style ? [fit.possible()] : []),
     ];
-    const top = people.reduce(
-      (all, { role }) => all * namedPerson[role],
-      topTraitFactor(question, style),
-    );
     const plain = topTraitFactor(question, style, TRAIT.own | TRAIT.hasFiles);
     const { alone, rivalled, rivalCoverage } = WEIGHTS.promotion;
     const topOfPromotion = (): number =>
@@ -250,7 +252,10 @@ export function scoreMail(
   const tie = pick
     ? Math.min(weights.tieInStory.score, weights.tieForTimeWord.score)
     : weights.tieInStory.score;
-  const contenders = scoreContenders(text, catalogue, tiers(), scoreOf, limit, tie);
+  // A time word or a range looks at all near ties. Otherwise only those in a listed story count.
+  const tiesInStories = !pick && !fit;
+  const { contenders, enter } = createContest(text, catalogue, score, scoreOf, limit);
+  for (const tier of tiers()) enter(tier, tiesInStories ? 1 : tie);
 
   const listable = allowed ?? catalogue.sets.all;
   const scores: Scores = {
@@ -267,6 +272,13 @@ export function scoreMail(
     const scoreIfMatching = (serial: number): boolean =>
       has(matching, serial) && scoreOf(serial) > 0;
     addChanges(scores, question, catalogue, scoreIfMatching, (serial) => has(listable, serial));
+  }
+  if (tiesInStories && style && contenders.length >= limit) {
+    const mates = storyMates(topBy(contenders, score, catalogue, limit), catalogue);
+    enter(
+      tierOf(mates, () => top, 0),
+      tie,
+    );
   }
   if (hasWords && namingDay.length > 0 && sizeOf(matching) > 0) {
     scores.rangeOnly = onlyIn(without(listable, matching), namingDay).filter(

@@ -7,11 +7,11 @@ import { matchFilter, matchPhrase } from '../../store/match-expression';
 import { FIELDS, readTexts, type Field, type FieldMatch } from '../../store/postings';
 import type { Sql } from '../../store/store';
 import { fold } from '../../text/normalize';
+import { HAN, HIRAGANA, KATAKANA } from '../../text/scripts';
 import { tokenize } from '../../text/tokenize';
 import { phrasePattern } from '../question/phrases';
 import type { Question } from '../question/question';
 import type { Filter } from '../search-result';
-import type { IndexReader } from './index-reader';
 
 type TextFilter = Extract<Filter, { text: string }>;
 
@@ -22,7 +22,10 @@ const FILTER_FIELDS: Record<TextFilter['kind'], readonly Field[]> = {
   filename: ['files'],
   word: FIELDS,
 };
+const FIELDS_OF_TEXT = FIELDS.filter((field) => field !== 'recipients');
 const TEXTS_AT_A_TIME = 200;
+/** The index has each pair of such a run, in order. */
+const ONE_JAPANESE_RUN = new RegExp(`^[${HIRAGANA}${KATAKANA}${HAN}]{2,}$`);
 
 export function secondsOf(day: Day): number {
   return startOfDay(day).getTime() / 1000;
@@ -56,7 +59,14 @@ function filtersOf({ filters, range, rangeMeans }: Question): Filter[] {
 /** A quotation can run from a mail's own text into what it quotes, so its terms are asked apart. */
 function quotationMatch(phrase: string): FieldMatch[] {
   const matches = phrase.split(/\s+/).flatMap((word) => matchPhrase(word) ?? []);
-  return tokenize(phrase).length > 0 ? [{ match: matches.join(' AND '), fields: FIELDS }] : [];
+  return tokenize(phrase).length > 0
+    ? [
+        {
+          match: matches.join(' AND '),
+          fields: ONE_JAPANESE_RUN.test(phrase) ? FIELDS_OF_TEXT : FIELDS,
+        },
+      ]
+    : [];
 }
 
 /** The index knows neither stop words nor word forms, so the text has the last word. */
@@ -74,39 +84,51 @@ async function quoting(sql: Sql, phrases: readonly string[], serials: number[]):
   return holding;
 }
 
-/** The mail that meets all of a question's conditions, or null if it has none. */
+const textFiltersOf = ({ filters }: Question): TextFilter[] =>
+  filters.filter((filter): filter is TextFilter => 'text' in filter);
+
+/** What `mailMeeting` needs to know from the index. */
+export function conditionMatches(question: Question): FieldMatch[] {
+  return [
+    ...textFiltersOf(question).map((it) => ({
+      match: matchFilter(it),
+      fields: FILTER_FIELDS[it.kind],
+    })),
+    ...question.phrases.flatMap(quotationMatch),
+  ];
+}
+
+/**
+ * The mail that meets all of a question's conditions, or null if it has none. `matched` is the mail
+ * for each of its `conditionMatches`.
+ */
 export async function mailMeeting(
   sql: Sql,
-  reader: IndexReader,
   catalogue: Catalogue,
   question: Question,
+  matched: readonly MailSet[],
 ): Promise<MailSet | null> {
   const filters = filtersOf(question);
-  const { phrases } = question;
-  if (filters.length + phrases.length === 0) return null;
-  const textFilters = filters.filter((filter): filter is TextFilter => 'text' in filter);
-  const lists = await reader.matches([
-    ...textFilters.map((it) => ({ match: matchFilter(it), fields: FILTER_FIELDS[it.kind] })),
-    ...phrases.flatMap(quotationMatch),
-  ]);
-  for (const [index, { kind, text }] of textFilters.entries()) {
-    if (kind === 'word' && text.includes(' '))
-      lists[index] = await quoting(sql, [text], [...new Set(lists[index])]);
-  }
+  if (filters.length + question.phrases.length === 0) return null;
+  const textFilters = textFiltersOf(question);
   const { sets, traits } = catalogue;
-  const matched = lists.map((list) => setOf(list, traits.length));
+  const thoseQuoting = async (phrases: string[], mail: MailSet): Promise<MailSet> =>
+    setOf(await quoting(sql, phrases, membersOf(mail)), traits.length);
 
-  function mailOf(filter: Filter): MailSet {
-    if ('text' in filter) return matched[textFilters.indexOf(filter)]!;
+  async function mailOf(filter: Filter): Promise<MailSet> {
+    if ('text' in filter) {
+      const mail = matched[textFilters.indexOf(filter)]!;
+      const isPhrase = filter.kind === 'word' && filter.text.includes(' ');
+      return isPhrase ? thoseQuoting([filter.text], mail) : mail;
+    }
     if (!('day' in filter)) return filter.kind === 'sent' ? sets.sent : sets.withFiles;
     const later = arrivedBetween(filter.day, null, catalogue);
     return filter.kind === 'after' ? later : without(sets.all, later);
   }
 
-  const meeting = filters.reduce(
-    (left, filter) => (filter.negated ? without : both)(left, mailOf(filter)),
-    matched.slice(textFilters.length).reduce(both, sets.all),
-  );
-  if (phrases.length === 0) return meeting;
-  return setOf(await quoting(sql, phrases, membersOf(meeting)), traits.length);
+  let meeting = matched.slice(textFilters.length).reduce(both, sets.all);
+  for (const filter of filters)
+    meeting = (filter.negated ? without : both)(meeting, await mailOf(filter));
+  const unsure = question.phrases.filter((phrase) => !ONE_JAPANESE_RUN.test(phrase));
+  return unsure.length > 0 ? thoseQuoting(unsure, meeting) : meeting;
 }

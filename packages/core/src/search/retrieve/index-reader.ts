@@ -43,7 +43,7 @@ export interface Lookup {
 /** The index, as it stood for one catalogue. */
 export interface IndexReader {
   postings(lookups: readonly Lookup[]): Promise<Postings[]>;
-  matches(matches: readonly FieldMatch[]): Promise<number[][]>;
+  matches(matches: readonly FieldMatch[]): Promise<MailSet[]>;
 }
 
 /** A term in this many mails says little, and reading its every use would take most of a search. */
@@ -59,6 +59,7 @@ export const FIELD_GROUPS: readonly (readonly Field[])[] = [
 
 /** About 15 MB of lists, with what ranking derives from them. */
 const MAX_REMEMBERED_ENTRIES = 1_000_000;
+const MAX_REMEMBERED_SETS = 64;
 const GROUP_POSITIONS = FIELD_GROUPS.map(([field]) => FIELDS.indexOf(field!) << FIELD_SHIFT);
 const GROUP_OF_FIELD = FIELDS.map((it) => FIELD_GROUPS.findIndex((group) => group.includes(it)));
 
@@ -158,14 +159,50 @@ async function read(
 const entriesIn = (postings: Postings): number =>
   ('holders' in postings ? postings.holders : postings.serials).length + 1;
 
+/**
+ * Reads what it does not remember, in one go. Beyond `room`, it forgets first what was used longest
+ * ago.
+ */
+function remembering<Asked, Answer>(
+  readAll: (asked: readonly Asked[]) => Promise<Answer[]>,
+  keyOf: (asked: Asked) => string,
+  roomFor: (answer: Answer) => number,
+  room: number,
+): (asked: readonly Asked[]) => Promise<Answer[]> {
+  const remembered = new Map<string, Answer>();
+  let taken = 0;
+
+  function remember(key: string, answer: Answer): void {
+    const before = remembered.get(key);
+    taken += roomFor(answer) - (before ? roomFor(before) : 0);
+    remembered.delete(key);
+    remembered.set(key, answer);
+    if (taken <= room) return;
+    for (const [oldest, its] of remembered) {
+      remembered.delete(oldest);
+      taken -= roomFor(its);
+      if (taken <= room) break;
+    }
+  }
+
+  return async (asked) => {
+    const keys = asked.map(keyOf);
+    const known = new Map(keys.map((key) => [key, remembered.get(key)]));
+    const missing = [...new Map(keys.map((key, at) => [key, asked[at]!]))].filter(
+      ([key]) => !known.get(key),
+    );
+    const fresh = await readAll(missing.map(([, it]) => it));
+    missing.forEach(([key], index) => known.set(key, fresh[index]));
+    for (const [key, answer] of known) remember(key, answer!);
+    return keys.map((key) => known.get(key)!);
+  };
+}
+
 /** Each keystroke asks for the same terms again, so what was read is kept while the mail stays. */
 export function createIndexReader(sql: Sql, catalogue: Catalogue): IndexReader {
-  const { oldCount, sets } = catalogue;
-  const remembered = new Map<string, Postings>();
-  let entries = 0;
-  const keyOf = ({ match, optional }: Lookup): string => (optional ? `?${match}` : match);
+  const { oldCount, sets, traits } = catalogue;
 
-  async function readBoth(lookups: readonly Lookup[]): Promise<Postings[]> {
+  async function readPostings(lookups: readonly Lookup[]): Promise<Postings[]> {
     const current = await read(sql, 'current', lookups);
     if (oldCount === 0) {
       return current.map((it) =>
@@ -176,34 +213,26 @@ export function createIndexReader(sql: Sql, catalogue: Catalogue): IndexReader {
     return current.map((reading, index) => joined(reading, old[index]!, catalogue));
   }
 
-  /** The one used longest ago goes first. */
-  function remember(key: string, postings: Postings): void {
-    if (!remembered.delete(key)) entries += entriesIn(postings);
-    remembered.set(key, postings);
-    if (entries <= MAX_REMEMBERED_ENTRIES) return;
-    for (const [oldest, its] of remembered) {
-      remembered.delete(oldest);
-      entries -= entriesIn(its);
-      if (entries <= MAX_REMEMBERED_ENTRIES) break;
-    }
+  async function readSets(matches: readonly FieldMatch[]): Promise<MailSet[]> {
+    const current = await readMatches(sql, 'current', matches);
+    const old = oldCount > 0 ? await readMatches(sql, 'old', matches) : [];
+    return current.map((serials, index) =>
+      addTo(setOf(serials, traits.length), onlyIn(sets.old, old[index] ?? [])),
+    );
   }
 
   return {
-    async postings(lookups) {
-      const known = new Map(lookups.map((it) => [keyOf(it), remembered.get(keyOf(it))]));
-      const missing = [
-        ...new Map(lookups.filter((it) => !known.get(keyOf(it))).map((it) => [keyOf(it), it])),
-      ];
-      const fresh = await readBoth(missing.map(([, lookup]) => lookup));
-      missing.forEach(([key], index) => known.set(key, fresh[index]));
-      for (const [key, postings] of known) remember(key, postings!);
-      return lookups.map((lookup) => known.get(keyOf(lookup))!);
-    },
-    async matches(matches) {
-      const current = await readMatches(sql, 'current', matches);
-      if (oldCount === 0) return current;
-      const old = await readMatches(sql, 'old', matches);
-      return current.map((serials, index) => serials.concat(onlyIn(sets.old, old[index]!)));
-    },
+    postings: remembering(
+      readPostings,
+      ({ match, optional }) => (optional ? `?${match}` : match),
+      entriesIn,
+      MAX_REMEMBERED_ENTRIES,
+    ),
+    matches: remembering(
+      readSets,
+      (it) => JSON.stringify(it),
+      () => 1,
+      MAX_REMEMBERED_SETS,
+    ),
   };
 }

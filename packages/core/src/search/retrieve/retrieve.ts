@@ -1,12 +1,12 @@
 import type { Catalogue } from '../../store/catalogue';
-import { setOf, type MailSet } from '../../store/mail-set';
+import type { MailSet } from '../../store/mail-set';
 import { matchAny, matchTerm } from '../../store/match-expression';
 import { readNamingRange, type Field, type FieldMatch } from '../../store/postings';
 import type { Sql } from '../../store/store';
 import type { Role } from '../question/people';
 import type { Question } from '../question/question';
 import { styleOf, type Word } from '../question/word';
-import { mailMeeting } from './conditions';
+import { conditionMatches, mailMeeting } from './conditions';
 import type { IndexReader, Postings } from './index-reader';
 import { wordingsOf, type Wording } from './wordings';
 
@@ -76,14 +76,12 @@ export async function retrieve(
     })),
     ...periodFields.map((fields) => ({ match: matchAny(period), fields })),
   ];
-  const sets = (await reader.matches(matches)).map((serials) =>
-    setOf(serials, catalogue.traits.length),
-  );
-  const [inSubject, inText] = sets.slice(people.length);
+  const sets = await reader.matches([...matches, ...conditionMatches(question)]);
+  const [inSubject, inText] = sets.slice(people.length, matches.length);
   return {
     catalogue,
     words: await findWords(reader, question),
-    allowed: await mailMeeting(sql, reader, catalogue, question),
+    allowed: await mailMeeting(sql, catalogue, question, sets.slice(matches.length)),
     people: people.map(({ role }, index) => ({ role, mail: sets[index]! })),
     namingDay: range && rangeMeans === 'mention' ? await readNamingRange(sql, range) : [],
     namingPeriod: inSubject && inText ? { inSubject, inText } : null,
