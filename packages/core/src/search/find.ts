@@ -99,9 +99,7 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
     const evidence = await retrieve(store, reader, catalogue, question);
     const words = weighWords(evidence);
     const today = dayOf(now);
-    // A schedule folds each line by its mail's aptness.
-    const scored = question.kind === 'schedule' ? Infinity : (request.limit ?? RESULT_LIMIT);
-    const scores = scoreMail(question, evidence, words, today, scored);
+    const scores = scoreMail(question, evidence, words, today, request.limit ?? RESULT_LIMIT);
     const { withWords, rangeOnly } = listOf(scores, question, catalogue, today, request);
     const { matching, changes, fit } = scores;
 

@@ -177,19 +177,24 @@ export function scoreMail(
   const factors = new Map<number, number>();
   let forPromotion = (hasWords || fit) && !wantsOffer ? 0 : 1;
   let bestOther = 0;
+  let bestAptness = 0;
   const top = people.reduce(
     (all, { role }) => all * namedPerson[role],
     topTraitFactor(question, style),
   );
 
-  function tierOf(mail: MailSet, topFactor: () => number, topFit: number): Tier {
+  function tierOf(mail: MailSet, topFactor: number, topFit: number, share = (): number => 1): Tier {
     return {
       mail,
       sumNeeded(wanted, covered) {
         // Every mail of a person outranks a better text, so nothing is ruled out by its text.
         if (!style) return 0;
         const fitted = topFit * covered * covered;
-        const value = wanted / topFactor() / stillAhead / (1 + rangeFactor * fitted);
+        const factor = topFactor * (1 + rangeFactor * fitted);
+        // A schedule folds each line by its mail's aptness.
+        if (question.kind === 'schedule' && covered * factor > WEIGHTS.onTopic * bestAptness)
+          return 0;
+        const value = wanted / factor / share() / stillAhead;
         return (
           (value - rangeBonus * Math.min(fitted, 1)) /
           unit /
@@ -215,9 +220,9 @@ export function scoreMail(
     const others = without(matching, promotions);
     const lifted = favoured.length > 0 ? favoured.reduce(either) : null;
     return [
-      ...(lifted ? [tierOf(both(lifted, others), () => top, fit?.top ?? 0)] : []),
-      tierOf(lifted ? without(others, lifted) : others, () => plain, 0),
-      tierOf(promotions, () => top * topOfPromotion(), fit?.top ?? 0),
+      ...(lifted ? [tierOf(both(lifted, others), top, fit?.top ?? 0)] : []),
+      tierOf(lifted ? without(others, lifted) : others, plain, 0),
+      tierOf(promotions, top, fit?.top ?? 0, topOfPromotion),
     ];
   }
 
@@ -242,6 +247,7 @@ export function scoreMail(
       factor *= 1 + rangeFactor * fitted;
     }
     aptness[serial] = covered * factor;
+    if (aptness[serial]! > bestAptness) bestAptness = aptness[serial]!;
     if (own & TRAIT.promotion) factor *= forPromotion ||= promotionFactor(text, catalogue);
     else if (coverage[serial]! > bestOther) bestOther = coverage[serial]!;
     if (looksAhead && changedBy[serial]) factor *= changed;
@@ -275,10 +281,7 @@ export function scoreMail(
   }
   if (tiesInStories && style && contenders.length >= limit) {
     const mates = storyMates(topBy(contenders, score, catalogue, limit), catalogue);
-    enter(
-      tierOf(mates, () => top, 0),
-      tie,
-    );
+    enter(tierOf(mates, top, 0), tie);
   }
   if (hasWords && namingDay.length > 0 && sizeOf(matching) > 0) {
     scores.rangeOnly = onlyIn(without(listable, matching), namingDay).filter(
