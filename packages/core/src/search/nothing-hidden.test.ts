@@ -210,7 +210,16 @@ it('lists the same with words that are too common to read by use', async () => {
     attachmentNames: fc.constantFrom([], ['Scan.pdf']),
   });
   const mails = fc.sample(shapes, { numRuns: 3200, seed: 7 });
-  await index.add(mails.map((mail, at) => mailContent({ ...mail, messageIdHeader: `m${at}` })));
+  const asAdvert = ({ subject, bodyText }) => ({
+    from: 'Deals <offers@deals.example>',
+    subject: `${subject}: 20% off, today only`,
+    bodyText: `${bodyText} Shop now and save 20%. Limited time offer.\n\nUnsubscribe`,
+  });
+  await index.add(
+    mails.map((mail, at) =>
+      mailContent({ ...(at % 7 ? mail : asAdvert(mail)), messageIdHeader: `m${at}` }),
+    ),
+  );
   const scanning = await openScanningSearch(index.store);
   for (const text of [
     'bill',
@@ -220,6 +229,9 @@ it('lists the same with words that are too common to read by use', async () => {
     'gate review of the dental parcel bill',
     'latest dental review has:attachment',
     'parcel review -gate',
+    'gate parcel from Ann',
+    'dental review tomorrow',
+    'dental parcel discount',
     '駐車場の契約',
   ]) {
     const scanned = await scanning({ text }, NOW);
