@@ -89,17 +89,19 @@ it('lets a mail far down the list take the place of its story’s best', async (
       ...fields,
     });
   const filler = 'Some other news. '.repeat(40);
-  await index.add(
-    [
-      mail('first', 10, { subject: 'Plans', bodyText: 'Fence fence fence.' }),
-      mail('reply', 20, {
-        subject: 'Re: Plans',
-        inReplyTo: '<first>',
-        bodyText: `${filler}The fence.`,
-      }),
-      ...many(20, (at) => mail(at, 15, { from: `a@shop${at}.example`, bodyText: `Fence ${at}` })),
-    ].reverse(),
-  );
+  await index.add([
+    mail('first', 10, {
+      from: 'Fence Co <jo@fence.example>',
+      subject: 'Plans',
+      bodyText: 'A fence.',
+    }),
+    ...many(20, (at) => mail(at, 15, { from: `a@shop${at}.example`, bodyText: `Fence ${at}` })),
+    mail('reply', 20, {
+      subject: 'Re: Plans',
+      inReplyTo: '<first>',
+      bodyText: `${filler}The fence.`,
+    }),
+  ]);
   expect(ids(await index.search.find({ text: 'fence', limit: 1 }, NOW))).toEqual(['<reply>']);
 });
 

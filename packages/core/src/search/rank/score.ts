@@ -1,4 +1,3 @@
-import { serialOfDay } from '../../dates/days';
 import type { Day } from '../../model';
 import { TRAIT, type Catalogue } from '../../store/catalogue';
 import {
@@ -14,19 +13,13 @@ import {
 } from '../../store/mail-set';
 import { hasUnspaced } from '../../text/scripts';
 import type { Question } from '../question/question';
-import { lengthOf, styleOf, type QuestionStyle } from '../question/word';
+import { styleOf, type QuestionStyle } from '../question/word';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
-import { createContest, type Tier } from './contenders';
-import {
-  LOWER_TIER,
-  promotionFactor,
-  rangeFit,
-  topTraitFactor,
-  traitFactor,
-  type RangeFit,
-} from './factors';
+import { createContest } from './contenders';
+import { rangeFit, traitFactor, type RangeFit } from './factors';
 import { topBy } from './order';
+import { createScorer } from './scorer';
 import { storyMates } from './story-mates';
 import { FULL_COVERAGE, scoreText, type TextScores } from './text-score';
 import type { WeighedWord } from './weigh';
@@ -153,115 +146,29 @@ export function scoreMail(
   today: Day,
   limit: number,
 ): Scores {
-  const { catalogue, allowed, people, namingDay } = evidence;
-  const { traits, changedBy, plansUntil } = catalogue;
-  const { range, pick, wantsOffer } = question;
+  const { catalogue, allowed, namingDay } = evidence;
+  const { traits } = catalogue;
+  const { range, pick } = question;
   const hasWords = words.some((word) => !word.hint);
   const style = hasTopic(question, words) ? styleOf(words) : null;
   const fit = rangeFit(question, evidence, style);
   const text = hasWords
     ? scoresWithWords(question, evidence, words)
     : scoresWithoutWords(question, evidence, fit);
-  const { matching, sum, unit, coverage } = text;
-  const [score, aptness] = [new Float64Array(traits.length), new Float32Array(traits.length)];
-
+  const { matching } = text;
   const looksAhead = style !== null && pick !== 'first' && !(range && range.to < today);
-  const firstDayAhead = serialOfDay(today);
-  const { rangeBonus, rangeFactor, leastCoverage } = WEIGHTS;
+  const outlook = { today, hasWords, looksAhead, style, fit };
+  const scorer = createScorer(question, evidence, words, text, outlook);
+  const { score, aptness, scoreOf } = scorer;
+
   const weights = WEIGHTS[style ?? 'short'];
-  const { namedPerson, stillAhead, changed } = weights;
-  const coveragePower = Math.min(
-    WEIGHTS.coveragePower.words / lengthOf(words),
-    WEIGHTS.coveragePower.most,
-  );
-  const factors = new Map<number, number>();
-  let forPromotion = (hasWords || fit) && !wantsOffer ? 0 : 1;
-  let bestOther = 0;
-  let bestAptness = 0;
-  const top = people.reduce(
-    (all, { role }) => all * namedPerson[role],
-    topTraitFactor(question, style),
-  );
-
-  function tierOf(mail: MailSet, topFactor: number, topFit: number, share = (): number => 1): Tier {
-    return {
-      mail,
-      sumNeeded(wanted, covered) {
-        // Every mail of a person outranks a better text, so nothing is ruled out by its text.
-        if (!style) return 0;
-        const fitted = topFit * covered * covered;
-        const factor = topFactor * (1 + rangeFactor * fitted);
-        // A schedule folds each line by its mail's aptness.
-        if (question.kind === 'schedule' && covered * factor > WEIGHTS.onTopic * bestAptness)
-          return 0;
-        const value = wanted / factor / share() / stillAhead;
-        return (
-          (value - rangeBonus * Math.min(fitted, 1)) /
-          unit /
-          (covered + leastCoverage) ** coveragePower
-        );
-      },
-    };
-  }
-
-  /** First the mail that the question favours, so that its large factors do not loosen the rest's bound. */
-  function tiers(): Tier[] {
-    const { promotions, sent, withFiles } = catalogue.sets;
-    const favoured = [
-      ...people.map(({ mail }) => mail),
-      ...(question.wroteIt ? [sent] : []),
-      ...(question.wantsFile ? [withFiles] : []),
-      ...(fit && style ? [fit.possible()] : []),
-    ];
-    const plain = topTraitFactor(question, style, TRAIT.own | TRAIT.hasFiles);
-    const { alone, rivalled, rivalCoverage } = WEIGHTS.promotion;
-    const topOfPromotion = (): number =>
-      forPromotion || (bestOther >= rivalCoverage * FULL_COVERAGE ? rivalled : alone);
-    const others = without(matching, promotions);
-    const lifted = favoured.length > 0 ? favoured.reduce(either) : null;
-    return [
-      ...(lifted ? [tierOf(both(lifted, others), top, fit?.top ?? 0)] : []),
-      tierOf(lifted ? without(others, lifted) : others, plain, 0),
-      tierOf(promotions, top, fit?.top ?? 0, topOfPromotion),
-    ];
-  }
-
-  function scoreOf(serial: number): number {
-    const own = traits[serial]!;
-    let covered = coverage[serial]! / FULL_COVERAGE;
-    let value = sum[serial]! * unit * (covered + leastCoverage) ** coveragePower;
-    let factor = factors.get(own);
-    if (factor === undefined) factors.set(own, (factor = traitFactor(own, question, style)));
-    if (style) {
-      for (let person = 0; person < people.length; person++) {
-        if (has(people[person]!.mail, serial)) factor *= namedPerson[people[person]!.role];
-      }
-    } else if (hasWords) {
-      // All their mail ties, above any that only talks of them.
-      covered = Number(people.some(({ mail }) => has(mail, serial)));
-      value = covered || value * LOWER_TIER;
-    }
-    const fitted = fit ? fit.of(serial) * covered * covered : 0;
-    if (fitted > 0) {
-      value += rangeBonus * Math.min(fitted, 1);
-      factor *= 1 + rangeFactor * fitted;
-    }
-    aptness[serial] = covered * factor;
-    if (aptness[serial]! > bestAptness) bestAptness = aptness[serial]!;
-    if (own & TRAIT.promotion) factor *= forPromotion ||= promotionFactor(text, catalogue);
-    else if (coverage[serial]! > bestOther) bestOther = coverage[serial]!;
-    if (looksAhead && changedBy[serial]) factor *= changed;
-    else if (looksAhead && plansUntil[serial]! >= firstDayAhead) factor *= stillAhead;
-    return (score[serial] = value * factor);
-  }
-
   const tie = pick
     ? Math.min(weights.tieInStory.score, weights.tieForTimeWord.score)
     : weights.tieInStory.score;
   // A time word or a range looks at all near ties. Otherwise only those in a listed story count.
   const tiesInStories = !pick && !fit;
   const { contenders, enter } = createContest(text, catalogue, score, scoreOf, limit);
-  for (const tier of tiers()) enter(tier, tiesInStories ? 1 : tie);
+  for (const tier of scorer.tiers()) enter(tier, tiesInStories ? 1 : tie);
 
   const listable = allowed ?? catalogue.sets.all;
   const scores: Scores = {
@@ -281,7 +188,7 @@ export function scoreMail(
   }
   if (tiesInStories && style && contenders.length >= limit) {
     const mates = storyMates(topBy(contenders, score, catalogue, limit), catalogue);
-    enter(tierOf(mates, top, 0), tie);
+    enter(scorer.tierOf(mates), tie);
   }
   if (hasWords && namingDay.length > 0 && sizeOf(matching) > 0) {
     scores.rangeOnly = onlyIn(without(listable, matching), namingDay).filter(
