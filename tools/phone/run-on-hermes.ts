@@ -17,11 +17,13 @@ const VM_FOLDER = VM_FOLDERS[`${process.platform}-${process.arch}`];
 
 export const HAS_HERMES_VM = VM_FOLDER !== undefined;
 
-/** A phone's globals: Expo's TextDecoder, React Native's limited Blob, Hermes's TextEncoder. */
+/** A phone's globals: Expo's TextDecoder, React Native's timers and Blob, Hermes's TextEncoder. */
 const PRELUDE = `
   import { TextDecoder } from ${JSON.stringify(join(APP, 'node_modules/expo/src/winter/TextDecoder.ts'))};
   globalThis.TextDecoder = TextDecoder;
   globalThis.performance = { now: Date.now };
+  const clearKnownTimeout = clearTimeout;
+  globalThis.clearTimeout = (timer) => timer === undefined || clearKnownTimeout(timer);
   globalThis.Blob = function () {
     throw new Error('Blobs cannot be made from bytes');
   };
