@@ -1,5 +1,6 @@
 import { dayOf } from '../dates/days';
 import type { Day } from '../model';
+import { createPacer } from '../pacing';
 import { createCatalogueReader, type Catalogue } from '../store/catalogue';
 import { membersOf, sizeOf } from '../store/mail-set';
 import { readSummaries } from '../store/message-reads';
@@ -97,7 +98,9 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
     const reader = readers.get(catalogue) ?? openReader(store, catalogue);
     readers.set(catalogue, reader);
     const evidence = await retrieve(store, reader, catalogue, question);
+    const pace = createPacer();
     const words = weighWords(evidence);
+    await pace();
     const today = dayOf(now);
     const scores = scoreMail(question, evidence, words, today, request.limit ?? RESULT_LIMIT);
     const { withWords, rangeOnly } = listOf(scores, question, catalogue, today, request);
