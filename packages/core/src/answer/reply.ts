@@ -1,5 +1,5 @@
 import { plainForm } from '../dates/plain-form';
-import { serverReply, type ServerReply } from '../settings/server-client';
+import { serverReply, type ServerReply } from '../settings/server-reply';
 import { clip, withoutNeedlessInvisible } from '../text/characters';
 import { hasUnspaced } from '../text/scripts';
 

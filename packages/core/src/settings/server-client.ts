@@ -1,7 +1,7 @@
 import type { AxiosError } from 'axios';
-import { z } from 'zod';
 import type { DayRange } from '../model';
 import { withinTimeLimit } from '../time-limit';
+import { serverReply, type ServerReply } from './server-reply';
 
 export type ServerFailure =
   | 'unreachable'
@@ -30,12 +30,6 @@ export interface ServerQuestion {
   range: DayRange | null;
   excerpts: { id: string; text: string; changedBy?: string }[];
 }
-
-export const serverReply = z.object({
-  answer: z.string().nullable(),
-  sourceIds: z.array(z.union([z.string(), z.number()])).nullish(),
-});
-export type ServerReply = z.infer<typeof serverReply>;
 
 interface ServerClient {
   ask(endpoint: Endpoint, question: ServerQuestion, signal: AbortSignal): Promise<ServerReply>;

@@ -2,13 +2,9 @@ import { KeychainError, type Keychain } from '../keychain';
 import { releaseKey } from '../store/keychain-keys';
 import { readSettings, writeServer, type StoredServer } from '../store/settings';
 import type { Sql, Store } from '../store/store';
-import {
-  createServerClient,
-  ServerError,
-  type ServerQuestion,
-  type ServerReply,
-} from './server-client';
+import { createServerClient, ServerError, type ServerQuestion } from './server-client';
 import { serverFormSchema, type ServerForm, type ServerSettings } from './server-form';
+import type { ServerReply } from './server-reply';
 
 /** Each call but `read` rejects with a `ServerError`, or a `ZodError` for what the schema refuses. */
 export interface ServerIntegration {
