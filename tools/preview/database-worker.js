@@ -47,6 +47,13 @@ async function waitUntil(isReady) {
   throw Object.assign(new Error('Another tab has the database'), { name: 'DatabaseInUseError' });
 }
 
+async function takeFiles() {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(POOL, { create: true });
+  await waitUntil(takeTabLock);
+  await waitUntil(() => filesAreFree(folder));
+}
+
 function connect() {
   database = new pool.OpfsSAHPoolDb(FILE);
   // Without shared memory, the write-ahead log needs this.
@@ -55,13 +62,9 @@ function connect() {
 
 const methods = {
   async open() {
-    const root = await navigator.storage.getDirectory();
-    const folder = await root.getDirectoryHandle(POOL, { create: true });
-    await waitUntil(takeTabLock);
-    await waitUntil(() => filesAreFree(folder));
     // Otherwise it warns about its other storage back end, which is not used.
     self.sqlite3ApiConfig = { warn: () => {} };
-    const sqlite = await loadSqlite();
+    const [sqlite] = await Promise.all([loadSqlite(), takeFiles()]);
     pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
     connect();
   },
