@@ -3,7 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { CardSlice } from '@/components/CardSlice';
 import { Icon } from '@/components/Icon';
@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { useIsNew } from '@/features/refresh/use-new-marks';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
 import { correspondentOf } from '@/shared/correspondent';
-import { maxTextScale, spacing, stroke, themedStyles, typography, useLayout } from '@/shared/theme';
+import { spacing, stroke, themedStyles, typography, useLayout } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import type { RowPlace } from './list-items';
 import { openMessage } from './open-message';
@@ -42,8 +42,7 @@ export const ResultRow = memo(function ResultRow({
 }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { stacked } = useLayout();
-  const textScale = Math.min(useWindowDimensions().fontScale, maxTextScale.body);
+  const { stacked, textScale } = useLayout();
   const preview = usePreview(message, focus);
   const { id, serial, isSample, hasAttachments, changedBy } = message;
   const isNew = useIsNew(serial);
@@ -65,6 +64,46 @@ export const ResultRow = memo(function ResultRow({
     snippet.text,
     hasAttachments && t('search.hasAttachments'),
   ];
+  // Made once, so that a press draws only the card again.
+  const content = (
+    <>
+      <View style={stacked ? styles.stack : styles.line}>
+        <View style={[styles.line, !stacked && styles.grow]}>
+          <Text variant="small" color="secondary" numberOfLines={1} style={styles.shrink}>
+            {sender}
+          </Text>
+          {isSample && <Badge label={t('common.sample')} />}
+          {isNew && <Badge tone="accent" label={t('search.new')} />}
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color="secondary">
+            {date}
+          </Text>
+          {hasAttachments && <Icon icon={Paperclip} size="small" color="idleIcon" />}
+        </View>
+      </View>
+      <View style={styles.line}>
+        <MarkedText bold numberOfLines={2} style={styles.grow} {...subject} />
+        {starred && <SourceStar />}
+      </View>
+      {changedBy && (
+        <View style={styles.line}>
+          <Badge tone="warning" icon={History} label={t('search.changedLater')} />
+        </View>
+      )}
+      {/* Its room is kept from the start, so that rows do not move when previews arrive. */}
+      <View style={{ minHeight: SNIPPET_LINES * typography.small.lineHeight * textScale }}>
+        <MarkedText
+          variant="small"
+          color="secondary"
+          numberOfLines={best ? BEST_SNIPPET_LINES : SNIPPET_LINES}
+          {...snippet}
+          // A gap wraps with what follows it, or a row that is cut there would end in two.
+          text={snippet.text.replaceAll(' … ', ' …\u00a0')}
+        />
+      </View>
+    </>
+  );
 
   return (
     <Pressable
@@ -77,41 +116,7 @@ export const ResultRow = memo(function ResultRow({
     >
       {({ pressed }) => (
         <CardSlice first={first} last={last} style={[styles.card, pressed && styles.pressed]}>
-          <View style={stacked ? styles.stack : styles.line}>
-            <View style={[styles.line, !stacked && styles.grow]}>
-              <Text variant="small" color="secondary" numberOfLines={1} style={styles.shrink}>
-                {sender}
-              </Text>
-              {isSample && <Badge label={t('common.sample')} />}
-              {isNew && <Badge tone="accent" label={t('search.new')} />}
-            </View>
-            <View style={styles.line}>
-              <Text variant="caption" color="secondary">
-                {date}
-              </Text>
-              {hasAttachments && <Icon icon={Paperclip} size="small" color="idleIcon" />}
-            </View>
-          </View>
-          <View style={styles.line}>
-            <MarkedText bold numberOfLines={2} style={styles.grow} {...subject} />
-            {starred && <SourceStar />}
-          </View>
-          {changedBy && (
-            <View style={styles.line}>
-              <Badge tone="warning" icon={History} label={t('search.changedLater')} />
-            </View>
-          )}
-          {/* Its room is kept from the start, so that rows do not move when previews arrive. */}
-          <View style={{ minHeight: SNIPPET_LINES * typography.small.lineHeight * textScale }}>
-            <MarkedText
-              variant="small"
-              color="secondary"
-              numberOfLines={best ? BEST_SNIPPET_LINES : SNIPPET_LINES}
-              {...snippet}
-              // A gap wraps with what follows it, or a row that is cut there would end in two.
-              text={snippet.text.replaceAll(' … ', ' …\u00a0')}
-            />
-          </View>
+          {content}
         </CardSlice>
       )}
     </Pressable>

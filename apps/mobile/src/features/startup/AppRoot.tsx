@@ -8,8 +8,9 @@ import { Toasts } from '@/components/Toasts';
 import { ImportWatcher } from '@/features/refresh/ImportWatcher';
 import { i18n } from '@/shared/i18n';
 import { queryClient } from '@/shared/query-client';
-import { themedStyles } from '@/shared/theme';
+import { themedStyles, ThemeProvider } from '@/shared/theme';
 import { useFontsReady } from '@/shared/use-fonts-ready';
+import { useNoticeable } from '@/shared/use-noticeable';
 import { ArchiveContext } from '@/shared/archive-context';
 import { RecoveryScreen } from './RecoveryScreen';
 import { Screens } from './Screens';
@@ -18,12 +19,22 @@ import { useOpening } from './use-opening';
 void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot(): ReactElement {
+  return (
+    <ThemeProvider>
+      <App />
+    </ThemeProvider>
+  );
+}
+
+function App(): ReactElement {
   const styles = useStyles();
   const { archive, failure, retrying, retry, erase } = useOpening();
   const ready = useFontsReady() && Boolean(archive ?? failure);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+  // Toasts load the animation library, which the first rows need not wait for. An early one is kept.
+  const isSettled = useNoticeable(ready);
 
   return (
     <GestureHandlerRootView style={styles.ground}>
@@ -37,7 +48,7 @@ export function AppRoot(): ReactElement {
             <QueryClientProvider client={queryClient}>
               <Screens />
               <ImportWatcher />
-              <Toasts />
+              {isSettled && <Toasts />}
             </QueryClientProvider>
           </ArchiveContext>
         )}
