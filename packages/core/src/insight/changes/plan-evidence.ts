@@ -163,12 +163,27 @@ function aboutSigns(
   };
 }
 
-/** How surely `fresh`, a day or an hour that the later mail gives, takes a plan's place. */
-export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): number {
-  const { later, stated } = comparison;
-  const { statement, day, tie } = plan;
+/** How the later mail speaks of one of its days, whichever plan that is held against. */
+interface Wording {
+  words: string;
+  said: Announcement[];
+  isFirm: boolean;
+  unrest: number;
+  calm: boolean;
+  /** Neither its sentence nor the subject shows unrest. */
+  isQuiet: boolean;
+  isVisit: boolean;
+  isLeg: boolean;
+  isAside: boolean;
+  isDue: boolean;
+}
+
+const WORDINGS = new WeakMap<DayFact, Wording>();
+
+function wordingOf(later: Statement, fresh: DayFact): Wording {
+  const known = WORDINGS.get(fresh);
+  if (known) return known;
   const words = later.wordsAround(fresh);
-  const old = statement.wordsAround(day);
   const isOneThing = !later.isList || later.bookings.length > 0;
   const said = later.insight.announcements.filter((each) => {
     if (covers(each, fresh)) return true;
@@ -180,6 +195,31 @@ export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): 
   const isFirm = said.some(({ kind }) => kind !== 'hint');
   const unrest = later.isBrief && isOneThing ? later.unrest : unrestIn(asserted(words));
   const calm = said.length + unrest === 0;
+  const wording = {
+    words,
+    said,
+    isFirm,
+    unrest,
+    calm,
+    isQuiet: said.length === 0 && unrestIn(`${later.insight.subject.plain} ${words}`) === 0,
+    isVisit: VISIT.test(words),
+    isLeg: calm && (ONE_LEG.test(words) || DEPARTURE.test(words)),
+    isAside:
+      !isFirm &&
+      (SIDE_MATTER.test(words) || SEQUEL.test(words) || 2 * asserted(words).length < words.length),
+    isDue: DUE.test(words),
+  };
+  WORDINGS.set(fresh, wording);
+  return wording;
+}
+
+/** How surely `fresh`, a day or an hour that the later mail gives, takes a plan's place. */
+export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): number {
+  const { later, stated } = comparison;
+  const { statement, day, tie } = plan;
+  const wording = wordingOf(later, fresh);
+  const { words, said, isFirm, unrest, calm, isDue } = wording;
+  const old = statement.wordsAround(day);
   const isAlike = tie !== 'reference' && later.isRoutineAfter(statement);
   const isMoved = fresh.from !== day.from;
   // The days of a list share the words before its first.
@@ -192,13 +232,10 @@ export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): 
     calm: calm && tie === 'party',
     routine:
       !isFirm &&
-      (isPeriodic(later.insight) ||
-        (isAlike &&
-          (isRoutine(later.insight) ||
-            said.length + unrestIn(`${later.insight.subject.plain} ${words}`) === 0))),
+      (isPeriodic(later.insight) || (isAlike && (isRoutine(later.insight) || wording.isQuiet))),
     restated: matter === 'restated',
     sameMatter: matter === 'same',
-    bothVisits: isMoved && VISIT.test(old) && VISIT.test(words),
+    bothVisits: isMoved && wording.isVisit && VISIT.test(old),
     proposed: tie === 'thread' && PROPOSAL.test(old),
     bothTimed: day.time !== null && fresh.time !== null,
     oneDayEach:
@@ -223,13 +260,11 @@ export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): 
       `${fresh.from} ${fresh.time}` < `${day.from} ${day.time}`,
     far: !isFirm && distanceBetween(day, fresh) > FAR_MS,
     // The legs of a trip share a reference, and may be confirmed one by one.
-    oneLeg: isMoved && calm && (ONE_LEG.test(words) || DEPARTURE.test(words)),
-    aside:
-      !isFirm &&
-      (SIDE_MATTER.test(words) || SEQUEL.test(words) || 2 * asserted(words).length < words.length),
+    oneLeg: isMoved && wording.isLeg,
+    aside: wording.isAside,
     // A day by which to answer replaces no meeting.
     deadline:
-      (calm ? DUE.test(words) || DUE.test(old) : DUE.test(words) !== DUE.test(old)) &&
+      (calm ? isDue || DUE.test(old) : isDue !== DUE.test(old)) &&
       !DELIVERY.test(old) &&
       !said.some((each) => each.kind === 'move' && covers(each, fresh)),
   });

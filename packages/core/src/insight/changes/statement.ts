@@ -4,7 +4,7 @@ import { findTimes } from '../../dates/times';
 import type { Day, DayFact, Fact } from '../../model';
 import { lineBefore } from '../../text/lines';
 import type { ChangeKind } from '../cues/cue-kinds';
-import { isWithin, sentenceAround, type Passage } from '../passage';
+import { isWithin, sentenceAround } from '../passage';
 import type { Insight } from '../read-insight';
 import { isBrief, isRoutine } from '../reading';
 import { isForward, isReplyOrForward } from '../envelope';
@@ -51,6 +51,7 @@ export class Statement {
   readonly bookings: string[];
   readonly sums: string[];
   private own?: string;
+  private subjectMould?: string;
   private unrestKinds?: number;
   private readonly sentences = new Map<string, string>();
   private readonly matters = new Map<string, string[]>();
@@ -99,13 +100,14 @@ export class Statement {
   }
 
   /** Whether it is one more notice from the same mould, such as a second booking's. */
-  isRoutineAfter({ insight }: Statement): boolean {
-    const { mail, subject } = this.insight;
-    if (isReplyOrForward(mail)) return false;
-    const mould = ({ plain }: Passage): string =>
-      plain.replace(NUMBERS_AND_DATES, '').slice(0, MOULD_LENGTH);
-    const before = mould(insight.subject);
-    return (before.trim() !== '' && mould(subject).startsWith(before)) || isRoutine(this.insight);
+  isRoutineAfter({ mould }: Statement): boolean {
+    if (isReplyOrForward(this.insight.mail)) return false;
+    return (mould.trim() !== '' && this.mould.startsWith(mould)) || isRoutine(this.insight);
+  }
+
+  private get mould(): string {
+    const { plain } = this.insight.subject;
+    return (this.subjectMould ??= plain.replace(NUMBERS_AND_DATES, '').slice(0, MOULD_LENGTH));
   }
 
   /** Whether a day was still to come when this mail was written. */
