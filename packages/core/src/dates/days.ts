@@ -1,11 +1,9 @@
 import dayjs from 'dayjs';
 import type { Day, DayRange } from '../model';
 
-const DAY_FORMAT = 'YYYY-MM-DD';
-
 /** The day on which a moment falls in the device's time zone. */
 export function dayOf(date: Date): Day {
-  return dayjs(date).format(DAY_FORMAT);
+  return dayOfSerial(serialOf(date.getFullYear(), date.getMonth() + 1, date.getDate()));
 }
 
 /** The first moment of a day in the device's time zone. */

@@ -1,7 +1,6 @@
 import { addDays } from '../../dates/days';
 import { findTimes } from '../../dates/times';
 import type { DayFact, DayRange } from '../../model';
-import { isReply } from '../envelope';
 import { covers } from './announcement';
 import { agree, Comparison, DEADLINE, type Plan } from './comparison';
 import {
@@ -11,6 +10,7 @@ import {
   movePoints,
   ONE_LEG,
   PLAN_POINTS,
+  standingOf,
 } from './plan-evidence';
 import type { Earlier, Statement } from './statement';
 import { sharedCount } from './topic';
@@ -46,7 +46,7 @@ const VENUE = /venue|location|\broom\b|場所|会場|教室/;
 const fieldOf = (words: string): string | undefined => FIELD.exec(words)?.[1];
 const onlyHints = (later: Statement): boolean => !later.says('move', 'correct', 'cancel');
 const isShort = ({ from, to }: DayRange): boolean =>
-  Date.parse(to) - Date.parse(from) <= LONGEST_PLAN_MS;
+  from === to || Date.parse(to) - Date.parse(from) <= LONGEST_PLAN_MS;
 
 /** "Tuesday's lesson is cancelled." */
 function named(comparison: Comparison): Plan[] {
@@ -71,7 +71,7 @@ function named(comparison: Comparison): Plan[] {
 
 /** Of the plans with enough points, the one with the most, and its repeats. */
 function likeliest(comparison: Comparison, weighed: Weighed[]): Plan[] {
-  const most = Math.max(PLAN_POINTS, ...weighed.map(({ points }) => points));
+  const most = weighed.reduce((best, { points }) => Math.max(best, points), PLAN_POINTS);
   const leading = weighed.filter(({ points }) => points === most);
   return comparison.best(
     leading.map(({ plan }) => plan),
@@ -97,7 +97,11 @@ function retimed(comparison: Comparison): Plan[] {
     );
     return likeliest(
       comparison,
-      onIt.map((plan) => ({ plan, fresh, points: movePoints(comparison, plan, fresh) })),
+      onIt.map((plan) => ({
+        plan,
+        fresh,
+        points: movePoints(comparison, standingOf(comparison, plan), fresh),
+      })),
     );
   });
 }
@@ -116,6 +120,7 @@ function movedOrCancelled(comparison: Comparison): Plan[] {
     // It names the day that it gives up, and that is another.
     if (tie === 'party' && dropped.length > 0 && !dropped.some(({ from }) => from === day.from))
       return [];
+    const standing = standingOf(comparison, plan);
     const isRepeated = stated.some((each) => each.time !== null && each.from === day.from);
     const moves = news
       .filter(
@@ -125,8 +130,8 @@ function movedOrCancelled(comparison: Comparison): Plan[] {
             ({ from, to }) => from <= fresh.to && to >= fresh.from && isShort({ from, to }),
           ),
       )
-      .map((fresh) => ({ plan, fresh, points: movePoints(comparison, plan, fresh) }));
-    return [...moves, { plan, points: cancelPoints(comparison, plan) }];
+      .map((fresh) => ({ plan, fresh, points: movePoints(comparison, standing, fresh) }));
+    return [...moves, { plan, points: cancelPoints(comparison, standing) }];
   });
   return likeliest(comparison, weighed);
 }
@@ -176,7 +181,7 @@ function altered(comparison: Comparison): Plan[] {
   if (!isElsewhere && !hasBareHour) return [];
   const isOnSubject = ({ statement }: Plan): boolean =>
     later.isBrief &&
-    !(onlyHints(later) && isReply(later.insight.mail)) &&
+    !(onlyHints(later) && later.isReply) &&
     2 * sharedCount(later.focus, statement.subject) >= Math.max(1, statement.subject.size);
   const plans = comparison.plans.filter((plan) => {
     const { statement, day, tie } = plan;
@@ -230,7 +235,7 @@ export function changedPlans(later: Statement, earlier: Earlier[]): ChangedPlans
       const isLate = (day: DayFact): boolean =>
         tie === 'reference' && day.to >= lateSince && DELIVERY.test(statement.wordsAround(day));
       return statement.plans
-        .filter((day) => isShort(day) && (later.isAhead(day) || isLate(day)))
+        .filter((day) => (later.isAhead(day) || isLate(day)) && isShort(day))
         .map((day) => ({ statement, tie, day }));
     })
     .slice(0, MOST_PLANS);

@@ -1,5 +1,4 @@
 import type { Fact, TextFact } from '../../model';
-import { isPeriodic } from '../envelope';
 import type { Insight } from '../read-insight';
 import { covers } from './announcement';
 import { isFormer } from './comparison';
@@ -85,7 +84,11 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
     isJustBefore: boolean,
   ): boolean => {
     const rivals = valuesOf(statement, fresh.kind);
-    if (former.includes(fresh.value) || rivals.some(({ value }) => value === fresh.value))
+    if (
+      rivals.length === 0 ||
+      former.includes(fresh.value) ||
+      rivals.some(({ value }) => value === fresh.value)
+    )
       return false;
     const kept = valuesOf(later, fresh.kind).map(({ value }) => value);
     const isCorrected = isJustBefore && later.says('correct');
@@ -123,7 +126,7 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
     .filter((each, index) => announced.some((fresh) => isReplacedBy(fresh, each, index === 0)))
     .map(({ statement }) => statement);
   // Of a long run of bills at the old rate, only the last could be taken for what holds now.
-  const bills = found.filter(({ insight }) => isPeriodic(insight));
+  const bills = found.filter(({ isPeriodic }) => isPeriodic);
   return bills.length > 3 ? found.filter((each) => bills.indexOf(each) < 1) : found;
 }
 
@@ -132,7 +135,7 @@ function refunded(later: Statement, earlier: Earlier[], announced: TextFact[]): 
   const purchase = earlier.find(
     ({ statement }) =>
       !statement.says('cancel') &&
-      !isPeriodic(statement.insight) &&
+      !statement.isPeriodic &&
       announced.some(
         ({ value }) => parseFloat(value) === Math.max(...statement.sums.map(parseFloat)),
       ) &&

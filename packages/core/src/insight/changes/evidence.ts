@@ -6,6 +6,6 @@ export function pointsOf<Sign extends string>(
   signs: Signs<Sign>,
 ): number {
   let points = 0;
-  for (const sign in signs) points += weights[sign] * Number(signs[sign] ?? 0);
+  for (const sign in signs) if (signs[sign]) points += weights[sign] * Number(signs[sign]);
   return points;
 }

@@ -123,7 +123,8 @@ export function findChanges(later: Statement, candidates: Earlier[]): Change[] {
     for (const statement of replacedWhole(later, earlier)) marked.add(statement);
 
   const gone = new Set(struck.map(({ day }) => day.from));
-  const changes = earlier.map(({ statement, tie }): Change => {
+  // Unless a mail is marked, no day is struck.
+  const changes = (marked.size > 0 ? earlier : []).map(({ statement, tie }): Change => {
     const own = struck.filter((plan) => plan.statement === statement).map(({ day }) => day);
     const quoted = statement.insight.facts.filter(
       (fact): fact is DayFact =>

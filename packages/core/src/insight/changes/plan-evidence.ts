@@ -1,11 +1,9 @@
 import type { DayFact } from '../../model';
-import { isPeriodic, isReply } from '../envelope';
-import { isRoutine } from '../reading';
 import { covers, SIDE_MATTER, type Announcement } from './announcement';
 import { agree, DEADLINE, distanceBetween, type Comparison, type Plan } from './comparison';
 import { pointsOf, type Signs } from './evidence';
 import type { Statement } from './statement';
-import { sharedCount, topicOf } from './topic';
+import { sharedCount } from './topic';
 import { asserted, UNREST, unrestIn } from './unrest';
 
 /** From this many points a later mail changes a plan. No sign is needed, and few are enough alone. */
@@ -60,6 +58,11 @@ const REACH = 240;
 const FAR_MS = 21 * 86_400_000;
 const HOPELESS = { announced: -13, silent: -7 };
 const MOST = { sharedWords: 2, unrest: 3, mentions: 4, mailsOfOneMatter: 3 };
+/** The most that the dearest signs can add. They are not looked for where that would not do. */
+const BEST = {
+  topic: MOST.sharedWords * WEIGHTS.sharedWord,
+  matter: Math.max(WEIGHTS.restated, WEIGHTS.sameMatter),
+};
 
 export const DELIVERY = /deliver|arriv|expect|estimated|届け|配達|到着/;
 export const ONE_LEG = /flight|train|outbound|outward|return|\bleg\b|便|往路|復路/;
@@ -96,13 +99,13 @@ function settingSigns(
   { statement }: Plan,
   isTied: boolean,
 ): Signs<Sign> {
-  const { mail, quoted } = later.insight;
+  const { quoted } = later.insight;
   return {
     fromPerson: isFromPerson && !isTied,
     long: !later.isBrief || (isFromPerson && !statement.isBrief && !statement.isList),
     chatty: isFromPerson && !later.isNote,
     writesOften: isFromPerson && mailCount > MOST.mailsOfOneMatter,
-    otherThread: !isTied && (quoted.length > 0 || isReply(mail)),
+    otherThread: !isTied && (quoted.length > 0 || later.isReply),
   };
 }
 
@@ -115,14 +118,49 @@ export function isWorthWeighing(comparison: Comparison, plan: Plan): boolean {
   );
 }
 
-function aboutSigns(
+/** How the later mail stands to a plan, whichever of its days is weighed. */
+export interface Standing {
+  plan: Plan;
+  mentions: string[];
+  isTied: boolean;
+  namesSum: boolean;
+  /** From the signs that need no topics. */
+  points: number;
+}
+
+export function standingOf(comparison: Comparison, plan: Plan): Standing {
+  const { later, plans } = comparison;
+  const { statement, day, tie } = plan;
+  const mentions = mentionsOf(later, day);
+  const namesDay = mentions.length > 0;
+  const namesSum = later.sums.some((sum) => statement.sums.includes(sum));
+  const isAnswer = tie === 'thread' && later.isReply;
+  // A thread about a list of days says nothing of which is meant.
+  const isTied =
+    (tie === 'reference' || isAnswer) &&
+    (!statement.isList || statement.bookings.length > 0 || namesDay);
+  const points =
+    pointsOf(WEIGHTS, settingSigns(comparison, plan, isTied)) +
+    pointsOf(WEIGHTS, {
+      reference: isTied && !isAnswer,
+      reply: isTied && isAnswer,
+      onlyPlan:
+        !isTied &&
+        !statement.isList &&
+        plans.every((each) => each.day.from === day.from || each.statement === statement),
+      namesSum,
+      namesDay,
+    });
+  return { plan, mentions, isTied, namesSum, points };
+}
+
+function topicSigns(
   comparison: Comparison,
-  plan: Plan,
-  mentions: string[],
+  { plan, mentions, isTied, namesSum }: Standing,
   fresh?: DayFact,
 ): Signs<Sign> {
-  const { later, plans } = comparison;
-  const { mail, announcements } = later.insight;
+  const { later } = comparison;
+  const { announcements } = later.insight;
   const { statement, day, tie } = plan;
   const known = statement.isList ? statement.labelOf(day) : statement.opening;
   const shared = Math.max(
@@ -131,26 +169,12 @@ function aboutSigns(
     later.isBrief && !later.isList ? sharedCount(later.opening, known) : 0,
   );
   const namesDay = mentions.length > 0;
-  const namesSum = later.sums.some((sum) => statement.sums.includes(sum));
-  const isAnswer = tie === 'thread' && isReply(mail);
-  // A thread about a list of days says nothing of which is meant.
-  const isTied =
-    (tie === 'reference' || isAnswer) &&
-    (!statement.isList || statement.bookings.length > 0 || namesDay);
   // "Bob's flight was delayed" does not put off the dinner.
-  const isElsewhere = ({ about }: Announcement): boolean => {
-    const topic = topicOf(about);
+  const isElsewhere = (announcement: Announcement): boolean => {
+    const topic = later.thingOf(announcement);
     return topic.size > 0 && sharedCount(topic, known) === 0;
   };
   return {
-    reference: isTied && !isAnswer,
-    reply: isTied && isAnswer,
-    onlyPlan:
-      !isTied &&
-      !statement.isList &&
-      plans.every((each) => each.day.from === day.from || each.statement === statement),
-    namesSum,
-    namesDay,
     sharedWord: Math.min(MOST.sharedWords, shared),
     unrelated: !isTied && shared === 0 && !namesDay && !namesSum,
     otherThing:
@@ -158,8 +182,6 @@ function aboutSigns(
       !namesDay &&
       announcements.length > 0 &&
       announcements.every(isElsewhere),
-    ...settingSigns(comparison, plan, isTied),
-    stands: mentions.some((words) => STANDS.test(words)),
   };
 }
 
@@ -213,46 +235,49 @@ function wordingOf(later: Statement, fresh: DayFact): Wording {
   return wording;
 }
 
-/** How surely `fresh`, a day or an hour that the later mail gives, takes a plan's place. */
-export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): number {
+/**
+ * How surely `fresh`, a day or an hour that the later mail gives, takes a plan's place. The cheap
+ * signs come first, and a count that can no longer reach `PLAN_POINTS` ends as 0.
+ */
+export function movePoints(comparison: Comparison, standing: Standing, fresh: DayFact): number {
   const { later, stated } = comparison;
+  const { plan, mentions } = standing;
   const { statement, day, tie } = plan;
   const wording = wordingOf(later, fresh);
   const { words, said, isFirm, unrest, calm, isDue } = wording;
-  const old = statement.wordsAround(day);
-  const isAlike = tie !== 'reference' && later.isRoutineAfter(statement);
   const isMoved = fresh.from !== day.from;
-  // The days of a list share the words before its first.
-  const first = stated.find((each) => each.from !== day.from && later.wordsAround(each) === words);
-  const matter = comparison.matterOf(plan, (isMoved && first) || fresh);
-  return pointsOf(WEIGHTS, {
-    ...aboutSigns(comparison, plan, mentionsOf(later, day), fresh),
-    announced: said.length > 0,
-    unrest: Math.min(MOST.unrest, unrest),
-    calm: calm && tie === 'party',
-    routine:
-      !isFirm &&
-      (isPeriodic(later.insight) || (isAlike && (isRoutine(later.insight) || wording.isQuiet))),
-    restated: matter === 'restated',
-    sameMatter: matter === 'same',
-    bothVisits: isMoved && wording.isVisit && VISIT.test(old),
-    proposed: tie === 'thread' && PROPOSAL.test(old),
-    bothTimed: day.time !== null && fresh.time !== null,
-    oneDayEach:
-      isMoved &&
-      statement.plans.every(({ from }) => from === day.from) &&
-      stated.every(({ from }) => from === fresh.from || from === day.from),
+  let points =
+    standing.points +
+    pointsOf(WEIGHTS, {
+      announced: said.length > 0,
+      unrest: Math.min(MOST.unrest, unrest),
+      calm: calm && tie === 'party',
+      routine:
+        !isFirm &&
+        (later.isPeriodic ||
+          (tie !== 'reference' &&
+            (later.isRoutine || wording.isQuiet) &&
+            later.isRoutineAfter(statement))),
+      bothVisits: isMoved && wording.isVisit && VISIT.test(statement.wordsAround(day)),
+      proposed: tie === 'thread' && PROPOSAL.test(statement.wordsAround(day)),
+      bothTimed: day.time !== null && fresh.time !== null,
+      oneDayEach:
+        isMoved &&
+        stated.every(({ from }) => from === fresh.from || from === day.from) &&
+        statement.plans.every(({ from }) => from === day.from),
+      aside: wording.isAside,
+    });
+  if (points + BEST.topic + BEST.matter < PLAN_POINTS) return 0;
+
+  // These only take points away.
+  const old = statement.wordsAround(day);
+  points += pointsOf(WEIGHTS, {
+    stands: mentions.some((each) => STANDS.test(each)),
     undated:
       said.length === 0 &&
       isMoved &&
-      !/\d/.test(later.insight[fresh.field].plain.slice(fresh.start, fresh.end)) &&
-      fresh.time === null,
-    asked: calm && words.endsWith('?') && matter !== 'same',
-    othersNews:
-      matter === 'new' &&
-      said.length === 0 &&
-      tie === 'thread' &&
-      later.insight.mail.from.address !== statement.insight.mail.from.address,
+      fresh.time === null &&
+      !/\d/.test(later.insight[fresh.field].plain.slice(fresh.start, fresh.end)),
     // What comes before a plan mostly prepares for it: a rehearsal, a payment, the gate's closing.
     sooner:
       said.length === 0 &&
@@ -261,43 +286,69 @@ export function movePoints(comparison: Comparison, plan: Plan, fresh: DayFact): 
     far: !isFirm && distanceBetween(day, fresh) > FAR_MS,
     // The legs of a trip share a reference, and may be confirmed one by one.
     oneLeg: isMoved && wording.isLeg,
-    aside: wording.isAside,
     // A day by which to answer replaces no meeting.
     deadline:
       (calm ? isDue || DUE.test(old) : isDue !== DUE.test(old)) &&
       !DELIVERY.test(old) &&
       !said.some((each) => each.kind === 'move' && covers(each, fresh)),
   });
+  if (points + BEST.topic + BEST.matter < PLAN_POINTS) return 0;
+
+  points += pointsOf(WEIGHTS, topicSigns(comparison, standing, fresh));
+  if (points + BEST.matter < PLAN_POINTS) return 0;
+
+  // The days of a list share the words before its first.
+  const first =
+    isMoved && stated.find((each) => each.from !== day.from && later.wordsAround(each) === words);
+  const matter = comparison.matterOf(plan, first || fresh);
+  return (
+    points +
+    pointsOf(WEIGHTS, {
+      restated: matter === 'restated',
+      sameMatter: matter === 'same',
+      asked: calm && words.endsWith('?') && matter !== 'same',
+      othersNews:
+        matter === 'new' &&
+        said.length === 0 &&
+        tie === 'thread' &&
+        later.insight.mail.from.address !== statement.insight.mail.from.address,
+    })
+  );
 }
 
 /** How surely the later mail calls a plan off, with no day in its place. */
-export function cancelPoints(comparison: Comparison, plan: Plan): number {
+export function cancelPoints(comparison: Comparison, standing: Standing): number {
   const { later, stated, dropped, freshTimes } = comparison;
-  const { statement, day, tie } = plan;
+  const { statement, day, tie } = standing.plan;
   const isPutOff = stated.length + freshTimes.length === 0 && PUT_OFF.test(later.announced);
   const cancelled = dropped.length === 0 && (later.says('cancel') || isPutOff);
-  if (!cancelled && (!later.isBrief || later.unrest === 0)) return 0;
-  const mentions = mentionsOf(later, day).map(asserted);
+  const isNamed = standing.mentions.length > 0 || standing.namesSum;
+  if (!cancelled && (!isNamed || !later.isBrief || later.unrest === 0)) return 0;
+  const mentions = standing.mentions.map(asserted);
   const show = (...kinds: RegExp[]): boolean =>
     mentions.some((words) => kinds.some((kind) => kind.test(words)));
-  const about = aboutSigns(comparison, plan, mentions);
   const denied = show(UNREST.denial, UNREST.undoing);
   const troubled = show(UNREST.mishap, UNREST.regret);
-  const paidBack = (about.namesSum || denied || troubled) && UNREST.moneyBack.test(later.ownWords);
+  const paidBack =
+    (standing.namesSum || denied || troubled) && UNREST.moneyBack.test(later.ownWords);
   if (!cancelled && !denied && !troubled && !paidBack) return 0;
   const isRepeated = stated.some((each) => each.time !== null && agree(each, day));
   // Instructions give reasons too.
-  const unrest = later.unrest - Number(UNREST.reason.test(asserted(later.ownWords)));
-  return pointsOf(WEIGHTS, {
-    ...about,
-    otherThing: about.otherThing || show(OTHERS_ABSENCE),
-    cancelled,
-    unrest: later.isBrief ? Math.min(MOST.unrest, unrest) : 0,
-    stands: about.stands || (isRepeated && !denied),
-    routine: !cancelled && isRoutine(later.insight),
-    deadline: tie === 'party' && DEADLINE.test(statement.wordsAround(day)),
-    denied,
-    troubled,
-    paidBack,
-  });
+  const unrest = later.isBrief ? later.unrest - Number(later.givesReason) : 0;
+  const points =
+    standing.points +
+    pointsOf(WEIGHTS, {
+      cancelled,
+      unrest: Math.min(MOST.unrest, unrest),
+      stands: show(STANDS) || (isRepeated && !denied),
+      routine: !cancelled && later.isRoutine,
+      deadline: tie === 'party' && DEADLINE.test(statement.wordsAround(day)),
+      denied,
+      troubled,
+      paidBack,
+    });
+  if (points + BEST.topic < PLAN_POINTS) return 0;
+  const signs = topicSigns(comparison, standing);
+  signs.otherThing ||= show(OTHERS_ABSENCE);
+  return points + pointsOf(WEIGHTS, signs);
 }

@@ -3,13 +3,15 @@ import { plainForm } from '../../dates/plain-form';
 import { findTimes } from '../../dates/times';
 import type { Day, DayFact, Fact } from '../../model';
 import { lineBefore } from '../../text/lines';
+import { memoize } from '../../text/memoize';
 import type { ChangeKind } from '../cues/cue-kinds';
 import { isWithin, sentenceAround } from '../passage';
 import type { Insight } from '../read-insight';
 import { isBrief, isRoutine } from '../reading';
-import { isForward, isReplyOrForward } from '../envelope';
+import { isForward, isPeriodic, isReply, isReplyOrForward } from '../envelope';
+import type { Announcement } from './announcement';
 import { CALENDAR_NAMES, matterAt, topicOf, type Topic } from './topic';
-import { asserted, isNote, ownWordsOf, unrestIn } from './unrest';
+import { asserted, isNote, ownWordsOf, UNREST, unrestIn } from './unrest';
 
 /** How two mails are known to belong together, the surest first. `party`: only by who wrote. */
 export const TIES = ['invitation', 'reference', 'thread', 'party'] as const;
@@ -19,6 +21,7 @@ export type Tie = (typeof TIES)[number];
 const MOST_DAYS_OF_ONE_THING = 3;
 const GROUP = /\b(?:(?:year|grade|class|under) \d\d?|u\d\d?)\b|(?<!\d)\d(?:年|歳児|組)/g;
 const NUMBERS_AND_DATES = new RegExp(`\\d+|\\b(?:${CALENDAR_NAMES})\\b`, 'g');
+const QUOTE = /\bquot(?:e|ation)|\bestimate\b|見積/;
 const MOULD_LENGTH = 14;
 const LONGEST_BARE_LINE = 64;
 const HOUR_REACH = 80;
@@ -35,10 +38,14 @@ function timed({ body }: Insight, day: DayFact, next?: DayFact): DayFact {
   return { ...day, time: findTimes(below)[0]?.time ?? null };
 }
 
+const nameTopic = memoize((name) => topicOf(plainForm(name)), 1000);
+
 /** A mail as one side of a comparison. Topics are dear, so each is worked out on first use. */
 export class Statement {
   readonly day: Day;
   private readonly hour: string;
+  /** Sorts mails by when they came. */
+  readonly order: string;
   /** What the writer states. A forward states what it passes on. */
   readonly facts: Fact[];
   readonly days: DayFact[];
@@ -46,6 +53,9 @@ export class Statement {
   readonly isList: boolean;
   readonly isBrief: boolean;
   readonly isNote: boolean;
+  readonly isReply: boolean;
+  readonly isPeriodic: boolean;
+  readonly isRoutine: boolean;
   /** The words of its announcements. */
   readonly announced: string;
   readonly bookings: string[];
@@ -53,8 +63,12 @@ export class Statement {
   private own?: string;
   private subjectMould?: string;
   private unrestKinds?: number;
+  private hasReason?: boolean;
+  private namesQuote?: boolean;
+  private subjectGroups?: string[];
   private readonly sentences = new Map<string, string>();
   private readonly matters = new Map<string, string[]>();
+  private readonly things = new Map<Announcement, Topic>();
   private readonly topics = new Map<Fact | string, Topic>();
 
   constructor(
@@ -66,13 +80,17 @@ export class Statement {
     const received = new Date(mail.receivedAt);
     this.day = dayOf(received);
     this.hour = `${received.getHours()}`.padStart(2, '0');
+    this.order = `${mail.receivedAt} ${mail.messageIdHeader}`;
     this.isBrief = isBrief(insight);
     this.isNote = isNote(insight);
+    this.isReply = isReply(mail);
+    this.isPeriodic = isPeriodic(insight);
+    this.isRoutine = isRoutine(insight);
     this.announced = announcements.map(({ words }) => words).join('\n');
+    const passesOn = isForward(mail);
     this.facts = facts.filter(
       (fact) =>
-        (isForward(mail) || !fact.quoted) &&
-        (fact.field === 'subject' || !isWithin(footers, fact.start)),
+        (passesOn || !fact.quoted) && (fact.field === 'subject' || !isWithin(footers, fact.start)),
     );
     this.bookings = codes.filter(({ use }) => use === 'booking').map(({ value }) => value);
     this.sums = this.facts.flatMap((fact) => (fact.kind === 'amount' ? [fact.value] : []));
@@ -99,10 +117,22 @@ export class Statement {
     return (this.unrestKinds ??= unrestIn(asserted(this.ownWords)));
   }
 
+  /** It speaks of a tradesman's quote. */
+  get isQuote(): boolean {
+    return (this.namesQuote ??= QUOTE.test(this.ownWords));
+  }
+
+  get givesReason(): boolean {
+    return (this.hasReason ??= UNREST.reason.test(asserted(this.ownWords)));
+  }
+
   /** Whether it is one more notice from the same mould, such as a second booking's. */
-  isRoutineAfter({ mould }: Statement): boolean {
-    if (isReplyOrForward(this.insight.mail)) return false;
-    return (mould.trim() !== '' && this.mould.startsWith(mould)) || isRoutine(this.insight);
+  isRoutineAfter(earlier: Statement): boolean {
+    if (this.isRoutine) return true;
+    const { mould } = earlier;
+    return (
+      this.mould.startsWith(mould) && mould.trim() !== '' && !isReplyOrForward(this.insight.mail)
+    );
   }
 
   private get mould(): string {
@@ -124,8 +154,7 @@ export class Statement {
     let topic = this.topics.get(key);
     if (!topic) {
       // A sender's name is in all of its mail.
-      const name = topicOf(plainForm(this.insight.mail.from.name));
-      topic = new Set([...topicOf(read())].filter((term) => !name.has(term)));
+      topic = topicOf(read(), nameTopic(this.insight.mail.from.name));
       this.topics.set(key, topic);
     }
     return topic;
@@ -157,11 +186,17 @@ export class Statement {
 
   /** The classes or teams that its subject is for, as in "Year 4 assembly". */
   get groups(): string[] {
-    return this.insight.subject.plain.match(GROUP) ?? [];
+    return (this.subjectGroups ??= this.insight.subject.plain.match(GROUP) ?? []);
   }
 
   labelOf(fact: Fact): Topic {
     return this.topic(fact, () => this.wordsAround(fact));
+  }
+
+  /** What one announcement says is changed. */
+  thingOf(announcement: Announcement): Topic {
+    if (!this.things.has(announcement)) this.things.set(announcement, topicOf(announcement.about));
+    return this.things.get(announcement)!;
   }
 
   get subject(): Topic {
@@ -170,21 +205,20 @@ export class Statement {
 
   /** The subject and the start of the writer's own text. */
   get opening(): Topic {
-    const { subject, body, quoted, footers } = this.insight;
-    const ends = [...quoted, ...footers].map(({ start }) => start).filter((start) => start > 40);
-    return this.topic(
-      'opening',
-      () => `${subject.plain}\n${body.plain.slice(0, Math.min(OPENING_LENGTH, ...ends))}`,
-    );
+    return this.topic('opening', () => {
+      const { subject, body, quoted, footers } = this.insight;
+      const ends = [...quoted, ...footers].map(({ start }) => start).filter((start) => start > 40);
+      return `${subject.plain}\n${body.plain.slice(0, Math.min(OPENING_LENGTH, ...ends))}`;
+    });
   }
 
   /** What the announced change is about. */
   get focus(): Topic {
-    const { subject } = this.insight;
-    const dropped = this.days.filter(({ role }) => role === 'dropped').slice(0, 4);
-    return this.topic('focus', () =>
-      [subject.plain, this.announced, ...dropped.map((day) => this.wordsAround(day))].join('\n'),
-    );
+    return this.topic('focus', () => {
+      const dropped = this.days.filter(({ role }) => role === 'dropped').slice(0, 4);
+      const around = dropped.map((day) => this.wordsAround(day));
+      return [this.insight.subject.plain, this.announced, ...around].join('\n');
+    });
   }
 }
 

@@ -1,5 +1,4 @@
 import type { TextFact } from '../../model';
-import { isPeriodic, isReply } from '../envelope';
 import { covers, SIDE_MATTER } from './announcement';
 import { pointsOf } from './evidence';
 import type { Earlier, Statement } from './statement';
@@ -41,7 +40,6 @@ const RATIO = { near: 1.25, far: 2 };
 /** A sum that is paid again and again, unlike the total of one bill. */
 const RATE =
   /(?:month|week|fortnight|quarter|year)ly|\b(?:per|an?|each|every) (?:month|year|week|fortnight|term|hour)|\/mo|\brent\b|premium|\bfees?\b|repayment|mortgage|salary|月額|年額|毎月|月々|会費|月謝|家賃|賃料|保険料|返済額/;
-const QUOTE = /\bquot(?:e|ation)|\bestimate\b|見積/;
 const PAID = /\b(?:paid|charged|received|refund\w*|receipt|total)\b|済|領収|合計|返金|でした/;
 
 /** How surely `fresh` takes the place of `rival`, a sum in an earlier mail. */
@@ -52,21 +50,22 @@ export function sumPoints(
   rival: TextFact,
   { isJustBefore, hasOffered }: { isJustBefore: boolean; hasOffered: boolean },
 ): number {
-  const { mail, announcements } = later.insight;
-  const tied = tie === 'reference' || (tie === 'thread' && isReply(mail));
+  const { announcements } = later.insight;
+  const tied = tie === 'reference' || (tie === 'thread' && later.isReply);
   const corrected = isJustBefore && later.says('correct');
   const namesMail =
-    isPeriodic(statement.insight) &&
+    statement.isPeriodic &&
     statement.day !== later.day &&
     later.days.some(({ from, role }) => role === 'record' && from === statement.day);
-  const [low = 0, high = 0] = [fresh, rival]
-    .map(({ value }) => parseFloat(value))
-    .sort((a, b) => a - b);
+  const sum = parseFloat(fresh.value);
+  const rivalSum = parseFloat(rival.value);
+  const low = Math.min(sum, rivalSum);
+  const high = Math.max(sum, rivalSum);
   const far = high > RATIO.far * low && !corrected && !namesMail;
   if (far && !tied) return 0;
   const old = statement.wordsAround(rival);
   const isRate = RATE.test(old);
-  const isQuote = QUOTE.test(statement.ownWords);
+  const isQuote = statement.isQuote;
   // Two sums from one sender are mostly two prices.
   if (!tied && !namesMail && !isRate && !isQuote && announcements.length === 0) return 0;
   const words = later.wordsAround(fresh);
@@ -105,7 +104,7 @@ export function sumPoints(
       !namesMail &&
       !isQuote &&
       !isRate &&
-      (isPeriodic(statement.insight) || PAID.test(old)),
+      (statement.isPeriodic || PAID.test(old)),
     aside: SIDE_MATTER.test(words),
     otherWriter: tie === 'thread' && !hasOffered,
     unrelated:

@@ -26,8 +26,8 @@ export type Topic = ReadonlySet<string>;
 const termsOf = (plain: string): string[] => tokenize(plain.replace(EMPTY_WORDS, ' | '));
 
 /** The telling terms of a text in plain form. */
-export function topicOf(plain: string): Topic {
-  return new Set(termsOf(plain).filter((term) => term.length > 1));
+export function topicOf(plain: string, without?: Topic): Topic {
+  return new Set(termsOf(plain).filter((term) => term.length > 1 && !without?.has(term)));
 }
 
 /** Words for fixing a time, which name no matter of their own. */

@@ -99,7 +99,9 @@ async function readStatements(
   const recent = recentStatements(sql);
   const missing: number[] = [];
   for (const serial of new Set(
-    lookers.flatMap(({ serial, candidates }) => [serial, ...candidates.keys()]),
+    lookers.flatMap(({ serial, candidates }) =>
+      candidates.size > 0 ? [serial, ...candidates.keys()] : [],
+    ),
   )) {
     const insight = known.get(serial);
     if (insight) statements.set(serial, new Statement(serial, insight));
@@ -130,14 +132,12 @@ function changeRows(
   statements: Map<number, Statement>,
 ): SqlValue[][] {
   const later = statements.get(serial);
-  const orderOf = ({ statement }: Earlier): string =>
-    `${statement.insight.mail.receivedAt} ${statement.insight.mail.messageIdHeader}`;
-  const earlier = [...candidates]
-    .flatMap(([candidate, tie]) => {
-      const statement = statements.get(candidate);
-      return statement ? [{ statement, tie }] : [];
-    })
-    .sort((a, b) => (orderOf(a) < orderOf(b) ? 1 : -1));
+  const earlier: Earlier[] = [];
+  candidates.forEach((tie, candidate) => {
+    const statement = statements.get(candidate);
+    if (statement) earlier.push({ statement, tie });
+  });
+  earlier.sort((a, b) => (a.statement.order < b.statement.order ? 1 : -1));
   if (!later || earlier.length === 0) return [];
   return findChanges(later, earlier).map((change) => [
     change.serial,
