@@ -35,13 +35,20 @@ function remote(handle, methods) {
 for (const [name, check] of DATABASE_CONTRACT) {
   test(`the database ${name}`, ({ page }) =>
     check(async () =>
-      remote(await page.evaluateHandle('adapters.openDatabase()'), ['query', 'exec', 'close']),
+      remote(await page.evaluateHandle('adapters.openDatabase()'), [
+        'query',
+        'exec',
+        'erase',
+        'close',
+      ]),
     ));
 }
 
 for (const [name, check] of SECRETS_CONTRACT) {
   test(`the secret store ${name}`, async ({ page }) =>
-    check(remote(await page.evaluateHandle('adapters.secrets'), ['get', 'set', 'remove'])));
+    check(
+      remote(await page.evaluateHandle('adapters.secrets'), ['get', 'set', 'remove', 'clear']),
+    ));
 }
 
 for (const [name, check] of SOCKET_CONTRACT) {
