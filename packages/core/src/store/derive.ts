@@ -4,7 +4,7 @@ import { FACT_KINDS, type DayFact, type MailContent, type Span } from '../model'
 import type { Pace } from '../pacing';
 import type { SqlValue } from '../ports';
 import { sliceWhole } from '../text/characters';
-import { fileTermText, peopleTermText, termText } from '../text/tokenize';
+import { fileTermText, pacedTermText, peopleTermText, TERM_STEP, termText } from '../text/tokenize';
 import { detailValues, HEADER_COLUMNS } from './details';
 import { LINE_TO_STORE, VALUE_TO_STORE } from './fact-text';
 import { insertRows, runOnRows } from './insert-rows';
@@ -45,15 +45,27 @@ function textOutside(body: string, spans: Span[]): string {
   return textOf(body, [...gaps, { start, end: body.length }]);
 }
 
-function termColumns(mail: MailContent, { quoted, footers }: Insight): string[] {
+async function termColumns(
+  mail: MailContent,
+  { quoted, footers }: Insight,
+  pace?: Pace,
+): Promise<string[]> {
   const body = mail.bodyText;
+  const parts = [
+    textOutside(body, [...quoted, ...footers]),
+    textOf(body, quoted),
+    textOf(body, footers),
+  ];
+  const bodyTerms: string[] = [];
+  for (const part of parts) {
+    const isLong = pace && part.length > TERM_STEP;
+    bodyTerms.push(isLong ? await pacedTermText(part, pace) : termText(part));
+  }
   return [
     termText(mail.subject),
     peopleTermText([mail.from]),
     peopleTermText([...mail.to, ...mail.cc]),
-    termText(textOutside(body, [...quoted, ...footers])),
-    termText(textOf(body, quoted)),
-    termText(textOf(body, footers)),
+    ...bodyTerms,
     fileTermText(mail.attachmentNames),
   ];
 }
@@ -68,7 +80,7 @@ export async function derive(
   if (pace) await warmUpInsight(pace);
   const insight = readInsight(content, locale);
   await pace?.();
-  const terms = needsTerms ? termColumns(content, insight) : null;
+  const terms = needsTerms ? await termColumns(content, insight, pace) : null;
   await pace?.();
   return { content, insight, terms };
 }

@@ -5,7 +5,7 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { locateInFileName, locatorOf } from './locate';
 import { fold } from './normalize';
 import { foldWithOffsets } from './offsets';
-import { fileTermText, peopleTermText, termText, tokenize } from './tokenize';
+import { fileTermText, pacedTermText, peopleTermText, termText, tokenize } from './tokenize';
 
 const split = (terms) => terms.split(' ').filter(Boolean);
 
@@ -182,3 +182,12 @@ it.each(['\u0301\u0323', '\u0e48\u0e38', 'a-', 'a.', '1 ', '1-', 'a@', '総\n', 
     expect(foldWithOffsets(text).unfold(locatorOf(folded)('needl', 1)[0]).end).toBe(text.length);
   },
 );
+
+it('reads a long text in steps, to the same terms', async () => {
+  const text = 'Wi-Fi costs 24,200 in May\n案内を送付\nします。\r\nCovid-19\n\n'.repeat(1500);
+  const termsIn = (terms) => terms.split(' ').filter(Boolean).join(' ');
+  let pauses = 0;
+  const paced = await pacedTermText(text, async () => void pauses++);
+  expect(termsIn(paced)).toBe(termsIn(termText(text)));
+  expect(pauses).toBeGreaterThan(4);
+});

@@ -1,4 +1,5 @@
 import type { Person } from '../model';
+import type { Pace } from '../pacing';
 import { compoundTerms, monthTerms, stopWordNames, wholeTerm } from './compounds';
 import { fileNamePieces } from './file-names';
 import { memoize } from './memoize';
@@ -68,11 +69,37 @@ function readTerms(folded: string): { running: string; compounds: string } {
   return { running, compounds };
 }
 
+function withNames(terms: string, text: string, folded: string): string {
+  return [terms, ...stopWordNames(text), ...monthTerms(folded)].join(' ');
+}
+
 export function termText(text: string): string {
   if (text === '') return '';
   const folded = fold(text);
   const { running, compounds } = readTerms(folded);
-  return [running + compounds, ...stopWordNames(text), ...monthTerms(folded)].join(' ');
+  return withNames(running + compounds, text, folded);
+}
+
+/** How much text is read between two pauses, in characters. */
+export const TERM_STEP = 16_000;
+/** No chunk goes on past such a line end. */
+const FIRM_LINE_END = /[\n -~。]\r?\n/g;
+
+/** The terms of `termText`, for a text so long that reading it at once would hold up the screen. */
+export async function pacedTermText(text: string, pace: Pace): Promise<string> {
+  const folded = fold(text);
+  let running = '';
+  let compounds = '';
+  for (let start = 0, end; start < folded.length; start = end) {
+    await pace();
+    FIRM_LINE_END.lastIndex = start + TERM_STEP;
+    end = FIRM_LINE_END.test(folded) ? FIRM_LINE_END.lastIndex : folded.length;
+    const step = readTerms(folded.slice(start, end));
+    running += ` ${step.running}`;
+    compounds += step.compounds;
+  }
+  await pace();
+  return withNames(running + compounds, text, folded);
 }
 
 /** The terms of a text's words, in order. */
