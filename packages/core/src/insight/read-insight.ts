@@ -19,12 +19,12 @@ function insightOf(reading: Reading): Insight {
   const announcements = points < PROMOTION_POINTS ? announcementsOf(reading) : [];
   // Whatever else its sender sends, news of a change is no advert.
   const isNews = announcements.some(({ kind }) => kind !== 'hint') && isBrief(reading);
-  return {
-    ...reading,
+  // Without a JIT, a spread that is then added to is slow.
+  return Object.assign(reading, {
     promotionPoints: isNews ? Math.min(0, points) : points,
     announcements,
     mayUndo: points < PROMOTION_POINTS && mayUndo(reading),
-  };
+  });
 }
 
 export function readInsight(mail: MailContent, locale: string): Insight {

@@ -4,7 +4,7 @@ import { covers } from './announcement';
 import { isFormer } from './comparison';
 import type { Earlier, Statement } from './statement';
 import { REACH, SUM_POINTS, sumPoints } from './sum-evidence';
-import { sharedCount, topicOf, type Topic } from './topic';
+import { sharedCount } from './topic';
 
 const MOST_VALUES = 8;
 /** Unlike a signature's, or a restaurant's. */
@@ -51,16 +51,6 @@ function opensDoor({ insight }: Statement, { value }: TextFact): boolean {
   return insight.codes.some((code) => code.use === 'access' && code.value === value);
 }
 
-/** The words that name a value: those of its sentence, and for a code those before it. */
-function nameOf(statement: Statement, fact: TextFact): Topic {
-  if (fact.kind !== 'code') return statement.labelOf(fact);
-  const before = statement.insight[fact.field].plain.slice(
-    Math.max(0, fact.start - 60),
-    fact.start,
-  );
-  return topicOf(before.replace(/code|number|番号|コード/g, ' '));
-}
-
 /** "The gate code is now 7042." "Your rent goes from £900 to £950." */
 function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): Statement[] {
   const { insight } = later;
@@ -99,23 +89,20 @@ function replaced(later: Statement, earlier: Earlier[], announced: TextFact[]): 
           sumPoints(later, fresh, { statement, tie }, rival, { isJustBefore, hasOffered }) >=
           SUM_POINTS
         );
-      const name = nameOf(later, fresh);
-      const other = nameOf(statement, rival);
+      const isSilent = insight.announcements.length === 0;
+      if (isSilent && !opensDoor(later, fresh) && !opensDoor(statement, rival)) return false;
+      const name = later.nameOf(fresh);
+      const other = statement.nameOf(rival);
       const shared = sharedCount(name, other);
-      if (insight.announcements.length === 0)
-        return (
-          (opensDoor(later, fresh) || opensDoor(statement, rival)) &&
-          shared > 0 &&
-          shared === Math.min(name.size, other.size)
-        );
+      if (isSilent) return shared > 0 && shared === Math.min(name.size, other.size);
       if (tie !== 'party') return shared > 0 || (rivals.length === 1 && isCorrected);
       if (fresh.kind === 'place' || fresh.kind === 'phone') {
         const isOwn = (side: Statement, fact: TextFact): boolean =>
           OWN_CONTACT.test(`${side.insight.subject.plain}\n${side.wordsAround(fact)}`);
         if (isOwn(later, fresh) && isOwn(statement, rival)) return true;
       }
-      const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
       if (fresh.kind === 'code') return shared > 0;
+      const isSameMatter = sharedCount(later.subject, statement.subject) > 0;
       if (isCorrected) return isSameMatter ? shared > 0 : sharedCount(later.focus, other) > 0;
       return (
         isSameMatter && later.isBrief && shared >= 2 && 2 * shared > Math.min(name.size, other.size)

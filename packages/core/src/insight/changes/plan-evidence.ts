@@ -57,7 +57,7 @@ type Sign = keyof typeof WEIGHTS;
 const REACH = 240;
 const FAR_MS = 21 * 86_400_000;
 const HOPELESS = { announced: -13, silent: -7 };
-const MOST = { sharedWords: 2, unrest: 3, mentions: 4, mailsOfOneMatter: 3 };
+const MOST = { sharedWords: 2, unrest: 3, mailsOfOneMatter: 3 };
 /** The most that the dearest signs can add. They are not looked for where that would not do. */
 const BEST = {
   topic: MOST.sharedWords * WEIGHTS.sharedWord,
@@ -80,18 +80,6 @@ const OTHERS_ABSENCE =
   /\b(?!(?:i|we|you)\b)[a-z]+ (?:can't|cannot|won't) (?:come|make|attend|be there)|(?:さん|くん|ちゃん)[はが].{0,12}(?:欠席|来られ|行けな)/;
 const SEQUEL =
   /\b(?:next|follow.?up|following (?:your|the)|after your)\b(?! (?:week|month|\w+day))|次[回の]|回目/;
-
-/** The later mail's sentences that name a day, if only as "the 18th". */
-function mentionsOf(later: Statement, day: DayFact): string[] {
-  const named = later.days.filter(({ from, quoted }) => from === day.from && !quoted);
-  if (named.length > 0) return named.slice(0, MOST.mentions).map((each) => later.wordsAround(each));
-  const number = Number(day.from.slice(8));
-  if (!later.ownWords.includes(`${number}`)) return [];
-  const bare = new RegExp(
-    `\\bthe ${number}[a-z]{2}\\b(?! of)|(?<![\\d月])${number}日(?![間前後分])`,
-  );
-  return later.ownWords.split(/[.!?。\n]/).filter((sentence) => bare.test(sentence));
-}
 
 /** Who writes, and at what length. These need no reading. */
 function settingSigns(
@@ -131,7 +119,7 @@ export interface Standing {
 export function standingOf(comparison: Comparison, plan: Plan): Standing {
   const { later, plans } = comparison;
   const { statement, day, tie } = plan;
-  const mentions = mentionsOf(later, day);
+  const mentions = later.mentionsOf(day.from);
   const namesDay = mentions.length > 0;
   const namesSum = later.sums.some((sum) => statement.sums.includes(sum));
   const isAnswer = tie === 'thread' && later.isReply;

@@ -26,6 +26,8 @@ const MOULD_LENGTH = 14;
 const LONGEST_BARE_LINE = 64;
 const HOUR_REACH = 80;
 const OPENING_LENGTH = 500;
+const MOST_MENTIONS = 4;
+const CODE_NAME_LENGTH = 60;
 
 /** An itinerary gives a day its own line, and the hour on one just below. */
 function timed({ body }: Insight, day: DayFact, next?: DayFact): DayFact {
@@ -38,6 +40,10 @@ function timed({ body }: Insight, day: DayFact, next?: DayFact): DayFact {
   return { ...day, time: findTimes(below)[0]?.time ?? null };
 }
 
+const bareDayPattern = memoize(
+  (number) =>
+    new RegExp(`\\bthe ${number}[a-z]{2}\\b(?! of)|(?<![\\d月])${number}日(?![間前後分])`),
+);
 const nameTopic = memoize((name) => topicOf(plainForm(name)), 1000);
 
 /** A mail as one side of a comparison. Topics are dear, so each is worked out on first use. */
@@ -67,6 +73,8 @@ export class Statement {
   private namesQuote?: boolean;
   private subjectGroups?: string[];
   private readonly sentences = new Map<string, string>();
+  private readonly mentions = new Map<Day, string[]>();
+  private readonly codeNames = new Map<Fact, Topic>();
   private readonly matters = new Map<string, string[]>();
   private readonly things = new Map<Announcement, Topic>();
   private readonly topics = new Map<Fact | string, Topic>();
@@ -176,6 +184,23 @@ export class Statement {
     return above ? plain.slice(Math.max(above.start, above.end - 200), sentence.end) : words;
   }
 
+  /** Its sentences that name a day, if only as "the 18th". */
+  mentionsOf(day: Day): string[] {
+    if (!this.mentions.has(day)) this.mentions.set(day, this.readMentions(day));
+    return this.mentions.get(day)!;
+  }
+
+  private readMentions(day: Day): string[] {
+    const named = this.days.filter(({ from, quoted }) => from === day && !quoted);
+    if (named.length > 0)
+      return named.slice(0, MOST_MENTIONS).map((each) => this.wordsAround(each));
+    const number = day.slice(8).replace(/^0/, '');
+    if (!this.ownWords.includes(number)) return [];
+    const bare = bareDayPattern(number);
+    if (!bare.test(this.ownWords)) return [];
+    return this.ownWords.split(/[.!?。\n]/).filter((sentence) => bare.test(sentence));
+  }
+
   matterAt({ field, start }: Pick<Fact, 'field' | 'start'>): string[] {
     const { text, plain } = this.insight[field];
     const key = field + start;
@@ -191,6 +216,17 @@ export class Statement {
 
   labelOf(fact: Fact): Topic {
     return this.topic(fact, () => this.wordsAround(fact));
+  }
+
+  /** The words that name a value: those of its sentence, and for a code those before it. */
+  nameOf(fact: Fact): Topic {
+    if (fact.kind !== 'code') return this.labelOf(fact);
+    if (!this.codeNames.has(fact)) {
+      const { plain } = this.insight[fact.field];
+      const before = plain.slice(Math.max(0, fact.start - CODE_NAME_LENGTH), fact.start);
+      this.codeNames.set(fact, topicOf(before.replace(/code|number|番号|コード/g, ' ')));
+    }
+    return this.codeNames.get(fact)!;
   }
 
   /** What one announcement says is changed. */

@@ -73,10 +73,13 @@ function englishFinder(): Finder {
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
       const at = match.index;
       pattern.lastIndex = at + 2;
-      const phrase = byOpening
-        .get(match[0])!
-        .find((each) => text.startsWith(each, at) && !(text.charCodeAt(at + each.length) > 96));
-      if (phrase) addCues(cues, kinds.get(phrase)!, phrase, at + shift);
+      const phrases = byOpening.get(match[0])!;
+      for (let index = 0; index < phrases.length; index++) {
+        const phrase = phrases[index]!;
+        if (!text.startsWith(phrase, at) || text.charCodeAt(at + phrase.length) > 96) continue;
+        addCues(cues, kinds.get(phrase)!, phrase, at + shift);
+        break;
+      }
     }
   };
 }

@@ -109,7 +109,8 @@ export function findMoney(plain: string, limit: number): Amount[] {
     AMOUNT.lastIndex = 0;
     const amount = match && amountOf(match);
     if (!amount?.currency || from + amount.start < (sums[sums.length - 1]?.end ?? 0)) continue;
-    sums.push({ ...amount, start: from + amount.start, end: from + amount.end });
+    const { value, currency } = amount;
+    sums.push({ start: from + amount.start, end: from + amount.end, value, currency });
     CURRENCY.lastIndex = from + amount.end;
   }
   return sums;
