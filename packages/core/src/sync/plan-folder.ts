@@ -84,7 +84,7 @@ export async function planFolder(context: ImportContext, known: Folder): Promise
   const plan = { folder, found, unlisted, isCapped: shown === folderLimit };
   if (!isWhole && folder.lastUid === known.lastUid && shown === known.serverCount) return plan;
 
-  const sighting = await sightingOf(context, known, isSameFolder, found);
+  const sighting = await sightingOf(context, known, { isSameFolder, isWhole, found });
   await store.transaction(async (sql) => {
     if (!isSameFolder && known.uidValidity !== null) await clearFolder(sql, folder);
     if (trusted !== null) await retireUids(sql, folder, trusted + 1);
@@ -137,12 +137,11 @@ async function listWhole(
   return { state, uids, isWhole: true, unlisted };
 }
 
-/** A first look at a folder finds nothing new, and old mail that is filed in it is not new either. */
+/** A first look at a folder finds nothing new. Outside the inbox, nor is old mail that was filed. */
 async function sightingOf(
   { store, lastSyncAt, now }: ImportContext,
   known: Folder,
-  isSameFolder: boolean,
-  found: number,
+  { isSameFolder, isWhole, found }: { isSameFolder: boolean; isWhole: boolean; found: number },
 ): Promise<Sighting> {
   if (known.uidValidity === null) return { newFrom: null, deliveredAfter: null };
   const lastLook = (lastSyncAt ? new Date(lastSyncAt) : now()).getTime() - SLACK_MS;
@@ -151,7 +150,8 @@ async function sightingOf(
   if (!isSameFolder) return { newFrom: newest === null ? null : newest + 1, deliveredAfter: null };
   const wasDelivered = takesDeliveries(known) && found <= MAX_DELIVERED;
   return {
-    newFrom: Math.min(newest ?? Infinity, lastLook),
+    // A whole listing may also recover old mail that was missed.
+    newFrom: wasDelivered && !isWhole ? 0 : Math.min(newest ?? Infinity, lastLook),
     deliveredAfter: wasDelivered ? new Date(lastLook).toISOString() : null,
   };
 }
