@@ -44,9 +44,8 @@ export function createMailSearch(sql: Store, scheduleFor: Scheduler): MailSearch
   const find = createFinder(sql);
   return {
     async find(asked, now) {
-      const { onTopic, ...found } = await find(
-        typeof asked === 'string' ? { text: asked } : asked,
-        now,
+      const { onTopic, ...found } = await sql.searching(() =>
+        find(typeof asked === 'string' ? { text: asked } : asked, now),
       );
       const days = found.kind === 'schedule' && found.range;
       return { ...found, schedule: days ? await scheduleFor(sql, days, onTopic()) : [] };

@@ -80,10 +80,17 @@ export async function openStore(database: Database, locale = 'en-US'): Promise<S
     });
   }
 
+  let searches = Promise.resolve();
   return {
     ...queued,
     locale,
     upkeep,
+    searching(search) {
+      const result = search();
+      searches = Promise.allSettled([searches, result]).then(() => undefined);
+      return result;
+    },
+    searchesDone: () => searches,
     query<Row>(text: string, params?: readonly SqlValue[]) {
       upkeep.giveWay();
       return queued.query<Row>(text, params).finally(upkeep.giveWay);

@@ -73,6 +73,10 @@ export interface Store extends Omit<QueuedDatabase, 'erase' | 'execWithTempFiles
   /** The device's, for reading dates. */
   locale: string;
   upkeep: Upkeep;
+  /** Runs a search of several queries. `searchesDone` waits for it. */
+  searching<Result>(search: () => Promise<Result>): Promise<Result>;
+  /** For an import to wait on, or each query of a search would queue behind another commit. */
+  searchesDone(): Promise<void>;
   /** Leaves an empty database, with no trace of the old one. It needs no free room. */
   erase(): Promise<void>;
 }

@@ -78,6 +78,7 @@ export async function saveBatch(
     if (arrivals.length + completed.size === 0) return;
     const messages = await prepareMessages(store, arrivals, pace);
     const uids = [...arrivals.map(({ place }) => place.uid), ...completed.keys()];
+    await store.searchesDone();
     await pace(COMMIT_MS);
     const tally = await store.transaction(async (sql): Promise<Tally> => {
       await rewriteMails(sql, [...completed.values()]);
