@@ -87,7 +87,7 @@ export async function openStore(database: Database, locale = 'en-US'): Promise<S
     upkeep,
     searching(search) {
       const result = search();
-      searches = Promise.allSettled([searches, result]).then(() => undefined);
+      searches = Promise.all([searches, result.catch(() => undefined)]).then(() => undefined);
       return result;
     },
     searchesDone: () => searches,
