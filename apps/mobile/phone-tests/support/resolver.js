@@ -1,3 +1,5 @@
+const { isUnused } = require('../../unused-code');
+
 const WORKLETS = /node_modules[\\/]react-native-worklets[\\/]/;
 
 /**
@@ -8,5 +10,6 @@ module.exports = (request, options) => {
   const extensions = WORKLETS.test(options.basedir)
     ? options.extensions.filter((extension) => !extension.includes('native'))
     : options.extensions;
-  return options.defaultResolver(request, { ...options, extensions });
+  const file = options.defaultResolver(request, { ...options, extensions });
+  return isUnused(file) ? require.resolve('./empty') : file;
 };

@@ -1,0 +1,1 @@
+// Stands in for each file that the bundles leave out.
