@@ -22,6 +22,8 @@ export interface Overview {
 }
 
 export interface MailSearch {
+  /** Reads what the first question would otherwise wait for. Never rejects. */
+  prepare(): Promise<void>;
   /** Rejects with `QuestionTooLongError`. */
   find(request: SearchRequest | string, now: Date): Promise<SearchResult>;
   /** Without a focus, a snippet is the start of the body. Removed messages are left out. */
@@ -34,6 +36,9 @@ export interface MailSearch {
   senders(text: string, limit: number): Promise<Person[]>;
 }
 
+/** In both languages, so that the word lists and patterns of each get loaded. */
+const FIRST_QUESTION = 'when is the ferry 渡し船はいつ';
+
 type Scheduler = (
   sql: Sql,
   range: DayRange,
@@ -43,6 +48,9 @@ type Scheduler = (
 export function createMailSearch(sql: Store, scheduleFor: Scheduler): MailSearch {
   const find = createFinder(sql);
   return {
+    async prepare() {
+      await find({ text: FIRST_QUESTION }, new Date()).catch(() => undefined);
+    },
     async find(asked, now) {
       const { onTopic, ...found } = await sql.searching(() =>
         find(typeof asked === 'string' ? { text: asked } : asked, now),
