@@ -38,7 +38,8 @@ export function createPacer(): Pace {
     }));
   }
 
-  return async (neededMs = 0) => {
-    if (performance.now() - sliceStart + neededMs > SLICE_MS) await nextSlice();
-  };
+  // Not async: it is called several times a mail, and seldom pauses.
+  const goOn = Promise.resolve();
+  return (neededMs = 0) =>
+    performance.now() - sliceStart + neededMs > SLICE_MS ? nextSlice() : goOn;
 }

@@ -6,8 +6,8 @@ import type { SqlValue } from '../ports';
 import { sliceWhole } from '../text/characters';
 import { fileTermText, pacedTermText, peopleTermText, TERM_STEP, termText } from '../text/tokenize';
 import { detailValues, HEADER_COLUMNS } from './details';
-import { LINE_TO_STORE, VALUE_TO_STORE } from './fact-text';
-import { insertRows, runOnRows } from './insert-rows';
+import { cuttablePart, readBodyLengths } from './fact-text';
+import { insertRows } from './insert-rows';
 import { LISTED } from './places';
 import type { Sql } from './store';
 import { linkMails } from './stories';
@@ -17,6 +17,9 @@ export const DERIVED_VERSIONS = { terms: 1, facts: 1, stories: 1 };
 
 /** A mail can be one line of 256 KB, which must not be stored again for each of its dates. */
 const MAX_LINE_LENGTH = 1000;
+
+/** A statement takes up to 32,766 parameters. */
+const MAX_INDEXED_AT_ONCE = 4000;
 
 export interface DerivedMail {
   content: MailContent;
@@ -28,6 +31,8 @@ export interface DerivedMail {
 export interface NumberedMail extends DerivedMail {
   serial: number;
 }
+
+const serialsOf = (mails: readonly NumberedMail[]): number[] => mails.map(({ serial }) => serial);
 
 function textOf(body: string, spans: readonly Span[]): string {
   return spans.map(({ start, end }) => body.slice(start, end)).join('\n');
@@ -79,7 +84,7 @@ export async function derive(
 ): Promise<DerivedMail> {
   if (pace) await warmUpInsight(pace);
   const insight = readInsight(content, locale);
-  await pace?.();
+  if (content.bodyText.length > TERM_STEP) await pace?.();
   const terms = needsTerms ? await termColumns(content, insight, pace) : null;
   await pace?.();
   return { content, insight, terms };
@@ -108,45 +113,40 @@ function lineText(mail: MailContent, { field, line, start, end }: DayFact): stri
   return sliceWhole(text, Math.max(line.start, start - reach), Math.min(line.end, end + reach));
 }
 
-/** Each row is the values of `columns`, then the text for `textColumn`. */
-function insertFactRows(
-  sql: Sql,
-  rows: SqlValue[][],
-  columns: string,
-  textColumn: string,
-  textToStore: string,
-): Promise<void> {
-  return runOnRows(
-    sql,
-    rows,
-    (values) => `WITH given (${columns}, ${textColumn}) AS (${values})
-      INSERT INTO fact (${columns}, ${textColumn})
-      SELECT ${columns}, ${textToStore} FROM given AS fact`,
-  );
-}
-
 async function insertFacts(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
+  const withFacts = mails.filter(({ insight }) => insight.facts.length > 0);
+  const lengths = await readBodyLengths(sql, serialsOf(withFacts));
   const days: SqlValue[][] = [];
   const others: SqlValue[][] = [];
-  for (const { serial, content, insight } of mails) {
+  for (const { serial, content, insight } of withFacts) {
+    const body = cuttablePart(content.bodyText, lengths.get(serial));
+    const toStore = (text: string, { start, end }: Span): string | null =>
+      end <= body.length && text === body.slice(start, end) ? null : text;
     insight.facts.forEach((fact, position) => {
       const row: SqlValue[] = [serial, position, fact.kind, fact.field, fact.start, fact.end];
-      row.push(Number(fact.quoted));
       if (fact.kind === 'day') {
         const { from, to, role, time, timeSpan, line } = fact;
-        row.push(from, to, role, time, timeSpan?.start ?? null, timeSpan?.end ?? null);
-        row.push(line.start, line.end, lineText(content, fact));
+        row.push(
+          +fact.quoted,
+          from,
+          to,
+          role,
+          time,
+          timeSpan?.start ?? null,
+          timeSpan?.end ?? null,
+        );
+        row.push(line.start, line.end, toStore(lineText(content, fact), line));
         days.push(row);
       } else {
-        row.push(fact.value);
+        row.push(+fact.quoted, toStore(fact.value, fact));
         others.push(row);
       }
     });
   }
   const shared = 'serial, position, kind, field, start, end, quoted';
-  const ofDay = `${shared}, first_day, last_day, role, time, time_start, time_end, line_start, line_end`;
-  await insertFactRows(sql, others, shared, 'value', VALUE_TO_STORE);
-  await insertFactRows(sql, days, ofDay, 'line_text', LINE_TO_STORE);
+  const ofDay = 'first_day, last_day, role, time, time_start, time_end, line_start, line_end';
+  await insertRows(sql, `fact (${shared}, value)`, others);
+  await insertRows(sql, `fact (${shared}, ${ofDay}, line_text)`, days);
 }
 
 /** For mail whose row, body and places are written. */
@@ -159,7 +159,7 @@ export async function insertDerived(sql: Sql, mails: readonly NumberedMail[]): P
   );
   await insertFacts(sql, mails);
   await linkMails(sql, mails);
-  // Last and in order: FTS5 writes a segment at each later statement, and at each lower rowid.
+  // Last, at once and in order: FTS5 writes a segment at each later statement or lower rowid.
   await insertRows(
     sql,
     'term_index (rowid, subject, sender, recipients, body, quoted, footer, files)',
@@ -167,6 +167,7 @@ export async function insertDerived(sql: Sql, mails: readonly NumberedMail[]): P
       .filter(({ terms }) => terms)
       .sort((a, b) => a.serial - b.serial)
       .map(({ serial, terms }) => [serial, ...(terms ?? [])]),
+    { step: MAX_INDEXED_AT_ONCE },
   );
 }
 
@@ -193,7 +194,6 @@ export async function updateMails(sql: Sql, columns: string, rows: SqlValue[][])
 
 export async function replaceDerived(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
   if (mails.length === 0) return;
-  const serialsOf = (some: readonly NumberedMail[]): number[] => some.map(({ serial }) => serial);
   await updateMails(
     sql,
     DERIVED_COLUMNS,

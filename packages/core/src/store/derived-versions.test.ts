@@ -11,15 +11,15 @@ import { FACT_LINE, FACT_VALUE } from './fact-text';
 /** What each version makes of the mail below. A released version's digest changes only with that mail. */
 const DIGESTS = {
   terms: { 1: 'be6a018696c8649e' },
-  facts: { 1: '1e7decdce59d2d1f' },
+  facts: { 1: 'a9bae4160053edaa' },
   stories: { 1: '0a2dffb9dc692c7d' },
 };
 
 const STORED = {
   terms: ['SELECT * FROM term_instance'],
   facts: [
-    `SELECT serial, kind, field, start, end, quoted, ${FACT_VALUE}, first_day, last_day, role, time,
-       time_start, line_start, ${FACT_LINE} FROM fact`,
+    `SELECT serial, kind, field, start, end, quoted, ${FACT_VALUE} AS value, first_day, last_day,
+       role, time, time_start, line_start, ${FACT_LINE} AS line FROM fact`,
     'SELECT quoted, footers, text_length FROM mail_detail JOIN mail USING (serial)',
   ],
   stories: ['SELECT promotion, story, changed_by FROM mail', 'SELECT changed_by FROM fact'],

@@ -3,12 +3,12 @@
 import { deleteRows } from './derive';
 import { HEADER_COLUMNS } from './details';
 import { LISTED } from './places';
-import { isStorageFull, type QueuedDatabase, type Sql } from './store';
+import { isStorageFull, type QueuedDatabase, type Sql, type StepPacing } from './store';
 import { unlinkMails } from './stories';
 
-type Turn = () => Promise<void>;
-
+/** A quicker step is followed by one of twice its size. */
 const STEP_MS = 8;
+const ATTENDED_STEP_MS = 2;
 /** Where FTS5 keeps its notes of deleted rows: under segment ids from 65,536 up. */
 const FIRST_TOMBSTONE = '(65536 << 37)';
 /** Merging stops only after writing a page, so among few survivors one step reads nearly all. */
@@ -25,24 +25,26 @@ async function valueOf(sql: Sql, query: string): Promise<number> {
 /** Repeats `step` until it returns false, each time as large as the clock and the disk allow. */
 async function inSteps(
   database: QueuedDatabase,
-  turn: Turn,
+  pacing: StepPacing,
   maxSize: number,
   step: (sql: Sql, size: number) => Promise<boolean>,
   onCommit?: () => void,
 ): Promise<void> {
   let [size, limit] = [1, maxSize];
   for (let hasMore = true; hasMore;) {
-    await turn();
+    await pacing.turn();
     const start = performance.now();
     try {
       hasMore = await database.transaction((sql) => step(sql, size));
       onCommit?.();
-      const isQuick = performance.now() - start < STEP_MS;
+      const isQuick =
+        performance.now() - start < (pacing.isAttended() ? ATTENDED_STEP_MS : STEP_MS);
       size = isQuick ? Math.min(limit, size * 2) : Math.ceil(size * 0.7);
     } catch (error) {
       if (!isStorageFull(error) || limit === 1) throw error;
       size = limit = Math.ceil(size / 4);
     }
+    await pacing.turn();
     // The log then starts from its beginning again, and never outgrows one step.
     await database.exec('PRAGMA wal_checkpoint(PASSIVE)');
   }
@@ -51,7 +53,7 @@ async function inSteps(
 /** Hands `work` the leaving mail, a step at a time. */
 function forLeaving(
   database: QueuedDatabase,
-  turn: Turn,
+  pacing: StepPacing,
   work: (sql: Sql, serials: number[]) => Promise<void>,
 ): Promise<void> {
   let [after, reached] = [0, 0];
@@ -65,7 +67,7 @@ function forLeaving(
     reached = serials[serials.length - 1] ?? after;
     return serials.length > 0;
   }
-  return inSteps(database, turn, 256, step, () => (after = reached));
+  return inSteps(database, pacing, 256, step, () => (after = reached));
 }
 
 /** Deleting rows moves their neighbours, and SQLite can leave a copy where one stood. */
@@ -91,17 +93,17 @@ async function leaveStoriesWhole(sql: Sql, serials: number[]): Promise<void> {
   ]);
 }
 
-async function deleteLeavingRows(database: QueuedDatabase, turn: Turn): Promise<void> {
+async function deleteLeavingRows(database: QueuedDatabase, pacing: StepPacing): Promise<void> {
   try {
-    await forLeaving(database, turn, blankRows);
+    await forLeaving(database, pacing, blankRows);
   } catch (error) {
     if (!isStorageFull(error)) throw error;
-    await forLeaving(database, turn, leaveStoriesWhole);
-    await forLeaving(database, turn, blankRows);
+    await forLeaving(database, pacing, leaveStoriesWhole);
+    await forLeaving(database, pacing, blankRows);
   }
   // The bodies go first, which makes room for the index's notes of what was deleted.
-  await forLeaving(database, turn, (sql, serials) => deleteRows(sql, ['mail_body'], serials));
-  await forLeaving(database, turn, async (sql, serials) => {
+  await forLeaving(database, pacing, (sql, serials) => deleteRows(sql, ['mail_body'], serials));
+  await forLeaving(database, pacing, async (sql, serials) => {
     // Another deletion may have come since the first pass.
     await unlinkMails(sql, serials);
     const tables = ['mail_body', 'mail_detail', 'fact', 'mail', 'leaving', 'term_index'];
@@ -128,11 +130,15 @@ async function dropIndex(sql: Sql): Promise<void> {
     UPDATE upkeep SET versions = ''`);
 }
 
-async function clearIndex(database: QueuedDatabase, turn: Turn, deleted: number): Promise<void> {
+async function clearIndex(
+  database: QueuedDatabase,
+  pacing: StepPacing,
+  deleted: number,
+): Promise<void> {
   const survivors = await valueOf(database, 'SELECT mail_total FROM upkeep');
   if (deleted > survivors * MAX_DELETED_A_SURVIVOR) return database.transaction(dropIndex);
   try {
-    await inSteps(database, turn, 256, mergeIndex);
+    await inSteps(database, pacing, 256, mergeIndex);
   } catch (error) {
     if (!isStorageFull(error)) throw error;
     await database.transaction(dropIndex);
@@ -175,7 +181,7 @@ export async function rewriteFile(database: QueuedDatabase, isSmall: boolean): P
   }
 }
 
-async function clearFreePages(database: QueuedDatabase, turn: Turn): Promise<void> {
+async function clearFreePages(database: QueuedDatabase, pacing: StepPacing): Promise<void> {
   const used = 'SELECT page_count - freelist_count FROM pragma_page_count, pragma_freelist_count';
   const isSmall = (await valueOf(database, used)) <= MAX_PAGES_TO_REWRITE;
   if (isSmall && (await rewriteFile(database, true))) return;
@@ -183,21 +189,24 @@ async function clearFreePages(database: QueuedDatabase, turn: Turn): Promise<voi
   const canShrink = await valueOf(database, 'PRAGMA auto_vacuum');
   await inSteps(
     database,
-    turn,
+    pacing,
     MAX_PAGES_A_STEP,
     canShrink ? releaseFreePages : overwriteFreePages,
   );
 }
 
-export async function eraseDeletedMail(database: QueuedDatabase, turn: Turn): Promise<void> {
+export async function eraseDeletedMail(
+  database: QueuedDatabase,
+  pacing: StepPacing,
+): Promise<void> {
   // About how many mails were deleted, and at least 1 after any deletion. Merged copies leave no trace to hide.
   const traces = await valueOf(database, 'SELECT traces_left FROM upkeep');
   while (await valueOf(database, 'SELECT 1 FROM leaving LIMIT 1')) {
-    await deleteLeavingRows(database, turn);
+    await deleteLeavingRows(database, pacing);
   }
   if (traces === 0) return;
-  await clearIndex(database, turn, traces);
-  await clearFreePages(database, turn);
+  await clearIndex(database, pacing, traces);
+  await clearFreePages(database, pacing);
   await database.exec(`PRAGMA wal_checkpoint(TRUNCATE);
     UPDATE upkeep SET traces_left = traces_left - ${traces}`);
 }

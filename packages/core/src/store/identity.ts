@@ -45,43 +45,11 @@ export interface Original {
 }
 
 interface HeldRow extends Omit<Original, 'readBySchema3'> {
-  index: number;
   readBySchema3: number;
 }
 
-/** A sender that gives all its mail one Message-ID must not make each new one slow to store. */
-const MAX_LOOKALIKES = 8;
-const DAY_MS = 86_400_000;
-
-/** Each mail's stored copies, by the mail's index. `condition` sees `mail` and `wanted`. */
-async function lookUp(
-  sql: Sql,
-  mails: readonly Identified[],
-  condition: string,
-): Promise<HeldRow[]> {
-  const wanted = mails.map(({ content, fingerprint }) => [
-    content.messageIdHeader,
-    fingerprint,
-    new Date(content.receivedAt).getTime(),
-  ]);
-  return sql.query<HeldRow>(
-    `WITH wanted AS MATERIALIZED (SELECT key, value ->> 0 AS header, value ->> 1 AS print,
-       value ->> 2 AS arrival FROM json_each(?))
-     SELECT key AS "index", serial, received_at AS time, read_by_schema_3 AS readBySchema3,
-       (SELECT max(position) FROM place WHERE place.serial = mail.serial) AS lastPosition
-     FROM wanted CROSS JOIN mail ON ${condition} WHERE serial NOT IN leaving`,
-    [JSON.stringify(wanted)],
-  );
-}
-
-const LOOKALIKE = `serial IN (
-  SELECT serial FROM mail WHERE read_by_schema_3 AND message_id_header = header
-  UNION ALL
-  SELECT serial FROM (
-    SELECT serial, read_by_schema_3 FROM mail
-    WHERE header IS NULL AND received_at = arrival AND +message_id_header IS NULL
-    LIMIT ${MAX_LOOKALIKES}) WHERE read_by_schema_3
-  LIMIT ${MAX_LOOKALIKES})`;
+const HELD_COLUMNS = `serial, received_at AS time, read_by_schema_3 AS readBySchema3,
+  (SELECT max(position) FROM place WHERE place.serial = mail.serial) AS lastPosition`;
 
 function toHeld(row: HeldRow): Original {
   return { ...row, readBySchema3: row.readBySchema3 === 1 };
@@ -93,11 +61,51 @@ export async function findSame(
   mails: readonly Identified[],
   atSameTime = false,
 ): Promise<Original[][]> {
-  const same = `message_id_header IS header AND fingerprint = print
-    AND (+received_at = arrival OR (header NOT NULL AND ${!atSameTime}))`;
+  const rows = await sql.query<HeldRow & { index: number; header: string | null }>(
+    `SELECT key AS "index", message_id_header AS header, ${HELD_COLUMNS}
+     FROM json_each(?) CROSS JOIN mail ON fingerprint = value WHERE serial NOT IN leaving`,
+    [JSON.stringify(mails.map(({ fingerprint }) => fingerprint))],
+  );
   const found = mails.map((): Original[] => []);
-  for (const row of await lookUp(sql, mails, same)) found[row.index]?.push(toHeld(row));
+  for (const row of rows) {
+    const { messageIdHeader, receivedAt } = mails[row.index]!.content;
+    const isInTime = (row.header !== null && !atSameTime) || row.time === Date.parse(receivedAt);
+    if (row.header === messageIdHeader && isInTime) found[row.index]!.push(toHeld(row));
+  }
   return found;
+}
+
+/** A sender that gives all its mail one Message-ID must not make each new one slow to store. */
+const MAX_LOOKALIKES = 8;
+const DAY_MS = 86_400_000;
+
+/** The mail from schema 3 with each one's Message-ID, or else its time. */
+async function findLookalikes(
+  sql: Sql,
+  mails: readonly Identified[],
+): Promise<(HeldRow & { index: number })[]> {
+  const old = await sql.query(
+    'SELECT 1 FROM mail INDEXED BY mail_from_schema_3 WHERE read_by_schema_3 LIMIT 1',
+  );
+  if (old.length === 0) return [];
+  const wanted = mails.map(({ content }) => [
+    content.messageIdHeader,
+    Date.parse(content.receivedAt),
+  ]);
+  return sql.query(
+    `WITH wanted AS MATERIALIZED (
+       SELECT key, value ->> 0 AS header, value ->> 1 AS arrival FROM json_each(?))
+     SELECT key AS "index", ${HELD_COLUMNS} FROM wanted CROSS JOIN mail ON serial IN (
+       SELECT serial FROM mail WHERE read_by_schema_3 AND message_id_header = header
+       UNION ALL
+       SELECT serial FROM (
+         SELECT serial, read_by_schema_3 FROM mail
+         WHERE header IS NULL AND received_at = arrival AND +message_id_header IS NULL
+         LIMIT ${MAX_LOOKALIKES}) WHERE read_by_schema_3
+       LIMIT ${MAX_LOOKALIKES})
+     WHERE serial NOT IN leaving`,
+    [JSON.stringify(wanted)],
+  );
 }
 
 const squeeze = (text: string): string => withoutInvisible(text).replace(/\s+/g, '');
@@ -131,7 +139,7 @@ export async function findReadAnew(
   taken: ReadonlySet<number | undefined>,
 ): Promise<(Original | undefined)[]> {
   if (mails.length === 0) return [];
-  const rows = (await lookUp(sql, mails, LOOKALIKE)).filter(({ serial }) => !taken.has(serial));
+  const rows = (await findLookalikes(sql, mails)).filter(({ serial }) => !taken.has(serial));
   const unclaimed = await readContents(
     sql,
     rows.map(({ serial }) => serial),

@@ -1,30 +1,23 @@
 import type { SqlValue } from '../ports';
 import type { Sql } from './store';
 
-/** SQLite's limit is 32,766. */
-const MAX_PARAMETERS = 30_000;
+/** Each statement is a native crossing on a phone, and one of a fixed size is compiled only once. */
+const ROWS_A_STATEMENT = 80;
 
-/** Many rows a statement, because each statement is a native crossing on a phone. */
-export async function runOnRows(
-  sql: Sql,
-  rows: SqlValue[][],
-  statement: (values: string) => string,
-): Promise<void> {
-  const width = rows[0]?.length ?? 1;
-  const placeholders = `(${Array(width).fill('?').join()})`;
-  const step = Math.floor(MAX_PARAMETERS / width);
-  for (let start = 0; start < rows.length; start += step) {
-    const part = rows.slice(start, start + step);
-    const values = Array(part.length).fill(placeholders).join();
-    await sql.query(statement(`VALUES ${values}`), ([] as SqlValue[]).concat(...part));
-  }
-}
-
-export function insertRows(
+/** For a transaction: with OR FAIL, SQLite copies no pages to undo a single statement. */
+export async function insertRows(
   sql: Sql,
   target: string,
   rows: SqlValue[][],
-  onConflict = '',
+  { onConflict = '', step = ROWS_A_STATEMENT } = {},
 ): Promise<void> {
-  return runOnRows(sql, rows, (values) => `INSERT INTO ${target} ${values} ${onConflict}`);
+  const placeholders = `(${rows[0]?.map(() => '?').join()})`;
+  for (let start = 0; start < rows.length; start += step) {
+    const part = rows.slice(start, start + step);
+    const values = Array(part.length).fill(placeholders).join();
+    await sql.query(
+      `INSERT OR FAIL INTO ${target} VALUES ${values} ${onConflict}`,
+      ([] as SqlValue[]).concat(...part),
+    );
+  }
 }

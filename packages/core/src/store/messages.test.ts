@@ -67,6 +67,21 @@ it('gives a mail back as it was stored, with its facts', async () => {
   expect(insight.facts).toMatchObject(message.facts);
 });
 
+it.each(['', '🎉', '\0'])('gives back the lines of days around %j', async (character) => {
+  const { store, put } = await open();
+  const lines = [
+    'Rent is due on October 9.',
+    `Party ${character} on October 10.`,
+    'Go on October 11.',
+  ];
+  await put({ 'a/INBOX/1': { ...RENT, bodyText: lines.join('\n\n') } });
+  const [message] = await readMessages(store, ['a/INBOX/1']);
+  expect(message.extractedDates.map(({ lineText }) => lineText)).toEqual(lines);
+  expect(await store.query('SELECT count(line_text) AS n FROM fact')).toEqual([
+    { n: character ? 2 : 0 },
+  ]);
+});
+
 it('stores copies once, opens each id, and lets the mail go with its last place', async () => {
   const { store, put, drop, ids } = await open();
   expect(await put({ 'b/INBOX/9': RENT, 'b/Archive/1': RENT })).toEqual([true, false]);
@@ -110,7 +125,7 @@ it('derives nothing for a mail that it holds', async () => {
   await prepare({ 'a/INBOX/1': RENT }, first);
   await put({ 'a/INBOX/1': RENT });
   await prepare({ 'a/Archive/1': RENT }, again);
-  expect([first.mock.calls.length, again.mock.calls.length]).toEqual([3, 1]);
+  expect([first.mock.calls.length, again.mock.calls.length]).toEqual([2, 1]);
 });
 
 it('copes with an import or a deletion between preparing and inserting', async () => {

@@ -1,5 +1,5 @@
 import type { MailContent, MessagePlace } from '../model';
-import type { Pace } from '../pacing';
+import { SLICE_MS, type Pace } from '../pacing';
 import type { SqlValue } from '../ports';
 import { formatPerson } from '../text/people';
 import {
@@ -65,11 +65,10 @@ export async function prepareMessages(
   pace?: Pace,
 ): Promise<PreparedMessage[]> {
   if (arrivals.length === 0) return [];
-  const messages: PreparedMessage[] = [];
-  for (const { place, content } of arrivals) {
-    messages.push(toPrepared(place, content, store.locale, pace));
-    await pace?.();
-  }
+  await pace?.(SLICE_MS);
+  const messages = arrivals.map(({ place, content }) =>
+    toPrepared(place, content, store.locale, pace),
+  );
   const same = await findSame(store, messages);
   for (const [index, message] of messages.entries()) {
     const held = same[index]?.[0];
@@ -102,8 +101,10 @@ function writeBodies(sql: Sql, mails: readonly NumberedMail[]): Promise<void> {
     mails.map(({ serial, content: { truncated, to, bodyText } }) => {
       return [serial, Number(truncated), JSON.stringify(to.map(formatPerson)), bodyText];
     }),
-    'ON CONFLICT DO UPDATE SET (truncated, recipients, body_text) = ' +
-      '(excluded.truncated, excluded.recipients, excluded.body_text)',
+    {
+      onConflict: `ON CONFLICT DO UPDATE SET (truncated, recipients, body_text) =
+        (excluded.truncated, excluded.recipients, excluded.body_text)`,
+    },
   );
 }
 

@@ -85,7 +85,9 @@ export async function openStore(database: Database, locale = 'en-US'): Promise<S
     ...queued,
     locale,
     upkeep,
+    isAttended: upkeep.isAttended,
     searching(search) {
+      upkeep.noteSearch();
       const result = search();
       searches = Promise.all([searches, result.catch(() => undefined)]).then(() => undefined);
       return result;

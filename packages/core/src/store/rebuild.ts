@@ -1,13 +1,14 @@
 import { derive, DERIVED_VERSIONS, replaceDerived, type NumberedMail } from './derive';
 import { readContents } from './message-reads';
 import { LISTED } from './places';
-import type { QueuedDatabase, Sql } from './store';
+import type { QueuedDatabase, Sql, StepPacing } from './store';
 
 export const VERSIONS_MARK = Object.values(DERIVED_VERSIONS).join('.');
 
 /** A step's commit holds up a search that comes during it, so steps are small. */
 const MAILS_A_STEP = 24;
-const CHARACTERS_A_STEP = 60_000;
+const MAILS_AN_ATTENDED_STEP = 4;
+const CHARACTERS_A_MAIL = 2500;
 
 const LACKS_TERMS = `(terms_version != ${DERIVED_VERSIONS.terms}
   OR NOT EXISTS (SELECT 1 FROM term_index_docsize WHERE id = mail.serial))`;
@@ -32,13 +33,14 @@ interface StaleRow {
 export async function rebuildSome(
   database: QueuedDatabase,
   locale: string,
-  turn: () => Promise<void>,
+  { turn, isAttended }: StepPacing,
 ): Promise<number> {
+  const size = isAttended() ? MAILS_AN_ATTENDED_STEP : MAILS_A_STEP;
   const rows = await database.query<StaleRow>(
     `SELECT stale.received_at AS time, stale.serial, ${IS_STALE} AS isStale,
        ${LACKS_TERMS} AS lacksTerms
      FROM stale LEFT JOIN mail USING (serial)
-     ORDER BY stale.received_at DESC, stale.serial DESC LIMIT ${MAILS_A_STEP}`,
+     ORDER BY stale.received_at DESC, stale.serial DESC LIMIT ${size}`,
   );
   const contents = await readContents(
     database,
@@ -48,7 +50,7 @@ export async function rebuildSome(
   const taken: number[][] = [];
   let characters = 0;
   for (const { time, serial, lacksTerms } of rows) {
-    if (characters > CHARACTERS_A_STEP) break;
+    if (characters > size * CHARACTERS_A_MAIL) break;
     taken.push([time, serial]);
     const content = contents.get(serial);
     if (!content) continue;
@@ -72,5 +74,10 @@ export async function rebuildSome(
       mails.filter(({ serial }) => still.some((row) => row.serial === serial)),
     );
   });
+  if (isAttended()) {
+    // Left to grow, the log would be copied in one long piece, within some commit.
+    await turn();
+    await database.exec('PRAGMA wal_checkpoint(PASSIVE)');
+  }
   return taken.length;
 }

@@ -69,6 +69,12 @@ export interface Upkeep {
   subscribe(listener: () => void): () => void;
 }
 
+/** How the steps of upkeep keep out of a search's way. */
+export interface StepPacing extends Pick<Store, 'isAttended'> {
+  /** Resolves when nobody else needs the thread or the database. */
+  turn(): Promise<void>;
+}
+
 export interface Store extends Omit<QueuedDatabase, 'erase' | 'execWithTempFiles'> {
   /** The device's, for reading dates. */
   locale: string;
@@ -77,6 +83,8 @@ export interface Store extends Omit<QueuedDatabase, 'erase' | 'execWithTempFiles
   searching<Result>(search: () => Promise<Result>): Promise<Result>;
   /** For an import to wait on, or each query of a search would queue behind another commit. */
   searchesDone(): Promise<void>;
+  /** Whether the owner has just searched. The next search waits for any commit, so keep it small. */
+  isAttended(): boolean;
   /** Leaves an empty database, with no trace of the old one. It needs no free room. */
   erase(): Promise<void>;
 }

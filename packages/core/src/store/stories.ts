@@ -2,6 +2,7 @@ import { DOUBTFUL_POINTS, PROMOTION_POINTS } from '../insight/promotion';
 import type { Insight } from '../insight/read-insight';
 import { kindOfKey, storyKeysOf, type StoryKey } from '../insight/story-keys';
 import type { MailContent } from '../model';
+import { createPacer } from '../pacing';
 import type { SqlValue } from '../ports';
 import { insertRows } from './insert-rows';
 import { LISTED } from './places';
@@ -128,7 +129,12 @@ async function replaceLinks(
   );
   const stored = new Map(rows.map((row) => [row.serial, row]));
   const removed = rows.flatMap(oldLink);
-  const added = mails.map((mail) => newLink(mail, stored.get(mail.serial)!));
+  const pace = createPacer();
+  const added: NewLink[] = [];
+  for (const mail of mails) {
+    added.push(newLink(mail, stored.get(mail.serial)!));
+    await pace();
+  }
 
   await deleteLinks(sql, removed);
   const mates = await findStoryMates(sql, added);
@@ -157,6 +163,7 @@ async function replaceLinks(
     [...added, ...removed].flatMap(({ time, keys }) => keys.map((key): KeyMoment => [key, time])),
     new Map(mails.map(({ serial, insight }) => [serial, insight])),
     removed.map(({ serial }) => serial),
+    pace,
   );
   await joinStories(sql, [...mates, ...made]);
   const keysNow = new Map(added.map(({ serial, keys }) => [serial, keys]));

@@ -1,22 +1,27 @@
-import { createPacer } from '../pacing';
+import { createPacer, SLICE_MS } from '../pacing';
 import { eraseDeletedMail, retireOldTerms, rewriteFile } from './erase';
 import { listStaleMail, rebuildSome, VERSIONS_MARK } from './rebuild';
 import {
   isStorageFull,
   StorageError,
   type QueuedDatabase,
+  type StepPacing,
   type Upkeep,
   type UpkeepProgress,
 } from './store';
 
 /** A search is several queries, and the next keystroke follows soon. */
 const QUIET_MS = 100;
+/** How long after a search the next one is expected. */
+const ATTENTION_MS = 15_000;
+const ATTENDED_SLICE_MS = 1;
 /** An import queries all the time, and must not hold upkeep back for good. */
 const MAX_WAIT_MS = 2000;
 /** How long a deletion keeps its caller waiting for the last trace to go. */
 const PATIENCE_MS = 3000;
 
-export interface UpkeepControl extends Upkeep {
+export interface UpkeepControl extends Upkeep, Pick<StepPacing, 'isAttended'> {
+  noteSearch(): void;
   /** Someone is waiting for the database: the next step lets them finish. */
   giveWay(): void;
   /** Runs `work` once the step in hand has ended. Nothing starts until it is done. */
@@ -47,6 +52,8 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
   let hasTriedCompacting = false;
   let halts = 0;
   let lastUse = performance.now();
+  let lastSearch = -Infinity;
+  const isAttended = (): boolean => performance.now() - lastSearch < ATTENTION_MS;
 
   function report(next: UpkeepProgress | null): void {
     if (JSON.stringify(next) === JSON.stringify(progress)) return;
@@ -56,7 +63,8 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
 
   let deadline: number | null = null;
   async function turn(): Promise<void> {
-    await pace();
+    // A search that is due then starts after the piece of work in hand, not after a whole slice.
+    await pace(isAttended() ? SLICE_MS - ATTENDED_SLICE_MS : 0);
     const since = performance.now();
     // After the longest wait it works for a moment, and does not wait again at each mail.
     while (performance.now() - lastUse < QUIET_MS && !halts) {
@@ -67,6 +75,7 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
     if (halts) throw new Halted();
   }
 
+  const pacing: StepPacing = { turn, isAttended };
   const readBacklog = async (): Promise<Backlog> => (await database.query<Backlog>(BACKLOG))[0]!;
 
   async function hasWork(): Promise<boolean> {
@@ -81,14 +90,14 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
       const backlog = await readBacklog();
       if (backlog.hasLeaving || backlog.tracesLeft) {
         if (backlog.tracesLeft) report({ work: 'erasing', share: null, failure: null });
-        await eraseDeletedMail(database, turn);
+        await eraseDeletedMail(database, pacing);
       } else if (backlog.versions !== VERSIONS_MARK) {
         await withRoom(backlog, () => database.transaction(listStaleMail));
       } else if (backlog.hasStale) {
         rebuilt ??= await countRebuilt();
         const share = Math.min(0.99, Math.floor((100 * rebuilt.done) / rebuilt.total) / 100);
         report({ work: 'rebuilding', share, failure: null });
-        rebuilt.done += (await withRoom(backlog, () => rebuildSome(database, locale, turn))) ?? 0;
+        rebuilt.done += (await withRoom(backlog, () => rebuildSome(database, locale, pacing))) ?? 0;
       } else if (backlog.hasOldTerms) {
         await database.transaction(retireOldTerms);
       } else {
@@ -146,6 +155,8 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
   return {
     finish,
     progress: () => progress,
+    isAttended,
+    noteSearch: () => void (lastUse = lastSearch = performance.now()),
     giveWay: () => void (lastUse = performance.now()),
 
     subscribe(listener) {
@@ -156,7 +167,7 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
     eraseTraces: () =>
       new Promise((resolve) => {
         const timer = setTimeout(resolve, PATIENCE_MS);
-        lastUse = -Infinity;
+        lastUse = lastSearch = -Infinity;
         void finish().then(() => {
           clearTimeout(timer);
           resolve();

@@ -107,6 +107,8 @@ describe('a long import', () => {
 
   it('is joined by a pull, whose new mail comes before the rest', async () => {
     const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 1000), Work: [] });
+    // After a search, a batch takes two commits, and the pull comes between them.
+    await rig.search.find('inbox', new Date());
     const joined = rig.whenSaved(30, () => {
       server.deliver(numberedMail('fresh', 1, 2000));
       server.deliver(numberedMail('fresh', 1, 2001), 'Work');

@@ -1,6 +1,7 @@
 import { INBOX } from '../folder-roles';
 import { completeMail } from '../mail/complete-mail';
 import { readMail } from '../mail/read-mail';
+import { SLICE_MS } from '../pacing';
 import { derive, type NumberedMail } from '../store/derive';
 import { retireUids, type Folder } from '../store/folders';
 import { insertMessages, prepareMessages, rewriteMails, type Arrival } from '../store/messages';
@@ -10,11 +11,11 @@ import { takeWithinBytes, type FetchedMail, type HeldMail, type PlannedFetch } f
 import type { ImportContext } from './plan-folder';
 import { isSameMail } from './reused-uids';
 
-/** One transaction's worth: a search waits for it, and in Node it holds the thread. */
-const MAX_COMMIT = 128;
-const MAX_COMMIT_CHARACTERS = 131_072;
-/** About what a full commit takes where SQLite runs on the JavaScript thread. */
-const COMMIT_MS = 10;
+/** One transaction's worth. A larger one writes each page and term for more mails at once. */
+const COMMIT_CHARACTERS = 1_000_000;
+const ATTENDED_COMMIT_CHARACTERS = 160_000;
+/** What a mail weighs besides its text. */
+const MAIL_CHARACTERS = 500;
 /** About how much text is read or indexed in a millisecond, so that a long one gets a new slice. */
 const TEXT_PER_MS = 5000;
 
@@ -69,9 +70,8 @@ export async function saveBatch(
   let characters = 0;
 
   function isRecent({ place, content }: Arrival): boolean {
-    return (
-      new Date(content.receivedAt).getTime() >= (sightings.get(place.uid)?.newFrom ?? Infinity)
-    );
+    const newFrom = sightings.get(place.uid)?.newFrom ?? null;
+    return newFrom !== null && Date.parse(content.receivedAt) >= newFrom;
   }
 
   async function commit(): Promise<void> {
@@ -79,7 +79,7 @@ export async function saveBatch(
     const messages = await prepareMessages(store, arrivals, pace);
     const uids = [...arrivals.map(({ place }) => place.uid), ...completed.keys()];
     await store.searchesDone();
-    await pace(COMMIT_MS);
+    await pace(SLICE_MS);
     const tally = await store.transaction(async (sql): Promise<Tally> => {
       await rewriteMails(sql, [...completed.values()]);
       const stored = await insertMessages(sql, messages);
@@ -100,10 +100,9 @@ export async function saveBatch(
 
   async function keep({ receivedAt, bodyText }: Arrival['content']): Promise<void> {
     if (receivedAt > saved.newest) saved.newest = receivedAt;
-    characters += bodyText.length;
-    if (arrivals.length + completed.size >= MAX_COMMIT || characters >= MAX_COMMIT_CHARACTERS) {
-      await commit();
-    }
+    characters += bodyText.length + MAIL_CHARACTERS;
+    const limit = store.isAttended() ? ATTENDED_COMMIT_CHARACTERS : COMMIT_CHARACTERS;
+    if (characters >= limit) await commit();
   }
 
   async function complete({ uid, outline, sections }: FetchedMail, held: HeldMail): Promise<void> {

@@ -97,6 +97,8 @@ CREATE VIRTUAL TABLE term_index USING fts5 (
   content = '', contentless_delete = 1, tokenize = 'ascii');
 -- Imports commit often, and merging eight segments at a time rewrites each term fewer times.
 INSERT INTO term_index (term_index, rank) VALUES ('automerge', 8);
+-- Room for all the terms of one commit, which then makes one segment.
+INSERT INTO term_index (term_index, rank) VALUES ('hashsize', 8388608);
 -- Erasing merges in steps of its own size.
 INSERT INTO term_index (term_index, rank) VALUES ('deletemerge', 0);
 CREATE VIRTUAL TABLE vocabulary USING fts5vocab (term_index, 'row');

@@ -2,7 +2,7 @@ import { findChanges } from '../../insight/changes/find-changes';
 import { Statement, TIES, type Earlier, type Tie } from '../../insight/changes/statement';
 import { rereadInsight, type Insight } from '../../insight/read-insight';
 import { kindOfKey } from '../../insight/story-keys';
-import { createPacer, type Pace } from '../../pacing';
+import type { Pace } from '../../pacing';
 import type { SqlValue } from '../../ports';
 import { insertRows } from '../insert-rows';
 import { shownIdOf } from '../message-id';
@@ -183,13 +183,13 @@ export async function updateChanges(
   moments: KeyMoment[],
   fresh: ReadonlyMap<number, Insight>,
   unlinked: number[],
+  pace: Pace,
 ): Promise<{ made: Pair[]; lost: Pair[] }> {
   const recent = recentStatements(sql);
   for (const serial of [...fresh.keys(), ...unlinked]) recent.delete(serial);
   const lookers = moments.length > 0 ? await findLookers(sql, moments, new Set(fresh.keys())) : [];
   if (lookers.length + unlinked.length === 0) return { made: [], lost: [] };
   // In a large mailbox, one batch can bring hundreds of stored mails to be compared again.
-  const pace = createPacer();
   const statements = await readStatements(sql, lookers, fresh, pace);
   const rows: SqlValue[][] = [];
   for (const looker of lookers) {
