@@ -17,6 +17,7 @@ packageExtensions:
     dependencies:
       '@exodus/bytes': ^1.16.0
 patchedDependencies:
+  '@exodus/bytes@1.16.0': patches/@exodus__bytes@1.16.0.patch
   '@shopify/flash-list@2.0.2': patches/@shopify__flash-list@2.0.2.patch
   postal-mime@4.3.1: patches/postal-mime@4.3.1.patch
   react-native-tcp-socket@6.4.3: patches/react-native-tcp-socket@6.4.3.patch

@@ -49,7 +49,7 @@ export async function completeMail(
   };
 }
 
-async function readLacked(
+function readLacked(
   outline: DescribedOutline,
   stored: MailContent,
   sections: Uint8Array[],
@@ -61,7 +61,7 @@ async function readLacked(
   if (!texts.some((part) => layout.blocks[0]?.preferred.includes(part))) {
     reader.takeText(stored.bodyText, wasCut(outline, layout, stored));
   }
-  const fallbacks = (await reader.findFallbacks()).filter((part) => texts.includes(part));
+  const fallbacks = reader.findFallbacks().filter((part) => texts.includes(part));
   return reader.readContent(fallbacks, { now: new Date(stored.receivedAt) });
 }
 

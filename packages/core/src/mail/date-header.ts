@@ -1,3 +1,5 @@
+import { matchAt } from '../text/sticky';
+
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
 /** RFC 5322's names, and others that mailers write and that have only one likely meaning. */
@@ -8,13 +10,14 @@ const ZONE_HOURS = new Map(Object.entries({
 }));
 
 const MAX_LENGTH = 100;
+const END_OF_TIME = Date.UTC(10_000, 0);
 
 const DAY_FIRST = /(\d{1,2})[ -]+([a-z]{3})[a-z]*[ ,.-]+(\d{2,4})(?![\d:])/;
 /** Also C's asctime, which puts the time before the year. */
 const MONTH_FIRST = /([a-z]{3})[a-z]*\.? +(\d{1,2})\b.*? (\d{4})\b/;
 const YEAR_FIRST = /(\d{4})[/-](\d{1,2})[/-](\d{1,2})/;
 const TIME =
-  /(\d{1,2}):(\d{1,2})(?::(\d{1,2})(?:\.\d+)?)? *([ap]m\b)? *(?:(?:gmt|utc)? *([+-])(\d{1,2}?):?(\d\d)\b|\(?([a-z]+))?/;
+  /(\d{1,2}):(\d{1,2})(?::(\d{1,2})(?:\.\d+)?)? *([ap]m\b)? *(?:(?:gmt|utc)? *([+-])(\d{1,2}?):?(\d\d)\b|\(?([a-z]+))?/g;
 
 export interface HeaderDate {
   moment: Date;
@@ -25,21 +28,30 @@ export interface HeaderDate {
 /** Reads a Date header or INTERNALDATE, which Hermes's `Date` cannot. */
 export function parseDateHeader(header: string): HeaderDate | null {
   const text = header.slice(0, MAX_LENGTH).toLowerCase();
-  const [year = 0, month = 0, day = 0] = readDay(text);
-  if (month < 1 || month > 12) return null;
-  const midnight = new Date(Date.UTC(year, month - 1, day));
+  const day = readDay(text);
   const time = readTime(text);
-  if (midnight.getUTCDate() !== day || !time) return null;
-  const moment = new Date(midnight.getTime() + (time.seconds - (time.offset ?? 0) * 60) * 1000);
-  return moment.getUTCFullYear() <= 9999 ? { moment, offset: time.offset } : null;
+  if (day === null || !time) return null;
+  const moment = day + (time.seconds - (time.offset ?? 0) * 60) * 1000;
+  return moment < END_OF_TIME ? { moment: new Date(moment), offset: time.offset } : null;
 }
 
-function readDay(text: string): number[] {
+/** Its midnight in UTC. */
+function readDay(text: string): number | null {
   let match = DAY_FIRST.exec(text);
-  if (match && monthOf(match[2])) return [yearOf(match[3]), monthOf(match[2]), Number(match[1])];
+  let month = monthOf(match?.[2]);
+  if (match && month) return midnightOf(yearOf(match[3]), month, Number(match[1]));
   match = MONTH_FIRST.exec(text);
-  if (match && monthOf(match[1])) return [yearOf(match[3]), monthOf(match[1]), Number(match[2])];
-  return YEAR_FIRST.exec(text)?.slice(1).map(Number) ?? [];
+  month = monthOf(match?.[1]);
+  if (match && month) return midnightOf(yearOf(match[3]), month, Number(match[2]));
+  match = YEAR_FIRST.exec(text);
+  return match && midnightOf(Number(match[1]), Number(match[2]), Number(match[3]));
+}
+
+function midnightOf(year: number, month: number, day: number): number | null {
+  const midnight = Date.UTC(year, month - 1, day);
+  return month >= 1 && month <= 12 && day >= 1 && midnight < Date.UTC(year, month)
+    ? midnight
+    : null;
 }
 
 function monthOf(name = ''): number {
@@ -55,12 +67,15 @@ function yearOf(digits = ''): number {
 
 /** Seconds from midnight, or null for a time that no clock shows. */
 function readTime(text: string): { seconds: number; offset: number | null } | null {
-  const match = TIME.exec(text);
+  const match = matchAt(TIME, text, Math.max(text.indexOf(':') - 2, 0));
   if (!match) return { seconds: 0, offset: null };
-  const [, hour, minute, second = 0, half, sign, zoneHour, zoneMinute, zoneName = ''] = match;
-  if (Number(hour) > 23 || Number(minute) > 59 || Number(second) > 60) return null;
-  const hours = half ? (Number(hour) % 12) + (half === 'pm' ? 12 : 0) : Number(hour);
-  const seconds = (hours * 60 + Number(minute)) * 60 + Number(second);
+  const hour = Number(match[1]);
+  const minute = Number(match[2]);
+  const second = Number(match[3] ?? 0);
+  const { 4: half, 5: sign, 6: zoneHour, 7: zoneMinute, 8: zoneName = '' } = match;
+  if (hour > 23 || minute > 59 || second > 60) return null;
+  const hours = half ? (hour % 12) + (half === 'pm' ? 12 : 0) : hour;
+  const seconds = (hours * 60 + minute) * 60 + second;
   if (!sign) {
     const zoneHours = ZONE_HOURS.get(zoneName);
     return { seconds, offset: zoneHours === undefined ? null : zoneHours * 60 };

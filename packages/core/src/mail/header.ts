@@ -1,4 +1,4 @@
-import { addressParser, decodeText, decodeWords } from 'postal-mime';
+import { addressParser, decodeBody, decodeWords } from 'postal-mime';
 import type { MailContent, Person } from '../model';
 import { sliceWhole } from '../text/characters';
 import { memoize } from '../text/memoize';
@@ -44,33 +44,28 @@ const NAME = /[\w.'-]+(?: [\w.'-]+)*/.source;
 /** `ann@example.com` or `Ann Lee <ann@example.com>`. */
 const PLAIN_MAILBOX = new RegExp(`^(?:${ADDRESS}|${NAME} <${ADDRESS}>)$`);
 
-/** The same senders write again and again. */
-const parsePeople = memoize(
-  (field): Person[] =>
-    addressParser(field, { flatten: true })
-      .map(({ name, address = '' }) => ({ name: toLine(name), address: toLine(address) }))
-      .filter(({ name, address }) => name || address),
-  5000,
-);
-
-/** Each mailbox of a From, To or Cc field. */
-export function readPeople(field: string): readonly Person[] {
+function parsePeople(field: string): readonly Person[] {
   // Without a JIT the full grammar takes half the time of a whole message, and few need it.
   const entries = field.split(',').map((entry) => entry.trim());
-  const arePlain = entries.every((entry) => PLAIN_MAILBOX.test(entry));
-  return arePlain ? entries.map(personOf) : parsePeople(field);
+  if (entries.every((entry) => PLAIN_MAILBOX.test(entry))) return entries.map(personOf);
+  return addressParser(field, { flatten: true })
+    .map(({ name, address = '' }) => ({ name: toLine(name), address: toLine(address) }))
+    .filter(({ name, address }) => name || address);
 }
+
+/** Each mailbox of a From, To or Cc field. The same people write again and again. */
+export const readPeople = memoize(parsePeople, 5000, 1000);
 
 /**
  * Raw bytes in a header have no label. Older mailers write them in the body's charset, unless that
  * is one that they name by default or that cannot hold a header.
  */
 export function decodeHeaderBytes(bytes: Uint8Array, bodyCharset?: string): string {
-  const unlabelled = decodeText(bytes, undefined, false);
+  const unlabelled = decodeBody(bytes, {});
   if (bodyCharset === undefined || NO_HEADER_CHARSET.test(bodyCharset)) return unlabelled;
   // Nearly all are ASCII, and the decoders of other charsets are not native.
   const isPlain = isAscii(unlabelled) && !unlabelled.includes('\x1b');
-  return isPlain ? unlabelled : decodeText(bytes, bodyCharset, false);
+  return isPlain ? unlabelled : decodeBody(bytes, { charset: bodyCharset });
 }
 
 export function readHeader(bytes: Uint8Array, bodyCharset?: string): MailHeader {

@@ -70,3 +70,24 @@ describe('charsets', () => {
     expect((await read(part(type, 'O\0K\0'))).bodyText).toBe('');
   });
 });
+
+describe('transfer encodings', () => {
+  it.each([
+    ['quoted-printable', 'a=3Db =e4=BC=\n=9A=', 'a=b 会'],
+    ['quoted-printable', 'one \t\ntw= \no=20\nthree', 'one\ntwo \nthree'],
+    ['quoted-printable', '50%41 %u0041 =u0041 a=b ==41 =3', '50%41 %u0041 =u0041 a=b =A =3'],
+    ['base64', 'b25l\nIHR3bw==', 'one two'],
+    ['base64', 'bw==\nbmU=\n IHR3*bx', 'one two'],
+  ])('reads %s %j', async (encoding, content, text) => {
+    const mail = await read(part('text/plain', content, `Content-Transfer-Encoding: ${encoding}`));
+    expect(mail.bodyText).toBe(text);
+  });
+
+  it.each([
+    ['format=flowed', 'one two\n> a b'],
+    ['format=Flowed; delsp=yes', 'onetwo\n> ab'],
+  ])('joins the lines of %s', async (parameters, text) => {
+    const mail = await read(part(`text/plain; ${parameters}`, 'one \ntwo\n> a \n> b'));
+    expect(mail.bodyText).toBe(text);
+  });
+});

@@ -27,7 +27,7 @@ export async function readMail(
   const reader = new SectionReader(outline, layout);
   const requests = planFirstRound(outline, layout);
   reader.take(requests, sections);
-  const fallbacks = await reader.findFallbacks();
+  const fallbacks = reader.findFallbacks();
   if (fallbacks.length > 0) {
     const more = planSecondRound(outline, fallbacks, sections.slice(0, requests.length));
     if (more.length > 0 && sections.length === requests.length) return { more };

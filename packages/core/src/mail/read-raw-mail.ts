@@ -42,7 +42,7 @@ export async function readRawMail(
   }
 
   const firstRound = serve(planFirstRound(outline, layout));
-  const fallbacks = await reader.findFallbacks();
+  const fallbacks = reader.findFallbacks();
   serve(planSecondRound(outline, fallbacks, firstRound));
   return reader.readContent(fallbacks, { now, deliveredAfter });
 }

@@ -42,10 +42,10 @@ export class SectionReader {
   }
 
   /** The HTML alternatives that are needed, as their plain text says nothing. */
-  async findFallbacks(): Promise<MimePart[]> {
+  findFallbacks(): MimePart[] {
     const fallbacks: MimePart[] = [];
     for (const block of this.layout.blocks) {
-      if (givesWay(block, await this.readText(block.preferred))) fallbacks.push(...block.fallback);
+      if (givesWay(block, this.readText(block.preferred))) fallbacks.push(...block.fallback);
     }
     return fallbacks;
   }
@@ -60,15 +60,15 @@ export class SectionReader {
     const texts: string[] = [];
     for (const { preferred, fallback } of layout.blocks) {
       const needsHtml = fallback.some((part) => fallbacks.includes(part));
-      const text =
-        (needsHtml && (await this.readText(fallback))) || (await this.readText(preferred));
+      const text = (needsHtml && this.readText(fallback)) || this.readText(preferred);
       if (text) texts.push(text);
     }
-    const whole = await this.withInvitation({
-      subject: header.subject,
-      receivedAt,
-      bodyText: texts.join('\n\n'),
-    });
+    const invited = { subject: header.subject, receivedAt, bodyText: texts.join('\n\n') };
+    const calendar = layout.calendars[0];
+    const whole = (calendar && (await this.withInvitation(calendar, invited))) ?? {
+      bodyText: invited.bodyText,
+      invitation: null,
+    };
     const bodyText = cutToLimit(whole.bodyText);
     const textCut = bodyText.length < whole.bodyText.length || this.lacking.size > 0;
     // Without a JIT, spreading the header costs a tenth of a plain message.
@@ -98,27 +98,26 @@ export class SectionReader {
     return part && charsetOf(part);
   }
 
-  private async withInvitation(mail: InvitedMail): Promise<InvitedText> {
-    const [part] = this.layout.calendars;
+  private async withInvitation(part: MimePart, mail: InvitedMail): Promise<InvitedText | null> {
     try {
-      if (part) return await readInvitation(await this.decode(part), mail);
+      return await readInvitation(this.decode(part), mail);
     } catch {
-      this.lacking.add(part!);
+      this.lacking.add(part);
+      return null;
     }
-    return { bodyText: mail.bodyText, invitation: null };
   }
 
-  private async readText(parts: MimePart[]): Promise<string> {
+  private readText(parts: MimePart[]): string {
     let joined = '';
     for (const part of parts) {
-      const text = this.texts.get(part) ?? (await this.decode(part));
+      const text = this.texts.get(part) ?? this.decode(part);
       this.texts.set(part, text);
       if (text) joined += joined ? `\n\n${text}` : text;
     }
     return joined;
   }
 
-  private async decode(part: MimePart): Promise<string> {
+  private decode(part: MimePart): string {
     const { bytes, maxBytes } = this.fetched.get(textSection(part)) ?? {
       bytes: NOTHING,
       maxBytes: 0,
@@ -130,7 +129,7 @@ export class SectionReader {
     if (isCut) this.lacking.add(part);
     if (bytes.length === 0) return '';
     try {
-      return await readPartText(part, bytes, isCut);
+      return readPartText(part, bytes, isCut);
     } catch {
       this.lacking.add(part);
       return '';

@@ -5,7 +5,7 @@ export const INVISIBLE =
 const INVISIBLES = new RegExp(`[${INVISIBLE}]`, 'g');
 /** Emoji, Arabic and Indic scripts are drawn differently without their joiners. */
 const NEEDLESS = new RegExp(
-  `(?!\\u200c[\\u0600-\\u0dff]|\\u200d[\\u0600-\\u0dff\\u2190-\\u2bff\\ud83c-\\ud83e])[${INVISIBLE}]`,
+  `[${INVISIBLE}](?!(?<=\\u200c)[\\u0600-\\u0dff]|(?<=\\u200d)[\\u0600-\\u0dff\\u2190-\\u2bff\\ud83c-\\ud83e])`,
   'g',
 );
 

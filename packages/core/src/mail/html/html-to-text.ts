@@ -1,7 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 import { readAttribute } from './attributes';
-import { BLOCKS, CELLS, PARAGRAPHS, VOID, type Box } from './elements';
-import { findHiding } from './hiding';
+import type { Box, ElementKind } from './elements';
 import { LineWriter } from './line-writer';
 import { OpenElements, type OpenElement } from './open-elements';
 import { scanHtml } from './scan-html';
@@ -19,9 +18,10 @@ export function htmlToText(html: string): string {
       writeText(source, elements.current, writer);
     },
     style: (css, attributes) => elements.styleSheets.add(css, attributes),
-    open(name, attributes) {
-      const hasContent = !VOID.has(name) && !attributes.endsWith('/');
-      if (hasContent) elements.open(name, attributes);
+    open(tag) {
+      const { kind, attributes, hasContent } = tag;
+      const { name } = kind;
+      if (hasContent) elements.open(tag);
       if (elements.current.hidden) return;
       if (name === 'a') {
         // Editors split one link in two where its style changes, even inside a word.
@@ -31,26 +31,27 @@ export function htmlToText(html: string): string {
         link = attributes;
       }
       if (name === 'br') {
-        if (!findHiding(attributes)) writer.breakLine();
+        if (!tag.style.hiding) writer.breakLine();
       } else if (name === 'tr') writer.startRow();
-      else if (CELLS.has(name)) writer.startCell();
-      else writeEdge(name, hasContent ? elements.current.box : null, writer);
+      else if (kind.isCell) writer.startCell();
+      else writeEdge(kind, hasContent ? elements.current.box : null, writer);
     },
-    close(name) {
+    close(kind) {
+      const { name } = kind;
       const closed = elements.close(name);
       if ((closed ?? elements.current).hidden) return;
       if (name === 'a') followsLink = true;
       if (name === 'br') writer.breakLine();
       else if (name === 'tr' || name === 'table') writer.endRow();
-      else writeEdge(name, closed?.box ?? null, writer);
+      else writeEdge(kind, closed?.box ?? null, writer);
     },
   });
   return writer.finish();
 }
 
-function writeEdge(name: string, box: Box, writer: LineWriter): void {
-  if (box === 'block' || BLOCKS.has(name)) writer.breakBlock(1);
-  else if (PARAGRAPHS.has(name)) writer.breakBlock(2);
+function writeEdge({ name, lineEnds }: ElementKind, box: Box, writer: LineWriter): void {
+  if (lineEnds > 0) writer.breakBlock(lineEnds);
+  else if (box === 'block') writer.breakBlock(1);
   else if (box || name === 'button') writer.space();
 }
 

@@ -2,8 +2,8 @@ import { INVISIBLE, withoutNeedlessInvisible } from '../../text/characters';
 
 /** Anything but a single plain space. The ideographic space is content in Japanese layouts. */
 const SPACES = /[ \t\n\r\f\u00a0\u2007]{2,}|[\t\n\r\f\u00a0\u2007]/g;
-/** Newsletters pad their preview with these. Few lines have any, and looking is cheap. */
-const PADDING = new RegExp(`[${INVISIBLE}]`);
+/** Newsletters pad their preview with invisible characters. One look spares most lines two passes. */
+const UNUSUAL = new RegExp(`[\t\n\r\f\u00a0\u2007${INVISIBLE}]`);
 
 /** Builds lines from running text, with at most one empty line between them. */
 export class LineWriter {
@@ -35,7 +35,7 @@ export class LineWriter {
 
   /** The edge of a block: edges that meet share their line ends. */
   breakBlock(lineEnds: number): void {
-    if (!this.atCellStart) this.pendingBreaks = Math.max(this.pendingBreaks, lineEnds);
+    if (lineEnds > this.pendingBreaks && !this.atCellStart) this.pendingBreaks = lineEnds;
   }
 
   breakLine(): void {
@@ -67,8 +67,10 @@ export class LineWriter {
   }
 
   private endLine(): void {
-    const shown = PADDING.test(this.line) ? withoutNeedlessInvisible(this.line) : this.line;
-    const line = shown.replace(SPACES, ' ').trim();
+    let line = this.line.trim();
+    if (UNUSUAL.test(line) || line.includes('  ')) {
+      line = withoutNeedlessInvisible(line).replace(SPACES, ' ').trim();
+    }
     if (line) this.lines.push(this.prefix + line);
     if (this.pendingBreaks > 1 && this.lines[this.lines.length - 1]) this.lines.push('');
     this.line = '';

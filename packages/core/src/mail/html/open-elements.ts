@@ -1,10 +1,13 @@
-import { IMPLIED_ENDS, NOT_INLINE, UNSEEN, type Box } from './elements';
-import { findHiding } from './hiding';
+import type { Box } from './elements';
 import { StyleSheets } from './style-sheets';
+import type { Tag } from './tags';
 
 /** An open element, with what it and its ancestors do to the text inside. */
 export interface OpenElement {
   name: string;
+  parent: OpenElement | null;
+  /** Whether it is in `counts`; if so, its ancestors are too. */
+  isCounted: boolean;
   /** The nearest of it and its ancestors that is not inline. */
   container: string;
   box: Box;
@@ -16,6 +19,8 @@ export interface OpenElement {
 
 const DOCUMENT: OpenElement = {
   name: '',
+  parent: null,
+  isCounted: true,
   container: '',
   box: null,
   hidden: false,
@@ -31,35 +36,34 @@ const QUOTATION = /cite|quote/i;
 export class OpenElements {
   current = DOCUMENT;
   readonly styleSheets = new StyleSheets();
-  private readonly ancestors: OpenElement[] = [];
-  /** So that a stray end tag costs no search. */
+  /** Of open elements by name, so that a stray end tag costs no search. Tidy HTML needs none. */
   private readonly counts = new Map<string, number>();
 
-  open(name: string, attributes: string): void {
-    const impliedEnds = IMPLIED_ENDS.get(name);
+  open(tag: Tag): void {
+    const { name, impliedEnds, isInline, isUnseen } = tag.kind;
     while (impliedEnds?.has(this.current.container)) this.pop();
     const parent = this.current;
-    const hiding = attributes && !parent.hidden ? findHiding(attributes) : null;
-    this.ancestors.push(parent);
-    this.counts.set(name, (this.counts.get(name) ?? 0) + 1);
-    const isInline = !NOT_INLINE.has(name);
+    const { hiding } = tag.style;
     this.current = {
       name,
+      parent,
+      isCounted: false,
       container: isInline ? parent.container : name,
-      box: isInline && attributes ? this.styleSheets.box(name, attributes) : null,
-      hidden:
-        parent.hidden ||
-        hiding === 'all' ||
-        UNSEEN.has(name) ||
-        this.styleSheets.hides(name, attributes),
+      box: isInline ? this.styleSheets.box(tag) : null,
+      hidden: parent.hidden || hiding === 'all' || isUnseen || this.styleSheets.hides(tag),
       hidesOwnText: hiding === 'ownText',
       preformatted: parent.preformatted || name === 'pre',
-      quoted: parent.quoted || (name === 'blockquote' && QUOTATION.test(attributes)),
+      quoted: parent.quoted || (name === 'blockquote' && QUOTATION.test(tag.attributes)),
     };
   }
 
   /** Ends the innermost element of this name, and all that were left open inside it. */
   close(name: string): OpenElement | null {
+    if (this.current.name === name) return this.pop();
+    for (let element = this.current; !element.isCounted; element = element.parent!) {
+      element.isCounted = true;
+      this.count(element.name, 1);
+    }
     if (!this.counts.get(name)) return null;
     while (this.current.name !== name) this.pop();
     return this.pop();
@@ -67,8 +71,12 @@ export class OpenElements {
 
   private pop(): OpenElement {
     const closed = this.current;
-    this.counts.set(closed.name, (this.counts.get(closed.name) ?? 1) - 1);
-    this.current = this.ancestors.pop() ?? DOCUMENT;
+    if (closed.isCounted) this.count(closed.name, -1);
+    this.current = closed.parent ?? DOCUMENT;
     return closed;
+  }
+
+  private count(name: string, change: number): void {
+    this.counts.set(name, (this.counts.get(name) ?? 0) + change);
   }
 }

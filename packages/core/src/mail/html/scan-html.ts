@@ -1,52 +1,38 @@
+import type { ElementKind } from './elements';
+import { tagAt, type Tag } from './tags';
+
 export interface HtmlVisitor {
   /** Entities are still encoded. */
   text(source: string): void;
   /** The content of a `style` element. */
   style(css: string, attributes: string): void;
-  /** The name is in lower case; the attributes are as written. */
-  open(name: string, attributes: string): void;
-  close(name: string): void;
+  open(tag: Tag): void;
+  close(kind: ElementKind): void;
 }
-
-/** All after the name is optional, so a match never backtracks: an unclosed tag takes the rest. */
-const TAG = /<(\/?)([a-zA-Z][^\s/>]*)([^>=]*(?:=\s*(?:"[^"]*"?|'[^']*'?)?[^>=]*)*)>?/y;
-
-/** Elements whose content is not markup and is never shown, with what ends each. */
-const RAW_TEXT_ENDS = new Map([
-  ['style', /<\/style|<body/gi],
-  ['script', /<\/script/gi],
-  ['title', /<\/title|<\/head|<body/gi],
-]);
 
 /** Walks over tags and text in one pass, leaving out comments and scripts. */
 export function scanHtml(html: string, visitor: HtmlVisitor): void {
-  let position = 0;
-  while (position < html.length) {
-    const start = find(html, '<', position);
-    if (start > position) visitor.text(html.slice(position, start));
-    position = start < html.length ? scanMarkup(html, start, visitor) : start;
+  for (let position = 0; position < html.length;) {
+    if (html[position] === '<') position = scanMarkup(html, position, visitor);
+    else visitor.text(html.slice(position, (position = find(html, '<', position))));
   }
 }
 
 /** Reads what starts with the `<` at `start`, and returns where it ends. */
 function scanMarkup(html: string, start: number, visitor: HtmlVisitor): number {
-  TAG.lastIndex = start;
-  const tag = TAG.exec(html);
+  const tag = tagAt(html, start);
   if (!tag) return scanOtherMarkup(html, start, visitor);
-  const end = TAG.lastIndex;
-  const name = (tag[2] ?? '').toLowerCase();
-  const attributes = tag[3] ?? '';
-  if (tag[1]) {
-    visitor.close(name);
-    return end;
+  const { kind } = tag;
+  const end = start + tag.length;
+  if (tag.isEnd) visitor.close(kind);
+  else if (!kind.rawTextEnd) visitor.open(tag);
+  else if (tag.hasContent) {
+    kind.rawTextEnd.lastIndex = end;
+    const contentEnd = kind.rawTextEnd.exec(html)?.index ?? html.length;
+    if (kind.name === 'style') visitor.style(html.slice(end, contentEnd), tag.attributes);
+    return contentEnd;
   }
-  const rawTextEnd = RAW_TEXT_ENDS.get(name);
-  if (!rawTextEnd) visitor.open(name, attributes);
-  if (!rawTextEnd || attributes.endsWith('/')) return end;
-  rawTextEnd.lastIndex = end;
-  const contentEnd = rawTextEnd.exec(html)?.index ?? html.length;
-  if (name === 'style') visitor.style(html.slice(end, contentEnd), attributes);
-  return contentEnd;
+  return end;
 }
 
 function scanOtherMarkup(html: string, start: number, visitor: HtmlVisitor): number {

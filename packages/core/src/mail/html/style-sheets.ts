@@ -1,5 +1,6 @@
 import { readAttribute, readDeclarations } from './attributes';
 import { boxOf, type Box } from './elements';
+import { classesOf, type Tag } from './tags';
 
 const COMMENT = /\/\*[^]*?(?:\*\/|$)|<!--|-->/g;
 const ANY_SCREEN = /^(?:all|screen)?$/i;
@@ -29,24 +30,22 @@ export class StyleSheets {
     }
   }
 
-  hides(name: string, attributes: string): boolean {
-    if (this.hiddenSelectors.size === 0) return false;
-    const classes = classesOf(attributes);
+  hides(tag: Tag): boolean {
+    const hidden = this.hiddenSelectors;
+    if (hidden.size === 0 || tag.style.display !== undefined) return false;
+    const classes = classesOf(tag);
     return (
-      classes.some((it) => this.hiddenSelectors.has(it) || this.hiddenSelectors.has(name + it)) &&
-      !classes.some((it) => this.displayedClasses.has(it)) &&
-      !readDeclarations(readAttribute(attributes, 'style') ?? '').has('display')
+      classes.some((it) => hidden.has(it) || hidden.has(tag.kind.name + it)) &&
+      !classes.some((it) => this.displayedClasses.has(it))
     );
   }
 
   /** How an inline element is drawn, by its own style or by a class. */
-  box(name: string, attributes: string): Box {
-    const style = /display/i.test(attributes) ? readAttribute(attributes, 'style') : null;
-    const display = style && readDeclarations(style).get('display');
-    if (display) return boxOf(display);
+  box(tag: Tag): Box {
+    if (tag.style.display) return boxOf(tag.style.display);
     if (this.boxes.size === 0) return null;
-    const boxes = classesOf(attributes).map(
-      (it) => this.boxes.get(name + it) ?? this.boxes.get(it),
+    const boxes = classesOf(tag).map(
+      (it) => this.boxes.get(tag.kind.name + it) ?? this.boxes.get(it),
     );
     return boxes.find(Boolean) ?? null;
   }
@@ -64,8 +63,4 @@ export class StyleSheets {
       else this.boxes.set(selector, boxOf(display));
     }
   }
-}
-
-function classesOf(attributes: string): string[] {
-  return (readAttribute(attributes, 'class') ?? '').split(/\s+/).map((it) => `.${it}`);
 }
