@@ -8,8 +8,8 @@ const anyOf = (...patterns: RegExp[]): RegExp =>
 
 const LINK = /<?https?:\/\/[!-~]+/g;
 /** A cheap test that most mail fails. */
-const MAY_POINT =
-  /html|browser|online|web|text|view|display|ブラウザ|ウェブ|テキスト|表示|ＨＴＭＬ/i;
+const POINTER_WORDS =
+  'html browser online web text view display ブラウザ ウェブ テキスト 表示 ｈｔｍｌ'.split(' ');
 const POINTER = anyOf(
   /\b(?:view|read|display|show|see|open|support|enabl|turn on|requir|need)[^\n]{0,60}\bhtml\b/,
   /\bhtml\b[^\n]{0,30}(?:mail|message|version|format|client|reader|viewer|only|part|content)/,
@@ -34,7 +34,8 @@ export function isStub(text: string): boolean {
   if (text.length > MAX_STUB_LENGTH) return false;
   const words = text.replace(LINK, '\n');
   if (!words.trim()) return true;
-  if (!MAY_POINT.test(words)) return false;
+  const lowered = words.toLowerCase();
+  if (!POINTER_WORDS.some((word) => lowered.includes(word))) return false;
   const pieces = words
     .replace(/ ?\n(?=[a-z]|HTML\b)/g, ' ')
     .replace(/[.!?] |[。！？]/g, '$&\n')

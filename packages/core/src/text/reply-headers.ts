@@ -1,5 +1,6 @@
 import type { Span } from '../model';
 import { lineAfter, lineAround, lineBefore } from './lines';
+import { memoize } from './memoize';
 
 /** The lines that a mail program puts above quoted or forwarded text. */
 export interface ReplyHeader extends Span {
@@ -26,6 +27,7 @@ const FIELD_KINDS: [string, RegExp][] = [
   ['subject', /subject|件名|主题/],
   ['cc', /cc/],
 ];
+const kindOf = memoize((label) => FIELD_KINDS.find((kind) => kind[1].test(label))?.[0] ?? 'other');
 const STAMP = /\d:\d\d|\b(?:19|20)\d\d\b|\d\/\d\d?\/\d/;
 const OPENS_ATTRIBUTION = /^[ \t>]{0,12}(?:(?:On|At|Le|Am|El) .{0,20}\d|\d{4}[年/-])/;
 const NOTES_STAMP = /\d\d\/\d\d\/\d{2,4} \d\d?:\d\d(?::\d\d)?(?: [AP]M)?(?: [A-Z]{1,4})?\s*$/;
@@ -79,7 +81,7 @@ function fields(body: string, first: Span): { end: number; header: ReplyHeader |
     skipped = label ? 0 : skipped + 1;
     if (!label) continue;
     end = line.end;
-    kinds.add(FIELD_KINDS.find(([, labels]) => labels.test(label))?.[0] ?? 'other');
+    kinds.add(kindOf(label));
     if (text.includes('@')) kinds.add('address');
   }
   const has = (kind: string): boolean => kinds.has(kind);

@@ -70,7 +70,8 @@ function readTerms(folded: string): { running: string; compounds: string } {
 }
 
 function withNames(terms: string, text: string, folded: string): string {
-  return [terms, ...stopWordNames(text), ...monthTerms(folded)].join(' ');
+  const names = stopWordNames(text).concat(monthTerms(folded));
+  return names.length === 0 ? terms : `${terms} ${names.join(' ')}`;
 }
 
 export function termText(text: string): string {
@@ -144,6 +145,7 @@ export function peopleTermText(people: readonly Person[]): string {
 }
 
 export function fileTermText(names: readonly string[]): string {
+  if (names.length === 0) return '';
   const split = names.map((name) =>
     fileNamePieces(name)
       .map(({ text }) => text)
