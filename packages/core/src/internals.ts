@@ -17,8 +17,6 @@ export { focusOn } from './search/question/focus-on';
 export { readQuestion } from './search/question/question';
 export {
   COMMON_MAILS,
-  postingsOf,
-  FIELD_GROUPS,
   type IndexReader,
   type Lookup,
   type Postings,
@@ -30,7 +28,7 @@ export { readMessages, readSummaries } from './store/message-reads';
 export { insertMessages, prepareMessages } from './store/messages';
 export { openStore } from './store/open-store';
 export { setOf } from './store/mail-set';
-export { FIELD_SHIFT, FIELDS, ONE_TERM, type Field } from './store/postings';
+export { FIELD_GROUPS, FIELD_SHIFT, FIELDS, ONE_TERM, type Field } from './store/postings';
 export { isStorageFull, queueDatabase, type Store } from './store/store';
 export { lineAround } from './text/lines';
 export { STOP_WORDS } from './text/stop-words';

@@ -1,7 +1,6 @@
 import type { MailContent, SearchRequest } from '@mailsearch/core';
 import {
   COMMON_MAILS,
-  postingsOf,
   createFinder,
   derive,
   FIELD_GROUPS,
@@ -60,18 +59,18 @@ function scan(mails: readonly ScannedMail[], { match, optional }: Lookup): Posti
         });
     });
   }
-  if (term && new Set(uses.serials).size < COMMON_MAILS) return postingsOf(uses, !star);
+  if (term && new Set(uses.serials).size < COMMON_MAILS) return { ...uses, hasPositions: !star };
 
   const listed: typeof uses = { serials: [], positions: [] };
   const holding = mails.filter((mail) => holds(mail, match, FIELDS));
-  if (optional && holding.length >= COMMON_MAILS) return postingsOf(listed, false);
-  for (const group of FIELD_GROUPS) {
-    for (const { serial } of holding.filter((mail) => holds(mail, match, group))) {
-      listed.serials.push(serial);
+  if (optional && holding.length >= COMMON_MAILS) return { ...listed, hasPositions: false };
+  for (const mail of holding) {
+    for (const group of FIELD_GROUPS.filter((fields) => holds(mail, match, fields))) {
+      listed.serials.push(mail.serial);
       listed.positions.push(FIELDS.indexOf(group[0]!) << FIELD_SHIFT);
     }
   }
-  return postingsOf(listed, false);
+  return { ...listed, hasPositions: false };
 }
 
 async function scanned(serial: number, mail: MailContent): Promise<ScannedMail> {

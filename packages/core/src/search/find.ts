@@ -1,7 +1,7 @@
 import { dayOf } from '../dates/days';
 import type { Day } from '../model';
 import { createPacer } from '../pacing';
-import { createCatalogueReader, type Catalogue } from '../store/catalogue';
+import { createCatalogueReader, perCatalogue, type Catalogue } from '../store/catalogue';
 import { membersOf, sizeOf } from '../store/mail-set';
 import { readSummaries } from '../store/message-reads';
 import type { Store } from '../store/store';
@@ -13,14 +13,14 @@ import { bestFirst, topBy } from './rank/order';
 import { isHeldByAny } from './rank/profile';
 import { scoreMail, type Scores } from './rank/score';
 import { weighWords, type WeighedWord } from './rank/weigh';
-import { createIndexReader, type IndexReader } from './retrieve/index-reader';
+import { createIndexReader } from './retrieve/index-reader';
 import { retrieve } from './retrieve/retrieve';
 import { RESULT_LIMIT, type Focus, type SearchRequest, type SearchResult } from './search-result';
 import { WEIGHTS } from './weights';
 
 export interface Found extends Omit<SearchResult, 'schedule'> {
-  /** The mail that is about the question's words, or null if it has none. */
-  onTopic(): Set<number> | null;
+  /** The mail that is about the question's words, if it has words and a range. */
+  onTopic: Set<number> | null;
 }
 
 export type Finder = (request: SearchRequest, now: Date) => Promise<Found>;
@@ -90,14 +90,12 @@ function listOf(
 /** Reads the question, scores every mail that it matches, and lists the best. */
 export function createFinder(store: Store, openReader = createIndexReader): Finder {
   const readCatalogue = createCatalogueReader(store);
-  const readers = new WeakMap<Catalogue, IndexReader>();
+  const readerOf = perCatalogue((catalogue) => openReader(store, catalogue));
 
   return async (request, now) => {
     const question = await resolveQuestion(store, readQuestion(request, now, store.locale));
     const catalogue = await readCatalogue();
-    const reader = readers.get(catalogue) ?? openReader(store, catalogue);
-    readers.set(catalogue, reader);
-    const evidence = await retrieve(store, reader, catalogue, question);
+    const evidence = await retrieve(store, readerOf(catalogue), catalogue, question);
     const pace = createPacer();
     const words = weighWords(evidence);
     await pace();
@@ -108,6 +106,7 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
 
     const { kind, range, rangeMeans, filters, people } = question;
     const meant = words.filter((word) => !word.hint);
+    const about = range && meant.length > 0 ? onTopic(scores) : null;
     return {
       text: request.text,
       kind,
@@ -121,9 +120,8 @@ export function createFinder(store: Store, openReader = createIndexReader): Find
       count: sizeOf(matching) + changes.length + scores.rangeOnly.length,
       results: await readSummaries(store, [...withWords, ...rangeOnly]),
       rangeOnly: rangeOnly.length,
-      nothingInRange:
-        range !== null && meant.length > 0 && !onTopic(scores).some((it) => fit?.of(it) ?? true),
-      onTopic: () => (meant.length > 0 ? new Set(onTopic(scores)) : null),
+      nothingInRange: about !== null && !about.some((it) => fit?.of(it) ?? true),
+      onTopic: about && new Set(about),
     };
   };
 }

@@ -56,7 +56,7 @@ export function createMailSearch(sql: Store, scheduleFor: Scheduler): MailSearch
         find(typeof asked === 'string' ? { text: asked } : asked, now),
       );
       const days = found.kind === 'schedule' && found.range;
-      return { ...found, schedule: days ? await scheduleFor(sql, days, onTopic()) : [] };
+      return { ...found, schedule: days ? await scheduleFor(sql, days, onTopic) : [] };
     },
     previews: async (ids, focus) =>
       (await readMessages(sql, ids)).map((message) => previewOf(message, focus)),

@@ -32,6 +32,18 @@ export interface Catalogue {
   plansUntil: Int32Array;
 }
 
+/** For what is worked out once, and holds until the mail changes. */
+export function perCatalogue<Value extends object>(
+  make: (catalogue: Catalogue) => Value,
+): (catalogue: Catalogue) => Value {
+  const made = new WeakMap<Catalogue, Value>();
+  return (catalogue) => {
+    const value = made.get(catalogue) ?? make(catalogue);
+    made.set(catalogue, value);
+    return value;
+  };
+}
+
 /** Read in one go, about this many hold the thread for 15 ms. */
 const PAGE = 10_000;
 

@@ -48,16 +48,34 @@ export function without(a: MailSet, b: MailSet): MailSet {
   return set;
 }
 
-export function sizeOf(set: MailSet): number {
+/** The mail that is in so many of the sets, or more. */
+export function inAtLeast(needed: number, sets: readonly MailSet[]): MailSet {
+  const { length } = sets[0]!;
+  // Each level holds the mail that has been in as many sets so far.
+  const levels = Array.from({ length: needed + 1 }, () => new Int32Array(length));
+  levels[0]!.fill(-1);
+  sets.forEach((set, index) => {
+    const lowest = Math.max(1, needed - (sets.length - 1 - index));
+    for (let level = Math.min(needed, index + 1); level >= lowest; level--) {
+      const [reached, below] = [levels[level]!, levels[level - 1]!];
+      for (let at = 0; at < length; at++) reached[at]! |= below[at]! & set[at]!;
+    }
+  });
+  return levels[needed]!;
+}
+
+/** How many bits are set in each number of eleven. */
+const BIT_COUNTS = new Uint8Array(2048);
+for (let bits = 1; bits < 2048; bits++) BIT_COUNTS[bits] = BIT_COUNTS[bits >> 1]! + (bits & 1);
+
+/** Of the mail in both sets. */
+export function sizeOf(set: MailSet, within = set): number {
+  const counts = BIT_COUNTS;
   let size = 0;
   for (let at = 0, { length } = set; at < length; at++) {
     let bits = set[at]!;
-    if (!bits) continue;
-    // Counts the bits in pairs, then in fours, then in bytes.
-    bits = (bits & 0x55555555) + ((bits >> 1) & 0x55555555);
-    bits = (bits & 0x33333333) + ((bits >> 2) & 0x33333333);
-    bits = (bits + (bits >> 4)) & 0x0f0f0f0f;
-    size += (bits + (bits >> 8) + (bits >> 16) + (bits >> 24)) & 0xff;
+    if (bits && (bits &= within[at]!))
+      size += counts[bits & 2047]! + counts[(bits >> 11) & 2047]! + counts[bits >>> 22]!;
   }
   return size;
 }

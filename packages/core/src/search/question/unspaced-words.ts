@@ -76,7 +76,10 @@ function phraseWords(phrase: string, position: number): Word[] {
     const before = Array.from(phrase.slice(0, match.index)).pop() ?? '';
     if (hiragana) return hiraganaWords(text, before, position === 0);
     if (han) return hanWords(text);
-    return katakana ? [word(text, 1)] : bigramsOf(text).map((pair) => word(pair, 1));
+    if (!katakana) return bigramsOf(text).map((pair) => word(pair, 1));
+    // After other words, one letter is a word just begun, and nearly all mail has it.
+    const isBegun = text.length === 1 && (before !== '' || position > 0);
+    return [word(text, isBegun ? WEIGHTS.part.faint : 1, isBegun)];
   });
 }
 

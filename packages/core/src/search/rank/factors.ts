@@ -4,7 +4,7 @@ import { FACT_KINDS_SHIFT, TRAIT, type Catalogue } from '../../store/catalogue';
 import { either, has, setOf, without, type MailSet } from '../../store/mail-set';
 import type { Question } from '../question/question';
 import type { QuestionStyle } from '../question/word';
-import { arrivedBetween, secondsOf } from '../retrieve/conditions';
+import { arrivedSince, secondsOf } from '../retrieve/conditions';
 import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
 import type { TextScores } from './text-score';
@@ -54,6 +54,7 @@ export function rangeFit(
 ): RangeFit | null {
   if (!range || rangeMeans !== 'mention') return null;
   const { arrival, traits } = catalogue;
+  const since = arrivedSince(catalogue);
   const { fit } = WEIGHTS;
   // The last day of a sale is not the day of "my flight next week".
   const ignored = style && !wantsOffer ? TRAIT.promotion : 0;
@@ -65,7 +66,7 @@ export function rangeFit(
     top: fit.namesDay + arrived + (namingPeriod ? fit.periodInSubject + fit.periodInText : 0),
     possible: () =>
       [
-        ...(arrived ? [arrivedBetween(range.from, addDays(range.to, 1), catalogue)] : []),
+        ...(arrived ? [without(since(range.from), since(addDays(range.to, 1)))] : []),
         ...(namingPeriod ? [namingPeriod.inSubject, namingPeriod.inText] : []),
       ].reduce(either, namesDay),
     of(serial) {

@@ -1,8 +1,9 @@
 import { TRAIT, type Catalogue } from '../../store/catalogue';
-import { blocksOf, both, either, has, setOf, sizeOf, type Blocks } from '../../store/mail-set';
-import { FIELD_SHIFT, FIELDS, type Field } from '../../store/postings';
-import type { FieldSets, Postings, UseList } from '../retrieve/index-reader';
+import { has, sizeOf, type Blocks, type MailSet } from '../../store/mail-set';
+import { FIELD_SHIFT, FIELDS, type Field, type Uses } from '../../store/postings';
+import type { FieldSets, Postings } from '../retrieve/index-reader';
 import { WEIGHTS } from '../weights';
+import { scratch } from './scratch';
 
 // Without a JIT these loops are most of a search. They call nothing, and add whole numbers, since
 // an interpreter allocates for each fraction.
@@ -20,28 +21,31 @@ export interface Entries {
   wholeness: Uint8Array;
 }
 
-interface Spread {
-  /** How many mails hold it, and how many of them are promotions. */
+/** An entry for each of some mails. */
+export interface Listed extends Entries {
+  /** Where each mail's uses begin in `uses`. Null if their positions are not known. */
+  places: { starts: Int32Array; uses: Uses } | null;
+}
+
+/** So many mails that entries are only made for those that could reach the list. */
+export interface Common {
+  holders: MailSet;
+  /** The most that any of them has. */
+  top: { strength: number; wholeness: number };
+  entriesAmong(mail: Blocks): Entries;
+}
+
+/** The mail that holds an expression. */
+export interface Profile {
   size: number;
   promotions: number;
+  /** No mail is in two of them. */
+  parts: (Listed | Common)[];
 }
 
-/** An entry for each mail that holds an expression. */
-export interface ListedProfile extends Entries, Spread {
-  /** Where each mail's uses begin in `uses`. Null if their positions are not known. */
-  places: { starts: Int32Array; uses: UseList } | null;
-}
-
-/** Of a common expression, entries are only made for the mail that could reach the list. */
-export interface CommonProfile extends Spread {
-  sets: FieldSets;
-}
-
-export type Profile = ListedProfile | CommonProfile;
+export const isListed = (part: Listed | Common): part is Listed => 'serials' in part;
 
 const SHORTEST_LENGTH = 100;
-/** A word in kana is only there if most of its pairs are: メニュー is no part of スキューバ. */
-const MIN_SHARE_OF_PAIRS = 0.5;
 const IN_TEXT = FIELDS.map((field) => field === 'body' || field === 'quoted' || field === 'files');
 
 const FIELD_WEIGHTS = FIELDS.map((field) => Math.round(WEIGHTS.field[field] * STRENGTH_UNIT));
@@ -59,9 +63,7 @@ function strengthOf(uses: number): number {
 }
 
 /** The most that a common expression can have, since each of its fields counts once. */
-export const TOP_COMMON_STRENGTH = strengthOf(
-  weightOf('subject') + weightOf('sender') + weightOf('body'),
-);
+const TOP_COMMON_STRENGTH = strengthOf(weightOf('subject') + weightOf('sender') + weightOf('body'));
 /** By the sum of weights; 0 until it is first needed. A greater sum is worked out each time. */
 const STRENGTHS = new Uint16Array(32 * STRENGTH_UNIT);
 
@@ -72,82 +74,58 @@ function shareForLength(length: number): number {
   return Math.ceil(STRENGTH_UNIT / penalty);
 }
 
-interface Tables {
-  /** By serial; 0 until it is first needed. */
-  lengthShares: Uint16Array;
-  /** By serial: one more than the mail's index in the profile being made. All 0 between two. */
-  slots: Int32Array;
-  profiles: WeakMap<Postings, Profile>;
-}
+/** By length; 0 until it is first needed. A longer text's is worked out each time. */
+const LENGTH_SHARES = new Uint16Array(1 << 16);
 
-const tablesByCatalogue = new WeakMap<Catalogue, Tables>();
-
-function tablesOf(catalogue: Catalogue): Tables {
-  const { length } = catalogue.traits;
-  const tables = tablesByCatalogue.get(catalogue) ?? {
-    lengthShares: new Uint16Array(length),
-    slots: new Int32Array(length),
-    profiles: new WeakMap(),
-  };
-  tablesByCatalogue.set(catalogue, tables);
-  return tables;
-}
-
-function listedProfile(postings: UseList, catalogue: Catalogue): ListedProfile {
-  const { traits, textLength } = catalogue;
-  const { lengthShares, slots } = tablesOf(catalogue);
-  const [fieldWeights, strengths] = [FIELD_WEIGHTS, STRENGTHS];
+function listedProfile(postings: Uses, { traits, textLength }: Catalogue): Profile {
+  const [fieldWeights, strengths, lengthShares] = [FIELD_WEIGHTS, STRENGTHS, LENGTH_SHARES];
   const [inText, shift, promotion] = [IN_TEXT, FIELD_SHIFT, TRAIT.promotion];
   const { serials: used, positions } = postings;
   const { length } = used;
-  const [serials, starts, uses] = [0, 0, 0].map(() => new Int32Array(length)) as Triple;
-  let count = 0;
+  const [serials, starts] = [new Int32Array(length), new Int32Array(length)];
+  const [strength, wholeness] = [new Uint16Array(length), new Uint8Array(length).fill(WHOLE)];
+  let size = 0;
   let promotions = 0;
 
-  for (let at = 0; at < length; at++) {
+  for (let at = 0; at < length;) {
     const serial = used[at]!;
-    let slot = slots[serial]! - 1;
-    if (!(slot >= 0)) {
-      const own = traits[serial];
-      if (!own) continue;
-      if (own & promotion) promotions++;
-      slots[serial] = (slot = count++) + 1;
-      serials[slot] = serial;
-      starts[slot] = at;
-    }
-    const field = positions[at]! >> shift;
-    uses[slot]! += inText[field]
-      ? (fieldWeights[field]! * (lengthShares[serial] ||= shareForLength(textLength[serial]!))) >>
-        10
-      : fieldWeights[field]!;
+    const chars = textLength[serial] ?? 0;
+    const share = (lengthShares[chars] ||= shareForLength(chars));
+    let uses = 0;
+    starts[size] = at;
+    do {
+      const field = positions[at]! >> shift;
+      uses += inText[field] ? (fieldWeights[field]! * share) >> 10 : fieldWeights[field]!;
+    } while (used[++at] === serial);
+    const own = traits[serial];
+    if (!own) continue;
+    if (own & promotion) promotions++;
+    if (uses === 0) wholeness[size] = 0;
+    serials[size] = serial;
+    strength[size++] = strengths[uses] ||= strengthOf(uses);
   }
-
-  const [strength, wholeness] = [new Uint16Array(count), new Uint8Array(count).fill(WHOLE)];
-  for (let slot = 0; slot < count; slot++) {
-    const sum = uses[slot]!;
-    strength[slot] = strengths[sum] ||= strengthOf(sum);
-    if (sum === 0) wholeness[slot] = 0;
-    slots[serials[slot]!] = 0;
-  }
+  const places = postings.hasPositions ? { starts, uses: postings } : null;
   return {
-    serials: serials.slice(0, count),
-    strength,
-    wholeness,
-    places: postings.hasPositions ? { starts: starts.slice(0, count), uses: postings } : null,
-    size: count,
+    size,
     promotions,
+    parts: [{ serials: serials.subarray(0, size), strength, wholeness, places }],
   };
 }
 
-type Triple = [Int32Array, Int32Array, Int32Array];
-
-function commonProfile(sets: FieldSets, catalogue: Catalogue): CommonProfile {
-  const promotions = sizeOf(both(catalogue.sets.promotions, sets.holders));
-  return { sets, size: sizeOf(sets.holders), promotions };
+function commonProfile(sets: FieldSets, catalogue: Catalogue): Profile {
+  const { holders } = sets;
+  const top = { strength: TOP_COMMON_STRENGTH, wholeness: WHOLE };
+  return {
+    size: sizeOf(holders),
+    promotions: sizeOf(catalogue.sets.promotions, holders),
+    parts: [{ holders, top, entriesAmong: (mail) => entriesAmong(mail, sets, catalogue) }],
+  };
 }
 
+/** Postings are read anew for each catalogue. */
+const profiles = new WeakMap<Postings, Profile>();
+
 export function profileOf(postings: Postings, catalogue: Catalogue): Profile {
-  const { profiles } = tablesOf(catalogue);
   const profile =
     profiles.get(postings) ??
     ('holders' in postings
@@ -157,29 +135,28 @@ export function profileOf(postings: Postings, catalogue: Catalogue): Profile {
   return profile;
 }
 
-export function isHeldByAny(profile: Profile, serials: readonly number[]): boolean {
-  return 'sets' in profile
-    ? serials.some((serial) => has(profile.sets.holders, serial))
-    : serials.some((serial) => profile.serials.includes(serial));
+export function isHeldByAny({ parts }: Profile, serials: readonly number[]): boolean {
+  return parts.some((part) =>
+    serials.some((it) => (isListed(part) ? part.serials.includes(it) : has(part.holders, it))),
+  );
 }
 
 /** The entries of those mails of a set that hold a common expression. */
-export function entriesAmong(
+function entriesAmong(
   { numbers, bits: wanted }: Blocks,
-  { sets: { holders, subject, sender, text }, size }: CommonProfile,
-  catalogue: Catalogue,
+  { holders, subject, sender, text }: FieldSets,
+  { textLength }: Catalogue,
 ): Entries {
-  const { textLength } = catalogue;
-  const { lengthShares } = tablesOf(catalogue);
   const [forSubject, forSender, forText] = [
     weightOf('subject'),
     weightOf('sender'),
     weightOf('body'),
   ];
-  const most = Math.min(size, numbers.length * 32);
-  const [serials, strength] = [new Int32Array(most), new Uint16Array(most)];
-  const wholeness = new Uint8Array(most).fill(WHOLE);
-  const [{ clz32 }, strengths] = [Math, STRENGTHS];
+  const most = numbers.length * 32;
+  const serials = scratch('serials', Int32Array, most);
+  const strength = scratch('strength', Uint16Array, most);
+  const wholeness = scratch('wholeness', Uint8Array, most).fill(WHOLE);
+  const [{ clz32 }, strengths, lengthShares] = [Math, STRENGTHS, LENGTH_SHARES];
   let count = 0;
   for (let at = 0, { length } = numbers; at < length; at++) {
     const block = numbers[at]!;
@@ -193,10 +170,9 @@ export function entriesAmong(
       const bit = 1 << place;
       const serial = (block << 5) + place;
       bits ^= bit;
+      const chars = textLength[serial]!;
       let uses =
-        inText & bit
-          ? (forText * (lengthShares[serial] ||= shareForLength(textLength[serial]!))) >> 10
-          : 0;
+        inText & bit ? (forText * (lengthShares[chars] ||= shareForLength(chars))) >> 10 : 0;
       if (inSubject & bit) uses += forSubject;
       if (inSender & bit) uses += forSender;
       if (uses === 0) wholeness[count] = 0;
@@ -204,65 +180,9 @@ export function entriesAmong(
       strength[count++] = strengths[uses] ||= strengthOf(uses);
     }
   }
-  return { serials: serials.subarray(0, count), strength, wholeness };
-}
-
-/** The entries of a word's pairs. Of a common pair, only mail with another of them counts. */
-function entriesOfPairs(pairs: readonly Profile[], catalogue: Catalogue): readonly Entries[] {
-  if (pairs.every((pair) => 'serials' in pair)) return pairs;
-  const { length } = catalogue.traits;
-  let [once, twice] = [setOf([], length), setOf([], length)];
-  for (const pair of pairs) {
-    const holders = 'sets' in pair ? pair.sets.holders : setOf(pair.serials, length);
-    [once, twice] = [either(once, holders), either(twice, both(holders, once))];
-  }
-  const mail = blocksOf(twice);
-  return pairs.map((pair) => ('sets' in pair ? entriesAmong(mail, pair, catalogue) : pair));
-}
-
-/** The profile of a word from those of its pairs. `shares` sum to 1. */
-export function jointProfile(
-  pairs: readonly Profile[],
-  shares: readonly number[],
-  catalogue: Catalogue,
-): ListedProfile {
-  const { traits } = catalogue;
-  const [sums, wholes, starts] = [0, 0, 0].map(() => new Int32Array(traits.length)) as Triple;
-  const present = new Uint8Array(traits.length);
-  const needed = Math.max(2, Math.ceil(pairs.length * MIN_SHARE_OF_PAIRS));
-  const found: number[] = [];
-  entriesOfPairs(pairs, catalogue).forEach(({ serials: holding, strength, wholeness }, index) => {
-    const share = Math.round(shares[index]! * STRENGTH_UNIT);
-    for (let at = 0, { length } = holding; at < length; at++) {
-      const serial = holding[at]!;
-      sums[serial]! += share * strength[at]!;
-      wholes[serial]! += share * wholeness[at]!;
-      if (++present[serial]! === needed) found.push(serial);
-    }
-  });
-  // The rarest pair is the likeliest to be the word itself, and so stands for where it is.
-  const [rarest] = pairs.filter(({ size }) => size > 0).sort((a, b) => a.size - b.size);
-  const placed = rarest && 'places' in rarest ? rarest : null;
-  starts.fill(-1);
-  placed?.places?.starts.forEach((start, at) => (starts[placed.serials[at]!] = start));
-
-  const { length } = found;
-  const [strength, wholeness] = [new Uint16Array(length), new Uint8Array(length)];
-  const jointStarts = new Int32Array(length);
-  for (let at = 0; at < length; at++) {
-    const serial = found[at]!;
-    const share = present[serial]! / pairs.length / STRENGTH_UNIT;
-    strength[at] = sums[serial]! * share + 1;
-    wholeness[at] = wholes[serial]! * share + 0.5;
-    jointStarts[at] = starts[serial]!;
-  }
-  const places = placed?.places ? { starts: jointStarts, uses: placed.places.uses } : null;
   return {
-    serials: new Int32Array(found),
-    strength,
-    wholeness,
-    places,
-    size: length,
-    promotions: 0,
+    serials: serials.slice(0, count),
+    strength: strength.slice(0, count),
+    wholeness: wholeness.slice(0, count),
   };
 }

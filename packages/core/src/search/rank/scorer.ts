@@ -8,6 +8,7 @@ import type { Evidence } from '../retrieve/retrieve';
 import { WEIGHTS } from '../weights';
 import type { Tier } from './contenders';
 import { LOWER_TIER, promotionFactor, topTraitFactor, traitFactor, type RangeFit } from './factors';
+import { scratch } from './scratch';
 import { FULL_COVERAGE, type TextScores } from './text-score';
 import type { WeighedWord } from './weigh';
 
@@ -42,7 +43,8 @@ export function createScorer(
 ): Scorer {
   const { traits, changedBy, plansUntil } = catalogue;
   const { matching, sum, unit, coverage } = text;
-  const [score, aptness] = [new Float64Array(traits.length), new Float32Array(traits.length)];
+  const score = scratch('score', Float64Array, traits.length);
+  const aptness = scratch('aptness', Float32Array, traits.length);
 
   const firstDayAhead = serialOfDay(today);
   const { rangeBonus, rangeFactor, leastCoverage } = WEIGHTS;

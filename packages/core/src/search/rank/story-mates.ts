@@ -1,4 +1,4 @@
-import type { Catalogue } from '../../store/catalogue';
+import { perCatalogue, type Catalogue } from '../../store/catalogue';
 import { setOf, type MailSet } from '../../store/mail-set';
 
 /** Each story's mail as a chain of serials, which ends in 0. */
@@ -7,10 +7,8 @@ interface Chains {
   before: Int32Array;
 }
 
-const chainsByCatalogue = new WeakMap<Catalogue, Chains>();
-
 // A story may be named after a mail that is gone, and so lie beyond the arrays. It then shares a chain.
-function chainsOf({ story }: Catalogue): Chains {
+const chainsOf = perCatalogue(({ story }): Chains => {
   const { length } = story;
   const [lastOfStory, before] = [new Int32Array(length), new Int32Array(length)];
   for (let serial = 1; serial < length; serial++) {
@@ -19,13 +17,12 @@ function chainsOf({ story }: Catalogue): Chains {
     lastOfStory[slot] = serial;
   }
   return { lastOfStory, before };
-}
+});
 
 /** A set with all the mail of these mails' stories, and seldom more. */
 export function storyMates(serials: readonly number[], catalogue: Catalogue): MailSet {
   const { story } = catalogue;
-  const chains = chainsByCatalogue.get(catalogue) ?? chainsOf(catalogue);
-  chainsByCatalogue.set(catalogue, chains);
+  const chains = chainsOf(catalogue);
   const mates: number[] = [];
   for (const slot of new Set(serials.map((serial) => story[serial]! % story.length))) {
     for (let mate = chains.lastOfStory[slot]!; mate; mate = chains.before[mate]!) mates.push(mate);

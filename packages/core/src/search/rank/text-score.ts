@@ -15,15 +15,8 @@ import {
 import { hasUnspaced } from '../../text/scripts';
 import { WEIGHTS } from '../weights';
 import { inBatches, type Bound, type Source } from './batches';
-import {
-  entriesAmong,
-  STRENGTH_UNIT,
-  TOP_COMMON_STRENGTH,
-  WHOLE,
-  type Entries,
-  type ListedProfile,
-  type Profile,
-} from './profile';
+import { isListed, STRENGTH_UNIT, WHOLE, type Common, type Entries, type Listed } from './profile';
+import { scratch } from './scratch';
 import type { WeighedWord } from './weigh';
 
 /** What stands for all of the question in a coverage. */
@@ -62,9 +55,9 @@ interface Tally {
   covered: Int32Array;
 }
 
-/** A wording, with what a strength and a wholeness of 1 give. */
+/** A part of a wording, with what a strength and a wholeness of 1 give. */
 interface Gain {
-  profile: Profile;
+  part: Listed | Common;
   worth: number;
   covers: number;
 }
@@ -117,7 +110,7 @@ interface Placed {
   order: number;
   worth: number;
   serials: Int32Array;
-  places: NonNullable<ListedProfile['places']>;
+  places: NonNullable<Listed['places']>;
   closeness: typeof WEIGHTS.closeness.spaced;
 }
 
@@ -127,13 +120,14 @@ const WORDS_COMPARED = 6;
 /** Each word earns once for standing in a sentence with an earlier one, and once for following it. */
 function addCloseness(words: readonly WeighedWord[], sum: Int32Array, unit: number): void {
   const placed = words.flatMap(({ typed, wordings: [wording] }, order): Placed[] => {
-    if (!wording || 'sets' in wording.profile || !wording.profile.places) return [];
-    const { serials, places } = wording.profile;
+    const listed = wording?.profile.parts.find(isListed);
+    if (!wording || !listed?.places) return [];
+    const { serials, places } = listed;
     const closeness = WEIGHTS.closeness[hasUnspaced(typed) ? 'unspaced' : 'spaced'];
     return [{ order, worth: wording.worth, serials, places, closeness }];
   });
-  const startsOf = placed.slice(0, -1).map(({ serials, places: { starts: each } }) => {
-    const starts = new Int32Array(sum.length);
+  const startsOf = placed.slice(0, -1).map(({ serials, places: { starts: each } }, index) => {
+    const starts = scratch(`starts ${index}`, Int32Array, sum.length);
     for (let at = 0, { length } = serials; at < length; at++) starts[serials[at]!] = each[at]! + 1;
     return starts;
   });
@@ -183,21 +177,23 @@ function gainsOf(words: readonly WeighedWord[], unit: number): { hint: boolean; 
   return [...rarestFirst, ...words.filter((word) => word.hint)].map(
     ({ hint, wordings, importance }) => ({
       hint,
-      gains: wordings
-        .map(({ profile, worth, covers }) => ({
-          profile,
-          worth: wholeWorth(worth, unit),
-          covers: Math.floor(((importance / total) * covers * FULL_COVERAGE) / WHOLE),
-        }))
-        .sort((a, b) => a.profile.size - b.profile.size),
+      gains: [...wordings]
+        .sort((a, b) => a.profile.size - b.profile.size)
+        .flatMap(({ profile, worth, covers }) =>
+          profile.parts.map((part) => ({
+            part,
+            worth: wholeWorth(worth, unit),
+            covers: Math.floor(((importance / total) * covers * FULL_COVERAGE) / WHOLE),
+          })),
+        ),
     }),
   );
 }
 
-function sourceOf({ profile, worth, covers }: Gain, word: number): Source[] {
-  if (!('sets' in profile)) return [];
-  const { holders } = profile.sets;
-  return [{ word, holders, sum: worth * TOP_COMMON_STRENGTH, coverage: covers * WHOLE }];
+function sourceOf({ part, worth, covers }: Gain, word: number): Source[] {
+  if (isListed(part)) return [];
+  const { holders, top } = part;
+  return [{ word, holders, sum: worth * top.strength, coverage: covers * top.wholeness }];
 }
 
 /**
@@ -210,20 +206,26 @@ export function scoreText(
   catalogue: Catalogue,
 ): TextScores {
   const size = catalogue.traits.length;
-  const column = (): Int32Array => new Int32Array(size);
+  const column = (name: string): Int32Array => scratch(name, Int32Array, size);
   const worths = words.flatMap(({ wordings }) => wordings.map(({ worth }) => worth));
   const unit = worths.reduce((a, b) => Math.max(a, b), Number.EPSILON) / TOP_WORTH / STRENGTH_UNIT;
-  const [sum, coverage] = [column(), column()];
-  const tally: Tally = { sum, coverage, met: [], gained: column(), covered: column() };
+  const [sum, coverage] = [column('sum'), column('coverage')];
+  const tally: Tally = {
+    sum,
+    coverage,
+    met: [],
+    gained: column('gained'),
+    covered: column('covered'),
+  };
   const byWord = gainsOf(words, unit);
   const sources = byWord.flatMap(({ gains }, word) => gains.flatMap((it) => sourceOf(it, word)));
 
   function addWords(mail: Blocks, withListed: boolean): void {
     for (const { hint, gains } of byWord) {
       const wordings = gains.flatMap((gain): [Gain, Entries][] => {
-        const { profile } = gain;
-        if ('sets' in profile) return [[gain, entriesAmong(mail, profile, catalogue)]];
-        return withListed ? [[gain, profile]] : [];
+        const { part } = gain;
+        if (!isListed(part)) return [[gain, part.entriesAmong(mail)]];
+        return withListed ? [[gain, part]] : [];
       });
       addWord(wordings, hint, tally);
     }
@@ -232,7 +234,7 @@ export function scoreText(
   const listedOf = (ofHints: boolean): Int32Array[] =>
     byWord
       .flatMap(({ hint, gains }) => (hint === ofHints ? gains : []))
-      .flatMap(({ profile }) => ('sets' in profile ? [] : [profile.serials]));
+      .flatMap(({ part }) => (isListed(part) ? [part.serials] : []));
   const listed = listedOf(false).reduce(addTo, setOf([], size));
   const holding = sources.reduce((set, { holders }) => either(set, holders), listed);
   const matching = allowed ? both(allowed, holding) : holding;

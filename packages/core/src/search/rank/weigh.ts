@@ -2,7 +2,8 @@ import type { Catalogue } from '../../store/catalogue';
 import { shareOfPair } from '../question/unspaced-words';
 import { styleOf, type QuestionStyle } from '../question/word';
 import type { Evidence, FoundWord, FoundWording } from '../retrieve/retrieve';
-import { jointProfile, profileOf, type Profile } from './profile';
+import { jointProfile } from './joint-profile';
+import { profileOf, type Profile } from './profile';
 import { WEIGHTS } from '../weights';
 
 export interface WeighedWording extends FoundWording {

@@ -1,11 +1,12 @@
 import { addDays, startOfDay } from '../../dates/days';
 import type { Day } from '../../model';
 import { createPacer } from '../../pacing';
-import type { Catalogue } from '../../store/catalogue';
+import { perCatalogue, type Catalogue } from '../../store/catalogue';
 import { both, membersOf, setOf, without, type MailSet } from '../../store/mail-set';
 import { matchFilter, matchPhrase } from '../../store/match-expression';
 import { FIELDS, readTexts, type Field, type FieldMatch } from '../../store/postings';
 import type { Sql } from '../../store/store';
+import { memoize } from '../../text/memoize';
 import { fold } from '../../text/normalize';
 import { HAN, HIRAGANA, KATAKANA } from '../../text/scripts';
 import { tokenize } from '../../text/tokenize';
@@ -23,6 +24,7 @@ const FILTER_FIELDS: Record<TextFilter['kind'], readonly Field[]> = {
   word: FIELDS,
 };
 const FIELDS_OF_TEXT = FIELDS.filter((field) => field !== 'recipients');
+const REMEMBERED_DAYS = 16;
 const TEXTS_AT_A_TIME = 200;
 /** The index has each pair of such a run, in order. */
 const ONE_JAPANESE_RUN = new RegExp(`^[${HIRAGANA}${KATAKANA}${HAN}]{2,}$`);
@@ -31,20 +33,21 @@ export function secondsOf(day: Day): number {
   return startOfDay(day).getTime() / 1000;
 }
 
-/** From the start of one day until the start of another, or without an end. */
-export function arrivedBetween(from: Day, before: Day | null, { arrival }: Catalogue): MailSet {
-  const [start, end] = [secondsOf(from), before ? secondsOf(before) : Infinity];
+function readArrivedSince(day: Day, arrival: Uint32Array): MailSet {
+  const start = secondsOf(day);
   const set = setOf([], arrival.length);
   for (let serial = 0, block = 0, { length } = set; block < length; block++) {
     let bits = 0;
-    for (let bit = 1; bit; bit <<= 1) {
-      const time = arrival[serial++]!;
-      if (time >= start && time < end) bits |= bit;
-    }
+    for (let bit = 1; bit; bit <<= 1) if (arrival[serial++]! >= start) bits |= bit;
     set[block] = bits;
   }
   return set;
 }
+
+/** From the start of a day. It reads every mail, and each keystroke asks for the same days. */
+export const arrivedSince = perCatalogue(({ arrival }) =>
+  memoize((day) => readArrivedSince(day, arrival), REMEMBERED_DAYS),
+);
 
 /** The question's own filters, and one for a range that says when the mail came. */
 function filtersOf({ filters, range, rangeMeans }: Question): Filter[] {
@@ -122,7 +125,7 @@ export async function mailMeeting(
       return isPhrase ? thoseQuoting([filter.text], mail) : mail;
     }
     if (!('day' in filter)) return filter.kind === 'sent' ? sets.sent : sets.withFiles;
-    const later = arrivedBetween(filter.day, null, catalogue);
+    const later = arrivedSince(catalogue)(filter.day);
     return filter.kind === 'after' ? later : without(sets.all, later);
   }
 

@@ -1,38 +1,21 @@
-import type { Catalogue } from '../../store/catalogue';
+import { perCatalogue, type Catalogue } from '../../store/catalogue';
+import { addTo, both, either, onlyIn, setOf, without, type MailSet } from '../../store/mail-set';
 import {
-  addTo,
-  both,
-  either,
-  has,
-  onlyIn,
-  setOf,
-  without,
-  type MailSet,
-} from '../../store/mail-set';
-import {
+  FIELD_GROUPS,
   FIELD_SHIFT,
   FIELDS,
   readMatches,
   readUses,
-  type Field,
   type FieldMatch,
   type Generation,
   type Uses,
 } from '../../store/postings';
 import type { Sql } from '../../store/store';
 
-/** The uses of an expression, as in `Uses`. */
-export interface UseList {
-  serials: Int32Array;
-  positions: Int32Array;
-  /** If not, its entries stand in no order, and may say no more than the field. */
-  hasPositions: boolean;
-}
-
 /** The mail that has a common expression, and in which of the `FIELD_GROUPS` that count. */
 export type FieldSets = Record<'holders' | 'subject' | 'sender' | 'text', MailSet>;
 
-export type Postings = UseList | FieldSets;
+export type Postings = Uses | FieldSets;
 
 /** An FTS5 expression. One that is optional is left out where it is common. */
 export interface Lookup {
@@ -49,47 +32,23 @@ export interface IndexReader {
 /** A term in this many mails says little, and reading its every use would take most of a search. */
 export const COMMON_MAILS = 2000;
 
-/** How the fields are told apart without positions. The first of a group stands for it. */
-export const FIELD_GROUPS: readonly (readonly Field[])[] = [
-  ['subject'],
-  ['sender'],
-  ['body', 'quoted', 'recipients', 'files'],
-  ['footer'],
-];
-
 /** About 15 MB of lists, with what ranking derives from them. */
 const MAX_REMEMBERED_ENTRIES = 1_000_000;
 const MAX_REMEMBERED_SETS = 64;
-const GROUP_POSITIONS = FIELD_GROUPS.map(([field]) => FIELDS.indexOf(field!) << FIELD_SHIFT);
 const GROUP_OF_FIELD = FIELDS.map((it) => FIELD_GROUPS.findIndex((group) => group.includes(it)));
 
-/** What one generation of the index says: each use, or the mail for each of the `FIELD_GROUPS`. */
-type Reading = (Uses & { hasPositions: boolean }) | { isCommon: boolean; lists: number[][] };
+/** What one generation says: each use, or the mail for each of the `FIELD_GROUPS` if it is common. */
+type Reading = Uses | number[][];
 
-const NOWHERE: Reading = { serials: [], positions: [], hasPositions: false };
-const isCommon = (reading: Reading): boolean => 'lists' in reading && reading.isCommon;
-
-export function postingsOf({ serials, positions }: Uses, hasPositions: boolean): UseList {
-  return { serials: new Int32Array(serials), positions: new Int32Array(positions), hasPositions };
-}
-
-function asUseList(reading: Reading): UseList {
-  if (!('lists' in reading)) return postingsOf(reading, reading.hasPositions);
-  const serials = new Int32Array(([] as number[]).concat(...reading.lists));
-  const positions = new Int32Array(serials.length);
-  let start = 0;
-  reading.lists.forEach(({ length }, group) =>
-    positions.fill(GROUP_POSITIONS[group]!, start, (start += length)),
-  );
-  return { serials, positions, hasPositions: false };
-}
+const NOWHERE: Uses = { serials: [], positions: [], hasPositions: false };
 
 function listsOf(reading: Reading): number[][] {
-  if ('lists' in reading) return reading.lists;
+  if (Array.isArray(reading)) return reading;
   const { serials, positions } = reading;
-  return FIELD_GROUPS.map((_, group) =>
-    serials.filter((__, at) => GROUP_OF_FIELD[positions[at]! >> FIELD_SHIFT] === group),
-  );
+  const lists = FIELD_GROUPS.map((): number[] => []);
+  for (let at = 0, { length } = serials; at < length; at++)
+    lists[GROUP_OF_FIELD[positions[at]! >> FIELD_SHIFT]!]!.push(serials[at]!);
+  return lists;
 }
 
 function asFieldSets(lists: readonly number[][], { traits, sets }: Catalogue): FieldSets {
@@ -101,27 +60,35 @@ function asFieldSets(lists: readonly number[][], { traits, sets }: Catalogue): F
   return { holders: both(holders, sets.all), subject, sender, text };
 }
 
+const newMailOf = perCatalogue(({ sets }) => without(sets.all, sets.old));
+
 /** What each generation says of the mail that it is for. */
 function joined(current: Reading, old: Reading, catalogue: Catalogue): Postings {
-  const { all, old: oldMail } = catalogue.sets;
-  if (isCommon(current) || isCommon(old)) {
-    const [newMail, oldLists] = [without(all, oldMail), listsOf(old)];
+  const [oldMail, newMail] = [catalogue.sets.old, newMailOf(catalogue)];
+  if (Array.isArray(current) || Array.isArray(old)) {
+    const oldLists = listsOf(old);
     const lists = listsOf(current).map((list, group) =>
       onlyIn(newMail, list).concat(onlyIn(oldMail, oldLists[group]!)),
     );
     return asFieldSets(lists, catalogue);
   }
-  const uses: Uses = { serials: [], positions: [] };
+  const [serials, positions]: [number[], number[]] = [[], []];
   let hasPositions = true;
-  [current, old].map(asUseList).forEach((each, generation) => {
-    each.serials.forEach((serial, at) => {
-      if (has(oldMail, serial) === (generation === 0)) return;
-      uses.serials.push(serial);
-      uses.positions.push(each.positions[at]!);
-      hasPositions &&= each.hasPositions;
-    });
-  });
-  return postingsOf(uses, hasPositions);
+  for (const [uses, mail] of [
+    [current, newMail],
+    [old, oldMail],
+  ] as const) {
+    const before = serials.length;
+    const { serials: used, positions: placed } = uses;
+    for (let at = 0, count = before, { length } = used; at < length; at++) {
+      const serial = used[at]!;
+      if (!(mail[serial >> 5]! & (1 << serial))) continue;
+      serials[count] = serial;
+      positions[count++] = placed[at]!;
+    }
+    if (serials.length > before) hasPositions &&= uses.hasPositions;
+  }
+  return { serials, positions, hasPositions };
 }
 
 async function read(
@@ -131,28 +98,16 @@ async function read(
 ): Promise<Reading[]> {
   const matches = lookups.map(({ match }) => match);
   const found = await readUses(sql, generation, matches, COMMON_MAILS);
-  const listed = lookups.filter(({ optional }, index) => {
-    const count = found[index];
-    return typeof count === 'number' && count > 0 && !(optional && count >= COMMON_MAILS);
-  });
+  const common = lookups.filter(({ optional }, index) => !found[index] && !optional);
   const lists = await readMatches(
     sql,
     generation,
-    listed.flatMap(({ match }) => FIELD_GROUPS.map((fields) => ({ match, fields }))),
+    common.flatMap(({ match }) => FIELD_GROUPS.map((fields) => ({ match, fields }))),
   );
-  return lookups.map((lookup, index) => {
-    const uses = found[index]!;
-    if (typeof uses !== 'number') {
-      const { serials, positions } = uses;
-      return { serials, positions, hasPositions: !lookup.match.endsWith('*') };
-    }
-    const first = listed.indexOf(lookup) * FIELD_GROUPS.length;
-    if (first < 0) return NOWHERE;
-    return {
-      isCommon: uses >= COMMON_MAILS,
-      lists: lists.slice(first, first + FIELD_GROUPS.length),
-    };
-  });
+  return lookups.map(
+    ({ optional }, index) =>
+      found[index] ?? (optional ? NOWHERE : lists.splice(0, FIELD_GROUPS.length)),
+  );
 }
 
 /** A block of the four sets takes as much memory as an entry of a list. */
@@ -205,9 +160,7 @@ export function createIndexReader(sql: Sql, catalogue: Catalogue): IndexReader {
   async function readPostings(lookups: readonly Lookup[]): Promise<Postings[]> {
     const current = await read(sql, 'current', lookups);
     if (oldCount === 0) {
-      return current.map((it) =>
-        isCommon(it) ? asFieldSets(listsOf(it), catalogue) : asUseList(it),
-      );
+      return current.map((it) => (Array.isArray(it) ? asFieldSets(it, catalogue) : it));
     }
     const old = await read(sql, 'old', lookups);
     return current.map((reading, index) => joined(reading, old[index]!, catalogue));
