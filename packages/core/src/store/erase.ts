@@ -106,7 +106,15 @@ async function deleteLeavingRows(database: QueuedDatabase, pacing: StepPacing): 
   await forLeaving(database, pacing, async (sql, serials) => {
     // Another deletion may have come since the first pass.
     await unlinkMails(sql, serials);
-    const tables = ['mail_body', 'mail_detail', 'fact', 'mail', 'leaving', 'term_index'];
+    const tables = [
+      'mail_body',
+      'mail_detail',
+      'fact',
+      'uncompared',
+      'mail',
+      'leaving',
+      'term_index',
+    ];
     await deleteRows(sql, tables, serials);
   });
 }

@@ -52,7 +52,7 @@ export interface UpkeepProgress {
   failure: StorageFailure | 'unexpected' | null;
 }
 
-/** The work behind a working search: erasing deleted mail, and deriving stale mail again. */
+/** The work behind a working search: erasing deleted mail, deriving stale mail, comparing old. */
 export interface Upkeep {
   /** Starts whatever waits, and resolves when it is done or has paused. Never rejects. */
   finish(): Promise<void>;

@@ -10,6 +10,7 @@ import type { MailContent } from '../model';
 import { deleteMailbox, ensureUnsyncedMailbox, LOCAL_MAILBOX_ID } from './mailboxes';
 import { insertMessages, prepareMessages } from './messages';
 import { deleteMessages } from './places';
+import { PROMPTLY_COMPARED } from './stories/postponed';
 
 const OWNER = 'me@home.example';
 const LIST = { 'list-unsubscribe': '<https://list.example/u>' };
@@ -240,6 +241,37 @@ describe('linking', () => {
       expect(await index.store.query('SELECT 1 FROM mail WHERE stories_version = 0')).toEqual([]);
       expect(await linked(index)).toEqual(before);
     }
+  });
+
+  it('gives the same after upkeep when the mail is too old to be compared at once', async () => {
+    const index = await openMailIndex('en-GB');
+    const { store } = index;
+    const asOld = async (work: () => Promise<unknown>): Promise<unknown> => {
+      await store.exec(`
+        WITH RECURSIVE n (i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT ${PROMPTLY_COMPARED})
+        INSERT INTO mail (serial, fingerprint, sender_name, sender_address, subject, received_at,
+          attachment_names, is_sample, fact_kinds)
+        SELECT -i, 0, '', '', '', 4000000000000, '[]', 0, 0 FROM n`);
+      await work();
+      await store.upkeep.finish();
+      await store.exec('DELETE FROM mail WHERE serial < 0');
+      return linked(index);
+    };
+    const isKept = (_mail: MailContent, at: number): boolean => at % 3 > 0;
+    const whole = await link(HOUSEHOLD);
+
+    const imported = await asOld(async () => {
+      for (const [at, mail] of [...HOUSEHOLD.entries()].reverse())
+        await add(index, [mail], isKept(mail, at) ? undefined : 'Old');
+      expect(await store.query('SELECT * FROM change')).toEqual([]);
+    });
+    expect(imported).toEqual(whole);
+    const outdate = 'UPDATE mail SET stories_version = 0';
+    expect(await asOld(() => store.exec(outdate))).toEqual(whole);
+    const old = { mailboxId: LOCAL_MAILBOX_ID, folder: 'Old' };
+    expect(await asOld(() => store.transaction((sql) => deleteMessages(sql, old)))).toEqual(
+      await link(HOUSEHOLD.filter((mail, at) => isKept(mail, at) || mail.from.address === OWNER)),
+    );
   });
 
   it('keeps no address or key of deleted mail', async () => {

@@ -2,13 +2,15 @@ import { DOUBTFUL_POINTS, PROMOTION_POINTS } from '../insight/promotion';
 import type { Insight } from '../insight/read-insight';
 import { kindOfKey, storyKeysOf, type StoryKey } from '../insight/story-keys';
 import type { MailContent } from '../model';
-import { createPacer } from '../pacing';
+import { createPacer, type Pace } from '../pacing';
 import type { SqlValue } from '../ports';
 import { insertRows } from './insert-rows';
 import { LISTED } from './places';
 import type { Sql } from './store';
-import { updateChanges, type KeyMoment } from './stories/changes';
+import { updateChanges } from './stories/changes';
 import { findStoryMates, joinStories, regroupStories } from './stories/grouping';
+import { findLookers, type KeyMoment } from './stories/lookers';
+import { mayPostpone, postpone, takePostponed } from './stories/postponed';
 import { updatePromotions, type Counted } from './stories/promotions';
 
 export interface MailToLink {
@@ -114,6 +116,26 @@ async function deleteLinks(sql: Sql, links: Link[]): Promise<void> {
   ]);
 }
 
+/** `unlinked` was linked before, and is now gone or among the `fresh`. */
+async function mendChanges(
+  sql: Sql,
+  moments: KeyMoment[],
+  fresh: ReadonlyMap<number, Insight>,
+  unlinked: number[],
+  pace: Pace,
+): ReturnType<typeof updateChanges> {
+  const isFresh = (serial: number): boolean => fresh.has(serial);
+  if (await mayPostpone(sql, moments)) {
+    await postpone(sql, moments, unlinked.filter(isFresh));
+    const gone = unlinked.filter((serial) => !isFresh(serial));
+    return updateChanges(sql, [], fresh, gone, pace);
+  }
+  const lookers = (await findLookers(sql, moments, [], pace)).filter(
+    ({ isSame, candidates }) => !isSame || [...candidates.keys()].some(isFresh),
+  );
+  return updateChanges(sql, lookers, fresh, unlinked, pace);
+}
+
 /** Takes out what `serials` added before, puts in `mails`, and mends all that either touches. */
 async function replaceLinks(
   sql: Sql,
@@ -158,9 +180,12 @@ async function replaceLinks(
   );
   await updatePromotions(sql, added, removed);
 
-  const { made, lost } = await updateChanges(
+  const moments: KeyMoment[] = [];
+  for (const { time, keys } of [...added, ...removed])
+    keys.forEach((key) => moments.push([key, time]));
+  const { made, lost } = await mendChanges(
     sql,
-    [...added, ...removed].flatMap(({ time, keys }) => keys.map((key): KeyMoment => [key, time])),
+    moments,
     new Map(mails.map(({ serial, insight }) => [serial, insight])),
     removed.map(({ serial }) => serial),
     pace,
@@ -188,4 +213,14 @@ export function linkMails(sql: Sql, mails: readonly MailToLink[]): Promise<void>
 /** Leaves the other mail as if these had never come. Call it before their rows are deleted. */
 export function unlinkMails(sql: Sql, serials: readonly number[]): Promise<void> {
   return replaceLinks(sql, serials, []);
+}
+
+/** Makes up for `count` of the comparisons that were postponed. */
+export async function comparePostponed(sql: Sql, count: number): Promise<void> {
+  const pace = createPacer();
+  const lookers = await findLookers(sql, [], await takePostponed(sql, count), pace);
+  const stale = lookers.filter(({ isSame }) => !isSame);
+  const { made, lost } = await updateChanges(sql, stale, new Map(), [], pace);
+  await joinStories(sql, made);
+  await regroupStories(sql, lost.flat());
 }

@@ -9,6 +9,7 @@ import {
   type Upkeep,
   type UpkeepProgress,
 } from './store';
+import { comparePostponed } from './stories';
 
 /** A search is several queries, and the next keystroke follows soon. */
 const QUIET_MS = 100;
@@ -19,6 +20,8 @@ const ATTENDED_SLICE_MS = 1;
 const MAX_WAIT_MS = 2000;
 /** How long a deletion keeps its caller waiting for the last trace to go. */
 const PATIENCE_MS = 3000;
+const COMPARED_A_STEP = 48;
+const COMPARED_AN_ATTENDED_STEP = 2;
 
 export interface UpkeepControl extends Upkeep, Pick<StepPacing, 'isAttended'> {
   noteSearch(): void;
@@ -33,13 +36,15 @@ interface Backlog {
   tracesLeft: number;
   hasLeaving: number;
   hasStale: number;
+  hasUncompared: number;
   hasOldTerms: number;
   oldTermsHoldTraces: number;
 }
 
 const BACKLOG = `SELECT versions, traces_left AS tracesLeft, has_old_terms AS hasOldTerms,
   old_terms_hold_traces AS oldTermsHoldTraces, EXISTS (SELECT 1 FROM leaving) AS hasLeaving,
-  EXISTS (SELECT 1 FROM stale) AS hasStale FROM upkeep`;
+  EXISTS (SELECT 1 FROM stale) AS hasStale, EXISTS (SELECT 1 FROM uncompared) AS hasUncompared
+  FROM upkeep`;
 
 class Halted extends Error {}
 
@@ -100,6 +105,10 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
         rebuilt.done += (await withRoom(backlog, () => rebuildSome(database, locale, pacing))) ?? 0;
       } else if (backlog.hasOldTerms) {
         await database.transaction(retireOldTerms);
+      } else if (backlog.hasUncompared) {
+        await database.transaction((sql) =>
+          comparePostponed(sql, isAttended() ? COMPARED_AN_ATTENDED_STEP : COMPARED_A_STEP),
+        );
       } else {
         return;
       }

@@ -28,6 +28,10 @@ CREATE TABLE story_key (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX story_key_looking ON story_key (key, received_at) WHERE looks_back;
 
+-- Mail that waits to be compared with earlier mail.
+CREATE TABLE uncompared (serial INTEGER PRIMARY KEY, sender TEXT NOT NULL) STRICT;
+CREATE INDEX uncompared_by_sender ON uncompared (sender);
+
 CREATE TABLE change (
   serial INTEGER NOT NULL,
   changed_by INTEGER NOT NULL,

@@ -1,7 +1,6 @@
 import { findChanges } from '../../insight/changes/find-changes';
-import { Statement, TIES, type Earlier, type Tie } from '../../insight/changes/statement';
+import { Statement, type Earlier } from '../../insight/changes/statement';
 import { rereadInsight, type Insight } from '../../insight/read-insight';
-import { kindOfKey } from '../../insight/story-keys';
 import type { Pace } from '../../pacing';
 import type { SqlValue } from '../../ports';
 import { insertRows } from '../insert-rows';
@@ -10,84 +9,8 @@ import { readMessages } from '../message-reads';
 import { LISTED } from '../places';
 import type { Sql } from '../store';
 import type { Pair } from './grouping';
+import type { Looker } from './lookers';
 import { keepRecent, recentStatements } from './recent-statements';
-
-/**
- * A mail is compared with the latest few that are still open among the last ones before it under
- * each key. That bounds the work, and depends on their dates alone, not on when they were stored.
- */
-const LOOKED_AT = 48;
-const COMPARED = 12;
-
-/** A key, and the time of a mail that came or went under it. */
-export type KeyMoment = [key: number, time: number];
-
-interface Looker {
-  serial: number;
-  candidates: Map<number, Tie>;
-  compared: string;
-}
-
-/** The mails that may change others, and whose view of those is no longer what it was. */
-async function findLookers(
-  sql: Sql,
-  moments: KeyMoment[],
-  fresh: ReadonlySet<number>,
-): Promise<Looker[]> {
-  const rows = await sql.query<{
-    serial: number;
-    compared: string | null;
-    key: number;
-    open: string | null;
-  }>(
-    `SELECT link.serial, compared, looked.value AS key,
-       (SELECT group_concat(serial) FROM (
-          SELECT serial FROM (
-            SELECT serial, open_until FROM story_key
-            WHERE key = looked.value AND received_at < mail.received_at
-            ORDER BY received_at DESC LIMIT ${LOOKED_AT})
-          WHERE open_until >= mail.received_at LIMIT ${COMPARED})) AS open
-     FROM link CROSS JOIN mail USING (serial) CROSS JOIN json_each(looks_at) AS looked
-     WHERE link.serial NOT IN leaving AND link.serial IN (
-       SELECT later.serial
-       FROM (
-         SELECT key, time, coalesce((
-           SELECT received_at FROM story_key WHERE key = moment.key AND received_at > time
-           ORDER BY received_at LIMIT 1 OFFSET ${LOOKED_AT}), 1e18) AS reach
-         FROM (SELECT value ->> 0 AS key, value ->> 1 AS time FROM json_each(?) LIMIT -1 OFFSET 0) AS moment
-         WHERE EXISTS (
-           SELECT 1 FROM story_key INDEXED BY story_key_looking
-           WHERE looks_back AND key = moment.key AND received_at >= time)
-         LIMIT -1 OFFSET 0) AS touched
-       CROSS JOIN story_key AS later INDEXED BY story_key_looking
-         ON looks_back AND later.key = touched.key AND later.received_at BETWEEN time AND reach)`,
-    [JSON.stringify(moments)],
-  );
-  const lookers = new Map<number, Looker>();
-  for (const { serial, compared, key, open } of rows) {
-    const looker = lookers.get(serial) ?? {
-      serial,
-      candidates: new Map<number, Tie>(),
-      compared: compared ?? '',
-    };
-    lookers.set(serial, looker);
-    const { tie } = kindOfKey(key);
-    for (const candidate of open?.split(',').map(Number) ?? []) {
-      const known = looker.candidates.get(candidate);
-      if (!known || TIES.indexOf(tie) < TIES.indexOf(known)) looker.candidates.set(candidate, tie);
-    }
-  }
-  return [...lookers.values()].flatMap((looker) => {
-    const compared = [...looker.candidates]
-      .sort(([a], [b]) => a - b)
-      .map(([serial, tie]) => serial + tie[0]!)
-      .join('');
-    const isStale =
-      compared !== looker.compared ||
-      [...looker.candidates.keys()].some((serial) => fresh.has(serial));
-    return isStale ? [{ ...looker, compared }] : [];
-  });
-}
 
 async function readStatements(
   sql: Sql,
@@ -175,21 +98,19 @@ async function markChanged(sql: Sql, serials: number[]): Promise<void> {
 }
 
 /**
- * Brings the changes up to date once keys have come and gone. `fresh` is the mail just linked, and
- * `unlinked` what was linked before and is now gone or linked anew.
+ * Compares `lookers` with their candidates. `fresh` is the mail just linked, and `unlinked` loses
+ * the changes that it had a part in.
  */
 export async function updateChanges(
   sql: Sql,
-  moments: KeyMoment[],
+  lookers: Looker[],
   fresh: ReadonlyMap<number, Insight>,
   unlinked: number[],
   pace: Pace,
 ): Promise<{ made: Pair[]; lost: Pair[] }> {
   const recent = recentStatements(sql);
   for (const serial of [...fresh.keys(), ...unlinked]) recent.delete(serial);
-  const lookers = moments.length > 0 ? await findLookers(sql, moments, new Set(fresh.keys())) : [];
   if (lookers.length + unlinked.length === 0) return { made: [], lost: [] };
-  // In a large mailbox, one batch can bring hundreds of stored mails to be compared again.
   const statements = await readStatements(sql, lookers, fresh, pace);
   const rows: SqlValue[][] = [];
   for (const looker of lookers) {

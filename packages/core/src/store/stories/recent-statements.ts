@@ -3,7 +3,7 @@ import type { Sql } from '../store';
 
 /** An import compares the same mail batch after batch, and reading it again holds up the screen. */
 const RECENT = new WeakMap<Sql, Map<number, Statement>>();
-const MAX_RECENT_CHARACTERS = 2_000_000;
+const MAX_RECENT_CHARACTERS = 1_000_000;
 /** What a mail weighs besides its text. */
 const MAIL_CHARACTERS = 500;
 
