@@ -6,6 +6,8 @@ export interface DateContext {
   readonly original: string;
   /** In plain form, with the same offsets. */
   readonly text: string;
+  /** Where `DATE_WORDS` may stand, in order. */
+  readonly dateWords: readonly number[];
   readonly hasJapanese: boolean;
   readonly isQuestion: boolean;
   /** The writer's own day, which relative words count from. */

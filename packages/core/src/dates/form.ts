@@ -1,5 +1,5 @@
 import type { Span } from '../model';
-import { holdsAt } from '../text/sticky';
+import { ahead, holdsAt } from '../text/sticky';
 import type { DateContext, DateMatch, DateMeaning } from './date-match';
 import { MAX_MATCHES } from './limits';
 
@@ -16,7 +16,7 @@ export interface Form {
 }
 
 /** The offsets, in order, at which a family's forms are worth trying. */
-export type Cues = (text: string) => number[];
+export type Cues = (text: string, dateWords: readonly number[]) => number[];
 
 /** Forms that share a cue: something that is cheap to scan a whole body for. */
 export interface Family {
@@ -46,8 +46,8 @@ export function patternCues(pattern: RegExp, shift = 0): Cues {
 }
 
 /** Where one of `starts` stands and `word` holds. Without a JIT, `indexOf` beats any pattern. */
-export function wordCues(starts: string[], word?: string): Cues {
-  const isWord = word ? new RegExp(word, 'y') : null;
+export function wordCues(starts: string[], word?: string): (text: string) => number[] {
+  const isWord = word ? ahead(word) : null;
   return (text) => {
     const offsets: number[] = [];
     for (let index = 0; index < starts.length; index++) {
@@ -58,6 +58,12 @@ export function wordCues(starts: string[], word?: string): Cues {
     }
     return starts.length > 1 && offsets.length > 1 ? offsets.sort((a, b) => a - b) : offsets;
   };
+}
+
+/** Those of the text's `DATE_WORDS` at which `word` holds. */
+export function dateWordCues(word: string): Cues {
+  const isWord = ahead(word);
+  return (text, dateWords) => dateWords.filter((offset) => holdsAt(isWord, text, offset));
 }
 
 function readAt(forms: Form[], context: DateContext, offset: number): DateMatch | null {
@@ -82,7 +88,8 @@ export function recognise(families: Family[], context: DateContext): DateMatch[]
   // Indexed loops: without a JIT, iterators are costly.
   for (let family = 0; family < families.length; family++) {
     const { cues, forms } = families[family]!;
-    const offsets = cues(context.text);
+    const offsets = cues(context.text, context.dateWords);
+    if (offsets.length === 0) continue;
     const limit = found.length + MAX_MATCHES;
     let readTo = 0;
     for (let index = 0; index < offsets.length; index++) {

@@ -34,7 +34,14 @@ export function eitherOrder(
     ? monthFirst(context, second, first, year)
     : monthFirst(context, first, second, year);
   if (!meaning || first === second) return meaning;
-  return { ...meaning, order: isDayFirst ? 'dayFirst' : second > 12 ? 'monthFirst' : 'open' };
+  const { kind, from, to, written } = meaning;
+  return {
+    kind,
+    from,
+    to,
+    written,
+    order: isDayFirst ? 'dayFirst' : second > 12 ? 'monthFirst' : 'open',
+  };
 }
 
 /** Only those who put the day first write dots. */

@@ -5,7 +5,8 @@ import { ENGLISH_NAMED_DAYS } from './en/named-days';
 import { ENGLISH_NUMERIC } from './en/numeric';
 import { ENGLISH_PERIODS } from './en/periods';
 import { ENGLISH_RELATIVE_DAYS } from './en/relative-days';
-import { recognise, type Family } from './form';
+import { DATE_WORDS } from './en/words';
+import { recognise, wordCues, type Family } from './form';
 import { JAPANESE_DAYS } from './ja/days';
 import { ERA_DATE, JAPANESE_NUMERIC } from './ja/numeric';
 import { JAPANESE_PERIODS } from './ja/periods';
@@ -46,11 +47,13 @@ const PASSES: Pass[] = [
   addSameDay,
 ];
 
+const findDateWords = wordCues(DATE_WORDS, '(?<![a-z])');
+
 const MINUTE_MS = 60_000;
 
 /** What is known of a text besides its words. */
 export interface TextOrigin extends Partial<
-  Pick<DateContext, 'isQuestion' | 'subjectEnd' | 'sender' | 'locale'>
+  Pick<DateContext, 'dateWords' | 'isQuestion' | 'subjectEnd' | 'sender' | 'locale'>
 > {
   /** The writer's zone, in minutes east of UTC; the device's by default. */
   offset?: number | null;
@@ -58,10 +61,14 @@ export interface TextOrigin extends Partial<
   plain?: string;
 }
 
+const BLANKS = Array(65).join(' ');
+
 /** The same length, so that offsets hold. */
 function blankOut(text: string, spans: Span[]): string {
+  if (spans.length === 0) return text;
   let kept = '';
-  for (const { start, end } of spans) kept = (kept + text.slice(kept.length, start)).padEnd(end);
+  for (const { start, end } of spans)
+    kept = (kept + text.slice(kept.length, start)).padEnd(end, BLANKS);
   return kept + text.slice(kept.length);
 }
 
@@ -73,13 +80,15 @@ export function contextOf(
   skipped: Span[] = [],
 ): DateContext {
   const original = blankOut(given, skipped);
+  const text = blankOut(origin.plain ?? plainForm(given), skipped);
   const offset = origin.offset ?? -writtenAt.getTimezoneOffset();
   const clock = new Date(writtenAt.getTime() + offset * MINUTE_MS);
   const year = clock.getUTCFullYear();
   const month = clock.getUTCMonth() + 1;
   return {
     original,
-    text: blankOut(origin.plain ?? plainForm(given), skipped),
+    text,
+    dateWords: origin.dateWords ?? findDateWords(text),
     hasJapanese: JAPANESE.test(original),
     isQuestion: origin.isQuestion ?? false,
     today: serialOf(year, month, clock.getUTCDate()),

@@ -4,17 +4,15 @@ import { findDates } from '../dates/find-dates';
 import { MAX_DATES_PER_MAIL } from '../dates/limits';
 import type { DayFact, Invitation, MailContent, Span } from '../model';
 import type { Quoting } from '../text/quoting';
+import { passageOf, type Passage } from './passage';
 
 /** Ends the subject's sentence, so that no wording runs on into the body. */
 const SUBJECT_END = '\n.\n';
 const REPLY_OR_FORWARD = /^\s*(?:re|fwd?|返信|転送)\s?[:：]/i;
 const LIVES_IN_UTC = /\.(?:uk|ie|pt|is)$/i;
 
-/** A mail's text in plain form, which is costly to make twice. */
-export interface PlainMail {
-  subject: string;
-  body: string;
-}
+/** What is known of a mail's text, and costly to work out twice. */
+export type Passages = Record<DayFact['field'], Passage>;
 
 function shifted({ start, end }: Span, by: number): Span {
   return { start: start + by, end: end + by };
@@ -30,7 +28,7 @@ function writtenDays(
   mail: MailContent,
   quoting: Quoting,
   locale: string,
-  plain?: PlainMail,
+  passages: Passages,
 ): DayFact[] {
   const { subject } = mail;
   const bodyStart = subject.length + SUBJECT_END.length;
@@ -38,6 +36,7 @@ function writtenDays(
   // A reply's subject was written for an earlier mail.
   if (REPLY_OR_FORWARD.test(subject)) quoted.unshift({ start: 0, end: subject.length });
   const headers = quoting.headers.map((span) => shifted(span, bodyStart));
+  const dateWords = passages.body.dateWords?.map((offset) => offset + bodyStart);
   const dates = findDates(
     subject + SUBJECT_END + mail.bodyText,
     new Date(mail.receivedAt),
@@ -47,7 +46,8 @@ function writtenDays(
       offset: writersOffset(mail),
       sender: mail.from.address,
       locale,
-      plain: plain && plain.subject + SUBJECT_END + plain.body,
+      plain: passages.subject.plain + SUBJECT_END + passages.body.plain,
+      dateWords: dateWords && passages.subject.dateWords?.concat(dateWords),
     },
   );
   return dates.map((date) => {
@@ -96,9 +96,9 @@ export function findDays(
   mail: MailContent,
   quoting: Quoting,
   locale: string,
-  plain?: PlainMail,
+  passages: Passages = { subject: passageOf(mail.subject), body: passageOf(mail.bodyText) },
 ): DayFact[] {
-  const written = writtenDays(mail, quoting, locale, plain);
+  const written = writtenDays(mail, quoting, locale, passages);
   const { invitation } = mail;
   if (!invitation) return written;
   const { when, cancelled } = invitation;

@@ -5,7 +5,8 @@ import { overlaps, sentenceAround, type Passage } from './passage';
 
 /** A phone number, a street number, a day or a sum: people ask for these, wherever they stand. */
 const FIGURE = /\d/;
-const ADDRESSES = /(?:https?:\/\/|www\.)\S+|\S{1,64}@\S+/g;
+const LINKS = /(?:https?:\/\/|www\.)\S+/g;
+const ADDRESSES = new RegExp(`${LINKS.source}|\\S{1,64}@\\S+`, 'g');
 const LONGEST_LINK_LABEL = 32;
 const LONGEST_LINK_ROW = 600;
 /** What may lie between two pieces of boilerplate, or after the last, and be part of it. */
@@ -14,8 +15,12 @@ const LINK_LINES = /(?:\s{1,4}[<(]?https?:\/\/\S+[ \t]*(?=\n|$))+/y;
 /** "Do not reply" and "view in browser" often stand above a mail's content. */
 const SHORTEST_CONTENT = 60;
 
+/** Looking for a mail address reads each word again from each of its letters. */
+const withoutAddresses = (plain: string): string =>
+  plain.replace(plain.includes('@') ? ADDRESSES : LINKS, '|');
+
 const hasFigure = (plain: string): boolean =>
-  FIGURE.test(plain) && FIGURE.test(plain.replace(ADDRESSES, ''));
+  FIGURE.test(plain) && FIGURE.test(withoutAddresses(plain));
 
 /** "Privacy policy | Contact us", or a link's label alone on its line. */
 function linkRowAround(plain: string, cue: Cue): Span | null {
@@ -23,30 +28,33 @@ function linkRowAround(plain: string, cue: Cue): Span | null {
   if (line.end - line.start > LONGEST_LINK_ROW) return null;
   const text = plain.slice(line.start, line.end);
   if (/^\W*copyright\W+(?:c\W+)?\d{4}/.test(text)) return line;
-  const labels = text.replace(ADDRESSES, '|').split(/[|·•/]| - | {2}/);
+  const labels = withoutAddresses(text).split(/[|·•/]| - | {2}/);
   const isLabel = (label: string): boolean =>
     label.trim().length <= LONGEST_LINK_LABEL && !/\d|[a-z][.?!] *$|。/.test(label);
   const isRow = labels.length > 1 || text.trim().length <= cue.phrase.length + 4;
   return isRow && labels.every(isLabel) ? line : null;
 }
 
+const isFooterCue = ({ kind }: Cue): boolean =>
+  kind === 'boilerplate' || kind === 'optOut' || kind === 'footerLink';
+
 function boilerplateOf({ text, plain, cues }: Passage): Span[] {
   const spans: Span[] = [];
   let reached = 0;
-  for (const cue of cues) {
-    const { kind } = cue;
+  for (const cue of cues.filter(isFooterCue)) {
     if (cue.start < reached) continue;
-    if (kind !== 'boilerplate' && kind !== 'optOut' && kind !== 'footerLink') continue;
     const span =
-      kind === 'footerLink' ? linkRowAround(plain, cue) : sentenceAround(text, cue.start);
+      cue.kind === 'footerLink'
+        ? linkRowAround(plain, cue)
+        : sentenceAround(text, cue.start, reached);
     if (!span) continue;
     LINK_LINES.lastIndex = span.end;
     const end = LINK_LINES.test(plain) ? LINK_LINES.lastIndex : span.end;
     spans.push({ start: Math.max(span.start, reached), end });
     reached = end;
   }
-  const sign = plain.lastIndexOf('©');
-  if (sign >= reached) {
+  if (plain.includes('©', reached)) {
+    const sign = plain.lastIndexOf('©');
     spans.push({
       start: Math.max(reached, lineAround(plain, sign).start, sign - 12),
       end: sentenceAround(text, sign).end,

@@ -1,17 +1,17 @@
 import { plainForm } from '../dates/plain-form';
 import type { Span } from '../model';
-import { findCues, type Cue } from './cues/find-cues';
+import { findCues, type Cues } from './cues/find-cues';
 
 /** A subject or a body, ready to be read. Offsets into `text` and `plain` agree. */
-export interface Passage {
+export interface Passage extends Cues {
   text: string;
   plain: string;
-  cues: Cue[];
 }
 
 export function passageOf(text: string): Passage {
   const plain = plainForm(text);
-  return { text, plain, cues: findCues(plain) };
+  const { cues, dateWords, isUnspaced } = findCues(plain);
+  return { text, plain, cues, dateWords, isUnspaced };
 }
 
 /** Whether any of the ordered spans overlaps the one from `start` to `end`. */
@@ -26,7 +26,7 @@ export function overlaps(spans: readonly Span[], start: number, end: number): bo
 }
 
 export function isWithin(spans: readonly Span[], offset: number): boolean {
-  return overlaps(spans, offset, offset + 1);
+  return spans.length > 0 && overlaps(spans, offset, offset + 1);
 }
 
 const LONGEST_REACH = 400;
@@ -50,8 +50,8 @@ export function sentenceEnd(text: string, offset: number): number {
   return from + (NEXT_END.test(near) ? endBefore(near, NEXT_END.lastIndex) : near.length);
 }
 
-/** The sentence that holds an offset, with its full stop. Only a wrapped one spans lines. */
-export function sentenceAround(text: string, offset: number): Span {
+/** The sentence that holds an offset, with its full stop. Only a wrapped one spans lines. No start is looked for before `earliest`. */
+export function sentenceAround(text: string, offset: number, earliest = 0): Span {
   const from = Math.max(0, offset - LONGEST_REACH);
   const near = text.slice(from, offset + LONGEST_REACH);
   const at = offset - from;
@@ -60,6 +60,7 @@ export function sentenceAround(text: string, offset: number): Span {
   // Most sentences start on their own line or the one before, so the search starts there.
   NEXT_END.lastIndex = Math.max(
     0,
+    earliest - 1 - from,
     near.lastIndexOf('\n\n', at),
     near.lastIndexOf('.\n', at - 2),
     near.lastIndexOf('。', at - 1),

@@ -30,7 +30,7 @@ function insightOf(reading: Reading): Insight {
 export function readInsight(mail: MailContent, locale: string): Insight {
   const quoting = quotingOf(mail.bodyText);
   return insightOf(
-    readingOf(mail, quoting.quoted, (plain) => findDays(mail, quoting, locale, plain)),
+    readingOf(mail, quoting.quoted, (passages) => findDays(mail, quoting, locale, passages)),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { DayFact, Fact, MailContent, Span } from '../model';
 import type { Cue } from './cues/find-cues';
-import type { PlainMail } from './day-facts';
+import type { Passages } from './day-facts';
 import { isPeriodic, isReplyOrForward } from './envelope';
 import { namesOneTimeCode } from './facts/codes';
 import { findTextFacts, type CodeFact } from './facts/text-facts';
@@ -26,11 +26,11 @@ export interface Reading {
 export function readingOf(
   mail: MailContent,
   quoted: Span[],
-  daysOf: (plain: PlainMail) => DayFact[],
+  daysOf: (passages: Passages) => DayFact[],
 ): Reading {
   const subject = passageOf(mail.subject);
   const body = passageOf(mail.bodyText);
-  const days = daysOf({ subject: subject.plain, body: body.plain });
+  const days = daysOf({ subject, body });
   const footers = footersOf(body, quoted);
   const inSubject = findTextFacts(subject, 'subject', [], false);
   const inBody = findTextFacts(
@@ -45,10 +45,10 @@ export function readingOf(
     body,
     quoted,
     footers,
-    facts: [...days, ...inSubject.facts, ...inBody.facts].sort((a, b) =>
-      a.field === b.field ? a.start - b.start : a.field === 'subject' ? -1 : 1,
-    ),
-    codes: [...inSubject.codes, ...inBody.codes.filter(({ start }) => !isWithin(footers, start))],
+    facts: (days as Fact[])
+      .concat(inSubject.facts, inBody.facts)
+      .sort((a, b) => (a.field === b.field ? a.start - b.start : a.field === 'subject' ? -1 : 1)),
+    codes: inSubject.codes.concat(inBody.codes.filter(({ start }) => !isWithin(footers, start))),
     ownCues: body.cues.filter(({ start }) => !isWithin(quoted, start) && !isWithin(footers, start)),
   };
 }
@@ -56,10 +56,11 @@ export function readingOf(
 /** A longer text is a report or a bulletin, whose words prove less. */
 const LONGEST_BRIEF = 1000;
 
+const addLength = (sum: number, { start, end }: Span): number => sum + end - start;
+
 /** How much of the body is the writer's own. */
 export function ownLength({ mail, quoted, footers }: Reading): number {
-  const hidden = [...quoted, ...footers].reduce((sum, { start, end }) => sum + end - start, 0);
-  return mail.bodyText.length - hidden;
+  return mail.bodyText.length - quoted.reduce(addLength, footers.reduce(addLength, 0));
 }
 
 export function isBrief(reading: Reading): boolean {

@@ -19,7 +19,7 @@ const SENT_AT = '2020-05-01T12:00:00.000Z';
 const TEXTS = [...ENGLISH, ...ENGLISH.map((text) => `${text} €`), ...JAPANESE];
 
 const STEPS = [
-  () => findCues(''),
+  () => findCues('a'),
   ...TEXTS.map(
     (bodyText) => () => readInsight({ ...BLANK_MAIL, bodyText, receivedAt: SENT_AT }, 'en-US'),
   ),

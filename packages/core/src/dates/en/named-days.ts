@@ -1,8 +1,8 @@
 import { fullYear, writtenDay } from '../calendar';
 import { CARDINAL, numberOf, ONES, ORDINAL } from '../numbers';
 import type { DateMeaning, DateContext } from '../date-match';
-import { MONTH, monthOf, MONTHS } from './words';
-import { form, wordCues, type Family } from '../form';
+import { MONTH, monthOf } from './words';
+import { dateWordCues, form, type Family } from '../form';
 
 const GAP = '(?: {1,2}| {0,2}\\r?\\n)';
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
@@ -37,7 +37,7 @@ function named(
 }
 
 export const ENGLISH_NAMED_DAYS: Family = {
-  cues: wordCues(MONTHS, `(?<![a-z])${MONTH}(?<!${A_VERB})`),
+  cues: dateWordCues(`${MONTH}(?<!${A_VERB})`),
   forms: [
     // 2026-Oct-09
     form(

@@ -3,17 +3,8 @@ import { dayOnWeekday, nextWeekday, speaksOfThePast, weekdayInWeek } from '../ca
 import type { Serial } from '../days';
 import { ENGLISH_COUNT, numberOf } from '../numbers';
 import { oneDay, type DateMeaning, type DateContext } from '../date-match';
-import {
-  MONTH,
-  SHIFT,
-  shiftOf,
-  TOMORROW,
-  WEEKDAY,
-  weekdayNamed,
-  WEEKDAYS,
-  WORD_ENDS,
-} from './words';
-import { form, ROW_START, wordCues, type Family, type Form } from '../form';
+import { MONTH, SHIFT, shiftOf, TOMORROW, WEEKDAY, weekdayNamed, WORD_ENDS } from './words';
+import { dateWordCues, form, ROW_START, type Family, type Form } from '../form';
 
 const COUNTED_FROM = `(?:\\b(${ENGLISH_COUNT}) (day|week|fortnight)s? (from |after |before |(?<=(?:\\ba week|fortnight|two weeks) )(?<!(?:for|every) \\w{1,3} \\w{4,9} )(?:on |(?=to)))|\\b(?:the )?day (after|before) )?`;
 
@@ -64,7 +55,7 @@ function readWeekday(
 }
 
 const AT_WEEKDAY: Family = {
-  cues: wordCues(WEEKDAYS, `(?<![a-z])${WEEKDAY}(?:(?<=day)s)?\\b`),
+  cues: dateWordCues(`${WEEKDAY}(?:(?<=day)s)?\\b`),
   forms: [
     // Fri 9, where the number is no hour and such a day is near
     form(
@@ -90,9 +81,9 @@ const AT_WEEKDAY: Family = {
 };
 
 const AT_DAY: Family = {
-  cues: wordCues(['day'], '(?<=\\b(?:to|yester))|(?<= )days (?:ago|from)|(?<=in .{1,12} )days'),
+  cues: dateWordCues('today|yester|days(?: ago| from|(?<=in .{1,12} days))'),
   forms: [
-    countable('\\b(to|yester)', 'day', ([word], { today }) =>
+    countable('\\b', '(to|yester)day', ([word], { today }) =>
       oneDay('relative', word === 'to' ? today : today - 1),
     ),
     form(`\\b(${ENGLISH_COUNT}) `, 'days (ago|from now)\\b', ([count, way], context) =>
@@ -108,10 +99,7 @@ const AT_DAY: Family = {
 };
 
 const AT_WORD: Family = {
-  cues: wordCues(
-    ['tom', 'ton', 'tmr', 'this ', 'last n'],
-    `(?<![a-z])(?:${TOMORROW}|toni|this (?:mor|aft|eve)|last ni)`,
-  ),
+  cues: dateWordCues(`${TOMORROW}|toni|this |last `),
   forms: [
     fixed('', TOMORROW, 1),
     fixed('', '(?:toni(?:ght|te)|this (?:morning|afternoon|evening))', 0),

@@ -1,5 +1,11 @@
 export const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec'.split('|');
 export const WEEKDAYS = 'mon|tue|wed|thu|fri|sat|sun'.split('|');
+/** How the words open that the English forms of a day are tried at. */
+export const DATE_WORDS = [
+  ...MONTHS,
+  ...WEEKDAYS,
+  ...'today|yester|days|tom|toni|tmr|this mor|this aft|this eve|last ni'.split('|'),
+];
 
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +

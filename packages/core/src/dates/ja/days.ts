@@ -138,7 +138,8 @@ const AT_BRACKET: Family = {
       `(?:\\(([${WEEKDAY_KANJI}])(?:曜日?)?(?:[・/、, ]?[祝休]日?)?\\)|([${CIRCLED_WEEKDAYS}]))`,
       ([plain, circled = ''], context) => {
         const weekday = plain ? WEEKDAY_KANJI.indexOf(plain) : CIRCLED_WEEKDAYS.indexOf(circled);
-        return { ...oneDay('weekday', nextWeekday(weekday, context.today)), doubtful: true };
+        const day = nextWeekday(weekday, context.today);
+        return { kind: 'weekday', from: day, to: day, doubtful: true };
       },
     ),
   ],

@@ -5,11 +5,10 @@ import { oneDay, type DateMatch, type Pass } from '../date-match';
 const SAME_DAY = ahead(
   '([^]{0,120}?)((?<=\\b(?:the|that) )same day\\b|同日|同じ日)(?=[^.!?。\\n]{0,40}?\\d(?::\\d\\d|時| ?[ap]m))',
 );
-const HAS_SAME_DAY = /same day|同じ?日/;
 
 /** "The 9:40 on May 3 is cancelled. You fly on the same day at 11:15" names May 3 twice. */
 export const addSameDay: Pass = (matches, { text, isQuestion }) => {
-  if (isQuestion || !HAS_SAME_DAY.test(text)) return matches;
+  if (isQuestion || !(text.includes('同') || /same day/.test(text))) return matches;
   return matches.flatMap((date, index): DateMatch[] => {
     const [words, before = ''] = (date.from === date.to && matchAt(SAME_DAY, text, date.end)) || [];
     const end = date.end + (words?.length ?? Infinity);

@@ -68,7 +68,7 @@ const NOW_AS_CHANGE =
   /(?<=(?:\b(?:is|are|will|be)|'s|'re|'ll) )now\b(?! (?:available|open|live|ready|due(?! on)|on sale|booked|confirmed|paid|been|able|free|in stock|closed|accepting|taking))|now(?: (?:on|at|due on|departs?|leaves?|arriv\w+|starts?|begins?|expected|scheduled)\b|:)|(?<=(?:\d(?:st|nd|rd|th|[ap]m)?|day|\d [a-z]{3,9}) )now\b/y;
 /** "New monthly payment: £80", or a new lock, whose code follows. */
 const NEW_AS_CHANGE =
-  /new (?!balance|charges?|statement|bill|invoice|message|order|booking|appointment|year|york|sign|device)(?:(?:[a-z'-]+ ?){1,4}(?::|\b(?:is|of|will be)\b)|(?:[a-z-]+ )?(?:code|\w*lock|keypad|password|number|address))/y;
+  /new (?!balance|charges?|statement|bill|invoice|message|order|booking|appointment|year|york|sign|device)(?:[a-z'-]+(?: [a-z'-]+){0,3} ?(?::|\b(?:is|of|will be)\b)|(?:[a-z-]+ )?(?:code|\w*lock|keypad|password|number|address))/y;
 
 const KINDS: Partial<Record<CueKind, ChangeKind>> = {
   hint: 'hint',
@@ -77,6 +77,8 @@ const KINDS: Partial<Record<CueKind, ChangeKind>> = {
   cancel: 'cancel',
   decline: 'cancel',
 };
+const tellsOfChange = ({ kind }: Cue): boolean => kind in KINDS;
+const FIELDS = ['subject', 'body'] as const;
 /** "Unpaid orders will be cancelled" is a rule, unless it names a day. */
 const TO_COME = /\b(?:will|to|'ll) (?:\w+ )?be $/;
 const CLAUSE_START = /^.*(?:[,;:]|\b(?:so|but|and|because|as)\b)/;
@@ -184,13 +186,12 @@ function afterExcuse(reading: Reading): Announcement[] {
 /** What the writer's own words announce. A reply's subject counts for nothing, being another's. */
 export function announcementsOf(reading: Reading): Announcement[] {
   const found: Announcement[] = [];
-  for (const field of ['subject', 'body'] as const) {
+  for (const field of FIELDS) {
     const { text, plain } = reading[field];
-    let tried = 0;
-    for (const cue of field === 'body' ? reading.ownCues : reading.subject.cues) {
-      const kind = KINDS[cue.kind];
-      if (!kind || (field === 'subject' && isReplyOrForward(reading.mail))) continue;
-      if (++tried > MOST_CUES) break;
+    const cues = (field === 'body' ? reading.ownCues : reading.subject.cues).filter(tellsOfChange);
+    if (cues.length === 0 || (field === 'subject' && isReplyOrForward(reading.mail))) continue;
+    for (const cue of cues.slice(0, MOST_CUES)) {
+      const kind = KINDS[cue.kind]!;
       if (!hasObject(reading, field, plain, cue)) continue;
       const { start, end } = sentenceAround(text, cue.start);
       const before = plain.slice(start, cue.start);

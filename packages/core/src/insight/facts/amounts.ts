@@ -64,7 +64,7 @@ function decimalValue(digits: string): number {
 
 /** Reads "24,200", "2万4200", "2.42万", "二万四千二百" or "twenty". */
 function valueOf(numeral: string): number {
-  if (/^\d+(?:\.\d\d?)?$/.test(numeral)) return Number(numeral);
+  if (/^\d+(?:,\d{3})*(?:\.\d\d?)?$/.test(numeral)) return Number(numeral.replaceAll(',', ''));
   for (const [sign, scale] of JAPANESE_SCALES) {
     const [high = '', low] = numeral.split(sign);
     if (low !== undefined) return (high ? valueOf(high) : 1) * scale + (low ? valueOf(low) : 0);
@@ -73,7 +73,7 @@ function valueOf(numeral: string): number {
 }
 
 function amountOf(match: RegExpExecArray): Amount | null {
-  const [words, before, numeral = '', scale = '', after] = match;
+  const { 0: words, 1: before, 2: numeral = '', 3: scale = '', 4: after } = match;
   const sign = after ?? before;
   const currency = sign ? currencyOf(sign) : null;
   if (currency === null && !/\d[,.]\d\d|\d{3}|[万億]/.test(numeral)) return null;
@@ -81,9 +81,9 @@ function amountOf(match: RegExpExecArray): Amount | null {
   return { start: match.index, end: match.index + words.length, value, currency };
 }
 
-/** Where a currency is named. Each choice starts with a rare character, which keeps the scan fast. */
+/** A digit beside a currency, or 円: few first characters keep the scan fast. Group: a sign before it. */
 const CURRENCY = new RegExp(
-  `[$£€¥₩₹￡￥￦\\\\円\\d](?:(?<=[^\\d円]) ?\\d|(?<=円)|(?<=\\d)(?: ?(?:${spellings('after')})|(?<=\\b[a-z]{3} ?.)(?<=(?:${spellings('before')}) ?.)))`,
+  `[\\d円](?:(?<=円|([$£€¥₩₹￡￥￦\\\\] ?).)| ?(?:${spellings('after')})|(?<=\\b[a-z]{3} ?.)(?<=(?:${spellings('before')}) ?.))`,
   'g',
 );
 const NUMERAL_BEFORE = new RegExp(
@@ -97,8 +97,8 @@ export function findMoney(plain: string, limit: number): Amount[] {
   const sums: Amount[] = [];
   CURRENCY.lastIndex = 0;
   for (let tries = 0, sign; tries < limit && (sign = CURRENCY.exec(plain)); tries++) {
-    const { index } = sign;
-    CURRENCY.lastIndex = index + 1;
+    const index = sign.index - (sign[1]?.length ?? 0);
+    CURRENCY.lastIndex = sign.index + 1;
     // Only a Japanese keyboard means yen by a backslash.
     if (plain[index] === '\\' && !hasUnspaced(plain.slice(Math.max(0, index - 40), index + 40)))
       continue;

@@ -130,7 +130,7 @@ function tokenAt({ text, plain }: Passage, { label, start, tie }: Slot): string 
 }
 
 function spanAfter(passage: Passage, label: Cue): Span | null {
-  const [gap, tie] = matchAt(GAP, passage.plain, label.end)!;
+  const { 0: gap, 1: tie } = matchAt(GAP, passage.plain, label.end)!;
   if (!tie && gap.includes('\n') && !/^[\]】 ]*\s+$/.test(gap)) return null;
   const start = label.end + gap.length;
   const code = (NAMES_SECRET.test(label.phrase) ? secretAt : tokenAt)(passage, {
@@ -186,15 +186,14 @@ export function bareCode(plain: string): Code[] {
 export function findCodes(passage: Passage, limit: number): Code[] {
   const { text, plain, cues } = passage;
   const codes: Code[] = [];
-  for (const label of cues) {
-    if (label.kind !== 'codeLabel') continue;
+  for (const label of cues.filter(({ kind }) => kind === 'codeLabel')) {
     const span =
       seatInCarriage(plain, label) ?? spanAfter(passage, label) ?? spanApart(passage, label);
     if (!span || span.start < (codes[codes.length - 1]?.end ?? 0)) continue;
-    const words = plain
-      .slice(Math.max(0, label.start - LABEL_REACH), label.end)
-      .replace(/^[^]*\n/, '');
-    const [use] = USES.find(([, pattern]) => pattern.test(words)) ?? ['other' as const];
+    const near = plain.slice(Math.max(0, label.start - LABEL_REACH), label.end);
+    const words = near.slice(near.lastIndexOf('\n') + 1);
+    const rule = USES.find((each) => each[1].test(words));
+    const use = rule ? rule[0] : 'other';
     if (
       use === null ||
       (use === 'other' && /^(?:no|number|id)$/.test(label.phrase) && span.end - span.start < 4)
@@ -204,7 +203,11 @@ export function findCodes(passage: Passage, limit: number): Code[] {
       ? text.slice(span.start, span.end)
       : plain.slice(span.start, span.end).replace(/[ -]/g, '').toUpperCase();
     const isOffer = use === 'other' && /\b(?:use|enter) code$/.test(words) && /[A-Z]/.test(value);
-    if (codes.push({ ...span, value, use: isOffer ? 'offer' : use }) === limit) break;
+    if (
+      codes.push({ start: span.start, end: span.end, value, use: isOffer ? 'offer' : use }) ===
+      limit
+    )
+      break;
   }
   return codes;
 }

@@ -1,6 +1,7 @@
 import type { Span } from '../../model';
-import { hasUnspaced, HAN, KATAKANA } from '../../text/scripts';
+import { HAN, KATAKANA } from '../../text/scripts';
 import { matchAt } from '../../text/sticky';
+import type { Cue } from '../cues/find-cues';
 import type { Passage } from '../passage';
 import type { FoundValue } from './contacts';
 
@@ -14,7 +15,7 @@ const TOWN = `${NAME}(?: ${NAME}){0,2}`;
 const NOT_A_NAME =
   '(?![AP]M |(?:Jan|Febr)uary|March|April|May|June|July|August|(?:Septem|Octo|Novem|Decem)ber)';
 const STREET_ADDRESS = new RegExp(
-  `\\d(?<![\\w:.,$£].)\\d{0,4}[A-Za-z]?(?:[/-]\\d{1,4})? ${NOT_A_NAME}(?:(?:Route|Highway) \\d{1,3}|(?:(?:${NAME}|\\d{1,3}(?:st|nd|rd|th)) ){1,3}(?:${WAYS}))\\b(?: [NS][EW]\\b)?${UNIT}` +
+  `\\b\\d(?<![:.,$£].)\\d{0,4}[A-Za-z]?(?:[/-]\\d{1,4})? ${NOT_A_NAME}(?:(?:Route|Highway) \\d{1,3}|(?:(?:${NAME}|\\d{1,3}(?:st|nd|rd|th)) ){1,3}(?:${WAYS}))\\b(?: [NS][EW]\\b)?${UNIT}` +
     `(?:\\.?(?:(?:, |,?\\n)${TOWN}){0,2}(?:,? |,?\\n)${POSTCODE}|, ${TOWN}(?=[.\\n]|$))?`,
   'g',
 );
@@ -30,10 +31,10 @@ const LABELLED =
 const NO_PLACE = /@|https?:|^\W*(?:\d+\.\d+\.|tb[acd]\b|未定)|:$/;
 const NO_PLACE_LABEL = /(?:e-?mail|\bip|web|mac|first|second|third|\bin|takes?) $/;
 
-function labelledPlaces({ plain, cues }: Passage): Span[] {
+function labelledPlaces(plain: string, labels: Cue[]): Span[] {
   const places: Span[] = [];
-  for (const cue of cues) {
-    const match = cue.kind === 'placeLabel' && matchAt(LABELLED, plain, cue.end);
+  for (const cue of labels) {
+    const match = matchAt(LABELLED, plain, cue.end);
     if (!match || NO_PLACE.test(match[2]!)) continue;
     if (NO_PLACE_LABEL.test(plain.slice(Math.max(0, cue.start - 8), cue.start))) continue;
     places.push({ start: cue.end + match[1]!.length, end: cue.end + match[0].length });
@@ -44,14 +45,18 @@ function labelledPlaces({ plain, cues }: Passage): Span[] {
 /** Postal addresses and labelled venues. In order, and never overlapping. */
 export function findPlaces(passage: Passage, limit: number): FoundValue[] {
   const { text, plain } = passage;
-  const spans = labelledPlaces(passage);
-  const [pattern, source] = hasUnspaced(plain) ? [BLOCK_NUMBER, plain] : [STREET_ADDRESS, text];
+  const spans = labelledPlaces(
+    plain,
+    passage.cues.filter(({ kind }) => kind === 'placeLabel'),
+  );
+  const [pattern, source] = passage.isUnspaced ? [BLOCK_NUMBER, plain] : [STREET_ADDRESS, text];
   pattern.lastIndex = 0;
   for (let count = 0, match; count < limit && (match = pattern.exec(source)); count++) {
     const [written, lead] = match;
     const start = lead ? source.lastIndexOf(lead, match.index) : match.index;
     spans.push({ start, end: match.index + written.length });
   }
+  if (spans.length === 0) return [];
   const places: FoundValue[] = [];
   for (const { start, end } of spans.sort((a, b) => a.start - b.start || b.end - a.end)) {
     if (start < (places[places.length - 1]?.end ?? 0)) continue;

@@ -1,4 +1,5 @@
 import type { Span, TextFact } from '../../model';
+import type { Cue } from '../cues/find-cues';
 import { isWithin, type Passage } from '../passage';
 import { findMoney } from './amounts';
 import { bareCode, findCodes, type CodeUse } from './codes';
@@ -7,6 +8,10 @@ import { findPlaces } from './places';
 
 /** Each fact is a stored row, and a catalogue or an address list can hold thousands. */
 const MOST = { amount: 40, code: 20, phone: 12, link: 12, place: 10 };
+
+/** A fact with no label has one of these. Most subjects have none. */
+const MAY_BE_FACT = /[\d円丁]|\.\w/;
+const isLabel = ({ kind }: Cue): boolean => kind === 'codeLabel' || kind === 'placeLabel';
 
 export interface CodeFact extends TextFact {
   use: CodeUse;
@@ -22,30 +27,23 @@ export function findTextFacts(
   const { text, plain } = passage;
   const facts: TextFact[] = [];
   const codes: CodeFact[] = [];
-  const add = (kind: TextFact['kind'], { start, end, value }: FoundValue): TextFact | null => {
-    if (kind !== 'amount' || facts[0]?.kind === 'link') {
-      for (const other of facts) if (other.start < end && start < other.end) return null;
-    }
-    const fact = { kind, field, start, end, value, quoted: isWithin(quoted, start) };
-    facts.push(fact);
-    return fact;
+  if (!MAY_BE_FACT.test(plain) && !passage.cues.some(isLabel)) return { facts, codes };
+  const add = (kind: TextFact['kind'], { start, end, value }: FoundValue, use?: CodeUse): void => {
+    if (facts.some((other) => other.start < end && start < other.end)) return;
+    const isQuoted = isWithin(quoted, start);
+    facts.push({ kind, field, start, end, value, quoted: isQuoted });
+    if (use) codes.push({ kind, field, start, end, value, quoted: isQuoted, use });
   };
-  for (const link of findLinks(text, plain, MOST.link)) add('link', link);
-  for (const { start, end, value, currency } of findMoney(plain, MOST.amount)) {
-    add('amount', { start, end, value: `${value} ${currency}` });
-  }
+  findLinks(text, plain, MOST.link).forEach((link) => add('link', link));
+  findMoney(plain, MOST.amount).forEach(({ start, end, value, currency }) =>
+    add('amount', { start, end, value: `${value} ${currency}` }),
+  );
   const found = findCodes(passage, MOST.code);
   if (bringsCode && !found.some(({ use }) => use === 'oneTime')) found.unshift(...bareCode(plain));
-  const addCodes = (areLabelledWell: boolean): void => {
-    for (const code of found) {
-      const fact = (code.use !== 'other') === areLabelledWell && add('code', code);
-      if (fact) codes.push({ ...fact, use: code.use });
-    }
-  };
-  addCodes(true);
+  found.forEach((code) => code.use !== 'other' && add('code', code, code.use));
   // "My number is …" names no code.
-  for (const phone of findPhones(plain, MOST.phone)) add('phone', phone);
-  addCodes(false);
-  for (const place of findPlaces(passage, MOST.place)) add('place', place);
+  findPhones(plain, MOST.phone).forEach((phone) => add('phone', phone));
+  found.forEach((code) => code.use === 'other' && add('code', code, code.use));
+  findPlaces(passage, MOST.place).forEach((place) => add('place', place));
   return { facts, codes };
 }
