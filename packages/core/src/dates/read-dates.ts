@@ -61,14 +61,11 @@ export interface TextOrigin extends Partial<
   plain?: string;
 }
 
-const BLANKS = Array(65).join(' ');
-
 /** The same length, so that offsets hold. */
 function blankOut(text: string, spans: Span[]): string {
   if (spans.length === 0) return text;
   let kept = '';
-  for (const { start, end } of spans)
-    kept = (kept + text.slice(kept.length, start)).padEnd(end, BLANKS);
+  for (const { start, end } of spans) kept = (kept + text.slice(kept.length, start)).padEnd(end);
   return kept + text.slice(kept.length);
 }
 

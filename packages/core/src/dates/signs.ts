@@ -47,6 +47,7 @@ export function shows(name: SignName, context: SignText, span: Span): boolean {
 export function holds(name: SignName, context: SignText, start: number, end: number): boolean {
   const { within, words } = context.hasJapanese ? inBoth(name) : inEnglish(name);
   const piece = context.text.slice(start, end);
+  // The words are English, and Japanese mail seldom has any.
   const count = words.length > 0 && /[a-z]/.test(piece) ? words.length : 0;
   for (let index = 0; index < count; index++) {
     if (piece.includes(words[index]!)) return true;

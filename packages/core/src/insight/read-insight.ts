@@ -1,10 +1,12 @@
 import type { MailContent, Message } from '../model';
+import type { Pace } from '../pacing';
 import { quotingOf } from '../text/quoting';
 import { announcementsOf, type Announcement } from './changes/announcement';
 import { mayUndo } from './changes/unrest';
 import { findDays } from './day-facts';
 import { PROMOTION_POINTS, promotionPoints } from './promotion';
 import { isBrief, readingOf, type Reading } from './reading';
+import { finish, finishAbreast, type Steps } from './steps';
 
 /** What one mail says by itself, before it is linked to others. */
 export interface Insight extends Reading {
@@ -27,15 +29,32 @@ function insightOf(reading: Reading): Insight {
   });
 }
 
-export function readInsight(mail: MailContent, locale: string): Insight {
+function* stepsOf(mail: MailContent, locale: string): Steps<Insight> {
   const quoting = quotingOf(mail.bodyText);
+  yield;
   return insightOf(
-    readingOf(mail, quoting.quoted, (passages) => findDays(mail, quoting, locale, passages)),
+    yield* readingOf(mail, quoting.quoted, (passages) => findDays(mail, quoting, locale, passages)),
+  );
+}
+
+export function readInsight(mail: MailContent, locale: string): Insight {
+  return finish(stepsOf(mail, locale));
+}
+
+/** Quicker than one mail after another, and `pace` may pause it inside a long mail. */
+export function readInsights(
+  mails: readonly MailContent[],
+  locale: string,
+  pace?: Pace,
+): Promise<Insight[]> {
+  return finishAbreast(
+    mails.map((mail) => ({ steps: stepsOf(mail, locale), characters: mail.bodyText.length })),
+    pace,
   );
 }
 
 /** The same for a stored mail, whose days are known. */
 export function rereadInsight(message: Message): Insight {
   const days = message.facts.filter((fact) => fact.kind === 'day');
-  return insightOf(readingOf(message, message.quoted, () => days));
+  return insightOf(finish(readingOf(message, message.quoted, () => days)));
 }

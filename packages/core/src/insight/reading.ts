@@ -6,6 +6,7 @@ import { namesOneTimeCode } from './facts/codes';
 import { findTextFacts, type CodeFact } from './facts/text-facts';
 import { footersOf } from './footers';
 import { isWithin, passageOf, type Passage } from './passage';
+import type { Steps } from './steps';
 
 /** A mail with all that was found in its text. */
 export interface Reading {
@@ -23,15 +24,18 @@ export interface Reading {
 }
 
 /** Days are asked for, because a stored mail has them already and they cost the most to find. */
-export function readingOf(
+export function* readingOf(
   mail: MailContent,
   quoted: Span[],
   daysOf: (passages: Passages) => DayFact[],
-): Reading {
+): Steps<Reading> {
   const subject = passageOf(mail.subject);
   const body = passageOf(mail.bodyText);
+  yield;
   const days = daysOf({ subject, body });
+  yield;
   const footers = footersOf(body, quoted);
+  yield;
   const inSubject = findTextFacts(subject, 'subject', [], false);
   const inBody = findTextFacts(
     body,
@@ -39,6 +43,7 @@ export function readingOf(
     quoted,
     inSubject.codes.length === 0 && namesOneTimeCode(subject),
   );
+  yield;
   return {
     mail,
     subject,
