@@ -80,6 +80,21 @@ it('finds a Japanese quotation from the index in just the mail whose text has it
   }
 });
 
+it('is not flooded by the first letter of a next word in katakana', async () => {
+  const find = await mailbox([
+    { name: 'trip', bodyText: '京都のライブです。' },
+    { name: 'other', bodyText: 'こちらから連絡します。' },
+  ]);
+  expect(ids(await find('京都ラ'))).toEqual(['trip']);
+  expect((await find('ラ')).count).toBe(2);
+});
+
+it('keeps apart two questions that are asked at once', async () => {
+  const find = await mailbox(many(60, (at) => ({ bodyText: `${at % 2 ? 'Tea' : 'Cake'} ${at}` })));
+  const inTurn = [await find('tea'), await find('cake')];
+  expect(await Promise.all([find('tea'), find('cake')])).toEqual(inTurn);
+});
+
 it('lets a mail far down the list take the place of its story’s best', async () => {
   const index = await openMailIndex();
   const mail = (name, day, fields) =>
@@ -189,8 +204,8 @@ it('lists what scoring every mail would give, also as mail keeps coming', async 
 
 it('lists the same with words that are too common to read by use', async () => {
   const index = await openMailIndex();
-  const common = fc.subarray('bill gate review dental parcel 契約 駐車場'.split(' '), {
-    minLength: 5,
+  const common = fc.subarray('bill gate review dental parcel 契約 駐車場 ポケット'.split(' '), {
+    minLength: 6,
   });
   const shapes = fc.record({
     subject: fc.oneof(
@@ -235,6 +250,11 @@ it('lists the same with words that are too common to read by use', async () => {
     'dental review tomorrow',
     'dental parcel discount',
     '駐車場の契約',
+    'ポケット',
+    'チケット',
+    'チケットの契約',
+    '場',
+    'gate code',
   ]) {
     const scanned = await scanning({ text }, NOW);
     for (const limit of [1, 50]) {

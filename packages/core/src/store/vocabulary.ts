@@ -16,7 +16,8 @@ function inBoth(select: (prefix: string) => string): string {
 }
 
 /** Those of the terms that the index holds. */
-export function knownTerms(sql: Sql, terms: readonly string[]): Promise<TermCount[]> {
+export async function knownTerms(sql: Sql, terms: readonly string[]): Promise<TermCount[]> {
+  if (terms.length === 0) return [];
   const asked = JSON.stringify([...new Set(terms)]);
   return sql.query(
     inBoth(
@@ -27,14 +28,20 @@ export function knownTerms(sql: Sql, terms: readonly string[]): Promise<TermCoun
   );
 }
 
-/** The first `limit` terms in alphabetical order that begin so, from each generation. */
-export function termsBeginning(sql: Sql, start: string, limit: number): Promise<TermCount[]> {
+/** For each start, the first `limit` terms in alphabetical order, from each generation. */
+export function termsBeginning(
+  sql: Sql,
+  starts: readonly string[],
+  limit: number,
+): Promise<TermCount[]> {
+  const asked = [...new Set(starts)];
+  const select = (
+    prefix: string,
+  ): string => `SELECT * FROM (SELECT term, doc FROM ${prefix}vocabulary
+    WHERE term >= ? AND term <= ? || ${LAST_CHARACTER} LIMIT ${limit})`;
   return sql.query(
-    inBoth(
-      (prefix) => `SELECT * FROM (SELECT term, doc FROM ${prefix}vocabulary
-        WHERE term >= ? AND term <= ? || ${LAST_CHARACTER} LIMIT ${limit})`,
-    ),
-    GENERATIONS.flatMap(() => [start, start]),
+    inBoth((prefix) => asked.map(() => select(prefix)).join(' UNION ALL ')),
+    GENERATIONS.flatMap(() => asked.flatMap((start) => [start, start])),
   );
 }
 

@@ -36,7 +36,7 @@ export async function completionsOf(
   const isLetters = /^[a-z]+$/.test(typed);
   const prefix = isLetters ? typed : own;
   const limit = prefix.length < 3 ? TERMS_READ_FOR_SHORT_PREFIX : TERMS_READ;
-  let found = (await termsBeginning(sql, prefix, limit)).filter(
+  let found = (await termsBeginning(sql, [prefix], limit)).filter(
     ({ term }) => term !== own && isWholeTerm(term) === isWholeTerm(own),
   );
   // "appointme" has already passed its stem, "appoint".

@@ -97,9 +97,10 @@ export async function resolveQuestion(sql: Sql, question: Question): Promise<Que
     (starts) => starts.find((each) => found.has(matchPerson(each))) ?? [],
   );
   const correction = await unspacedCorrection(sql, unspaced, (pair) => isFound([pair]));
-  let corrected = 0;
+  const misspelt = new Set<string>();
 
-  async function standInsOf(word: Word, english: Dictionary): Promise<StandIn[]> {
+  /** Notes a word that has none, and is misspelt. */
+  async function completionsFor(word: Word, english: Dictionary): Promise<StandIn[]> {
     const { typed } = word;
     const isKnown = isFound(word.terms) || word.variants.length > 0;
     const isWord = (letters: string): boolean => isSpeltRight(letters, english);
@@ -112,9 +113,9 @@ export async function resolveQuestion(sql: Sql, question: Question): Promise<Que
           !isKnown &&
           !isWord(typed);
     const completions = completes ? await completionsOf(sql, word, isKnown, isWord) : [];
-    if (completions.length > 0 || isKnown || exact || !/^[a-z]{4,24}$/.test(typed))
-      return completions;
-    return isWord(typed) || ++corrected > MAX_CORRECTED ? [] : correctionsOf(sql, typed, english);
+    const mayCorrect = completions.length === 0 && !isKnown && !exact;
+    if (mayCorrect && /^[a-z]{4,24}$/.test(typed) && !isWord(typed)) misspelt.add(typed);
+    return completions;
   }
 
   const words: Word[] = [];
@@ -126,12 +127,20 @@ export async function resolveQuestion(sql: Sql, question: Question): Promise<Que
       words.push({
         ...word,
         variants,
-        standIns: await standInsOf({ ...word, variants }, dictionary),
+        standIns: await completionsFor({ ...word, variants }, dictionary),
       });
     } else if (correction && !word.hint && fold(correction.typed).includes(word.typed)) {
       const isMisspelt = !word.terms.every((pair) => isFound([pair]));
       words.push(isMisspelt ? { ...word, standIns: [correction] } : word);
     } else words.push(word);
   }
-  return { ...question, people, words: withNames(words, people) };
+  const corrections = dictionary
+    ? await correctionsOf(sql, [...misspelt].slice(0, MAX_CORRECTED), dictionary)
+    : [];
+  const corrected = words.map((word) =>
+    misspelt.has(word.typed) && !word.hint
+      ? { ...word, standIns: corrections.filter(({ typed }) => typed === word.typed) }
+      : word,
+  );
+  return { ...question, people, words: withNames(corrected, people) };
 }

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Sql } from '../../store/store';
-import { knownTerms, termsBeginning } from '../../store/vocabulary';
+import { knownTerms, termsBeginning, type TermCount } from '../../store/vocabulary';
 import { stemOf } from '../../text/stem';
 import { STOP_WORDS } from '../../text/stop-words';
 import { everydayWords, isEverydayWord } from '../lexicon/lexicon';
@@ -21,6 +21,9 @@ const MAX_CORRECTIONS = 3;
 const CLOSE_RUNNER_UP = 1 / 3;
 const MIN_LENGTH_FOR_TWO_SLIPS = 7;
 const NAMES_READ = 2000;
+
+/** With two slips, this much of a name must be right. */
+const startOfName = (typed: string): string => typed.slice(0, 3);
 
 export function isSpeltRight(word: string, dictionary: Dictionary): boolean {
   return dictionary.isEnglishWord(word) || isEverydayWord(word);
@@ -61,15 +64,22 @@ function asName(word: string, likelihood: number): Candidate {
   return { word, term: word.replace(/([^aeiou])y$/, '$1i').replace(/[es]$/, ''), likelihood };
 }
 
-async function bestOf(
-  sql: Sql,
-  typed: string,
-  words: Candidate[],
-  names: Candidate[],
+/** What a typed word may have been meant as: real words, and names that only mail could have. */
+interface Guesses {
+  typed: string;
+  words: Candidate[];
+  names: Candidate[];
+}
+
+function asWord(word: string, likelihood: number): Candidate {
+  return { word, term: stemOf(word), likelihood };
+}
+
+function bestOf(
+  { typed, words, names }: Guesses,
+  known: ReadonlyMap<string, number>,
   dictionary: Dictionary,
-): Promise<StandIn[]> {
-  const terms = [...words, ...names].map(({ term }) => term);
-  const known = new Map((await knownTerms(sql, terms)).map((row) => [row.term, row.messages]));
+): StandIn[] {
   const isWordsTerm = (term: string): boolean =>
     dictionary.englishWordsBeginning(term.slice(0, -1)).some((word) => stemOf(word) === term);
   const scored = [
@@ -95,25 +105,15 @@ async function bestOf(
     .map(({ word, term }) => ({ kind: 'correction', terms: [term], word, typed }));
 }
 
-/**
- * The real words, and the names in the mail, that a misspelt word most likely is: one slip away,
- * or two for a long word. Stems are never compared, since "shutle" is near the stem of "shutting".
- */
-export async function correctionsOf(
-  sql: Sql,
-  typed: string,
-  dictionary: Dictionary,
-): Promise<StandIn[]> {
-  const asWord = (word: string, likelihood: number): Candidate => ({
-    word,
-    term: stemOf(word),
-    likelihood,
-  });
-  const realWords = (prefix: string): string[] => [
+function realWords(prefix: string, dictionary: Dictionary): string[] {
+  return [
     ...dictionary.englishWordsBeginning(prefix),
     ...everydayWords().filter((word) => word.startsWith(prefix)),
   ];
-  const real = new Set(realWords(typed.charAt(0)));
+}
+
+function withOneSlip(typed: string, dictionary: Dictionary): Guesses {
+  const real = new Set(realWords(typed.charAt(0), dictionary));
   const words: Candidate[] = [];
   const names: Candidate[] = [];
   for (const [word, likelihood] of oneSlipAway(typed)) {
@@ -126,23 +126,48 @@ export async function correctionsOf(
       else if (/[yes]$/.test(word)) names.push(asName(word, likelihood));
     }
   }
-  const near = await bestOf(sql, typed, words, names, dictionary);
-  if (near.length > 0 || typed.length < MIN_LENGTH_FOR_TWO_SLIPS) return near;
+  return { typed, words, names };
+}
 
+function withTwoSlips(typed: string, alike: readonly TermCount[], dictionary: Dictionary): Guesses {
   const isTwoAway = (word: string): boolean =>
     word.length >= MIN_LENGTH_FOR_TWO_SLIPS - 1 &&
     Math.abs(word.length - typed.length) <= 2 &&
     distance(word, typed) <= 2;
-  const alike = await termsBeginning(sql, typed.slice(0, 3), NAMES_READ);
-  return bestOf(
-    sql,
+  return {
     typed,
-    realWords(typed.slice(0, 2))
+    words: realWords(typed.slice(0, 2), dictionary)
       .filter(isTwoAway)
       .map((word) => asWord(word, LIKELIHOOD.twoSlips)),
-    alike
-      .filter(({ term }) => /^[a-z]+$/.test(term) && isTwoAway(term))
+    names: alike
+      .filter(
+        ({ term }) =>
+          term.startsWith(startOfName(typed)) && /^[a-z]+$/.test(term) && isTwoAway(term),
+      )
       .map(({ term }) => ({ word: term, term, likelihood: LIKELIHOOD.twoSlips })),
-    dictionary,
+  };
+}
+
+/**
+ * The real words, and the names in the mail, that each misspelt word most likely is: one slip away,
+ * or two for a long word. Stems are never compared, since "shutle" is near the stem of "shutting".
+ */
+export async function correctionsOf(
+  sql: Sql,
+  misspelt: readonly string[],
+  dictionary: Dictionary,
+): Promise<StandIn[]> {
+  async function bestOfEach(all: Guesses[]): Promise<StandIn[]> {
+    const terms = all.flatMap(({ words, names }) => [...words, ...names].map(({ term }) => term));
+    const known = new Map((await knownTerms(sql, terms)).map((row) => [row.term, row.messages]));
+    return all.flatMap((guesses) => bestOf(guesses, known, dictionary));
+  }
+
+  const near = await bestOfEach(misspelt.map((typed) => withOneSlip(typed, dictionary)));
+  const left = misspelt.filter(
+    (typed) => typed.length >= MIN_LENGTH_FOR_TWO_SLIPS && !near.some((it) => it.typed === typed),
   );
+  if (left.length === 0) return near;
+  const alike = await termsBeginning(sql, left.map(startOfName), NAMES_READ);
+  return near.concat(await bestOfEach(left.map((typed) => withTwoSlips(typed, alike, dictionary))));
 }

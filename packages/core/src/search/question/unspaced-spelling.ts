@@ -67,7 +67,7 @@ export async function unspacedCorrection(
   if (!typed) return null;
   const word = fold(typed);
   const index = bigramsOf(word).findIndex((pair) => !isKnown(pair)) + 1;
-  const pairs = await termsBeginning(sql, word.charAt(index - 1), NEIGHBOURS_READ);
+  const pairs = await termsBeginning(sql, [word.charAt(index - 1)], NEIGHBOURS_READ);
   const letters = pairs
     .sort((a, b) => b.messages - a.messages)
     .map(({ term }) => term.slice(1))

@@ -43,7 +43,7 @@ export function topTraitFactor(
 export interface RangeFit {
   of(serial: number): number;
   top: number;
-  /** No other mail fits at all. */
+  /** The mail that names the range or came in it. No other fits at all. */
   possible(): MailSet;
 }
 

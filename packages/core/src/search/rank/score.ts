@@ -2,7 +2,6 @@ import type { Day } from '../../model';
 import { TRAIT, type Catalogue } from '../../store/catalogue';
 import {
   both,
-  either,
   has,
   membersOf,
   onlyIn,
@@ -62,22 +61,14 @@ function wholly(
 
 /** The mail that a question without words lists, each as if it matched in full. */
 function scoresWithoutWords(
-  { looksBack, pick, wroteIt }: Question,
-  { catalogue, allowed, namingDay, namingPeriod }: Evidence,
+  { pick, wroteIt }: Question,
+  { catalogue, allowed }: Evidence,
   fit: RangeFit | null,
 ): TextScores {
   const { sets } = catalogue;
   const size = catalogue.traits.length;
   let matching = allowed ?? (pick || wroteIt ? sets.all : setOf([], size));
-  if (fit) {
-    const near =
-      allowed ?? (looksBack || namingPeriod ? sets.all : both(setOf(namingDay, size), sets.all));
-    const naming = namingPeriod && either(namingPeriod.inSubject, namingPeriod.inText);
-    matching = setOf(
-      membersOf(near).filter((serial) => fit.of(serial) > 0 || (naming && has(naming, serial))),
-      size,
-    );
-  }
+  if (fit) matching = both(fit.possible(), allowed ?? sets.all);
   return wholly(wroteIt ? both(sets.sent, matching) : matching, {
     sum: new Int32Array(size).fill(1),
     unit: 1,

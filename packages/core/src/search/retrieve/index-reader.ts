@@ -1,5 +1,5 @@
 import { perCatalogue, type Catalogue } from '../../store/catalogue';
-import { addTo, both, either, onlyIn, setOf, without, type MailSet } from '../../store/mail-set';
+import { addTo, both, onlyIn, setOf, without, type MailSet } from '../../store/mail-set';
 import {
   FIELD_GROUPS,
   FIELD_SHIFT,
@@ -56,7 +56,7 @@ function asFieldSets(lists: readonly number[][], { traits, sets }: Catalogue): F
   const subject = setOf(inSubject, traits.length);
   const sender = setOf(inSender, traits.length);
   const text = setOf(inText, traits.length);
-  const holders = addTo(either(either(text, subject), sender), inFooter);
+  const holders = [inSubject, inSender, inFooter].reduce<MailSet>(addTo, text.slice());
   return { holders: both(holders, sets.all), subject, sender, text };
 }
 
