@@ -1,4 +1,4 @@
-import { readInsight, type Insight } from '../insight/read-insight';
+import { readInsights, type Insight } from '../insight/read-insight';
 import { warmUpInsight } from '../insight/warm-up';
 import { FACT_KINDS, type DayFact, type MailContent, type Span } from '../model';
 import type { Pace } from '../pacing';
@@ -76,18 +76,30 @@ async function termColumns(
 }
 
 /** Each step can take 20 ms on the longest mail, so `pace` may let the screen in between them. */
+export async function deriveAll(
+  contents: readonly MailContent[],
+  locale: string,
+  pace?: Pace,
+  needsTerms = true,
+): Promise<DerivedMail[]> {
+  if (pace && contents.length > 0) await warmUpInsight(pace);
+  const derived: DerivedMail[] = [];
+  for (const insight of await readInsights(contents, locale, pace)) {
+    const content = insight.mail;
+    const terms = needsTerms ? await termColumns(content, insight, pace) : null;
+    derived.push({ content, insight, terms });
+    await pace?.();
+  }
+  return derived;
+}
+
 export async function derive(
   content: MailContent,
   locale: string,
   pace?: Pace,
   needsTerms = true,
 ): Promise<DerivedMail> {
-  if (pace) await warmUpInsight(pace);
-  const insight = readInsight(content, locale);
-  if (content.bodyText.length > TERM_STEP) await pace?.();
-  const terms = needsTerms ? await termColumns(content, insight, pace) : null;
-  await pace?.();
-  return { content, insight, terms };
+  return (await deriveAll([content], locale, pace, needsTerms))[0]!;
 }
 
 export const DERIVED_COLUMNS =

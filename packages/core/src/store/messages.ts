@@ -4,6 +4,7 @@ import type { SqlValue } from '../ports';
 import { formatPerson } from '../text/people';
 import {
   derive,
+  deriveAll,
   DERIVED_COLUMNS,
   derivedValues,
   insertDerived,
@@ -70,10 +71,11 @@ export async function prepareMessages(
     toPrepared(place, content, store.locale, pace),
   );
   const same = await findSame(store, messages);
-  for (const [index, message] of messages.entries()) {
-    const held = same[index]?.[0];
-    if (!held || held.readBySchema3) await message.derived();
-  }
+  const unread = messages.filter((_, index) => same[index]?.[0]?.readBySchema3 ?? true);
+  const contents = unread.map(({ content }) => content);
+  (await deriveAll(contents, store.locale, pace)).forEach((derived, index) => {
+    unread[index]!.derived = () => Promise.resolve(derived);
+  });
   return messages;
 }
 

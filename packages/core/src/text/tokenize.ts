@@ -13,7 +13,7 @@ import { STOP_WORDS } from './stop-words';
 // The running text's come first, so that neighbours stay neighbours, and then the compounds'.
 
 /** Words with the punctuation that may make them one thing. */
-export const SPACED_CHUNK = `${GROUPED_NUMBER}|[${SPACED}]+(?:[-‐&.,_+@][${SPACED}]+){0,12}`;
+const SPACED_CHUNK = `${GROUPED_NUMBER}|[${SPACED}]+(?:[-‐&.,_+@][${SPACED}]+){0,12}`;
 const UNSPACED_PIECE = `(?:[${UNSPACED}]+|${RARE_HAN})`;
 const CHUNKS = new RegExp(
   `${SPACED_CHUNK}|${UNSPACED_PIECE}(?:(?:${LINE_WRAP})?${UNSPACED_PIECE}){0,200}`,

@@ -1,5 +1,5 @@
 export const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec'.split('|');
-export const WEEKDAYS = 'mon|tue|wed|thu|fri|sat|sun'.split('|');
+const WEEKDAYS = 'mon|tue|wed|thu|fri|sat|sun'.split('|');
 /** How the words open that the English forms of a day are tried at. */
 export const DATE_WORDS = [
   ...MONTHS,
