@@ -25,6 +25,9 @@ const MIGRATIONS = [
   SCHEMA_3_MAIL,
 ];
 
+/** No longer, since a search may itself be waiting for the import's transaction. */
+const RIGHT_OF_WAY_MS = 1000;
+
 export class NewerSchemaError extends Error {
   constructor() {
     super('The database was written by a newer version of the app');
@@ -89,7 +92,12 @@ export async function openStore(database: Database, locale = 'en-US'): Promise<S
     searching(search) {
       upkeep.noteSearch();
       const result = search();
-      searches = Promise.all([searches, result.catch(() => undefined)]).then(() => undefined);
+      const done = new Promise<void>((resolve) => {
+        const timer = setTimeout(resolve, RIGHT_OF_WAY_MS);
+        const end = (): void => resolve(clearTimeout(timer));
+        result.then(end, end);
+      });
+      searches = searches.then(() => done);
       return result;
     },
     searchesDone: () => searches,

@@ -15,3 +15,13 @@ it('lets a writer wait for the searches under way, also failed ones, but not for
   await written;
   expect(order).toEqual([{ step: 1 }, { step: 2 }, { step: 3 }, 'write']);
 });
+
+it('does not let a transaction wait for good on a search that is queued behind it', async () => {
+  const store = await openStore(openNodeDatabase());
+  const [search] = await store.transaction(async () => {
+    const queued = store.searching(() => store.query('SELECT 1 AS found'));
+    await store.searchesDone();
+    return [queued];
+  });
+  expect(await search).toEqual([{ found: 1 }]);
+});

@@ -81,7 +81,7 @@ export interface Store extends Omit<QueuedDatabase, 'erase' | 'execWithTempFiles
   upkeep: Upkeep;
   /** Runs a search of several queries. `searchesDone` waits for it. */
   searching<Result>(search: () => Promise<Result>): Promise<Result>;
-  /** For an import to wait on, or each query of a search would queue behind another commit. */
+  /** For an import to wait on: the searches under way have ended, or have had a second. */
   searchesDone(): Promise<void>;
   /** Whether the owner has just searched. The next search waits for any commit, so keep it small. */
   isAttended(): boolean;

@@ -1,7 +1,7 @@
 import { INBOX } from '../folder-roles';
 import { completeMail } from '../mail/complete-mail';
 import { readMail } from '../mail/read-mail';
-import { SLICE_MS } from '../pacing';
+import { SLICE_MS, type Pace } from '../pacing';
 import { derive, type NumberedMail } from '../store/derive';
 import { retireUids, type Folder } from '../store/folders';
 import { insertMessages, prepareMessages, rewriteMails, type Arrival } from '../store/messages';
@@ -54,11 +54,14 @@ export interface SavedBatch {
 
 /** Reads and stores fetched mail. A message leaves the pending set in the commit that stores it. */
 export async function saveBatch(
-  { store, source, pace, now, newMarks }: ImportContext,
+  context: ImportContext,
   folder: Folder,
   fetched: readonly FetchedMail[],
   onCommit: (tally: Tally) => void,
 ): Promise<SavedBatch> {
+  const { store, source, now, newMarks } = context;
+  // Otherwise each of a search's queries would wait for a slice of reading, or for a commit.
+  const pace: Pace = (neededMs) => store.searchesDone().then(() => context.pace(neededMs));
   const saved: SavedBatch = { newest: '', missing: [] };
   const sightings = await readSightings(
     store,
@@ -78,7 +81,6 @@ export async function saveBatch(
     if (arrivals.length + completed.size === 0) return;
     const messages = await prepareMessages(store, arrivals, pace);
     const uids = [...arrivals.map(({ place }) => place.uid), ...completed.keys()];
-    await store.searchesDone();
     await pace(SLICE_MS);
     const tally = await store.transaction(async (sql): Promise<Tally> => {
       await rewriteMails(sql, [...completed.values()]);
