@@ -9,6 +9,8 @@ const UNUSED = [
   // The router's other navigators, and the views of its Android toolbar.
   /\/expo-router\/build\/layouts\/(?:Tabs\.js|experimental-stack\/)/,
   /\/@expo\/ui\/src\/jetpack-compose\/index\.ts$/,
+  // With these, the preview's `Animated` would load React Native's own lists.
+  /\/react-native-web\/.*\/Animated(?:Flat|Section)List\.js$/,
 ];
 
 exports.isUnused = (file) => UNUSED.some((pattern) => pattern.test(file.replaceAll('\\', '/')));

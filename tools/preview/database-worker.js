@@ -5,8 +5,8 @@ import loadSqlite from './sqlite3.mjs';
 
 const POOL = 'mail-search';
 /** A page that is being reloaded takes a moment to let go of its files. */
-const ATTEMPTS = 10;
-const RETRY_MS = 150;
+const ATTEMPTS = 75;
+const RETRY_MS = 20;
 
 const FILE = '/mail.db';
 
@@ -60,14 +60,20 @@ function connect() {
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
 }
 
+async function open() {
+  // Otherwise it warns about its other storage back end, which is not used.
+  self.sqlite3ApiConfig = { warn: () => {} };
+  const [sqlite] = await Promise.all([loadSqlite(), takeFiles()]);
+  pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
+  connect();
+}
+
+// It begins before the page asks, which is also when the page hears of a failure.
+const opening = open();
+opening.catch(() => {});
+
 const methods = {
-  async open() {
-    // Otherwise it warns about its other storage back end, which is not used.
-    self.sqlite3ApiConfig = { warn: () => {} };
-    const [sqlite] = await Promise.all([loadSqlite(), takeFiles()]);
-    pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
-    connect();
-  },
+  open: () => opening,
   erase() {
     database.close();
     for (const name of pool.getFileNames()) pool.unlink(name);

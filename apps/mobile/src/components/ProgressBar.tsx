@@ -15,7 +15,8 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, value, total }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const percent = total > 0 ? Math.min(100, (100 * value) / total) : 0;
+  // In whole steps, or the spring would never rest during an import.
+  const percent = total > 0 ? Math.min(100, Math.round((100 * value) / total)) : 0;
   const shown = useSharedValue(LEAST_PERCENT);
   useEffect(
     () => shown.set(withSpring(Math.max(LEAST_PERCENT, percent), spring)),

@@ -4,8 +4,8 @@ import {
   fontFamily,
   maxTextScale,
   spacing,
+  themedStyles,
   typography,
-  useColors,
   type ColorRole,
 } from '@/shared/theme';
 
@@ -26,14 +26,14 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={HEADINGS.includes(variant) ? maxTextScale.heading : maxTextScale.body}
       style={[
         styles.text,
         variants[variant],
-        { color: colors[color] },
+        inks[color],
         bold && styles.bold,
         centered && styles.centered,
         style,
@@ -44,6 +44,10 @@ export function Text({
 }
 
 const variants = StyleSheet.create(typography);
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
 
 const styles = StyleSheet.create({
   // Lets a browser break a long word to fit, as a phone does.

@@ -10,9 +10,17 @@ type Reply = { rows?: unknown[] } | { error: { name: string; message: string } }
 /** Served by the preview, from tools/preview/database-worker.js. */
 const WORKER_URL = '/sqlite/database-worker.js';
 
+declare global {
+  interface Window {
+    /** Started by public/index.html. */
+    earlyDatabaseWorker?: Worker;
+  }
+}
+
 /** Rejects with an error named `DatabaseInUseError` while another tab has the database. */
 export async function openDatabase(): Promise<Database> {
-  const worker = new Worker(WORKER_URL, { type: 'module' });
+  const worker = window.earlyDatabaseWorker ?? new Worker(WORKER_URL, { type: 'module' });
+  delete window.earlyDatabaseWorker;
   // The worker answers in the order that it was asked.
   const waiting: ((reply: Reply) => void)[] = [];
   worker.onmessage = (event: MessageEvent<Reply>) => waiting.shift()?.(event.data);

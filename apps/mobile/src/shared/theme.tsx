@@ -51,13 +51,14 @@ export function useColors(): Colors {
   return useContext(IsDarkContext) ? darkColors : lightColors;
 }
 
-/** Builds a style sheet once for light and once for dark, and returns the hook that picks. */
+/** Returns the hook that gives a style sheet for light or for dark, each built at its first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(lightColors));
-  const dark = StyleSheet.create(build(darkColors));
+  const sheets = new Map<Colors, Styles>();
   return function useStyles() {
-    return useContext(IsDarkContext) ? dark : light;
+    const colors = useColors();
+    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(build(colors)));
+    return sheets.get(colors)!;
   };
 }

@@ -19,11 +19,14 @@ interface QueryRunState extends Asked {
   answering: Answering | null;
 }
 
+/** Always the same array, so that a new question does not draw the old rows again. */
+const ALL_FOLDED: QueryRunState['unfolded'] = [];
+
 export const useQueryRun = create<QueryRunState>(() => ({
   question: '',
   choices: NO_CHOICES,
   overrides: {},
-  unfolded: [],
+  unfolded: ALL_FOLDED,
   rewrites: 0,
   answering: null,
 }));
@@ -47,14 +50,18 @@ export function setQuestion(text: string): void {
   const question = text.trim();
   if (question === useQueryRun.getState().question) return;
   dropAnswer();
-  useQueryRun.setState({ question, overrides: {}, unfolded: [] });
+  useQueryRun.setState({ question, overrides: {}, unfolded: ALL_FOLDED });
 }
 
 /** Another list is asked for, which starts at its top and has no answer yet. */
 function relist(change: Partial<Asked>): void {
   const { overrides } = { ...useQueryRun.getState(), ...change };
   dropAnswer();
-  useQueryRun.setState({ ...change, overrides: { ...overrides, limit: undefined }, unfolded: [] });
+  useQueryRun.setState({
+    ...change,
+    overrides: { ...overrides, limit: undefined },
+    unfolded: ALL_FOLDED,
+  });
 }
 
 export function choose(change: Partial<Choices>): void {

@@ -16,8 +16,9 @@ import { IconLine } from '@/components/IconLine';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { correspondentOf } from '@/shared/correspondent';
-import { size, spacing } from '@/shared/theme';
+import { spacing } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
+import { useDrawAhead } from '@/shared/use-draw-ahead';
 import { blocksOpeningAt } from './body-blocks';
 import { BodyBlock } from './BodyBlock';
 import { copyText } from './copy-text';
@@ -29,7 +30,7 @@ import { openingPlace, stepFrom, type Place } from './opening-place';
 import { PinnedNotice } from './PinnedNotice';
 import { reveal } from './reveal';
 import { StoryList } from './StoryList';
-import type { OpenedMessage } from './use-opened-message';
+import type { OpenedMessage } from '@/features/search/use-opened-message';
 
 interface MessageReaderProps extends OpenedMessage {
   /** The place of the schedule line that was tapped. */
@@ -57,6 +58,7 @@ export function MessageReader({
   const [opensAt] = useState(marks.body[place.match ?? -1]?.start ?? place.offset ?? 0);
   const { blocks, first } = useMemo(() => blocksOpeningAt(body, opensAt), [body, opensAt]);
   const [tapped, setTapped] = useState<TappableFact | null>(null);
+  const reach = useDrawAhead(message.id);
   const hasMatches = marks.body.length > 0;
 
   const show = (next: Place): void => {
@@ -105,7 +107,7 @@ export function MessageReader({
         ref={list}
         data={blocks}
         initialScrollIndex={first}
-        drawDistance={size.drawnAhead}
+        {...reach}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item, index }) => (
           <BodyBlock

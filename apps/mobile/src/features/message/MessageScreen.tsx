@@ -11,7 +11,7 @@ import { useClearNewMark } from '@/features/refresh/use-new-marks';
 import { goBack } from '@/shared/go-back';
 import { useNoticeable } from '@/shared/use-noticeable';
 import { MessageReader } from './MessageReader';
-import { useOpenedMessage } from './use-opened-message';
+import { useOpenedMessage } from '@/features/search/use-opened-message';
 
 export function MessageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
-import type { ImportProgress } from '@mailsearch/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -9,20 +8,10 @@ import { Text } from '@/components/Text';
 import { useArchive } from '@/shared/archive-context';
 import { spacing } from '@/shared/theme';
 import { useNoticeable } from '@/shared/use-noticeable';
+import { useSettled } from '@/shared/use-settled';
 import { useImportState } from '@/store/import-state';
 
 const STALL_MS = 3000;
-
-/** Whether the import has stood still for a while. */
-function useStall(progress: ImportProgress | null): boolean {
-  const [stalledAt, setStalledAt] = useState<ImportProgress | null>(null);
-  useEffect(() => {
-    if (!progress) return;
-    const timer = setTimeout(() => setStalledAt(progress), STALL_MS);
-    return () => clearTimeout(timer);
-  }, [progress]);
-  return stalledAt === progress;
-}
 
 export function ImportProgressCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -30,7 +19,7 @@ export function ImportProgressCard(): ReactElement | null {
   const progress = useImportState((state) => state.progress);
   const stopping = useImportState((state) => state.stoppedByOwner);
   const slow = useNoticeable(progress !== null);
-  const isStalled = useStall(progress);
+  const isStalled = useSettled(progress, STALL_MS);
   if (!progress || (progress.total === 0 && !(slow && progress.isAsked))) return null;
 
   const { task, done, awaited } = progress;

@@ -18,7 +18,7 @@ import { SourceStar } from '@/components/SourceStar';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/shared/use-announcement';
 import type { Answering } from '@/store/query-run';
-import { openMessage } from './open-message';
+import { useOpenMessage } from './use-open-message';
 
 export const MAKER_ICONS = { device: Sparkles, server: Server, scripted: FlaskConical };
 
@@ -65,6 +65,7 @@ export function AnswerCard({ via, answer }: Answering): ReactElement {
 
 function Sources({ answer }: { answer: Answer }): ReactElement {
   const { t } = useTranslation();
+  const openMessage = useOpenMessage();
   const sources = answer.sources.map(({ message }) => message);
   return (
     <View>

@@ -1,12 +1,13 @@
 import { toQueryRun } from '@mailsearch/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/Column';
 import { PullToRefresh } from '@/features/refresh/PullToRefresh';
 import { usePull } from '@/features/refresh/use-pull';
-import { size, spacing } from '@/shared/theme';
+import { spacing } from '@/shared/theme';
+import { useDrawAhead } from '@/shared/use-draw-ahead';
 import { useQueryRun, type Answering } from '@/store/query-run';
 import { listItems, listKey, type ListItem } from './list-items';
 import { MailListItem } from './MailListItem';
@@ -50,19 +51,24 @@ const Items = memo(function Items({ listing, answering }: ItemsProps): ReactElem
   );
   const key = listKey(listing);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [key]);
+  const reach = useDrawAhead(listing.kind + key);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) => (
+      <Column>
+        <MailListItem item={item} listing={listing} answering={answering} starred={starred} />
+      </Column>
+    ),
+    [listing, answering, starred],
+  );
 
   return (
     <FlashList
       ref={list}
       data={items}
-      drawDistance={size.drawnAhead}
+      {...reach}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      renderItem={({ item }) => (
-        <Column>
-          <MailListItem item={item} listing={listing} answering={answering} starred={starred} />
-        </Column>
-      )}
+      renderItem={renderItem}
       refreshControl={<PullToRefresh {...pull} />}
       keyboardDismissMode={KEYBOARD_ON_DRAG}
       keyboardShouldPersistTaps="handled"

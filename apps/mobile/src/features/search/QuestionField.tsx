@@ -11,6 +11,7 @@ import { useArchive } from '@/shared/archive-context';
 import { setQuestion, useQueryRun } from '@/store/query-run';
 import { submitQuestion } from './submit-question';
 
+/** Keys closer together than this are a burst, which is searched once it ends. */
 const TYPING_PAUSE_MS = 120;
 
 /** The input owns its text: writing a value back to it would break off a Japanese composition. */
@@ -19,20 +20,23 @@ export function QuestionField(): ReactElement {
   const archive = useArchive();
   const input = useRef<TextInput>(null);
   const [initial] = useState(() => useQueryRun.getState().question);
-  const [typed, setTyped] = useState(initial);
+  const [{ typed, waitMs }, setTyping] = useState({ typed: initial, waitMs: 0 });
+  const lastKeyAt = useRef(-Infinity);
   useEffect(() => {
-    const timer = setTimeout(() => setQuestion(typed), typed ? TYPING_PAUSE_MS : 0);
+    const timer = setTimeout(() => setQuestion(typed), waitMs);
     return () => clearTimeout(timer);
-  }, [typed]);
+  }, [typed, waitMs]);
 
   const type = (text: string): void => {
-    setTyped(text);
+    const inBurst = performance.now() - lastKeyAt.current < TYPING_PAUSE_MS;
+    lastKeyAt.current = performance.now();
+    setTyping({ typed: text, waitMs: text && inBurst ? TYPING_PAUSE_MS : 0 });
     void archive.answers.warm();
   };
   const clear = (): void => {
     input.current?.clear();
     input.current?.focus();
-    setTyped('');
+    setTyping({ typed: '', waitMs: 0 });
   };
   return (
     <InputBox

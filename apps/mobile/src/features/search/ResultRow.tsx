@@ -16,7 +16,7 @@ import { correspondentOf } from '@/shared/correspondent';
 import { spacing, stroke, themedStyles, typography, useLayout } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import type { RowPlace } from './list-items';
-import { openMessage } from './open-message';
+import { useOpenMessage } from './use-open-message';
 import { usePreview } from './previews';
 
 const SNIPPET_LINES = 2;
@@ -37,12 +37,13 @@ export const ResultRow = memo(function ResultRow({
   first,
   last,
   best,
-  onOpen = openMessage,
+  onOpen,
   testID = 'result-row',
 }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { stacked, textScale } = useLayout();
+  const openMessage = useOpenMessage();
   const preview = usePreview(message, focus);
   const { id, serial, isSample, hasAttachments, changedBy } = message;
   const isNew = useIsNew(serial);
@@ -109,7 +110,7 @@ export const ResultRow = memo(function ResultRow({
     <Pressable
       role="button"
       aria-label={Platform.OS === 'web' ? undefined : label.filter(Boolean).join(', ')}
-      onPress={() => onOpen(id)}
+      onPress={() => (onOpen ?? openMessage)(id)}
       testID={testID}
       style={last && styles.apart}
       {...useRefreshAction()}

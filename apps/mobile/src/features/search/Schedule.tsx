@@ -16,7 +16,7 @@ import { useRefreshAction } from '@/features/refresh/use-refresh';
 import { radius, size, spacing, stroke, themedStyles } from '@/shared/theme';
 import { useDateLabels } from '@/shared/use-date-labels';
 import { toggleFold } from '@/store/query-run';
-import { openMessage } from './open-message';
+import { useOpenMessage } from './use-open-message';
 import type { DayFold } from './schedule-items';
 
 // The schedule is one card in slices, so that a week of thousands of lines is still virtualised.
@@ -85,6 +85,7 @@ export function ScheduleEntry({ line, last }: { line: ScheduleLine; last: boolea
   const { t } = useTranslation();
   const styles = useStyles();
   const labels = useDateLabels();
+  const openMessage = useOpenMessage();
   const { state, changedBy, offset, time } = line;
   const isPlan = state === 'plan';
   const struck = state === 'changed' && styles.struck;

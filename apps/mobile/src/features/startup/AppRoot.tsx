@@ -9,7 +9,6 @@ import { ImportWatcher } from '@/features/refresh/ImportWatcher';
 import { i18n } from '@/shared/i18n';
 import { queryClient } from '@/shared/query-client';
 import { themedStyles, ThemeProvider } from '@/shared/theme';
-import { useFontsReady } from '@/shared/use-fonts-ready';
 import { useNoticeable } from '@/shared/use-noticeable';
 import { ArchiveContext } from '@/shared/archive-context';
 import { RecoveryScreen } from './RecoveryScreen';
@@ -17,6 +16,9 @@ import { Screens } from './Screens';
 import { useOpening } from './use-opening';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** One element, so that the navigator is not drawn again with the root. */
+const SCREENS = <Screens />;
 
 export function AppRoot(): ReactElement {
   return (
@@ -29,7 +31,7 @@ export function AppRoot(): ReactElement {
 function App(): ReactElement {
   const styles = useStyles();
   const { archive, failure, retrying, retry, erase } = useOpening();
-  const ready = useFontsReady() && Boolean(archive ?? failure);
+  const ready = Boolean(archive ?? failure);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -40,14 +42,13 @@ function App(): ReactElement {
     <GestureHandlerRootView style={styles.ground}>
       <I18nextProvider i18n={i18n}>
         <StatusBar style="auto" />
-        {ready && failure && (
+        {failure ? (
           <RecoveryScreen failure={failure} retrying={retrying} onRetry={retry} onErase={erase} />
-        )}
-        {ready && archive && (
-          <ArchiveContext value={archive}>
+        ) : (
+          <ArchiveContext value={archive ?? null}>
             <QueryClientProvider client={queryClient}>
-              <Screens />
-              <ImportWatcher />
+              {SCREENS}
+              {archive && <ImportWatcher />}
               {isSettled && <Toasts />}
             </QueryClientProvider>
           </ArchiveContext>

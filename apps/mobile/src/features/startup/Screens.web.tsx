@@ -1,5 +1,6 @@
 import { Stack, useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { WhenOpen } from './WhenOpen';
 
 /**
  * A browser stack takes covered screens out of the layout, where a virtualised list measures every
@@ -16,5 +17,9 @@ export function Screens(): ReactElement {
 
 function HiddenWhenCovered({ children }: PropsWithChildren): ReactElement {
   const visibility = useIsFocused() ? 'visible' : 'hidden';
-  return <div style={{ display: 'flex', height: '100%', visibility }}>{children}</div>;
+  return (
+    <div style={{ display: 'flex', height: '100%', visibility }}>
+      <WhenOpen>{children}</WhenOpen>
+    </div>
+  );
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { loadFirstScreen } from '@/features/search/list-queries';
 import { openPorts } from '@/services/open-ports';
+import { loadFonts } from '@/shared/fonts';
 import { queryClient } from '@/shared/query-client';
 
 export type OpeningFailure = 'newerSchema' | 'inUse' | 'damaged' | 'storageFull' | 'failed';
@@ -12,6 +13,9 @@ interface Opening {
   failure?: OpeningFailure;
   retrying?: boolean;
 }
+
+/** By then the first rows are drawn, and no thumb has reached the keyboard yet. */
+const FIRST_ROWS_MS = 150;
 
 const FAILURES: Record<string, OpeningFailure> = {
   NewerSchemaError: 'newerSchema',
@@ -44,11 +48,13 @@ async function open(): Promise<Archive> {
   }
 }
 
-function tryOpening(): Promise<Opening> {
-  return open().then(
+async function tryOpening(): Promise<Opening> {
+  const opening = open().then(
     (archive) => ({ archive }),
     (error: unknown) => ({ failure: failureOf(error) }),
   );
+  await loadFonts();
+  return opening;
 }
 
 let early: Promise<Opening> | null = null;
@@ -66,6 +72,10 @@ export function useOpening(): Opening & { retry(): void; erase(): Promise<void> 
     early = null;
   }, []);
   const { archive } = opening;
+  useEffect(() => {
+    const timer = setTimeout(() => void archive?.search.prepare(), FIRST_ROWS_MS);
+    return () => clearTimeout(timer);
+  }, [archive]);
   useEffect(() => {
     const changes = AppState.addEventListener('change', (state) => {
       if (state === 'background') void archive?.upkeep.compact();

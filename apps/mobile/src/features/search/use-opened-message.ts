@@ -7,11 +7,11 @@ import {
   type Span,
   type Story,
 } from '@mailsearch/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { searchQuery } from '@/features/search/list-queries';
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useArchive } from '@/shared/archive-context';
 import { queryClient, queryKeys } from '@/shared/query-client';
 import { useQueryRun } from '@/store/query-run';
+import { searchQuery } from './list-queries';
 
 /** A message as the current question sees it. */
 export interface OpenedMessage {
@@ -22,6 +22,9 @@ export interface OpenedMessage {
   /** The passage that supports the answer. */
   passage: Span | null;
 }
+
+/** Just long enough for a screen to take up what was read for it. */
+const UNSHOWN_MS = 250;
 
 const NO_MARKS: MessageMarks = { subject: [], body: [], files: [], capped: false, opening: null };
 
@@ -43,16 +46,34 @@ async function open(archive: Archive, id: string): Promise<OpenedMessage | null>
   };
 }
 
+function messageQuery(
+  archive: Archive,
+  id: string,
+  question: string,
+  answer?: string,
+): FetchQueryOptions<OpenedMessage | null> {
+  return {
+    queryKey: [...queryKeys.message, id, question, answer],
+    queryFn: () => open(archive, id),
+    gcTime: UNSHOWN_MS,
+  };
+}
+
+/** Reads it afresh, for the screen that is about to open. It never rejects. */
+export function loadMessage(archive: Archive, id: string): Promise<void> {
+  const { question, answering } = useQueryRun.getState();
+  const query = messageQuery(archive, id, question, answering?.answer?.text);
+  return queryClient.prefetchQuery({ ...query, staleTime: 0 });
+}
+
 /** Its data is null once the message has been removed. */
 export function useOpenedMessage(id: string): UseQueryResult<OpenedMessage | null> {
   const archive = useArchive();
   const question = useQueryRun((state) => state.question);
   const answer = useQueryRun((state) => state.answering?.answer?.text);
   return useQuery({
-    queryKey: [...queryKeys.message, id, question, answer],
-    queryFn: () => open(archive, id),
+    ...messageQuery(archive, id, question, answer),
     // An answer that arrives or is dropped meanwhile only changes the star.
     placeholderData: (before) => (before?.message.id === id ? before : undefined),
-    gcTime: 0,
   });
 }

@@ -1,4 +1,2 @@
 /** A phone build has the fonts embedded, so there is nothing to wait for. */
-export function useFontsReady(): boolean {
-  return true;
-}
+export async function loadFonts(): Promise<void> {}
