@@ -1,5 +1,5 @@
 import type { MailContent, MessagePlace } from '../model';
-import { SLICE_MS, type Pace } from '../pacing';
+import type { Pace } from '../pacing';
 import type { SqlValue } from '../ports';
 import { formatPerson } from '../text/people';
 import {
@@ -60,22 +60,29 @@ export function toPrepared(
 }
 
 /** The slow part of storing, done outside the transaction, and skipped for mail that is held. */
-export async function prepareMessages(
+export async function deriveUnheld(
   store: Store,
-  arrivals: readonly Arrival[],
+  messages: readonly PreparedMessage[],
   pace?: Pace,
-): Promise<PreparedMessage[]> {
-  if (arrivals.length === 0) return [];
-  await pace?.(SLICE_MS);
-  const messages = arrivals.map(({ place, content }) =>
-    toPrepared(place, content, store.locale, pace),
-  );
+): Promise<void> {
+  if (messages.length === 0) return;
   const same = await findSame(store, messages);
   const unread = messages.filter((_, index) => same[index]?.[0]?.readBySchema3 ?? true);
   const contents = unread.map(({ content }) => content);
   (await deriveAll(contents, store.locale, pace)).forEach((derived, index) => {
     unread[index]!.derived = () => Promise.resolve(derived);
   });
+}
+
+export async function prepareMessages(
+  store: Store,
+  arrivals: readonly Arrival[],
+  pace?: Pace,
+): Promise<PreparedMessage[]> {
+  const messages = arrivals.map(({ place, content }) =>
+    toPrepared(place, content, store.locale, pace),
+  );
+  await deriveUnheld(store, messages, pace);
   return messages;
 }
 

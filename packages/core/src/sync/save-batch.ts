@@ -4,7 +4,14 @@ import { readMail } from '../mail/read-mail';
 import { SLICE_MS, type Pace } from '../pacing';
 import { derive, type NumberedMail } from '../store/derive';
 import { retireUids, type Folder } from '../store/folders';
-import { insertMessages, prepareMessages, rewriteMails, type Arrival } from '../store/messages';
+import {
+  deriveUnheld,
+  insertMessages,
+  rewriteMails,
+  toPrepared,
+  type Arrival,
+  type PreparedMessage,
+} from '../store/messages';
 import { markNew } from '../store/new-marks';
 import { markNotUpgrade, readSightings, removePending } from '../store/pending';
 import { takeWithinBytes, type FetchedMail, type HeldMail, type PlannedFetch } from './download';
@@ -68,7 +75,7 @@ export async function saveBatch(
     folder.id,
     fetched.map(({ uid }) => uid),
   );
-  let arrivals: Arrival[] = [];
+  let arrivals: PreparedMessage[] = [];
   let completed = new Map<number, NumberedMail>();
   let characters = 0;
 
@@ -79,12 +86,12 @@ export async function saveBatch(
 
   async function commit(): Promise<void> {
     if (arrivals.length + completed.size === 0) return;
-    const messages = await prepareMessages(store, arrivals, pace);
+    await deriveUnheld(store, arrivals, pace);
     const uids = [...arrivals.map(({ place }) => place.uid), ...completed.keys()];
     await pace(SLICE_MS);
     const tally = await store.transaction(async (sql): Promise<Tally> => {
       await rewriteMails(sql, [...completed.values()]);
-      const stored = await insertMessages(sql, messages);
+      const stored = await insertMessages(sql, arrivals);
       await removePending(sql, folder.id, uids);
       const recent = stored.filter(({ isNew }, index) => isNew && isRecent(arrivals[index]!));
       const serials = recent.map(({ serial }) => serial);
@@ -142,7 +149,8 @@ export async function saveBatch(
         continue;
       }
       const { content } = result;
-      arrivals.push({ place: { mailboxId: folder.mailboxId, folder: folder.name, uid }, content });
+      const place = { mailboxId: folder.mailboxId, folder: folder.name, uid };
+      arrivals.push(toPrepared(place, content, store.locale, pace));
       await keep(content);
     }
     await commit();
