@@ -105,8 +105,8 @@ it.each([
 });
 
 it('gives up on a folder whose UIDVALIDITY changes at every EXAMINE', async () => {
-  const { server, rig } = await setUp(600, ['INBOX', 'Work']);
-  server.deliver(numberedMail('work', 600), 'Work');
+  const { server, rig } = await setUp(700, ['INBOX', 'Work']);
+  server.deliver(numberedMail('work', 700), 'Work');
   server.faults.onCommand = (command) => {
     if (command.startsWith('EXAMINE')) server.changeUidValidity(command.slice(9, -1));
   };
