@@ -2,7 +2,7 @@
 export const FIRST_BATCH = 20;
 /** Each batch is this many times the last, up to `MAX_BATCH`. */
 export const BATCH_GROWTH = 4;
-/** Reading this many hides the next one's round trip, and they share the pages of one commit. */
-export const MAX_BATCH = 320;
+/** Reading this many takes about as long as a round trip, which hides the next one. */
+export const MAX_BATCH = 160;
 /** Two batches are in memory at a time: one being read, one arriving. */
-export const MAX_BATCH_BYTES = 2_097_152;
+export const MAX_BATCH_BYTES = 1_048_576;

@@ -32,6 +32,8 @@ export interface Batch {
 export interface Download {
   /** The next batch, or null after the last. The one after it is then already on its way. */
   next(): Promise<Batch | null>;
+  /** Whether `next` would give a batch without waiting. */
+  hasArrived(): boolean;
   /** Asks for nothing more; `next` still gives the batch that is on its way. */
   windDown(): void;
   /** The UIDs of the batch that was arriving last, to tell which a broken connection hit. */
@@ -80,6 +82,7 @@ export function startDownload(
   const planned: PlannedFetch[] = [];
   let awaited: readonly number[] = [];
   let isWindingDown = false;
+  let hasArrived = false;
   let arriving = inBackground(fetchBatch());
 
   function requestOutlines(): { group: number[]; reply: Promise<Map<number, MailOutline>> } | null {
@@ -124,15 +127,18 @@ export function startDownload(
       if (sections) mail.push({ uid, outline, held, sections });
       else missing.push(uid);
     }
+    hasArrived = true;
     return { mail, missing };
   }
 
   return {
     async next() {
       const batch = await arriving;
+      hasArrived = false;
       if (batch) arriving = inBackground(fetchBatch());
       return batch;
     },
+    hasArrived: () => hasArrived,
     windDown: () => void (isWindingDown = true),
     awaited: () => awaited,
   };

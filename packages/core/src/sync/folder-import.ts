@@ -21,7 +21,7 @@ import {
   type SetAside,
 } from '../store/pending';
 import { FIRST_BATCH, MAX_BATCH } from './batch-sizes';
-import { startDownload, type Batch, type HeldMail } from './download';
+import { startDownload, type Batch, type FetchedMail, type HeldMail } from './download';
 import { planFolder, type ImportContext } from './plan-folder';
 import { saveBatch, type Tally } from './save-batch';
 
@@ -188,12 +188,27 @@ export class FolderImport {
     const missing: number[] = [];
     let batch: Batch | null = null;
     let refusedInARow = 0;
+    // The newest mail is committed by itself, to be searchable at once.
+    const takeArrived = async (): Promise<FetchedMail[]> => {
+      const mayJoin =
+        this.reached !== null && download.hasArrived() && !this.listener.isInterrupted();
+      const next = mayJoin && (await download.next());
+      if (!batch || !next) return [];
+      batch = { mail: [...batch.mail, ...next.mail], missing: [...batch.missing, ...next.missing] };
+      return next.mail;
+    };
     try {
       while ((batch = await download.next())) {
-        const saved = await saveBatch(this.context, this.folder, batch.mail, (tally) => {
-          onHandled(tally.imported + tally.upgraded);
-          this.listener.onProgress(tally);
-        });
+        const saved = await saveBatch(
+          this.context,
+          this.folder,
+          batch.mail,
+          takeArrived,
+          (tally) => {
+            onHandled(tally.imported + tally.upgraded);
+            this.listener.onProgress(tally);
+          },
+        );
         const refused = [...batch.missing, ...saved.missing];
         await markRefused(store, this.folder.id, refused);
         missing.push(...refused);

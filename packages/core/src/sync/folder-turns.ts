@@ -5,9 +5,9 @@ import { FolderImport, type FolderListener } from './folder-import';
 import type { ImportContext } from './plan-folder';
 
 /** Messages taken from a folder before the others get a turn; a switch costs three round trips. */
-const SHARED_TURN = 2 * MAX_BATCH;
+const SHARED_TURN = 4 * MAX_BATCH;
 /** With no other folder waiting, this only bounds the list of UIDs in memory. */
-const LONG_TURN = 32 * MAX_BATCH;
+const LONG_TURN = 64 * MAX_BATCH;
 
 export interface TurnsListener extends FolderListener {
   /** After an interruption: whether to ask every folder for new mail and go on, or else to end. */

@@ -1,6 +1,7 @@
 import { composeMail } from '@mailsearch/testkit/compose-mail';
 import { createFakeImap } from '@mailsearch/testkit/fake-imap';
 import { numberedMail, openImportRig, settingsOf } from '@mailsearch/testkit/import-rig';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { FIRST_BATCH, MAX_BATCH, MAX_BATCH_BYTES } from './batch-sizes';
 
@@ -37,6 +38,23 @@ describe('a long import', () => {
     });
     expect(progress.at(-1)).toMatchObject({ done: 1000, total: 1000 });
     expect(rig.events.at(-1)).toMatchObject({ type: 'finished', report: { saved: 1000 } });
+  });
+
+  it.each([
+    ['lets batches share a commit', false],
+    ['keeps its commits small after a search', true],
+  ])('%s', async (_name, hasSearched) => {
+    const { rig } = await setUp({ INBOX: numberedMail('inbox', 1000) });
+    // Slow enough for the next batch to arrive meanwhile.
+    const { query } = rig.database;
+    vi.spyOn(rig.database, 'query').mockImplementation((...args) =>
+      sleep(5).then(() => query(...args)),
+    );
+    if (hasSearched) await rig.search.find('inbox', new Date());
+    await rig.importer.refresh();
+    const done = rig.events.flatMap((event) => event.progress?.done ?? []);
+    const largest = Math.max(...done.map((count, at) => count - (done[at - 1] ?? 0)));
+    expect([largest <= MAX_BATCH, done.at(-1)]).toEqual([hasSearched, 1000]);
   });
 
   it('can be searched while it runs', async () => {
@@ -107,7 +125,7 @@ describe('a long import', () => {
 
   it('is joined by a pull, whose new mail comes before the rest', async () => {
     const { server, rig } = await setUp({ INBOX: numberedMail('inbox', 1000), Work: [] });
-    // After a search, a batch takes two commits, and the pull comes between them.
+    // After a search, batches do not share a commit.
     await rig.search.find('inbox', new Date());
     const joined = rig.whenSaved(30, () => {
       server.deliver(numberedMail('fresh', 1, 2000));
@@ -118,8 +136,8 @@ describe('a long import', () => {
     expect(await joined).toBe(report);
     expect(report.saved).toBe(1002);
     const order = await rig.subjects();
-    // Only the batch being read and the one on its way come before it.
-    expect(order.slice(FIRST_BATCH + 2 * MAX_BATCH).slice(0, 2)).toEqual([
+    // It comes as a batch is committed. Only the next one and the one on its way come before it.
+    expect(order.slice(FIRST_BATCH + 3 * MAX_BATCH).slice(0, 2)).toEqual([
       'fresh 2000',
       'fresh 2001',
     ]);

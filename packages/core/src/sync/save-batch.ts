@@ -13,7 +13,7 @@ import {
   type PreparedMessage,
 } from '../store/messages';
 import { markNew } from '../store/new-marks';
-import { markNotUpgrade, readSightings, removePending } from '../store/pending';
+import { markNotUpgrade, readSightings, removePending, type Sighting } from '../store/pending';
 import { takeWithinBytes, type FetchedMail, type HeldMail, type PlannedFetch } from './download';
 import type { ImportContext } from './plan-folder';
 import { isSameMail } from './reused-uids';
@@ -59,25 +59,27 @@ export interface SavedBatch {
   missing: number[];
 }
 
-/** Reads and stores fetched mail. A message leaves the pending set in the commit that stores it. */
+/**
+ * Reads and stores fetched mail. A message leaves the pending set in the commit that stores it.
+ * While that commit has room, it also takes the further mail that `takeArrived` gives.
+ */
 export async function saveBatch(
   context: ImportContext,
   folder: Folder,
   fetched: readonly FetchedMail[],
+  takeArrived: () => Promise<readonly FetchedMail[]>,
   onCommit: (tally: Tally) => void,
 ): Promise<SavedBatch> {
   const { store, source, now, newMarks } = context;
   // Otherwise each of a search's queries would wait for a slice of reading, or for a commit.
   const pace: Pace = (neededMs) => store.searchesDone().then(() => context.pace(neededMs));
   const saved: SavedBatch = { newest: '', missing: [] };
-  const sightings = await readSightings(
-    store,
-    folder.id,
-    fetched.map(({ uid }) => uid),
-  );
+  const sightings = new Map<number, Sighting>();
   let arrivals: PreparedMessage[] = [];
+  const underived: PreparedMessage[] = [];
   let completed = new Map<number, NumberedMail>();
   let characters = 0;
+  let hasCommitted = false;
 
   function isRecent({ place, content }: Arrival): boolean {
     const newFrom = sightings.get(place.uid)?.newFrom ?? null;
@@ -86,7 +88,7 @@ export async function saveBatch(
 
   async function commit(): Promise<void> {
     if (arrivals.length + completed.size === 0) return;
-    await deriveUnheld(store, arrivals, pace);
+    await deriveUnheld(store, underived.splice(0), pace);
     const uids = [...arrivals.map(({ place }) => place.uid), ...completed.keys()];
     await pace(SLICE_MS);
     const tally = await store.transaction(async (sql): Promise<Tally> => {
@@ -102,6 +104,7 @@ export async function saveBatch(
       return { imported: stored.length, saved: distinct, arrived, upgraded: completed.size };
     });
     onCommit(tally);
+    hasCommitted = true;
     arrivals = [];
     completed = new Map();
     characters = 0;
@@ -150,10 +153,13 @@ export async function saveBatch(
       }
       const { content } = result;
       const place = { mailboxId: folder.mailboxId, folder: folder.name, uid };
-      arrivals.push(toPrepared(place, content, store.locale, pace));
+      const message = toPrepared(place, content, store.locale, pace);
+      arrivals.push(message);
+      underived.push(message);
       await keep(content);
     }
-    await commit();
+    // What is read must not wait for the server, or be lost with the connection.
+    if (incomplete.length > 0) await commit();
     while (incomplete.length > 0) await readRest(takeWithinBytes(incomplete));
   }
 
@@ -166,8 +172,18 @@ export async function saveBatch(
       else saved.missing.push(uid);
     }
     await read(whole);
+    await commit();
   }
 
-  await read(fetched);
+  for (let mails = fetched; mails.length > 0;) {
+    const uids = mails.map(({ uid }) => uid);
+    (await readSightings(store, folder.id, uids)).forEach((it, uid) => sightings.set(uid, it));
+    await read(mails);
+    // The slow part, which gives the next batch time to arrive.
+    await deriveUnheld(store, underived.splice(0), pace);
+    const hasRoom = !hasCommitted && !store.isAttended() && characters < COMMIT_CHARACTERS / 2;
+    mails = hasRoom ? await takeArrived() : [];
+  }
+  await commit();
   return saved;
 }
