@@ -43,17 +43,18 @@ export function inBatches(
   visit: (batch: Blocks) => void,
 ): void {
   const inOrder = [...sources].sort((a, b) => b.sum - a.sum);
+  const dividers = [...new Set(inOrder.map(({ holders }) => holders))];
 
   function divide(part: Blocks, depth: number, possible: readonly Source[]): void {
     if (part.numbers.length === 0 || !matters(boundOf(possible))) return;
-    const next = inOrder[depth];
+    const next = dividers[depth];
     if (!next || depth === MAX_DIVISIONS || part.numbers.length < FEW_BLOCKS) return visit(part);
-    const [holding, lacking] = divided(part, next.holders);
+    const [holding, lacking] = divided(part, next);
     divide(holding, depth + 1, possible);
     divide(
       lacking,
       depth + 1,
-      possible.filter((source) => source !== next),
+      possible.filter(({ holders }) => holders !== next),
     );
   }
   divide(mail, 0, inOrder);

@@ -220,11 +220,20 @@ export function scoreText(
   const byWord = gainsOf(words, unit);
   const sources = byWord.flatMap(({ gains }, word) => gains.flatMap((it) => sourceOf(it, word)));
 
+  // The words of "power bill" share their wordings.
+  const partsOf = (ofHints: boolean): Gain['part'][] => [
+    ...new Set(
+      byWord.flatMap(({ hint, gains }) => (hint === ofHints ? gains : [])).map(({ part }) => part),
+    ),
+  ];
+  const common = partsOf(false).filter((part): part is Common => !isListed(part));
+
   function addWords(mail: Blocks, withListed: boolean): void {
+    const entries = new Map(common.map((part) => [part, part.entriesAmong(mail)]));
     for (const { hint, gains } of byWord) {
       const wordings = gains.flatMap((gain): [Gain, Entries][] => {
         const { part } = gain;
-        if (!isListed(part)) return [[gain, part.entriesAmong(mail)]];
+        if (!isListed(part)) return [[gain, entries.get(part)!]];
         return withListed ? [[gain, part]] : [];
       });
       addWord(wordings, hint, tally);
@@ -232,11 +241,11 @@ export function scoreText(
   }
 
   const listedOf = (ofHints: boolean): Int32Array[] =>
-    byWord
-      .flatMap(({ hint, gains }) => (hint === ofHints ? gains : []))
-      .flatMap(({ part }) => (isListed(part) ? [part.serials] : []));
+    partsOf(ofHints)
+      .filter(isListed)
+      .map(({ serials }) => serials);
   const listed = listedOf(false).reduce(addTo, setOf([], size));
-  const holding = sources.reduce((set, { holders }) => either(set, holders), listed);
+  const holding = common.reduce((set, { holders }) => either(set, holders), listed);
   const matching = allowed ? both(allowed, holding) : holding;
   const changed = membersOf(catalogue.sets.changed);
   const changes = changed.map((serial) => catalogue.changedBy[serial]!);
