@@ -98,6 +98,7 @@ test('results follow typing, and clearing returns to the newest mail', async ({ 
   await expect(row(page, 'electricity')).toHaveCount(0);
 
   await button(page, 'Clear the question').click();
+  await expect(button(page, 'Clear the question')).toBeHidden();
   await expect(query(page)).toHaveValue('');
   await button(page, 'Tomorrow’s plans').click();
   await expect(query(page)).toHaveValue('Tomorrow’s plans');

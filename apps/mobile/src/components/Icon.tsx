@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { iconSize, stroke, useColors, type ColorRole } from '@/shared/theme';
 
@@ -12,7 +12,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 'medium',
   color = 'secondary',
@@ -30,6 +30,6 @@ export function Icon({
       />
     </View>
   );
-}
+});
 
 const DECORATION = { 'aria-hidden': true };

@@ -22,17 +22,24 @@ import { QuestionReading } from './QuestionReading';
 import { UpkeepLine } from './UpkeepLine';
 import type { Listing } from './use-listing';
 
+/** Made once, as a new listing is no reason to draw them again. */
+const NOTICES = (
+  <>
+    <ImportProgressCard />
+    <ProblemBanners />
+    <OlderMailOffers />
+    <UpkeepLine />
+    <SampleOffer />
+  </>
+);
+
 /** The top of the list: the import, its problems, and one line about what is listed. */
 export function ListStatus({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const refresh = useRefresh();
   return (
     <View style={styles.status}>
-      <ImportProgressCard />
-      <ProblemBanners />
-      <OlderMailOffers />
-      <UpkeepLine />
-      <SampleOffer />
+      {NOTICES}
       {(listing.kind === 'idle' || listing.kind === 'emptyMailbox') && <FolderOffer />}
       {(listing.kind === 'idle' || listing.kind === 'found') && (
         <View style={styles.line}>

@@ -9,10 +9,8 @@ import { InputBox } from '@/components/InputBox';
 import { useRefreshAction } from '@/features/refresh/use-refresh';
 import { useArchive } from '@/shared/archive-context';
 import { setQuestion, useQueryRun } from '@/store/query-run';
+import { followTyping } from './follow-typing';
 import { submitQuestion } from './submit-question';
-
-/** Keys closer together than this are a burst, which is searched once it ends. */
-const TYPING_PAUSE_MS = 120;
 
 /** The input owns its text: writing a value back to it would break off a Japanese composition. */
 export function QuestionField(): ReactElement {
@@ -20,30 +18,31 @@ export function QuestionField(): ReactElement {
   const archive = useArchive();
   const input = useRef<TextInput>(null);
   const [initial] = useState(() => useQueryRun.getState().question);
-  const [{ typed, waitMs }, setTyping] = useState({ typed: initial, waitMs: 0 });
-  const lastKeyAt = useRef(-Infinity);
-  useEffect(() => {
-    const timer = setTimeout(() => setQuestion(typed), waitMs);
-    return () => clearTimeout(timer);
-  }, [typed, waitMs]);
+  const [hasText, setHasText] = useState(initial !== '');
+  const typed = useRef(initial);
+  const [typing] = useState(() => followTyping(setQuestion));
+  useEffect(() => typing.cancel, [typing]);
 
+  const change = (text: string): void => {
+    typed.current = text;
+    setHasText(text !== '');
+    typing.change(text);
+  };
   const type = (text: string): void => {
-    const inBurst = performance.now() - lastKeyAt.current < TYPING_PAUSE_MS;
-    lastKeyAt.current = performance.now();
-    setTyping({ typed: text, waitMs: text && inBurst ? TYPING_PAUSE_MS : 0 });
+    change(text);
     void archive.answers.warm();
   };
   const clear = (): void => {
     input.current?.clear();
     input.current?.focus();
-    setTyping({ typed: '', waitMs: 0 });
+    change('');
   };
   return (
     <InputBox
       ref={input}
       defaultValue={initial}
       onChangeText={type}
-      onSubmitEditing={() => void submitQuestion(archive, typed)}
+      onSubmitEditing={() => void submitQuestion(archive, typed.current)}
       aria-label={t('search.field')}
       placeholder={t('search.placeholder')}
       enterKeyHint="search"
@@ -51,7 +50,7 @@ export function QuestionField(): ReactElement {
       testID="query"
       leading={<Icon icon={Search} color="idleIcon" />}
       trailing={
-        typed ? (
+        hasText ? (
           <IconButton small icon={X} color="secondary" label={t('search.clear')} onPress={clear} />
         ) : null
       }

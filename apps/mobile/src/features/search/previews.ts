@@ -1,10 +1,11 @@
 import type { Archive, Focus, MessageSummary, RowPreview } from '@mailsearch/core';
 import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { Dimensions } from 'react-native';
 import { useArchive } from '@/shared/archive-context';
 import { queryClient, queryKeys } from '@/shared/query-client';
 
-/** About as many rows as the list mounts at its top. */
-const FIRST_ROWS = 10;
+/** About that of the lowest row. */
+const ROW_HEIGHT = 135;
 
 function previewKey({ serial }: MessageSummary, focus: Focus | null): QueryKey {
   // The weights drift with every imported message, and would have each row read again and again.
@@ -12,14 +13,14 @@ function previewKey({ serial }: MessageSummary, focus: Focus | null): QueryKey {
   return [...queryKeys.preview, serial, terms, focus?.range, focus?.asksFor];
 }
 
-/** Reads the top rows' previews in one go, so that those rows are drawn once, and whole. */
+/** Reads a screenful of previews in one go, so that those rows are drawn once, and whole. */
 export async function loadFirstPreviews(
   { search }: Archive,
   messages: readonly MessageSummary[],
   focus: Focus | null,
 ): Promise<void> {
   const missing = messages
-    .slice(0, FIRST_ROWS)
+    .slice(0, Dimensions.get('window').height / ROW_HEIGHT)
     .filter((message) => !queryClient.getQueryData(previewKey(message, focus)));
   if (missing.length === 0) return;
   const ids = missing.map(({ id }) => id);

@@ -7,7 +7,7 @@ import { loadMessage } from './use-opened-message';
 const PATIENCE_MS = 100;
 
 /**
- * Reads a message and then opens its screen, which is so drawn once, and whole. `offset` is the
+ * Reads a message and then opens its screen, so that it is drawn once, and whole. `offset` is the
  * place in the body to open at.
  */
 export function useOpenMessage(): (id: string, offset?: number) => void {

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { loadFirstScreen } from '@/features/search/list-queries';
 import { openPorts } from '@/services/open-ports';
+import { afterDrawing } from '@/shared/after-drawing';
 import { loadFonts } from '@/shared/fonts';
 import { queryClient } from '@/shared/query-client';
 
@@ -14,8 +15,8 @@ interface Opening {
   retrying?: boolean;
 }
 
-/** By then the first rows are drawn, and no thumb has reached the keyboard yet. */
-const FIRST_ROWS_MS = 150;
+/** By then the first screen is at rest, and no thumb has reached the keyboard yet. */
+const PREPARE_AFTER_MS = 150;
 
 const FAILURES: Record<string, OpeningFailure> = {
   NewerSchemaError: 'newerSchema',
@@ -72,10 +73,7 @@ export function useOpening(): Opening & { retry(): void; erase(): Promise<void> 
     early = null;
   }, []);
   const { archive } = opening;
-  useEffect(() => {
-    const timer = setTimeout(() => void archive?.search.prepare(), FIRST_ROWS_MS);
-    return () => clearTimeout(timer);
-  }, [archive]);
+  useEffect(() => afterDrawing(() => void archive?.search.prepare(), PREPARE_AFTER_MS), [archive]);
   useEffect(() => {
     const changes = AppState.addEventListener('change', (state) => {
       if (state === 'background') void archive?.upkeep.compact();
