@@ -4,5 +4,5 @@ export const FIRST_BATCH = 20;
 export const BATCH_GROWTH = 4;
 /** Reading this many takes about as long as a round trip, which hides the next one. */
 export const MAX_BATCH = 160;
-/** Two batches are in memory at a time: one being read, one arriving. */
+/** Up to three batches are in memory: the first of a commit, the one being read, one arriving. */
 export const MAX_BATCH_BYTES = 1_048_576;

@@ -21,7 +21,7 @@ import {
   type SetAside,
 } from '../store/pending';
 import { FIRST_BATCH, MAX_BATCH } from './batch-sizes';
-import { startDownload, type Batch, type FetchedMail, type HeldMail } from './download';
+import { startDownload, type FetchedMail, type HeldMail } from './download';
 import { planFolder, type ImportContext } from './plan-folder';
 import { saveBatch, type Tally } from './save-batch';
 
@@ -186,41 +186,41 @@ export class FolderImport {
     const sizes = { first, max: MAX_BATCH };
     const download = startDownload(source, uids, sizes, mayBeHeld ? this.readHeld : undefined);
     const missing: number[] = [];
-    let batch: Batch | null = null;
+    // Of the batches being saved, only the UIDs: many may share a commit, and their bytes must go.
+    let inHand = { given: [] as number[], missing: [] as number[] };
     let refusedInARow = 0;
+    const take = async (): Promise<FetchedMail[] | null> => {
+      const batch = await download.next();
+      if (!batch) return null;
+      inHand.given.push(...batch.mail.map(({ uid }) => uid));
+      inHand.missing.push(...batch.missing);
+      return batch.mail;
+    };
     // The newest mail is committed by itself, to be searchable at once.
     const takeArrived = async (): Promise<FetchedMail[]> => {
       const mayJoin =
         this.reached !== null && download.hasArrived() && !this.listener.isInterrupted();
-      const next = mayJoin && (await download.next());
-      if (!batch || !next) return [];
-      batch = { mail: [...batch.mail, ...next.mail], missing: [...batch.missing, ...next.missing] };
-      return next.mail;
+      return (mayJoin && (await take())) || [];
     };
     try {
-      while ((batch = await download.next())) {
-        const saved = await saveBatch(
-          this.context,
-          this.folder,
-          batch.mail,
-          takeArrived,
-          (tally) => {
-            onHandled(tally.imported + tally.upgraded);
-            this.listener.onProgress(tally);
-          },
-        );
-        const refused = [...batch.missing, ...saved.missing];
+      for (let mail; (mail = await take());) {
+        const saved = await saveBatch(this.context, this.folder, mail, takeArrived, (tally) => {
+          onHandled(tally.imported + tally.upgraded);
+          this.listener.onProgress(tally);
+        });
+        const refused = [...inHand.missing, ...saved.missing];
         await markRefused(store, this.folder.id, refused);
         missing.push(...refused);
         onHandled(refused.length);
         this.reached = saved.newest || this.reached;
-        this.hasGivenMail ||= batch.mail.length > 0;
+        this.hasGivenMail ||= inHand.given.length > 0;
+        inHand = { given: [], missing: [] };
         refusedInARow = saved.newest ? 0 : refusedInARow + refused.length;
         if (this.listener.isInterrupted() || refusedInARow >= MAX_REFUSED_IN_A_ROW)
           download.windDown();
       }
     } catch (error) {
-      const unsaved = [...(batch?.mail.map(({ uid }) => uid) ?? []), ...download.awaited()];
+      const unsaved = [...inHand.given, ...download.awaited()];
       if (isBreak(error)) {
         // Unlike a lost connection, a response past a limit is no accident.
         const record = error.code === 'badResponse' ? markSuspect : countBreak;

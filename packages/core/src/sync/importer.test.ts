@@ -4,6 +4,7 @@ import { numberedMail, openImportRig, settingsOf } from '@mailsearch/testkit/imp
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { FIRST_BATCH, MAX_BATCH, MAX_BATCH_BYTES } from './batch-sizes';
+import { BATCHES_A_COMMIT } from './save-batch';
 
 /** Adds the mailbox while it is empty, so that the next refresh finds all of `mail`. */
 async function setUp(mail, ports = {}) {
@@ -20,6 +21,17 @@ async function setUp(mail, ports = {}) {
 }
 const descending = (label, from, count) =>
   Array.from({ length: count }, (_, index) => `${label} ${from - index}`);
+
+/** The size of each commit of a refresh that is slow enough for the next batch to arrive meanwhile. */
+async function slowCommits(rig) {
+  const { query } = rig.database;
+  vi.spyOn(rig.database, 'query').mockImplementation((...args) =>
+    sleep(5).then(() => query(...args)),
+  );
+  await rig.importer.refresh();
+  const done = rig.events.flatMap((event) => event.progress?.done ?? []);
+  return done.map((count, at) => count - (done[at - 1] ?? 0));
+}
 
 describe('a long import', () => {
   it('stores the newest first, a few at once and then in large batches', async () => {
@@ -45,16 +57,19 @@ describe('a long import', () => {
     ['keeps its commits small after a search', true],
   ])('%s', async (_name, hasSearched) => {
     const { rig } = await setUp({ INBOX: numberedMail('inbox', 1000) });
-    // Slow enough for the next batch to arrive meanwhile.
-    const { query } = rig.database;
-    vi.spyOn(rig.database, 'query').mockImplementation((...args) =>
-      sleep(5).then(() => query(...args)),
-    );
     if (hasSearched) await rig.search.find('inbox', new Date());
-    await rig.importer.refresh();
-    const done = rig.events.flatMap((event) => event.progress?.done ?? []);
-    const largest = Math.max(...done.map((count, at) => count - (done[at - 1] ?? 0)));
-    expect([largest <= MAX_BATCH, done.at(-1)]).toEqual([hasSearched, 1000]);
+    const largest = Math.max(...(await slowCommits(rig)));
+    expect([largest <= MAX_BATCH, await rig.count('mail')]).toEqual([hasSearched, 1000]);
+  });
+
+  it('keeps committing when mail is many bytes and little text', async () => {
+    const html = `<p>Motion</p><img src="data:,${'A'.repeat(MAX_BATCH_BYTES / 5)}">`;
+    const INBOX = numberedMail('camera', 100).map(({ internalDate: date }) => ({
+      raw: composeMail({ date, html }),
+      internalDate: date,
+    }));
+    const { rig } = await setUp({ INBOX });
+    expect(Math.max(...(await slowCommits(rig)))).toBeLessThanOrEqual(5 * BATCHES_A_COMMIT);
   });
 
   it('can be searched while it runs', async () => {

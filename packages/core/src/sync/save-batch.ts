@@ -21,6 +21,8 @@ import { isSameMail } from './reused-uids';
 /** One transaction's worth. A larger one writes each page and term for more mails at once. */
 const COMMIT_CHARACTERS = 1_000_000;
 const ATTENDED_COMMIT_CHARACTERS = 160_000;
+/** Mail can be many bytes and little text, and nothing is safe or counted until its commit. */
+export const BATCHES_A_COMMIT = 8;
 /** What a mail weighs besides its text. */
 const MAIL_CHARACTERS = 500;
 /** About how much text is read or indexed in a millisecond, so that a long one gets a new slice. */
@@ -175,14 +177,14 @@ export async function saveBatch(
     await commit();
   }
 
-  for (let mails = fetched; mails.length > 0;) {
+  for (let mails = fetched, taken = 1; mails.length > 0; taken++) {
     const uids = mails.map(({ uid }) => uid);
     (await readSightings(store, folder.id, uids)).forEach((it, uid) => sightings.set(uid, it));
     await read(mails);
     // The slow part, which gives the next batch time to arrive.
     await deriveUnheld(store, underived.splice(0), pace);
     const hasRoom = !hasCommitted && !store.isAttended() && characters < COMMIT_CHARACTERS / 2;
-    mails = hasRoom ? await takeArrived() : [];
+    mails = hasRoom && taken < BATCHES_A_COMMIT ? await takeArrived() : [];
   }
   await commit();
   return saved;
