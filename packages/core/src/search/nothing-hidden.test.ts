@@ -89,6 +89,19 @@ it('is not flooded by the first letter of a next word in katakana', async () => 
   expect((await find('ラ')).count).toBe(2);
 });
 
+it('leads with the whole of a kana word of more than 255 pairs', async () => {
+  const unit = fc.constantFrom(...'アイウエオカキクケコサシスセソタチツテトナニヌネノ');
+  const [word] = fc.sample(fc.string({ unit, minLength: 290, maxLength: 290 }), {
+    numRuns: 1,
+    seed: 3,
+  });
+  const find = await mailbox([
+    { name: 'whole', bodyText: word },
+    { name: 'part', bodyText: word.slice(0, 200) },
+  ]);
+  expect(ids(await find(word))).toEqual(['whole', 'part']);
+});
+
 it('keeps apart two questions that are asked at once', async () => {
   const find = await mailbox(many(60, (at) => ({ bodyText: `${at % 2 ? 'Tea' : 'Cake'} ${at}` })));
   const inTurn = [await find('tea'), await find('cake')];

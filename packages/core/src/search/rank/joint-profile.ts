@@ -36,7 +36,7 @@ export function jointProfile(
   function joined(entries: readonly (Entries | null)[]): Entries {
     const sums = scratch('pair sums', Int32Array, size);
     const wholes = scratch('pair wholes', Int32Array, size);
-    const present = scratch('pairs present', Uint8Array, size);
+    const present = scratch('pairs present', Uint16Array, size);
     const found: number[] = [];
     entries.forEach((pair, index) => {
       if (!pair) return;
