@@ -1,3 +1,4 @@
+import { hashOf } from '../text/hash';
 import { announcedValues, standingValues } from './changes/changed-values';
 import type { Tie } from './changes/statement';
 import { CALENDAR_NAMES } from './changes/topic';
@@ -33,21 +34,8 @@ export function kindOfKey(key: number): (typeof KEY_KINDS)[number] {
   return KEY_KINDS[key % KEY_KINDS.length]!;
 }
 
-const encoder = new TextEncoder();
-
-/** 48 bits: among a million keys, two are alike in one mailbox of 500. */
 function keyOf(name: KeyName, text: string): number {
-  const bytes = encoder.encode(`${text}   `);
-  const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
-  const { imul } = Math;
-  let low = bytes.length;
-  let high = 0;
-  for (let index = 0, count = words.length + 1; index < count; index++) {
-    const word = words[index] ?? 0;
-    low = imul(low ^ (low >>> 15) ^ word, 0x2c1b3c6d);
-    high = imul(high ^ (high >>> 13) ^ word, 0x297a2d39) + low;
-  }
-  return ((high >>> 16) * 2 ** 32 + (low >>> 0)) * KEY_KINDS.length + KEY_NAMES.indexOf(name);
+  return hashOf(text) * KEY_KINDS.length + KEY_NAMES.indexOf(name);
 }
 
 const DAY_MS = 86_400_000;

@@ -9,6 +9,7 @@ import { createMailSearch } from '../search/mail-search';
 import { deleteMailbox, ensureUnsyncedMailbox } from './mailboxes';
 import { insertMessages, prepareMessages } from './messages';
 import { openStore } from './open-store';
+import { PROMPTLY_COMPARED } from './stories/postponed';
 
 const SECRET = 'zqxjkvbwmarkr';
 const NOW = new Date('2025-10-02T00:00:00Z');
@@ -179,3 +180,37 @@ it.each([
     { n: 200 },
   ]);
 });
+
+it('leaves none of many senders, and is over before old mail has been compared', async () => {
+  const shownWhileComparing = new Set();
+  const files = filesOf();
+  const database = openNodeDatabase(files.path);
+  const store = await openStore({
+    ...database,
+    query(sql, params) {
+      if (sql.includes('FROM uncompared ORDER BY'))
+        shownWhileComparing.add(store.upkeep.progress());
+      return database.query(sql, params);
+    },
+  });
+  onTestFinished(store.close);
+  for (const id of ['local', 'sample']) await ensureUnsyncedMailbox(store, id);
+  for (let first = 0; first < PROMPTLY_COMPARED + 3000; first += 200) {
+    const arrivals = Array.from({ length: 200 }, (_, index) => {
+      const uid = first + index;
+      const name = createHash('md5').update(`${uid}`).digest('hex').slice(0, 5);
+      const content = mailContent({
+        from: `${name}${uid % 2 ? 'garden' : SECRET}@d${uid}.example`,
+        receivedAt: new Date(NOW.getTime() - uid * 1000).toISOString(),
+        bodyText: `Your visit on October 9 has been cancelled.\n${'-'.repeat(2500)}`,
+        subject: 'Your visit is cancelled',
+      });
+      return { place: { mailboxId: uid % 2 ? 'local' : 'sample', folder: 'INBOX', uid }, content };
+    });
+    const messages = await prepareMessages(store, arrivals);
+    await store.transaction((sql) => insertMessages(sql, messages));
+  }
+  await remove(store);
+  await store.upkeep.finish();
+  expect([files.hold(SECRET), ...shownWhileComparing]).toEqual([false, null]);
+}, 60_000);

@@ -4,6 +4,7 @@ import { kindOfKey, storyKeysOf, type StoryKey } from '../insight/story-keys';
 import type { MailContent } from '../model';
 import { createPacer, type Pace } from '../pacing';
 import type { SqlValue } from '../ports';
+import { hashOf } from '../text/hash';
 import { insertRows } from './insert-rows';
 import { LISTED } from './places';
 import type { Sql } from './store';
@@ -51,11 +52,11 @@ function newLink(
   const points = insight.promotionPoints;
   const storyKeys = isOwn || points < PROMOTION_POINTS ? storyKeysOf(insight, isOwn === 1) : [];
   const writtenTo = isOwn
-    ? content.to.slice(0, MOST_CORRESPONDENTS).map(({ address }) => address.toLowerCase())
+    ? content.to.slice(0, MOST_CORRESPONDENTS).map(({ address }) => hashOf(address.toLowerCase()))
     : null;
   return {
     serial,
-    sender,
+    sender: hashOf(sender),
     time,
     points,
     writtenTo,
@@ -69,10 +70,10 @@ function oldLink({ serial, sender, linkedTime: time, points, writtenTo, keys }: 
   return [
     {
       serial,
-      sender,
+      sender: hashOf(sender),
       time,
       points,
-      writtenTo: JSON.parse(writtenTo ?? 'null') as string[] | null,
+      writtenTo: JSON.parse(writtenTo ?? 'null') as number[] | null,
       keys: JSON.parse(keys ?? '[]') as number[],
     },
   ];

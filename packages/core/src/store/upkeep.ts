@@ -106,6 +106,8 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
       } else if (backlog.hasOldTerms) {
         await database.transaction(retireOldTerms);
       } else if (backlog.hasUncompared) {
+        // This can take long, and the work that the screen names is done.
+        report(null);
         await database.transaction((sql) =>
           comparePostponed(sql, isAttended() ? COMPARED_AN_ATTENDED_STEP : COMPARED_A_STEP),
         );

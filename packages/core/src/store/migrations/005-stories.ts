@@ -1,3 +1,4 @@
+/** An address is stored as its `hashOf`: a key cannot be blanked, and its copies outlast a deletion. */
 export const STORIES = `
 ALTER TABLE mail ADD COLUMN promotion INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE mail ADD COLUMN story INTEGER; -- the serial of its story's first mail, which may be gone; NULL when alone
@@ -10,7 +11,7 @@ CREATE TABLE link (
   serial INTEGER PRIMARY KEY,
   received_at INTEGER NOT NULL,
   points INTEGER NOT NULL, -- towards being a promotion, before its sender's history
-  doubted_sender TEXT, -- its sender, if that history decides
+  doubted_sender INTEGER, -- its sender, if that history decides
   written_to TEXT, -- JSON: the addresses to which the owner sent it
   keys TEXT, -- JSON
   looks_at TEXT, -- JSON: the keys under which it may change earlier mail
@@ -29,7 +30,7 @@ CREATE TABLE story_key (
 CREATE INDEX story_key_looking ON story_key (key, received_at) WHERE looks_back;
 
 -- Mail that waits to be compared with earlier mail.
-CREATE TABLE uncompared (serial INTEGER PRIMARY KEY, sender TEXT NOT NULL) STRICT;
+CREATE TABLE uncompared (serial INTEGER PRIMARY KEY, sender INTEGER NOT NULL) STRICT;
 CREATE INDEX uncompared_by_sender ON uncompared (sender);
 
 CREATE TABLE change (
@@ -42,9 +43,9 @@ CREATE TABLE change (
 CREATE INDEX change_by_changer ON change (changed_by);
 
 CREATE TABLE sender_history (
-  address TEXT PRIMARY KEY,
+  address INTEGER PRIMARY KEY,
   adverts INTEGER NOT NULL,
   notices INTEGER NOT NULL,
   letters INTEGER NOT NULL -- from the owner
-) STRICT, WITHOUT ROWID;
+) STRICT;
 `;

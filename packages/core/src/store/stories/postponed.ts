@@ -1,5 +1,7 @@
 // An import goes back in time, so each batch gives the same lookers one more candidate. Rather than
 // be compared anew each time, the lookers of old mail wait in `uncompared` for upkeep.
+import { hashOf } from '../../text/hash';
+import { insertRows } from '../insert-rows';
 import { LISTED } from '../places';
 import type { Sql } from '../store';
 import { TOUCHED_LOOKERS, type KeyMoment } from './lookers';
@@ -25,11 +27,14 @@ export async function postpone(
   const lookers = `${TOUCHED_LOOKERS}
     UNION ALL SELECT changed_by FROM change WHERE changed_by IN ${LISTED}`;
   const params = [JSON.stringify(moments), JSON.stringify(relinked)];
-  await sql.query(
-    `INSERT OR IGNORE INTO uncompared SELECT serial, sender_address FROM mail
-     WHERE serial IN (${lookers}) AND serial NOT IN leaving`,
+  const due = await sql.query<{ serial: number; sender: string }>(
+    `SELECT serial, sender_address AS sender FROM mail
+     WHERE serial IN (${lookers}) AND serial NOT IN leaving
+       AND serial NOT IN (SELECT serial FROM uncompared)`,
     params,
   );
+  const rows = due.map(({ serial, sender }) => [serial, hashOf(sender)]);
+  await insertRows(sql, 'uncompared', rows);
   if (relinked.length === 0) return;
   // It may also read differently, though the same candidates are found.
   await sql.query(`UPDATE link SET compared = '?' WHERE serial IN (${lookers})`, params);

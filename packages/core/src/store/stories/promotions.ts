@@ -7,13 +7,13 @@ import {
 import { LISTED } from '../places';
 import type { Sql } from '../store';
 
-/** What one mail counts for in the histories. */
+/** What one mail counts for in the histories. Each address is its `hashOf`. */
 export interface Counted {
   serial: number;
-  sender: string;
+  sender: number;
   points: number;
   /** Null unless the owner wrote it. */
-  writtenTo: string[] | null;
+  writtenTo: number[] | null;
 }
 
 const NONE: SenderHistory = { adverts: 0, notices: 0, letters: 0 };
@@ -21,9 +21,9 @@ const NONE: SenderHistory = { adverts: 0, notices: 0, letters: 0 };
 function differences(
   added: readonly Counted[],
   removed: readonly Counted[],
-): Map<string, SenderHistory> {
-  const byAddress = new Map<string, SenderHistory>();
-  const of = (address: string): SenderHistory =>
+): Map<number, SenderHistory> {
+  const byAddress = new Map<number, SenderHistory>();
+  const of = (address: number): SenderHistory =>
     byAddress.get(address) ?? byAddress.set(address, { ...NONE }).get(address)!;
   const count = ({ sender, points, writtenTo }: Counted, step: number): void => {
     if (writtenTo) return writtenTo.forEach((address) => (of(address).letters += step));
@@ -44,7 +44,7 @@ export async function updatePromotions(
   removed: readonly Counted[],
 ): Promise<void> {
   const steps = differences(added, removed);
-  const histories = await sql.query<SenderHistory & { address: string }>(
+  const histories = await sql.query<SenderHistory & { address: number }>(
     `INSERT INTO sender_history
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET adverts = adverts + excluded.adverts,
@@ -57,9 +57,9 @@ export async function updatePromotions(
     ],
   );
 
-  const bonus = new Map<string, number>();
-  const tipped: [string, number][] = [];
-  const empty: string[] = [];
+  const bonus = new Map<number, number>();
+  const tipped: [number, number][] = [];
+  const empty: number[] = [];
   for (const history of histories) {
     const { address, adverts, notices, letters } = history;
     const step = steps.get(address) ?? NONE;
