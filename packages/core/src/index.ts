@@ -36,3 +36,4 @@ export type { Story } from './store/browse';
 export { foldResults, type Fold } from './search/present/folds';
 export { markMessage } from './search/present/marks';
 export { sampleMessages } from './sample/sample-messages';
+export { waitAtMost } from './time-limit';

@@ -23,3 +23,12 @@ export async function withinTimeLimit<Result>(
     cancel?.removeEventListener('abort', stop);
   }
 }
+
+/** Resolves when `work` has ended, however it did, or after `ms`. */
+export function waitAtMost(work: Promise<unknown>, ms: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, ms);
+    const end = (): void => resolve(clearTimeout(timer));
+    work.then(end, end);
+  });
+}

@@ -1,4 +1,5 @@
 import type { Database, SqlValue } from '../ports';
+import { waitAtMost } from '../time-limit';
 import { LAST_SERIAL } from './message-reads';
 import { MAILBOXES } from './migrations/001-mailboxes';
 import { MESSAGES } from './migrations/002-messages';
@@ -92,11 +93,7 @@ export async function openStore(database: Database, locale = 'en-US'): Promise<S
     searching(search) {
       upkeep.noteSearch();
       const result = search();
-      const done = new Promise<void>((resolve) => {
-        const timer = setTimeout(resolve, RIGHT_OF_WAY_MS);
-        const end = (): void => resolve(clearTimeout(timer));
-        result.then(end, end);
-      });
+      const done = waitAtMost(result, RIGHT_OF_WAY_MS);
       searches = searches.then(() => done);
       return result;
     },

@@ -1,4 +1,5 @@
 import { createPacer, SLICE_MS } from '../pacing';
+import { waitAtMost } from '../time-limit';
 import { eraseDeletedMail, retireOldTerms, rewriteFile } from './erase';
 import { listStaleMail, rebuildSome, VERSIONS_MARK } from './rebuild';
 import {
@@ -175,15 +176,10 @@ export function createUpkeep(database: QueuedDatabase, locale: string): UpkeepCo
       return () => listeners.delete(listener);
     },
 
-    eraseTraces: () =>
-      new Promise((resolve) => {
-        const timer = setTimeout(resolve, PATIENCE_MS);
-        lastUse = lastSearch = -Infinity;
-        void finish().then(() => {
-          clearTimeout(timer);
-          resolve();
-        });
-      }),
+    eraseTraces() {
+      lastUse = lastSearch = -Infinity;
+      return waitAtMost(finish(), PATIENCE_MS);
+    },
 
     async compact() {
       if (running || hasTriedCompacting) return;

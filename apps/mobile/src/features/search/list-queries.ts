@@ -1,5 +1,6 @@
 import {
   dayOf,
+  waitAtMost,
   type Archive,
   type Day,
   type Overview,
@@ -20,6 +21,20 @@ export interface ShownSearch extends SearchResult {
   request: SearchRequest;
 }
 
+/** A quotation of small words can take seconds, and must not hold up the next question. */
+const LONGEST_TURN_MS = 1000;
+let underWay: Promise<ShownSearch | null> = Promise.resolve(null);
+
+async function search(archive: Archive, request: SearchRequest): Promise<ShownSearch> {
+  const found = await archive.search.find(request, new Date());
+  // A schedule's rows are below its lines, mostly out of sight.
+  if (found.kind === 'lookup') {
+    const rows = foldsOf(found.results, request).map(({ lead }) => lead);
+    await loadFirstPreviews(archive, rows, found.focus);
+  }
+  return { ...found, request };
+}
+
 /**
  * Each request has a key of its own, so a slow earlier one can never replace a newer one. The day
  * is in the key because "tomorrow" changes at midnight. With nothing to search for, it gives null.
@@ -32,15 +47,11 @@ export function searchQuery(
   const request = requestOf(asked, today);
   return {
     queryKey: [...queryKeys.search, request, today],
-    async queryFn() {
+    async queryFn({ signal }) {
       if (!request) return null;
-      const found = await archive.search.find(request, new Date());
-      // A schedule's rows are below its lines, mostly out of sight.
-      if (found.kind === 'lookup') {
-        const rows = foldsOf(found.results, request).map(({ lead }) => lead);
-        await loadFirstPreviews(archive, rows, found.focus);
-      }
-      return { ...found, request };
+      // Keys can come faster than results. Of those that wait, only the last is still wanted.
+      await waitAtMost(underWay, LONGEST_TURN_MS);
+      return signal.aborted ? null : (underWay = search(archive, request));
     },
   };
 }

@@ -1,3 +1,4 @@
+import { waitAtMost } from '@mailsearch/core';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { useArchive } from '@/shared/archive-context';
@@ -14,10 +15,9 @@ export function useOpenMessage(): (id: string, offset?: number) => void {
   const archive = useArchive();
   return (id, offset) => {
     const params = offset === undefined ? { id } : { id, offset };
-    void Promise.race([
-      loadMessage(archive, id),
-      new Promise((resolve) => setTimeout(resolve, PATIENCE_MS)),
-    ]).then(() => router.navigate({ pathname: '/message', params }));
+    void waitAtMost(loadMessage(archive, id), PATIENCE_MS).then(() =>
+      router.navigate({ pathname: '/message', params }),
+    );
     Keyboard.dismiss();
   };
 }
