@@ -29,6 +29,12 @@ export function isWithin(spans: readonly Span[], offset: number): boolean {
   return spans.length > 0 && overlaps(spans, offset, offset + 1);
 }
 
+const addLength = (sum: number, { start, end }: Span): number => sum + end - start;
+
+export function lengthOfAll(spans: readonly Span[]): number {
+  return spans.reduce(addLength, 0);
+}
+
 const LONGEST_REACH = 400;
 const ABBREVIATION =
   '\\b(?:[A-Za-z]|Mrs?|Ms|Dr|St|Ave|Rd|[Nn]o|Inc|Ltd|Co|Jan|Feb|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thur?s?|Fri|Sat|Sun)';

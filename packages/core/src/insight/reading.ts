@@ -5,7 +5,7 @@ import { isPeriodic, isReplyOrForward } from './envelope';
 import { namesOneTimeCode } from './facts/codes';
 import { findTextFacts, type CodeFact } from './facts/text-facts';
 import { footersOf } from './footers';
-import { isWithin, passageOf, type Passage } from './passage';
+import { isWithin, lengthOfAll, passageOf, type Passage } from './passage';
 import type { Steps } from './steps';
 
 /** A mail with all that was found in its text. */
@@ -61,11 +61,9 @@ export function* readingOf(
 /** A longer text is a report or a bulletin, whose words prove less. */
 const LONGEST_BRIEF = 1000;
 
-const addLength = (sum: number, { start, end }: Span): number => sum + end - start;
-
 /** How much of the body is the writer's own. */
 export function ownLength({ mail, quoted, footers }: Reading): number {
-  return mail.bodyText.length - quoted.reduce(addLength, footers.reduce(addLength, 0));
+  return mail.bodyText.length - lengthOfAll(quoted) - lengthOfAll(footers);
 }
 
 export function isBrief(reading: Reading): boolean {

@@ -1,3 +1,4 @@
+import { lengthOfAll } from '../insight/passage';
 import { readInsights, type Insight } from '../insight/read-insight';
 import { warmUpInsight } from '../insight/warm-up';
 import { FACT_KINDS, type DayFact, type MailContent, type Span } from '../model';
@@ -113,7 +114,7 @@ export function derivedValues({ content, insight }: DerivedMail): SqlValue[] {
     kinds |= 1 << FACT_KINDS.indexOf(fact.kind);
     if (fact.kind === 'day' && fact.role === 'plan' && fact.to > plansUntil) plansUntil = fact.to;
   }
-  const footers = insight.footers.reduce((sum, { start, end }) => sum + end - start, 0);
+  const footers = lengthOfAll(insight.footers);
   const { terms, facts, stories } = DERIVED_VERSIONS;
   return [content.bodyText.length - footers, kinds, plansUntil || null, terms, facts, stories];
 }

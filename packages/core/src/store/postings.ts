@@ -55,6 +55,7 @@ const FIELD_NUMBER = `CASE col ${[...new Set<Field>(['body', 'quoted', ...FIELDS
 
 /** A serial and a field's number make a key, as one number. */
 const KEY_SHIFT = 3;
+const FIELD_BITS = (1 << KEY_SHIFT) - 1;
 
 /**
  * The keys of a matched mail, one for each of the `FIELD_GROUPS` that has the match. BM25 with no
@@ -73,7 +74,8 @@ function usesOfKeys(given: readonly number[]): Uses {
   const positions = new Int32Array(serials.length);
   for (let at = 0, { length } = serials; at < length; at++) {
     const key = serials[at]!;
-    positions[at] = (key - ((serials[at] = key >> KEY_SHIFT) << KEY_SHIFT)) << FIELD_SHIFT;
+    serials[at] = key >> KEY_SHIFT;
+    positions[at] = (key & FIELD_BITS) << FIELD_SHIFT;
   }
   return { serials, positions, hasPositions: false };
 }

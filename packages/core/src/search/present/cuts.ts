@@ -1,9 +1,10 @@
+import { lengthOfAll } from '../../insight/passage';
 import type { Span } from '../../model';
 import { characterStart } from '../../text/characters';
 import type { Focus } from '../search-result';
 import { densestStretch } from './closeness';
 import { factSpans, gainOf } from './gain';
-import { lengthOfAll, within } from './hits';
+import { within } from './hits';
 import { SENTENCE } from './pieces';
 import type { Piece } from './telling';
 import { answersItself, valueIn } from './value';

@@ -103,7 +103,3 @@ export function within<Inner extends Span>(spans: readonly Inner[], outer: Span)
   }
   return inner;
 }
-
-export function lengthOfAll(spans: readonly Span[]): number {
-  return spans.reduce((sum, { start, end }) => sum + end - start, 0);
-}

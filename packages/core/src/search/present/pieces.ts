@@ -1,6 +1,6 @@
-import { isWithin, sentenceEnd } from '../../insight/passage';
+import { isWithin, lengthOfAll, sentenceEnd } from '../../insight/passage';
 import type { Fact, Span } from '../../model';
-import { lengthOfAll, within } from './hits';
+import { within } from './hits';
 
 // A piece is what can be read alone: a sentence, or a value with its label.
 

@@ -1,11 +1,12 @@
 import { isForward } from '../../insight/envelope';
+import { lengthOfAll } from '../../insight/passage';
 import type { Fact, Message, Span } from '../../model';
 import { quotingOf } from '../../text/quoting';
 import type { Focus } from '../search-result';
 import type { Hit } from './closeness';
 import { greetingLength, isCourtesy, isSignOff } from './courtesies';
 import { factWeigher, OLD_VALUE_WORTH } from './fact-worth';
-import { keysOfSameIdeas, lengthOfAll, termHits, within } from './hits';
+import { keysOfSameIdeas, termHits, within } from './hits';
 import { inside, without, worthReading } from './parts';
 import { CLOCK, LABELLED, piecesOf, SENTENCE } from './pieces';
 

@@ -1,6 +1,7 @@
 import type { Catalogue } from '../../store/catalogue';
 import { addTo, blocksOf, divided, inAtLeast, setOf, sizeOf, without } from '../../store/mail-set';
 import {
+  isCommon,
   isListed,
   STRENGTH_UNIT,
   type Common,
@@ -74,7 +75,7 @@ export function jointProfile(
     parts: [{ ...entries, places }],
   };
 
-  const common = parts.filter((part): part is Common => !isListed(part));
+  const common = parts.filter(isCommon);
   if (common.length < needed) return profile;
   const holders = without(
     inAtLeast(

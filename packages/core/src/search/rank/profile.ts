@@ -44,6 +44,7 @@ export interface Profile {
 }
 
 export const isListed = (part: Listed | Common): part is Listed => 'serials' in part;
+export const isCommon = (part: Listed | Common): part is Common => !isListed(part);
 
 const SHORTEST_LENGTH = 100;
 const IN_TEXT = FIELDS.map((field) => field === 'body' || field === 'quoted' || field === 'files');

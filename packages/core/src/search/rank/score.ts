@@ -19,6 +19,7 @@ import { createContest } from './contenders';
 import { rangeFit, traitFactor, type RangeFit } from './factors';
 import { topBy } from './order';
 import { createScorer } from './scorer';
+import { scratch } from './scratch';
 import { storyMates } from './story-mates';
 import { FULL_COVERAGE, scoreText, type TextScores } from './text-score';
 import type { WeighedWord } from './weigh';
@@ -70,9 +71,9 @@ function scoresWithoutWords(
   let matching = allowed ?? (pick || wroteIt ? sets.all : setOf([], size));
   if (fit) matching = both(fit.possible(), allowed ?? sets.all);
   return wholly(wroteIt ? both(sets.sent, matching) : matching, {
-    sum: new Int32Array(size).fill(1),
+    sum: scratch('sum', Int32Array, size).fill(1),
     unit: 1,
-    coverage: new Int32Array(size).fill(FULL_COVERAGE),
+    coverage: scratch('coverage', Int32Array, size).fill(FULL_COVERAGE),
   });
 }
 

@@ -15,7 +15,15 @@ import {
 import { hasUnspaced } from '../../text/scripts';
 import { WEIGHTS } from '../weights';
 import { inBatches, type Bound, type Source } from './batches';
-import { isListed, STRENGTH_UNIT, WHOLE, type Common, type Entries, type Listed } from './profile';
+import {
+  isCommon,
+  isListed,
+  STRENGTH_UNIT,
+  WHOLE,
+  type Common,
+  type Entries,
+  type Listed,
+} from './profile';
 import { scratch } from './scratch';
 import type { WeighedWord } from './weigh';
 
@@ -226,7 +234,7 @@ export function scoreText(
       byWord.flatMap(({ hint, gains }) => (hint === ofHints ? gains : [])).map(({ part }) => part),
     ),
   ];
-  const common = partsOf(false).filter((part): part is Common => !isListed(part));
+  const common = partsOf(false).filter(isCommon);
 
   function addWords(mail: Blocks, withListed: boolean): void {
     const entries = new Map(common.map((part) => [part, part.entriesAmong(mail)]));
